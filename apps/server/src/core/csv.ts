@@ -1,0 +1,22 @@
+import Papa from 'papaparse';
+import { Download } from '../http/download';
+
+export type CsvCell = string | number | boolean | null | undefined;
+
+/** Spreadsheets read a CSV file as UTF-8 only when it starts with this. */
+export const byteOrderMark = '\uFEFF';
+
+// Text that a spreadsheet would run as a formula. A negative number is not such text.
+const formulaStart = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
+
+export function csvLines(rows: CsvCell[][]): string {
+  return `${Papa.unparse(rows, { escapeFormulae: formulaStart })}\r\n`;
+}
+
+export function csvDownload(name: string, headings: string[], rows: CsvCell[][]): Download {
+  return new Download(
+    name,
+    'text/csv; charset=utf-8',
+    Buffer.from(byteOrderMark + csvLines([headings, ...rows])),
+  );
+}

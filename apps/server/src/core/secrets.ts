@@ -1,0 +1,88 @@
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  createSecretKey,
+  hash,
+  hkdfSync,
+  randomBytes,
+  randomInt,
+  type KeyObject,
+} from 'node:crypto';
+import jwt from 'jsonwebtoken';
+import { z } from 'zod';
+import type { Clock } from '../ports/clock';
+
+const accessTokenSeconds = 15 * 60;
+const nonceBytes = 12;
+const tagBytes = 16;
+const lettersWithoutLookAlikes = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+
+const claimsSchema = z.object({ loginId: z.string(), labId: z.string() });
+export type AccessClaims = z.output<typeof claimsSchema>;
+
+/** Everything that depends on TOKEN_SECRET. Each use has its own key derived from it. */
+export interface Secrets {
+  accessTokenFor: (claims: AccessClaims) => string;
+  /** Null if the token is forged or has expired. */
+  claimsOf: (accessToken: string) => AccessClaims | null;
+  /** A refresh token always has the same successor, so two tabs that trade it in agree. */
+  successorOf: (refreshToken: string) => string;
+  seal: (text: string) => Buffer;
+  unseal: (sealed: Buffer) => string;
+}
+
+export const digestOf = (text: string): string => hash('sha256', text, 'base64url');
+export const unguessableToken = (): string => randomBytes(32).toString('base64url');
+
+/** Eight characters that a person can read out and type. */
+export function typeableCode(): string {
+  return Array.from(
+    { length: 8 },
+    () => lettersWithoutLookAlikes[randomInt(lettersWithoutLookAlikes.length)],
+  ).join('');
+}
+
+export function deriveSecrets(tokenSecret: string, clock: Clock): Secrets {
+  const keyFor = (use: string): KeyObject =>
+    createSecretKey(Buffer.from(hkdfSync('sha256', tokenSecret, '', use, 32)));
+  const [accessKey, refreshKey, sealKey] = [keyFor('access'), keyFor('refresh'), keyFor('seal')];
+  const nowSeconds = (): number => Math.floor(clock.now().getTime() / 1000);
+
+  return {
+    accessTokenFor: (claims) =>
+      jwt.sign({ ...claims, iat: nowSeconds() }, accessKey, { expiresIn: accessTokenSeconds }),
+    claimsOf: (accessToken) => {
+      try {
+        return claimsSchema.parse(
+          jwt.verify(accessToken, accessKey, {
+            algorithms: ['HS256'],
+            clockTimestamp: nowSeconds(),
+          }),
+        );
+      } catch {
+        return null;
+      }
+    },
+    successorOf: (refreshToken) =>
+      createHmac('sha256', refreshKey).update(refreshToken).digest('base64url'),
+    seal: (text) => {
+      const nonce = randomBytes(nonceBytes);
+      const cipher = createCipheriv('aes-256-gcm', sealKey, nonce);
+      return Buffer.concat([
+        nonce,
+        cipher.update(text, 'utf8'),
+        cipher.final(),
+        cipher.getAuthTag(),
+      ]);
+    },
+    unseal: (sealed) => {
+      const decipher = createDecipheriv('aes-256-gcm', sealKey, sealed.subarray(0, nonceBytes));
+      decipher.setAuthTag(sealed.subarray(-tagBytes));
+      return Buffer.concat([
+        decipher.update(sealed.subarray(nonceBytes, -tagBytes)),
+        decipher.final(),
+      ]).toString();
+    },
+  };
+}

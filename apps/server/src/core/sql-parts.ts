@@ -1,0 +1,27 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import pg from 'pg';
+import type { Refusal } from './refusal';
+
+/** A LIKE pattern in which the user's % and _ mean themselves. */
+export const containingPattern = (words: string): string => `%${words.replace(/[\\%_]/g, '\\$&')}%`;
+
+/** True when `column` holds `words`, whatever their case and accents. */
+export function mentions(column: SQLWrapper, words: string): SQL {
+  return sql`folded(${column}) like folded(${containingPattern(words)})`;
+}
+
+/** PostgreSQL's own error, which Drizzle wraps in one that quotes the query's parameters. */
+export function postgresErrorOf(error: unknown): pg.DatabaseError | undefined {
+  if (error instanceof pg.DatabaseError) return error;
+  return error instanceof Error ? postgresErrorOf(error.cause) : undefined;
+}
+
+/** For `.catch`: turns the breach of one named constraint into a refusal. */
+export function whenBreaking(
+  constraint: string,
+  refusal: () => Refusal,
+): (error: unknown) => never {
+  return (error) => {
+    throw postgresErrorOf(error)?.constraint === constraint ? refusal() : error;
+  };
+}

@@ -1,0 +1,99 @@
+import { textUpTo } from '@pontiva/contract/inputs';
+import type { BodyOf, QueryOf } from '@pontiva/contract/operation';
+import type * as api from '@pontiva/contract/operations/clients';
+import { clients } from '@pontiva/database/schema/clients';
+import { and, eq, or } from 'drizzle-orm';
+import type { LabContext, LabWriteContext } from '../../core/context';
+import { keyset, type Page } from '../../core/paging';
+import { found, refuse } from '../../core/refusal';
+import { idInScope, inScope } from '../../core/scope';
+import { mentions, whenBreaking } from '../../core/sql-parts';
+import { roomOf } from '../../realtime/rooms';
+
+export type ClientRecord = typeof clients.$inferSelect;
+
+const nameTaken = whenBreaking('clients_name', () =>
+  refuse.conflict(
+    'duplicate_client',
+    'A client with this name already exists. It may be archived.',
+    'clinicName',
+  ),
+);
+
+export async function clientById({ db, scope }: LabContext, id: string): Promise<ClientRecord> {
+  return found(
+    await db
+      .select()
+      .from(clients)
+      .where(idInScope(clients, scope, id)),
+    'client',
+  );
+}
+
+export async function clientsPage(
+  { db, scope }: LabContext,
+  query: QueryOf<typeof api.listClients>,
+): Promise<Page<ClientRecord>> {
+  const { q, archived } = query;
+  const page = keyset<ClientRecord>(query, [
+    {
+      column: clients.clinicName,
+      folded: true,
+      valueOf: (client) => client.clinicName,
+      schema: textUpTo(120),
+    },
+  ]);
+  const matching = and(
+    inScope(clients, scope),
+    q ? or(mentions(clients.clinicName, q), mentions(clients.contactName, q)) : undefined,
+    archived === undefined ? undefined : eq(clients.archived, archived),
+    page.afterCursor,
+  );
+  return page.toPage(
+    await db
+      .select()
+      .from(clients)
+      .where(matching)
+      .orderBy(...page.orderBy)
+      .limit(page.rowsToFetch),
+  );
+}
+
+function announced({ announce, lab }: LabWriteContext, rows: ClientRecord[]): ClientRecord {
+  const client = found(rows, 'client');
+  announce([roomOf.staff(lab.id), roomOf.client(client.id)], 'records:changed', {
+    paths: ['/clients'],
+  });
+  return client;
+}
+
+export async function storeClient(
+  context: LabWriteContext,
+  draft: BodyOf<typeof api.addClient>,
+): Promise<ClientRecord> {
+  return announced(
+    context,
+    await context.db
+      .insert(clients)
+      .values({ ...draft, labId: context.lab.id })
+      .returning()
+      .catch(nameTaken),
+  );
+}
+
+export async function changeClient(
+  context: LabWriteContext,
+  id: string,
+  changes: BodyOf<typeof api.editClient>,
+): Promise<ClientRecord> {
+  // Setting the id keeps the statement valid when nothing else changes.
+  return announced(
+    context,
+    await context.db
+      .update(clients)
+      .set({ ...changes, id })
+      .where(idInScope(clients, context.scope, id))
+      .returning()
+      .catch(nameTaken),
+  );
+}

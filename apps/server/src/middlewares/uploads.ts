@@ -1,0 +1,77 @@
+import { promisify } from 'node:util';
+import { limitInWords, limits } from '@pontiva/contract/limits';
+import type { UploadRule } from '@pontiva/contract/operation';
+import type { Request, Response } from 'express';
+import multer from 'multer';
+import { refuse, type Refusal } from '../core/refusal';
+import type { FileStore, KeptBytes } from '../ports/file-store';
+
+export interface ReceivedFile extends KeptBytes {
+  name: string;
+  /** As the sender claimed it. */
+  mime: string;
+}
+
+/** A name that is safe to store and show, with its ending kept. */
+export function tidyFileName(name: string): string {
+  return (
+    Array.from(
+      name
+        .normalize()
+        .replace(/[\p{Cc}\p{Surrogate}]/gu, '')
+        .trim(),
+    )
+      .slice(-200)
+      .join('') || 'file'
+  );
+}
+
+function refusalFor(error: unknown, rule: UploadRule): Refusal {
+  if (!(error instanceof multer.MulterError))
+    return refuse.field(rule.field, 'The upload did not arrive whole. Send it again.');
+  if (error.code === 'LIMIT_FILE_SIZE')
+    return refuse.tooLarge(`A file can be at most ${limitInWords(rule.maxBytes)}.`);
+  return refuse.field(
+    rule.field,
+    `${error.message}. Send at most ${rule.maxFiles} in the field "${rule.field}".`,
+  );
+}
+
+/** Streams a multipart request's files into the store, and leaves its other fields in the body. */
+export async function receiveFiles(
+  store: FileStore,
+  rule: UploadRule,
+  request: Request,
+  response: Response,
+): Promise<ReceivedFile[]> {
+  if (Number(request.get('content-length')) > rule.maxBytes * rule.maxFiles + limits.jsonBytes) {
+    throw refusalFor(new multer.MulterError('LIMIT_FILE_SIZE'), rule);
+  }
+  const writes: Promise<ReceivedFile>[] = [];
+  const storage: multer.StorageEngine = {
+    _handleFile: (_request, { stream, originalname, mimetype }, done) => {
+      response.once('close', () => stream.destroy());
+      const written = store
+        .write(stream)
+        .then((kept) => ({ ...kept, name: tidyFileName(originalname), mime: mimetype }));
+      writes.push(written);
+      written.then(() => done(null, {}), done);
+    },
+    _removeFile: (_request, _file, done) => done(null),
+  };
+  const parse = multer({
+    storage,
+    defParamCharset: 'utf8',
+    limits: { fileSize: rule.maxBytes, fields: 50 },
+  }).array(rule.field, rule.maxFiles);
+  try {
+    await promisify(parse)(request, response);
+  } catch (error) {
+    for (const written of writes)
+      written.then((file) => store.remove(file.key)).catch(() => undefined);
+    // A failing disk is the server's fault, and everything else here the sender's.
+    throw error instanceof Error && 'syscall' in error ? error : refusalFor(error, rule);
+  }
+  if (writes.length < rule.minFiles) throw refuse.field(rule.field, 'Choose a file.');
+  return Promise.all(writes);
+}

@@ -1,0 +1,66 @@
+import type { LiveEvents } from '@pontiva/contract/events';
+import { everyRole } from '@pontiva/contract/operation';
+import type { Server, Socket } from 'socket.io';
+import type { ReadContext, Runtime } from '../core/context';
+import { Refusal, refuse } from '../core/refusal';
+import { admit } from '../middlewares/access';
+import { roomOf, roomsFor } from './rooms';
+
+/** The open sockets of every server. */
+export interface Live {
+  announce: <Name extends keyof LiveEvents>(
+    rooms: string[],
+    event: Name,
+    payload: LiveEvents[Name],
+  ) => void;
+  /** Their apps reconnect, and get whatever rooms their logins now allow. */
+  disconnect: (rooms: string[]) => void;
+}
+
+export function liveOver(io: Server): Live {
+  // To Socket.IO, no room means every socket.
+  return {
+    announce: (rooms, event, payload) => {
+      if (rooms.length > 0) io.to(rooms).emit<string>(event, payload);
+    },
+    disconnect: (rooms) => {
+      if (rooms.length > 0) io.in(rooms).disconnectSockets(true);
+    },
+  };
+}
+
+/** The server picks a socket's rooms from its login; a socket can ask for none. */
+export function admitSockets(io: Server, runtime: Runtime): void {
+  async function callerOf(socket: Socket): Promise<ReadContext> {
+    const claims = runtime.secrets.claimsOf(String(socket.handshake.auth.token));
+    if (!claims) throw refuse.signedOut();
+    return admit(runtime, runtime.database.db, claims, everyRole);
+  }
+
+  async function seat(socket: Socket): Promise<void> {
+    const { member, loginId } = await callerOf(socket);
+    await socket.join([...roomsFor(member), roomOf.login(String(loginId))]);
+  }
+
+  io.use((socket, next) => {
+    seat(socket).then(
+      () => next(),
+      (error: unknown) => next(new Error(error instanceof Refusal ? error.code : 'unavailable')),
+    );
+  });
+
+  // A sign-out or a new role during the handshake found no socket to close, so look once more.
+  io.on('connection', (socket) => {
+    callerOf(socket)
+      .then(({ member }) => {
+        const allowed = roomsFor(member);
+        const ownRooms = 2;
+        if (
+          socket.rooms.size !== allowed.length + ownRooms ||
+          !allowed.every((room) => socket.rooms.has(room))
+        )
+          throw refuse.notAllowed();
+      })
+      .catch(() => socket.disconnect(true));
+  });
+}

@@ -1,0 +1,69 @@
+import { once } from 'node:events';
+import { createServer, type Server as HttpServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { connectDatabase } from '@pontiva/database/connection';
+import { migrateDatabase } from '@pontiva/database/migrate';
+import { hourMs } from '@pontiva/domain/calendar';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { RequestHandler } from 'express';
+import { Server as SocketServer } from 'socket.io';
+import type { Runtime, ServerParts } from './core/context';
+import { deriveSecrets } from './core/secrets';
+import { httpApp } from './http/app';
+import { runJobs } from './jobs/runner';
+import { admitSockets, liveOver } from './realtime/live';
+
+export interface RunningServer {
+  port: number;
+  http: HttpServer;
+  runtime: Runtime;
+  /** Finishes the requests and jobs that are under way. */
+  stop: () => Promise<void>;
+}
+
+/** Migrates the database, then serves the API, sockets and `webApp` on one port, and runs jobs. */
+export async function launchServer(
+  parts: ServerParts,
+  webApp?: RequestHandler,
+): Promise<RunningServer> {
+  const { settings, log, clock } = parts;
+  const database = connectDatabase(settings.databaseUrl, (err) =>
+    log.warn({ err }, 'database connection lost'),
+  );
+  await migrateDatabase(database);
+
+  // Other upgrades are left to whoever else listens, such as a proxy to the app's bundler.
+  const io = new SocketServer({
+    serveClient: false,
+    destroyUpgrade: false,
+    maxHttpBufferSize: 10_000,
+  });
+  io.adapter(
+    createAdapter(database.pool, {
+      errorHandler: (err) => log.warn({ err }, 'socket adapter failed'),
+    }),
+  );
+  const runtime: Runtime = {
+    ...parts,
+    database,
+    secrets: deriveSecrets(settings.tokenSecret, clock),
+    live: liveOver(io),
+  };
+  admitSockets(io, runtime);
+
+  // A scan of 1 GB on a slow line needs far longer than Node's five minutes.
+  const http = createServer({ requestTimeout: 4 * hourMs }, httpApp(runtime, webApp));
+  io.attach(http);
+  const jobs = await runJobs(runtime);
+  await once(http.listen(settings.port, settings.host), 'listening');
+
+  return {
+    port: (http.address() as AddressInfo).port,
+    http,
+    runtime,
+    stop: async () => {
+      await Promise.all([io.close(), jobs.stop()]);
+      await Promise.all([parts.threads.close(), database.pool.end()]);
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { tasks as bench } from './bench';
+import { tasks as imports } from './imports';
+import { tasks as photos } from './photos';
+import { tasks as statements } from './statements';
+
+// Each task imports its libraries when first called, so a thread loads only what it uses.
+const threadTasks = { ...bench, ...imports, ...photos, ...statements };
+export type ThreadTasks = typeof threadTasks;
+
+export default function runThreadTask({
+  name,
+  input,
+}: {
+  name: keyof ThreadTasks;
+  input: never;
+}): Promise<unknown> {
+  const task: (input: never) => Promise<unknown> = threadTasks[name];
+  return task(input);
+}

@@ -1,0 +1,21 @@
+import type { NotificationKind, OrderStatus } from '@pontiva/domain/vocabulary';
+
+export interface OrderChange {
+  id: string;
+  version: number;
+  status: OrderStatus;
+  stageId: string | null;
+  /** Sent to staff only. */
+  assigneeId?: string | null;
+  /** "moved" promises that only the fields here changed, so a list can patch its row in place. */
+  change: 'created' | 'moved' | 'changed';
+}
+
+/** What the server sends over Socket.IO, after the commit. No event carries an amount. */
+export interface LiveEvents {
+  'order:stage': OrderChange;
+  'comment:new': { id: string; orderId: string };
+  'notification:new': { id: string; type: NotificationKind; orderId: string | null; text: string };
+  /** Reads whose API path starts with one of these are out of date. */
+  'records:changed': { paths: string[] };
+}

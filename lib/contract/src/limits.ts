@@ -1,0 +1,22 @@
+const megabyte = 1024 * 1024;
+
+export const limits = {
+  jsonBytes: megabyte,
+  orderLines: 50,
+  pageSize: 200,
+  fileBytes: 1024 * megabyte,
+  photoBytes: 50 * megabyte,
+  photoPixels: 200_000_000,
+  commentPhotos: 5,
+  zipEntries: 500,
+  zipUnpackedBytes: 2048 * megabyte,
+  importBytes: 10 * megabyte,
+  importRows: 20_000,
+  reportYears: 10,
+  stages: 100,
+} as const;
+
+/** A byte limit as a refusal names it, such as "50 MB". */
+export function limitInWords(bytes: number): string {
+  return bytes >= 1024 * megabyte ? `${bytes / 1024 / megabyte} GB` : `${bytes / megabyte} MB`;
+}

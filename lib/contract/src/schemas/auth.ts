@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { labView } from './lab';
+import { memberView } from './members';
+
+export const newPassword = z
+  .string('Choose a password.')
+  .min(8, 'Use at least 8 characters.')
+  .max(128, 'Use at most 128 characters.');
+export const currentPassword = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .max(128, 'Use at most 128 characters.');
+
+export const cookieChoice = {
+  refreshCookie: z
+    .boolean()
+    .optional()
+    .meta({
+      description: 'Set the refresh token as an HttpOnly cookie and leave it out of the body.',
+    }),
+};
+
+export const identityView = z.object({ member: memberView, lab: labView }).meta({ id: 'Identity' });
+
+export const loginView = z
+  .object({ accessToken: z.string(), refreshToken: z.string().optional(), ...identityView.shape })
+  .meta({ id: 'Login' });

@@ -1,0 +1,309 @@
+CREATE TYPE "public"."pricing_unit" AS ENUM('tooth', 'arch', 'item');--> statement-breakpoint
+CREATE TYPE "public"."paper_size" AS ENUM('A4', 'LETTER');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('stage_changed', 'comment', 'due_soon', 'overdue', 'scan_received', 'payment_due', 'new_order', 'assigned', 'on_hold', 'ready', 'delivered', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."order_source" AS ENUM('manual', 'scanner');--> statement-breakpoint
+CREATE TYPE "public"."order_status" AS ENUM('received', 'in_production', 'on_hold', 'ready', 'delivered', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."member_role" AS ENUM('admin', 'technician', 'client');--> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"order_id" uuid,
+	"comment_id" uuid,
+	"scan_id" uuid,
+	"name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"file_key" text NOT NULL,
+	"uploaded_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "client_prices" (
+	"lab_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"service_id" uuid NOT NULL,
+	"price" numeric(12, 2) NOT NULL,
+	CONSTRAINT "client_prices_client_id_service_id_pk" PRIMARY KEY("client_id","service_id"),
+	CONSTRAINT "client_prices_price" CHECK ("client_prices"."price" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "services" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"price" numeric(12, 2) NOT NULL,
+	"priced_per" "pricing_unit" DEFAULT 'tooth' NOT NULL,
+	"lead_days" integer NOT NULL,
+	"stage_ids" uuid[] NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "services_in_lab" UNIQUE("lab_id","id"),
+	CONSTRAINT "services_price" CHECK ("services"."price" >= 0),
+	CONSTRAINT "services_lead_days" CHECK ("services"."lead_days" between 1 and 60)
+);
+--> statement-breakpoint
+CREATE TABLE "stages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"position" integer NOT NULL,
+	"default_assignee_id" uuid,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "stages_in_lab" UNIQUE("lab_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "clients" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"clinic_name" text NOT NULL,
+	"contact_name" text DEFAULT '' NOT NULL,
+	"email" text,
+	"phone" text,
+	"address" text,
+	"tax_id" text,
+	"preferences" text,
+	"credit_limit" numeric(12, 2),
+	"terms_days" integer DEFAULT 30 NOT NULL,
+	"discount_percent" numeric(5, 2) DEFAULT 0 NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "clients_in_lab" UNIQUE("lab_id","id"),
+	CONSTRAINT "clients_discount" CHECK ("clients"."discount_percent" between 0 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE "intake_keys" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key_hash" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "intake_keys_hash" UNIQUE("key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "lab_counters" (
+	"lab_id" uuid NOT NULL,
+	"series" text NOT NULL,
+	"last" integer NOT NULL,
+	CONSTRAINT "lab_counters_lab_id_series_pk" PRIMARY KEY("lab_id","series")
+);
+--> statement-breakpoint
+CREATE TABLE "labs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"currency" text NOT NULL,
+	"working_days" integer[] NOT NULL,
+	"time_zone" text NOT NULL,
+	"closed_dates" date[] DEFAULT '{}' NOT NULL,
+	"address" text,
+	"tax_id" text,
+	"tax_note" text,
+	"payment_instructions" text,
+	"device_statement" text,
+	"paper_size" "paper_size" DEFAULT 'A4' NOT NULL,
+	"logo_key" text,
+	"closed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "labs_work_some_day" CHECK (cardinality("labs"."working_days") > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "member_notifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"order_id" uuid,
+	"type" "notification_kind" NOT NULL,
+	"text" text NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"service_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	"teeth" integer[] NOT NULL,
+	"shade" text,
+	"unit_price" numeric(12, 2) NOT NULL,
+	CONSTRAINT "order_lines_qty" CHECK ("order_lines"."qty" between 1 and 32),
+	CONSTRAINT "order_lines_price" CHECK ("order_lines"."unit_price" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"client_id" uuid NOT NULL,
+	"patient_ref" text NOT NULL,
+	"status" "order_status" DEFAULT 'received' NOT NULL,
+	"stage_id" uuid,
+	"route" uuid[] NOT NULL,
+	"assignee_id" uuid,
+	"due_date" date NOT NULL,
+	"total" numeric(12, 2) NOT NULL,
+	"units" integer NOT NULL,
+	"source" "order_source" DEFAULT 'manual' NOT NULL,
+	"notes" text,
+	"rush" boolean DEFAULT false NOT NULL,
+	"dentist" text,
+	"tray" text,
+	"appointment_date" date,
+	"hold_reason" text,
+	"status_before_hold" "order_status",
+	"try_in_return_date" date,
+	"try_in_answer" text,
+	"parent_id" uuid,
+	"parent_link" text,
+	"remake_reason" text,
+	"remake_fault" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"ready_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_in_lab" UNIQUE("lab_id","id"),
+	CONSTRAINT "orders_number" UNIQUE("lab_id","number"),
+	CONSTRAINT "orders_total" CHECK ("orders"."total" >= 0),
+	CONSTRAINT "orders_stage_fits_status" CHECK ("orders"."status" = 'on_hold' or ("orders"."status" = 'in_production') = ("orders"."stage_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "stage_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"from_stage_id" uuid,
+	"to_stage_id" uuid NOT NULL,
+	"by_member_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"left_at" timestamp (3) with time zone,
+	"finished_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"deletion_requested_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "accounts_email" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"role" "member_role" NOT NULL,
+	"client_id" uuid,
+	"email" text,
+	"created_by" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_by" uuid,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "invites_code" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "logins" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"previous_refresh_hash" text,
+	"user_agent" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"refreshed_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "logins_refresh" UNIQUE("refresh_hash"),
+	CONSTRAINT "logins_previous_refresh" UNIQUE("previous_refresh_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"user_id" uuid,
+	"role" "member_role" NOT NULL,
+	"client_id" uuid,
+	"display_name" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "members_in_lab" UNIQUE("lab_id","id"),
+	CONSTRAINT "members_once_per_lab" UNIQUE("user_id","lab_id"),
+	CONSTRAINT "members_client_role" CHECK (("members"."role" = 'client') = ("members"."client_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "attempt_counts" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "remembered_replies" (
+	"member_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"sealed_body" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "remembered_replies_member_id_key_pk" PRIMARY KEY("member_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea",
+	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploader" FOREIGN KEY ("lab_id","uploaded_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_prices" ADD CONSTRAINT "client_prices_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_prices" ADD CONSTRAINT "client_prices_client" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "client_prices" ADD CONSTRAINT "client_prices_service" FOREIGN KEY ("lab_id","service_id") REFERENCES "public"."services"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stages" ADD CONSTRAINT "stages_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stages" ADD CONSTRAINT "stages_default_assignee" FOREIGN KEY ("lab_id","default_assignee_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clients" ADD CONSTRAINT "clients_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lab_counters" ADD CONSTRAINT "lab_counters_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_notifications" ADD CONSTRAINT "member_notifications_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_notifications" ADD CONSTRAINT "member_notifications_member" FOREIGN KEY ("lab_id","member_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_notifications" ADD CONSTRAINT "member_notifications_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_service" FOREIGN KEY ("lab_id","service_id") REFERENCES "public"."services"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_client" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_stage" FOREIGN KEY ("lab_id","stage_id") REFERENCES "public"."stages"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_assignee" FOREIGN KEY ("lab_id","assignee_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_parent" FOREIGN KEY ("lab_id","parent_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_events" ADD CONSTRAINT "stage_events_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_events" ADD CONSTRAINT "stage_events_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_events" ADD CONSTRAINT "stage_events_stage" FOREIGN KEY ("lab_id","to_stage_id") REFERENCES "public"."stages"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_events" ADD CONSTRAINT "stage_events_mover" FOREIGN KEY ("lab_id","by_member_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_client" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_user" FOREIGN KEY ("lab_id","used_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "logins" ADD CONSTRAINT "logins_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_accounts_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_client" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "attachments_by_order" ON "attachments" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "attachments_by_scan" ON "attachments" USING btree ("scan_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "services_name" ON "services" USING btree ("lab_id",folded("name"));--> statement-breakpoint
+CREATE UNIQUE INDEX "stages_name" ON "stages" USING btree ("lab_id",folded("name")) WHERE "stages"."deleted_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "clients_name" ON "clients" USING btree ("lab_id",folded("clinic_name"));--> statement-breakpoint
+CREATE INDEX "member_notifications_by_member" ON "member_notifications" USING btree ("member_id","id");--> statement-breakpoint
+CREATE INDEX "order_lines_by_order" ON "order_lines" USING btree ("order_id","position");--> statement-breakpoint
+CREATE INDEX "orders_by_client" ON "orders" USING btree ("client_id","number");--> statement-breakpoint
+CREATE INDEX "orders_by_due_date" ON "orders" USING btree ("lab_id","due_date","number");--> statement-breakpoint
+CREATE INDEX "orders_open" ON "orders" USING btree ("lab_id","due_date","number") WHERE "orders"."status" not in ('delivered', 'cancelled');--> statement-breakpoint
+CREATE INDEX "orders_patient_search" ON "orders" USING gin ("patient_ref" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "orders_by_parent" ON "orders" USING btree ("parent_id") WHERE "orders"."parent_id" is not null;--> statement-breakpoint
+CREATE INDEX "stage_events_by_order" ON "stage_events" USING btree ("order_id","at");--> statement-breakpoint
+CREATE INDEX "stage_events_by_end" ON "stage_events" USING btree ("lab_id","left_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "stage_events_one_open" ON "stage_events" USING btree ("order_id") WHERE "stage_events"."left_at" is null;--> statement-breakpoint
+CREATE INDEX "invites_lab" ON "invites" USING btree ("lab_id","id");--> statement-breakpoint
+CREATE INDEX "logins_member" ON "logins" USING btree ("member_id");

@@ -1,0 +1,86 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+/** Drizzle over the pool, or over the one connection of a transaction. */
+export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
+
+type Work<Result> = (db: Db) => Promise<Result>;
+
+export interface Database {
+  pool: pg.Pool;
+  db: Db;
+  /**
+   * One transaction that first waits its turn behind others with the same `turnId`, on any server.
+   * Writes use their lab's id, so two writes of one lab never interleave.
+   */
+  inTurn: <Result>(turnId: string, work: Work<Result>) => Promise<Result>;
+  /** Several reads that see the database at one moment. */
+  inSnapshot: <Result>(work: Work<Result>) => Promise<Result>;
+}
+
+const drizzleOver = (client: pg.Pool | pg.PoolClient): Db =>
+  drizzle({ client, casing: 'snake_case' });
+
+export function connectDatabase(
+  connectionString: string,
+  onLostConnection: (error: Error) => void,
+): Database {
+  const pool = new pg.Pool({
+    connectionString,
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    statement_timeout: 60_000,
+    keepAlive: true,
+  });
+  // A lost connection is reported on the client, and again on the pool if it was idle.
+  pool.on('connect', (client) => client.on('error', onLostConnection));
+  pool.on('error', () => undefined);
+
+  // One Drizzle per connection, so that prepared statements are built once for each.
+  const drizzles = new WeakMap<pg.PoolClient, Db>();
+
+  async function transact<Result>(opening: string, work: Work<Result>): Promise<Result> {
+    const client = await pool.connect();
+    const db = drizzles.get(client) ?? drizzleOver(client);
+    drizzles.set(client, db);
+    let broken = false;
+    try {
+      await client.query(opening);
+      const result = await work(db);
+      const { command } = await client.query('commit');
+      // After a failed statement PostgreSQL answers a commit by rolling back, without an error.
+      if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => (broken = true));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  return {
+    pool,
+    db: drizzleOver(pool),
+    inTurn: (turnId, work) =>
+      transact(
+        `begin; select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(turnId)}, 0))`,
+        work,
+      ),
+    inSnapshot: (work) => transact('begin isolation level repeatable read read only', work),
+  };
+}
+
+/** A hot query that Drizzle builds once and PostgreSQL plans once. `name` must be unique. */
+export function statement<Prepared>(
+  name: string,
+  build: (db: Db) => { prepare: (name: string) => Prepared },
+): (db: Db) => Prepared {
+  const built = new WeakMap<Db, Prepared>();
+  return (db) => {
+    const prepared = built.get(db) ?? build(db).prepare(name);
+    built.set(db, prepared);
+    return prepared;
+  };
+}

@@ -1,0 +1,136 @@
+import { orderSources, orderStatuses } from '@pontiva/domain/vocabulary';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { dayColumn, idColumn, instantColumn, moneyColumn, withinLab } from '../columns';
+import { services, stages } from './catalogue';
+import { clients } from './clients';
+import { labColumn } from './labs';
+import { members } from './people';
+
+export const orderStatus = pgEnum('order_status', orderStatuses);
+export const orderSource = pgEnum('order_source', orderSources);
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: idColumn(),
+    labId: labColumn(),
+    number: integer().notNull(),
+    clientId: uuid().notNull(),
+    patientRef: text().notNull(),
+    status: orderStatus().notNull().default('received'),
+    stageId: uuid(),
+    /** The stages that it passes, copied from its services when its lines are saved. */
+    route: uuid().array().notNull(),
+    assigneeId: uuid(),
+    dueDate: dayColumn().notNull(),
+    total: moneyColumn().notNull(),
+    /** The sum of its lines' quantities. Zero means that it still needs its details. */
+    units: integer().notNull(),
+    source: orderSource().notNull().default('manual'),
+    notes: text(),
+    rush: boolean().notNull().default(false),
+    dentist: text(),
+    tray: text(),
+    appointmentDate: dayColumn(),
+    holdReason: text(),
+    statusBeforeHold: orderStatus(),
+    /** Set while it is held for a try-in at the clinic. */
+    tryInReturnDate: dayColumn(),
+    tryInAnswer: text({ enum: ['approved', 'needs_changes'] }),
+    /** The order that it was split from, or remakes. */
+    parentId: uuid(),
+    parentLink: text({ enum: ['split', 'remake'] }),
+    remakeReason: text(),
+    remakeFault: text({ enum: ['lab', 'clinic', 'other'] }),
+    version: integer().notNull().default(1),
+    createdBy: uuid(),
+    createdAt: instantColumn().notNull(),
+    updatedAt: instantColumn().notNull(),
+    readyAt: instantColumn(),
+    deliveredAt: instantColumn(),
+  },
+  (order) => [
+    unique('orders_in_lab').on(order.labId, order.id),
+    unique('orders_number').on(order.labId, order.number),
+    index('orders_by_client').on(order.clientId, order.number),
+    index('orders_by_due_date').on(order.labId, order.dueDate, order.number),
+    index('orders_open')
+      .on(order.labId, order.dueDate, order.number)
+      .where(sql`${order.status} not in ('delivered', 'cancelled')`),
+    index('orders_patient_search').using('gin', order.patientRef.op('gin_trgm_ops')),
+    index('orders_by_parent')
+      .on(order.parentId)
+      .where(sql`${order.parentId} is not null`),
+    withinLab('orders_client', order, order.clientId, clients),
+    withinLab('orders_stage', order, order.stageId, stages),
+    withinLab('orders_assignee', order, order.assigneeId, members),
+    withinLab('orders_maker', order, order.createdBy, members),
+    withinLab('orders_parent', order, order.parentId, order),
+    check('orders_total', sql`${order.total} >= 0`),
+    check(
+      'orders_stage_fits_status',
+      sql`${order.status} = 'on_hold' or (${order.status} = 'in_production') = (${order.stageId} is not null)`,
+    ),
+  ],
+);
+
+export const orderLines = pgTable(
+  'order_lines',
+  {
+    id: idColumn(),
+    labId: labColumn(),
+    orderId: uuid().notNull(),
+    position: integer().notNull(),
+    serviceId: uuid().notNull(),
+    qty: integer().notNull(),
+    teeth: integer().array().notNull(),
+    shade: text(),
+    unitPrice: moneyColumn().notNull(),
+  },
+  (line) => [
+    index('order_lines_by_order').on(line.orderId, line.position),
+    withinLab('order_lines_order', line, line.orderId, orders),
+    withinLab('order_lines_service', line, line.serviceId, services),
+    check('order_lines_qty', sql`${line.qty} between 1 and 32`),
+    check('order_lines_price', sql`${line.unitPrice} >= 0`),
+  ],
+);
+
+/** One stay of an order in a stage. */
+export const stageEvents = pgTable(
+  'stage_events',
+  {
+    id: idColumn(),
+    labId: labColumn(),
+    orderId: uuid().notNull(),
+    fromStageId: uuid(),
+    toStageId: uuid().notNull(),
+    byMemberId: uuid().notNull(),
+    at: instantColumn().notNull(),
+    leftAt: instantColumn(),
+    /** Who is credited with the work: the assignee when it left, else whoever moved it on. */
+    finishedBy: uuid(),
+  },
+  (event) => [
+    index('stage_events_by_order').on(event.orderId, event.at),
+    index('stage_events_by_end').on(event.labId, event.leftAt),
+    uniqueIndex('stage_events_one_open')
+      .on(event.orderId)
+      .where(sql`${event.leftAt} is null`),
+    withinLab('stage_events_order', event, event.orderId, orders),
+    withinLab('stage_events_stage', event, event.toStageId, stages),
+    withinLab('stage_events_mover', event, event.byMemberId, members),
+  ],
+);

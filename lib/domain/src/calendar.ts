@@ -1,0 +1,79 @@
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { addMonths } from 'date-fns/addMonths';
+
+/** A calendar date, "YYYY-MM-DD". Such strings sort and compare in date order. */
+export type Day = string;
+
+export interface WorkingCalendar {
+  /** 0 is Sunday. */
+  workingDays: readonly number[];
+  closedDates: readonly Day[];
+}
+
+export const minuteMs = 60_000;
+export const hourMs = 60 * minuteMs;
+export const dayMs = 24 * hourMs;
+
+// Arithmetic happens at midnight UTC, where every day has 24 hours whatever the machine's zone.
+const dayOf = (milliseconds: number): Day => new Date(milliseconds).toISOString().slice(0, 10);
+
+/** The date that a wall calendar in `timeZone` shows at `instant`. */
+export function dayAt(instant: Date, timeZone: string): Day {
+  return dayOf(instant.getTime() + tzOffset(timeZone, instant) * minuteMs);
+}
+
+export function hourAt(instant: Date, timeZone: string): number {
+  return new TZDate(instant, timeZone).getHours();
+}
+
+/** The instant at which clocks in `timeZone` show `hour` on `day`. */
+export function instantOn(day: Day, timeZone: string, hour = 0): Date {
+  const date = new Date(day);
+  return new Date(
+    new TZDate(
+      date.getUTCFullYear(),
+      date.getUTCMonth(),
+      date.getUTCDate(),
+      hour,
+      timeZone,
+    ).getTime(),
+  );
+}
+
+export function daysAfter(day: Day, count: number): Day {
+  return dayOf(Date.parse(day) + count * dayMs);
+}
+
+/** Positive when `to` is later. */
+export function daysFromTo(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / dayMs;
+}
+
+/** Keeps the day of the month, or takes the last day of a shorter month. */
+export function monthsAfter(day: Day, count: number): Day {
+  return dayOf(addMonths(new TZDate(Date.parse(day), 'UTC'), count).getTime());
+}
+
+export function monthOpens(day: Day): Day {
+  return `${day.slice(0, 7)}-01`;
+}
+
+export function monthCloses(day: Day): Day {
+  return daysAfter(monthsAfter(monthOpens(day), 1), -1);
+}
+
+export function isWorkingDay(day: Day, calendar: WorkingCalendar): boolean {
+  return (
+    calendar.workingDays.includes(new Date(day).getUTCDay()) && !calendar.closedDates.includes(day)
+  );
+}
+
+/** The `count`th working day after `day`, or before it when `count` is negative. */
+export function workingDaysAfter(day: Day, count: number, calendar: WorkingCalendar): Day {
+  let reached = day;
+  for (let left = Math.abs(count); left > 0;) {
+    reached = daysAfter(reached, Math.sign(count));
+    if (isWorkingDay(reached, calendar)) left -= 1;
+  }
+  return reached;
+}

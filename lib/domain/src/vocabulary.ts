@@ -1,0 +1,45 @@
+export const memberRoles = ['admin', 'technician', 'client'] as const;
+export type Role = (typeof memberRoles)[number];
+
+export const orderStatuses = [
+  'received',
+  'in_production',
+  'on_hold',
+  'ready',
+  'delivered',
+  'cancelled',
+] as const;
+export type OrderStatus = (typeof orderStatuses)[number];
+
+/** Orders that can still be late: the lab has work left on them. */
+export const unfinishedStatuses = ['received', 'in_production', 'on_hold'] as const;
+export const openStatuses = [...unfinishedStatuses, 'ready'] as const;
+
+export const orderSources = ['manual', 'scanner'] as const;
+
+export const pricingUnits = ['tooth', 'arch', 'item'] as const;
+export type PricingUnit = (typeof pricingUnits)[number];
+
+export const entryKinds = ['receivable', 'payable'] as const;
+export type EntryKind = (typeof entryKinds)[number];
+
+export const entryStatuses = ['open', 'partial', 'paid', 'void'] as const;
+export type EntryStatus = (typeof entryStatuses)[number];
+
+export const notificationTypes = [
+  'stage_changed',
+  'comment',
+  'due_soon',
+  'overdue',
+  'scan_received',
+  'payment_due',
+  'new_order',
+  'assigned',
+  'on_hold',
+  'ready',
+  'delivered',
+  'cancelled',
+] as const;
+export type NotificationKind = (typeof notificationTypes)[number];
+
+export const paperSizes = ['A4', 'LETTER'] as const;
