@@ -50,11 +50,8 @@ export const problemDetails = z
     status: z.int(),
     code: z.string(),
     detail: z.string(),
-    errors: z
-      .record(z.string(), z.string())
-      .optional()
-      .meta({
-        description: 'A message for each field at fault, by its path, such as lines.0.qty.',
-      }),
+    errors: z.record(z.string(), z.string()).optional().meta({
+      description: 'A message for each field at fault, by its path, such as lines.0.qty.',
+    }),
   })
   .meta({ id: 'ProblemDetails' });

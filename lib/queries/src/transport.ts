@@ -10,8 +10,8 @@ export const sendRequest = async <Result>(
   config: AxiosRequestConfig,
   options?: AxiosRequestConfig,
 ): Promise<Result> => {
-  const response = await transport.request<Result>(axios.mergeConfig(config, options ?? {}));
-  return response.data;
+  const headers = { ...config.headers, ...options?.headers };
+  return (await transport.request<Result>({ ...config, ...options, headers })).data;
 };
 
 /** Orval looks for this name to type each hook's error. */

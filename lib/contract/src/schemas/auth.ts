@@ -12,12 +12,9 @@ export const currentPassword = z
   .max(128, 'Use at most 128 characters.');
 
 export const cookieChoice = {
-  refreshCookie: z
-    .boolean()
-    .optional()
-    .meta({
-      description: 'Set the refresh token as an HttpOnly cookie and leave it out of the body.',
-    }),
+  refreshCookie: z.boolean().optional().meta({
+    description: 'Set the refresh token as an HttpOnly cookie and leave it out of the body.',
+  }),
 };
 
 export const identityView = z.object({ member: memberView, lab: labView }).meta({ id: 'Identity' });

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useIsOnline } from '@/lib/connection';
+import { askToDiscard } from '@/lib/feedback';
+import { useIsWide } from '@/lib/theme';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Flex';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import type { SheetOptions } from '../ui/SheetFrame';
+import type { Submission } from './use-api-form';
+
+interface SheetFormOptions extends Omit<SheetOptions, 'footer'> {
+  form: Submission;
+  submitLabel: string;
+  destructive?: boolean;
+}
+
+/** Why a form was not saved, when no field is at fault. Keep it next to the submit button. */
+export function FormFailure({ form }: { form: Submission }): ReactNode {
+  return form.failure ? <Notice tone="alarm" text={form.failure} /> : null;
+}
+
+/** A form in a sheet. Closing it asks before dropping what was typed. */
+export function SheetForm({
+  form,
+  submitLabel,
+  destructive,
+  onClose,
+  ...sheet
+}: SheetFormOptions): ReactNode {
+  const [wide, online] = [useIsWide(), useIsOnline()];
+  async function leave(): Promise<void> {
+    if (!form.unsaved || (await askToDiscard())) onClose();
+  }
+  const footer = (
+    <Column grow>
+      {online ? (
+        <FormFailure form={form} />
+      ) : (
+        <Notice icon="cloud-offline-outline" text="This can be saved once you reconnect." />
+      )}
+      <Row justify="flex-end">
+        {wide && <Button kind="outlined" label="Cancel" onPress={() => void leave()} />}
+        <Button
+          grow={!wide}
+          kind={destructive ? 'danger' : 'primary'}
+          label={submitLabel}
+          busy={form.sending}
+          disabled={!online}
+          onPress={form.submit}
+        />
+      </Row>
+    </Column>
+  );
+  return <Sheet {...sheet} onClose={() => void leave()} footer={footer} />;
+}

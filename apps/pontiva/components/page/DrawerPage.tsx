@@ -1,0 +1,98 @@
+import { useIsFocused, type Href } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { gutter } from '@/constants/tokens';
+import { goBackOr } from '@/lib/navigation';
+import { themedStyles, useIsWide } from '@/lib/theme';
+import { useKeyShortcut } from '@/lib/use-key-shortcut';
+import { AppText, Heading } from '../ui/AppText';
+import { IconButton } from '../ui/Button';
+import { Column, Row } from '../ui/Flex';
+import { Page, usePageStyles, type PageOptions } from './Page';
+import { useWindowTitle } from './use-window-title';
+
+interface DrawerPageOptions extends Omit<PageOptions, 'scrolls' | 'narrow'> {
+  parent: Href;
+  /** Beside the title, on wide screens only. */
+  badges?: ReactNode;
+  width?: number;
+}
+
+const useStyles = themedStyles((palette) => ({
+  beside: { flex: 1 },
+  drawer: {
+    maxWidth: '100%',
+    backgroundColor: palette.page,
+    borderLeftWidth: 1,
+    borderColor: palette.line,
+    boxShadow: `-8px 0 24px ${palette.shadow}`,
+  },
+  head: {
+    minHeight: 80,
+    paddingLeft: 20,
+    paddingRight: 8,
+    paddingVertical: 12,
+    backgroundColor: palette.card,
+    borderBottomWidth: 1,
+    borderColor: palette.line,
+  },
+  content: { paddingHorizontal: 20, paddingVertical: gutter, gap: 12 },
+}));
+
+/** A record with its own address: a drawer over the list on wide screens, a whole page on phones. */
+export function DrawerPage(options: DrawerPageOptions): ReactNode {
+  return useIsWide() ? <Drawer {...options} /> : <Page {...options} />;
+}
+
+function Drawer({
+  title,
+  subtitle,
+  parent,
+  badges,
+  actions,
+  footer,
+  scrollRef,
+  width = 800,
+  children,
+}: DrawerPageOptions): ReactNode {
+  const [styles, page] = [useStyles(), usePageStyles()];
+  const panel = useRef<View>(null);
+  const close = (): void => goBackOr(parent);
+  useWindowTitle(title);
+  useKeyShortcut('Escape', close, useIsFocused());
+  // The keyboard continues in the drawer, not in the list behind it.
+  useEffect(() => panel.current?.focus(), []);
+
+  return (
+    <Row grow gap={0} align="stretch">
+      <View
+        style={styles.beside}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={close}
+      />
+      <View ref={panel} tabIndex={-1} style={[styles.drawer, { width }]}>
+        <Row style={styles.head}>
+          <Column gap={2} grow>
+            <Row wrap>
+              <Heading level={1}>{title}</Heading>
+              {badges}
+            </Row>
+            {subtitle ? <AppText paint="softInk">{subtitle}</AppText> : null}
+          </Column>
+          {actions}
+          <IconButton label="Close" icon="close" paint="softInk" onPress={close} />
+        </Row>
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          style={page.scroller}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <Row style={page.foot}>{footer}</Row> : null}
+      </View>
+    </Row>
+  );
+}

@@ -1,0 +1,115 @@
+import type { Href } from 'expo-router';
+import { createContext, use, type ReactNode, type Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+import { corner, gutter, wideGutter } from '@/constants/tokens';
+import { goBackOr } from '@/lib/navigation';
+import { themedStyles, useIsWide } from '@/lib/theme';
+import { AppText, Heading } from '../ui/AppText';
+import { IconButton } from '../ui/Button';
+import { Column, Row } from '../ui/Flex';
+import { useWindowTitle } from './use-window-title';
+
+/** What the shell adds to every page on a phone, where it has no top bar of its own. */
+export const PhoneChrome = createContext<{ bell?: ReactNode; banner?: ReactNode }>({});
+
+export interface PageOptions {
+  title: string;
+  subtitle?: string;
+  /** Shows a Back arrow, which leads here if there is no earlier screen. */
+  parent?: Href;
+  /** In place of the Back arrow. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+  /** Pinned to the bottom, under the thumb. */
+  footer?: ReactNode;
+  /** False when the content scrolls and pads itself, as a RecordList does. */
+  scrolls?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Keeps forms and settings at a readable width. */
+  narrow?: boolean;
+  children: ReactNode;
+}
+
+export const usePageStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  head: { paddingLeft: gutter, paddingRight: 8, paddingTop: 12, paddingBottom: 8, minHeight: 64 },
+  headAfterButton: { paddingLeft: 4 },
+  wideHead: { paddingHorizontal: wideGutter, paddingTop: 20, paddingBottom: 12, minHeight: 76 },
+  content: { padding: gutter, paddingTop: 4, gap: 12 },
+  wideContent: { padding: wideGutter, paddingTop: 4, gap: 16 },
+  narrow: { maxWidth: 800 },
+  scroller: { outlineOffset: -2, borderRadius: corner.badge },
+  foot: {
+    paddingHorizontal: gutter,
+    paddingVertical: 12,
+    backgroundColor: palette.card,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+  },
+}));
+
+/** The frame of every screen behind sign-in. */
+export function Page({
+  title,
+  subtitle,
+  parent,
+  leading,
+  actions,
+  footer,
+  scrolls = true,
+  scrollRef,
+  narrow,
+  children,
+}: PageOptions): ReactNode {
+  const [styles, wide, { bell, banner }] = [usePageStyles(), useIsWide(), use(PhoneChrome)];
+  useWindowTitle(title);
+  const way =
+    leading ??
+    (parent && <IconButton label="Back" icon="chevron-back" onPress={() => goBackOr(parent)} />);
+  return (
+    <View style={styles.page}>
+      <Row
+        gap={wide ? 8 : 0}
+        style={[
+          wide ? styles.wideHead : styles.head,
+          Boolean(way) && styles.headAfterButton,
+          narrow && wide && styles.narrow,
+        ]}
+      >
+        {way}
+        <Column gap={0} grow>
+          <Heading level={1} numberOfLines={2}>
+            {title}
+          </Heading>
+          {subtitle ? (
+            <AppText variant={wide ? 'body' : 'caption'} paint="softInk" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Column>
+        {actions}
+        {!way && bell}
+      </Row>
+      {banner}
+      {scrolls ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          style={styles.scroller}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            wide ? styles.wideContent : styles.content,
+            narrow && wide && styles.narrow,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <Column gap={0} grow>
+          {children}
+        </Column>
+      )}
+      {footer ? <Row style={styles.foot}>{footer}</Row> : null}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { corner, gutter } from '@/constants/tokens';
+import { themedStyles } from '@/lib/theme';
+import { Heading } from './AppText';
+import { Row } from './Flex';
+import { Tappable } from './Tappable';
+
+interface CardOptions {
+  title?: string;
+  /** Sits opposite the title. */
+  action?: ReactNode;
+  /** Makes the whole card one button, so it must hold no other. */
+  onPress?: () => void;
+  /** Outlines it in red, as a late order is. */
+  alarming?: boolean;
+  /** For rows that run from edge to edge. */
+  flush?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    backgroundColor: palette.card,
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: palette.line,
+    padding: gutter,
+    gap: 12,
+    boxShadow: `0 1px 3px -1px ${palette.shadow}`,
+  },
+  alarming: { borderColor: palette.alarmLine },
+  flush: { padding: 0, gap: 0, overflow: 'hidden' },
+  flushHead: { padding: gutter },
+  // The action keeps its full touch target without making the title's row taller.
+  action: { marginVertical: -12, flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+}));
+
+export function Card({
+  title,
+  action,
+  onPress,
+  alarming,
+  flush,
+  style,
+  children,
+}: CardOptions): ReactNode {
+  const styles = useStyles();
+  const look = [styles.card, alarming && styles.alarming, flush && styles.flush, style];
+  if (onPress)
+    return (
+      <Tappable onPress={onPress} style={look}>
+        {children}
+      </Tappable>
+    );
+  return (
+    <View role={title ? 'region' : undefined} aria-label={title} style={look}>
+      {title !== undefined && (
+        <Row justify="space-between" style={flush && styles.flushHead}>
+          <Heading>{title}</Heading>
+          <View style={styles.action}>{action}</View>
+        </Row>
+      )}
+      {children}
+    </View>
+  );
+}

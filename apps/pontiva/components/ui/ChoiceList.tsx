@@ -1,0 +1,149 @@
+import { useId, useRef, useState, type ReactNode } from 'react';
+import { FlatList, Platform, View } from 'react-native';
+import { corner, touchTarget } from '@/constants/tokens';
+import { themedStyles, useIsWide } from '@/lib/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { TextBox } from './TextBox';
+
+export interface Choice<Value extends string = string> {
+  value: Value;
+  label: string;
+  /** Shown faintly after the label, such as a price. */
+  detail?: string;
+}
+
+export interface ChoiceListOptions<Value extends string> {
+  label: string;
+  choices: readonly Choice<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** Offers whatever is typed as a choice too. */
+  acceptsTyped?: boolean;
+}
+
+const plain = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+
+/** The choices that hold the typed words, whatever their case and accents. An exact match leads. */
+export function choicesMatching<Value extends string>(
+  { choices, acceptsTyped }: ChoiceListOptions<Value>,
+  typed: string,
+): Choice<Value>[] {
+  const words = plain(typed);
+  const exact = choices.filter(({ label }) => plain(label) === words);
+  const partial = choices.filter(
+    ({ label }) => plain(label) !== words && plain(label).includes(words),
+  );
+  const own =
+    acceptsTyped && words && exact.length === 0
+      ? [{ value: typed.trim() as Value, label: typed.trim(), detail: 'as typed' }]
+      : [];
+  return [...exact, ...partial, ...own];
+}
+
+const useStyles = themedStyles((palette) => ({
+  frame: { flexShrink: 1, padding: 8, paddingTop: 0, gap: 8 },
+  list: { maxHeight: touchTarget * 7.5 },
+  choice: {
+    minHeight: touchTarget,
+    paddingHorizontal: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    borderRadius: corner.badge,
+  },
+  active: { backgroundColor: palette.inset },
+}));
+
+const fewChoices = 7;
+
+/** A searchable list. Arrow keys move through it and Enter chooses. */
+export function ChoiceList<Value extends string>(options: ChoiceListOptions<Value>): ReactNode {
+  const { label, choices, value, onChange, acceptsTyped } = options;
+  const [styles, wide, id] = [useStyles(), useIsWide(), useId()];
+  const list = useRef<FlatList<Choice<Value>>>(null);
+  const [typed, setTyped] = useState('');
+  const [active, setActive] = useState(0);
+  const matching = choicesMatching(options, typed);
+
+  function step(key: string): void {
+    if (key !== 'ArrowDown' && key !== 'ArrowUp') return;
+    const next = Math.max(
+      0,
+      Math.min(matching.length - 1, active + (key === 'ArrowDown' ? 1 : -1)),
+    );
+    setActive(next);
+    list.current?.scrollToOffset({ offset: (next - 3) * touchTarget, animated: false });
+  }
+
+  return (
+    <View style={styles.frame}>
+      {(wide || acceptsTyped || choices.length > fewChoices) && (
+        <TextBox
+          hideLabel
+          label="Search the list"
+          placeholder="Search"
+          role="combobox"
+          aria-expanded
+          aria-controls={id}
+          aria-activedescendant={matching[active] && `${id}-${active}`}
+          autoFocus={wide}
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={typed}
+          onChangeText={(words) => {
+            setTyped(words);
+            setActive(0);
+          }}
+          onKeyPress={({ nativeEvent }) => step(nativeEvent.key)}
+          onSubmitEditing={() => matching[active] && onChange(matching[active].value)}
+          leading={<Icon name="search-outline" size={18} paint="softInk" />}
+        />
+      )}
+      {matching.length === 0 && (
+        <AppText paint="softInk" centred>
+          {typed ? 'Nothing matches.' : 'There is nothing to choose yet.'}
+        </AppText>
+      )}
+      <FlatList
+        ref={list}
+        id={id}
+        // Only browsers know the listbox role.
+        role={Platform.select({ web: 'listbox' as 'list', default: 'list' })}
+        aria-label={label}
+        data={matching}
+        extraData={active}
+        initialNumToRender={50}
+        keyExtractor={(choice) => choice.value}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        renderItem={({ item, index }) => (
+          <Tappable
+            role="option"
+            id={`${id}-${index}`}
+            aria-selected={item.value === value}
+            tabIndex={wide ? -1 : 0}
+            onPress={() => onChange(item.value)}
+            style={[styles.choice, wide && index === active && styles.active]}
+          >
+            <AppText grow variant={item.value === value ? 'strong' : 'body'}>
+              {item.label}
+            </AppText>
+            {item.detail ? (
+              <AppText variant="caption" paint="softInk">
+                {item.detail}
+              </AppText>
+            ) : null}
+            {item.value === value && <Icon name="checkmark" size={18} paint="brand" />}
+          </Tappable>
+        )}
+      />
+    </View>
+  );
+}

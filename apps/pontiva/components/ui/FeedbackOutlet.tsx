@@ -1,0 +1,121 @@
+import { useEffect, useId, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { palettes } from '@/constants/palette';
+import { corner, gutter, sidebarWidth, wideGutter } from '@/constants/tokens';
+import { dropToast, useFeedback } from '@/lib/feedback';
+import { SchemeContext, useIsWide } from '@/lib/theme';
+import { AppText } from './AppText';
+import { Button, IconButton } from './Button';
+import { Row } from './Flex';
+import { Icon } from './Icon';
+import { SheetFrame } from './SheetFrame';
+
+const clearOfBottomBar = 84;
+
+function Toasts(): ReactNode {
+  const [toasts, wide, insets] = [
+    useFeedback((feedback) => feedback.toasts),
+    useIsWide(),
+    useSafeAreaInsets(),
+  ];
+  return (
+    <SchemeContext value="dark">
+      <View
+        role="status"
+        aria-live="polite"
+        style={[
+          styles.toasts,
+          wide ? styles.besideSidebar : { bottom: insets.bottom + clearOfBottomBar },
+        ]}
+      >
+        {toasts.map(({ id, text, failed, action }) => (
+          <Row key={id} style={styles.toast}>
+            {failed && <Icon name="alert-circle" paint="alarm" />}
+            <AppText grow style={styles.words}>
+              {text}
+            </AppText>
+            {action && (
+              <Button
+                kind="plain"
+                label={action.label}
+                onPress={() => {
+                  dropToast(id);
+                  action.onPress();
+                }}
+              />
+            )}
+            <IconButton
+              label="Dismiss"
+              icon="close"
+              size={18}
+              paint="softInk"
+              onPress={() => dropToast(id)}
+            />
+          </Row>
+        ))}
+      </View>
+    </SchemeContext>
+  );
+}
+
+function OpenQuestion(): ReactNode {
+  const [question, wide] = [useFeedback((feedback) => feedback.question), useIsWide()];
+  if (!question) return null;
+  const { title, text, yes, no = 'Not now', destructive, answer } = question;
+  const buttons = (
+    <>
+      <Button grow={!wide} kind="outlined" label={no} onPress={() => answer(false)} />
+      <Button
+        grow={!wide}
+        kind={destructive ? 'danger' : 'primary'}
+        label={yes}
+        onPress={() => answer(true)}
+      />
+    </>
+  );
+  return (
+    <SheetFrame title={title} width={420} onClose={() => answer(false)} footer={buttons}>
+      <AppText>{text}</AppText>
+    </SheetFrame>
+  );
+}
+
+const useOutlets = create<{ mounted: string[] }>(() => ({ mounted: [] }));
+
+/** Where toasts and questions appear. Only the newest outlet shows them, so no sheet covers them. */
+export function FeedbackOutlet(): ReactNode {
+  const id = useId();
+  useEffect(() => {
+    useOutlets.setState(({ mounted }) => ({ mounted: [...mounted, id] }));
+    return () =>
+      useOutlets.setState(({ mounted }) => ({ mounted: mounted.filter((other) => other !== id) }));
+  }, [id]);
+  if (!useOutlets(({ mounted }) => mounted.at(-1) === id)) return null;
+  return (
+    <>
+      <Toasts />
+      <OpenQuestion />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toasts: {
+    position: 'absolute',
+    left: gutter,
+    right: gutter,
+    maxWidth: 440,
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  besideSidebar: { left: sidebarWidth + wideGutter, bottom: wideGutter },
+  toast: {
+    paddingLeft: gutter,
+    borderRadius: corner.field,
+    backgroundColor: palettes.dark.inset,
+    boxShadow: `0 6px 20px ${palettes.light.shadow}`,
+  },
+  words: { paddingVertical: 12 },
+});

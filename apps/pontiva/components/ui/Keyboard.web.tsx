@@ -1,0 +1,2 @@
+// The browser resizes the page for its keyboard.
+export { View as AboveKeyboard } from 'react-native';

@@ -1,0 +1,144 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { corner, gutter, touchTarget, wideGutter } from '@/constants/tokens';
+import { themedStyles, useIsWide } from '@/lib/theme';
+import { Column } from './Flex';
+import { Placeholder, Unloaded, type PlaceholderOptions, type Reading } from './Placeholder';
+import { TableHeadings, TableLine, type Sorting, type TableColumn } from './Table';
+
+/** A generated infinite hook's result, or any read of a whole list. */
+export interface ListReading<Item> extends Reading<{ pages: { items: Item[] }[] } | Item[]> {
+  hasNextPage?: boolean;
+  fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
+}
+
+export const itemsOf = <Item,>(data: ListReading<Item>['data']): Item[] =>
+  Array.isArray(data) ? data : (data?.pages.flatMap((page) => page.items) ?? []);
+
+interface RecordListOptions<Item> {
+  query: ListReading<Item>;
+  keyOf: (item: Item) => string;
+  /** The record on a phone, and everywhere if there are no columns. */
+  card: (item: Item) => ReactElement;
+  columns?: TableColumn<Item>[];
+  /** What pressing a table row does. */
+  onOpen?: (item: Item) => void;
+  sorting?: Sorting;
+  isMarked?: (item: Item) => boolean;
+  /** One icon-sized control at either end of a table row. */
+  before?: (item: Item) => ReactNode;
+  after?: (item: Item) => ReactNode;
+  beforeHeadings?: ReactNode;
+  /** Search, filters and totals. On a phone they scroll away with the list. */
+  header?: ReactNode;
+  empty: PlaceholderOptions;
+}
+
+const useStyles = themedStyles((palette) => ({
+  cards: { paddingHorizontal: gutter, paddingBottom: gutter },
+  card: { paddingBottom: 8 },
+  wide: { paddingHorizontal: wideGutter, paddingBottom: wideGutter },
+  table: {
+    flex: 1,
+    backgroundColor: palette.card,
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: palette.line,
+    overflow: 'hidden',
+  },
+  end: { width: touchTarget },
+  start: { width: touchTarget, marginRight: -gutter, zIndex: 1 },
+}));
+
+/**
+ * The one list scaffold: a table on wide screens and cards on phones, with paging, pull to
+ * refresh, and the loading, empty, error and forbidden states. It fills a Page with `scrolls={false}`.
+ */
+export function RecordList<Item>({
+  query,
+  keyOf,
+  card,
+  columns,
+  onOpen,
+  sorting,
+  isMarked,
+  before,
+  after,
+  beforeHeadings,
+  header,
+  empty,
+}: RecordListOptions<Item>): ReactNode {
+  const [styles, wide] = [useStyles(), useIsWide()];
+  const [pulled, setPulled] = useState(false);
+  const items = useMemo(() => itemsOf(query.data), [query.data]);
+  const nothing =
+    query.data === undefined ? <Unloaded query={query} /> : <Placeholder {...empty} />;
+  const more =
+    query.error || query.isPaused ? (
+      <Unloaded query={query} />
+    ) : (
+      <ActivityIndicator aria-label="Loading more" style={{ margin: gutter }} />
+    );
+  const paged = {
+    data: items,
+    keyExtractor: keyOf,
+    onEndReached: () => query.hasNextPage && void query.fetchNextPage?.({ cancelRefetch: false }),
+    onEndReachedThreshold: 1,
+    ListFooterComponent: query.hasNextPage ? more : null,
+    maintainVisibleContentPosition: { disabled: true },
+  };
+
+  if (!wide || !columns) {
+    return (
+      <FlashList
+        {...paged}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={wide ? styles.wide : styles.cards}
+        ListHeaderComponent={
+          <Column gap={8} style={styles.card}>
+            {header}
+          </Column>
+        }
+        ListEmptyComponent={nothing}
+        refreshing={pulled}
+        onRefresh={() => {
+          setPulled(!query.isPaused);
+          void query.refetch().finally(() => setPulled(false));
+        }}
+        renderItem={({ item }) => <View style={styles.card}>{card(item)}</View>}
+      />
+    );
+  }
+
+  return (
+    <Column grow style={styles.wide}>
+      {header}
+      <View style={styles.table}>
+        <TableHeadings
+          columns={columns}
+          sorting={sorting}
+          before={before && <View style={styles.start}>{beforeHeadings}</View>}
+          after={after && <View style={styles.end} />}
+        />
+        {items.length === 0 ? (
+          <ScrollView contentContainerStyle={{ padding: gutter }}>{nothing}</ScrollView>
+        ) : (
+          <FlashList
+            {...paged}
+            renderItem={({ item }) => (
+              <TableLine
+                columns={columns}
+                item={item}
+                marked={isMarked?.(item)}
+                onPress={onOpen && (() => onOpen(item))}
+                before={before && <View style={styles.start}>{before(item)}</View>}
+                after={after && <View style={styles.end}>{after(item)}</View>}
+              />
+            )}
+          />
+        )}
+      </View>
+    </Column>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { corner, gutter } from '@/constants/tokens';
+import { themedStyles } from '@/lib/theme';
+import { AppText } from './AppText';
+import { Column, Row } from './Flex';
+import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
+
+interface ItemRowOptions {
+  title: string;
+  caption?: string;
+  icon?: Glyph;
+  /** In place of an icon, such as an avatar. */
+  leading?: ReactNode;
+  /** Must hold no button when the row itself can be pressed. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+const useStyles = themedStyles((palette) => ({
+  // The first row's line hides under the card's own edge.
+  row: {
+    minHeight: 56,
+    paddingHorizontal: gutter,
+    paddingVertical: 8,
+    marginTop: -1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    borderTopWidth: 1,
+    borderColor: palette.faintLine,
+    outlineOffset: -3,
+  },
+  tile: {
+    width: 40,
+    height: 40,
+    borderRadius: corner.field,
+    backgroundColor: palette.brandWash,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));
+
+/** One line of a short list inside a flush card, such as a setting. */
+export function ItemRow({
+  title,
+  caption,
+  icon,
+  leading,
+  trailing,
+  onPress,
+}: ItemRowOptions): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon ? (
+        <View style={styles.tile}>
+          <Icon name={icon} paint="brand" />
+        </View>
+      ) : (
+        leading
+      )}
+      <Column gap={0} grow>
+        <AppText variant="strong">{title}</AppText>
+        {caption ? (
+          <AppText variant="caption" paint="softInk">
+            {caption}
+          </AppText>
+        ) : null}
+      </Column>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Tappable onPress={onPress} style={styles.row}>
+      {content}
+      <Icon name="chevron-forward" size={18} paint="softInk" />
+    </Tappable>
+  );
+}
+
+/** A label and its value on one line. Without a value it shows nothing. */
+export function Fact({ label, value }: { label: string; value: ReactNode }): ReactNode {
+  if (value === null || value === undefined || value === '') return null;
+  return (
+    <Row justify="space-between" align="flex-start" gap={16}>
+      <AppText paint="softInk" style={{ flexShrink: 0 }}>
+        {label}
+      </AppText>
+      {typeof value === 'object' ? (
+        value
+      ) : (
+        <AppText selectable style={{ textAlign: 'right' }}>
+          {value}
+        </AppText>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { corner, touchTarget } from '@/constants/tokens';
+import { themedStyles, useIsWide } from '@/lib/theme';
+import { AppText } from './AppText';
+import type { Choice } from './ChoiceList';
+import { Tappable } from './Tappable';
+
+interface SegmentsOptions<Value extends string> {
+  label: string;
+  choices: readonly Choice<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+const useStyles = themedStyles((palette) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: corner.field,
+    backgroundColor: palette.well,
+    borderWidth: 1,
+    borderColor: palette.line,
+    maxWidth: '100%',
+  },
+  hugging: { alignSelf: 'flex-start' },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: touchTarget,
+    paddingHorizontal: 12,
+    justifyContent: 'center',
+    borderRadius: corner.field,
+    borderWidth: 3,
+    borderColor: palette.well,
+  },
+  chosen: { backgroundColor: palette.card },
+}));
+
+/** A few choices side by side, as a page's tabs or as a field. */
+export function Segments<Value extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+}: SegmentsOptions<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={label} style={[styles.track, useIsWide() && styles.hugging]}>
+      {choices.map((choice) => {
+        const chosen = choice.value === value;
+        return (
+          <Tappable
+            key={choice.value}
+            aria-pressed={chosen}
+            onPress={() => onChange(choice.value)}
+            style={[styles.segment, chosen && styles.chosen]}
+          >
+            <AppText
+              variant={chosen ? 'strong' : 'medium'}
+              paint={chosen ? 'brand' : 'quiet'}
+              centred
+            >
+              {choice.label}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { corner, gutter, wideGutter } from '@/constants/tokens';
+import { themedStyles, useIsWide } from '@/lib/theme';
+import { Heading } from './AppText';
+import { IconButton } from './Button';
+import { Row } from './Flex';
+import { Layer } from './Layer';
+
+export interface SheetOptions {
+  title: string;
+  onClose: () => void;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
+  /** Its width as a dialog. */
+  width?: number;
+  /** False when the content scrolls by itself. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+const useStyles = themedStyles((palette) => ({
+  atBottom: { justifyContent: 'flex-end', alignItems: 'center' },
+  centred: { justifyContent: 'center', alignItems: 'center', padding: wideGutter },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 640,
+    backgroundColor: palette.card,
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+  },
+  dialog: { borderRadius: corner.sheet, padding: 4, boxShadow: `0 16px 48px ${palette.shadow}` },
+  head: { paddingLeft: gutter, paddingRight: 4, paddingTop: 8 },
+  content: { padding: gutter, paddingTop: 8, gap: 12 },
+  foot: { padding: gutter, paddingTop: 12, borderTopWidth: 1, borderColor: palette.faintLine },
+}));
+
+export function SheetFrame({
+  title,
+  onClose,
+  footer,
+  width = 480,
+  scrolls = true,
+  children,
+  above,
+}: SheetOptions & { above?: ReactNode }): ReactNode {
+  const [styles, wide, insets] = [useStyles(), useIsWide(), useSafeAreaInsets()];
+  return (
+    <Layer
+      dimmed
+      label={title}
+      onClose={onClose}
+      style={wide ? styles.centred : [styles.atBottom, { paddingTop: insets.top + gutter }]}
+    >
+      <View
+        style={[
+          styles.sheet,
+          wide ? [styles.dialog, { maxWidth: width }] : { paddingBottom: insets.bottom },
+        ]}
+      >
+        <Row style={styles.head}>
+          <Heading grow>{title}</Heading>
+          <IconButton label="Close" icon="close" paint="softInk" onPress={onClose} />
+        </Row>
+        {scrolls ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer ? (
+          <Row wrap justify="flex-end" style={styles.foot}>
+            {footer}
+          </Row>
+        ) : null}
+      </View>
+      {above}
+    </Layer>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { themedStyles } from '@/lib/theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+const useStyles = themedStyles((palette) => ({
+  tint: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: palette.hover,
+    pointerEvents: 'none',
+    zIndex: -1,
+  },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.5 },
+}));
+
+/** Anything that can be pressed, with the app's hover, pressed and disabled looks. */
+export function Tappable({ style, children, ...rest }: TappableProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+    >
+      {({ hovered }) => (
+        <>
+          {hovered && (
+            <View
+              style={[styles.tint, { borderRadius: StyleSheet.flatten(style ?? {}).borderRadius }]}
+            />
+          )}
+          {children}
+        </>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { touchTarget } from '@/constants/tokens';
+import { usePalette } from '@/lib/theme';
+import { IconButton } from './Button';
+import { FieldFrame, useFieldStyles, type FieldOptions } from './FieldFrame';
+
+export interface TextBoxOptions extends FieldOptions, TextInputProps {
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, minWidth: 0, minHeight: touchTarget - 2, paddingVertical: 8 },
+  tall: { minHeight: 80, textAlignVertical: 'top' },
+  endButton: { marginRight: -12, marginVertical: -1 },
+});
+
+/** For an icon button at the end of a box. */
+export const atBoxEnd = styles.endButton;
+
+export function TextBox({
+  label,
+  hideLabel,
+  hint,
+  error,
+  grow,
+  disabled,
+  leading,
+  trailing,
+  secureTextEntry,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextBoxOptions): ReactNode {
+  const [field, palette] = [useFieldStyles(), usePalette()];
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <FieldFrame {...{ label, hideLabel, hint, error, grow }}>
+      <View
+        style={[
+          field.box,
+          focused && field.focused,
+          Boolean(error) && field.wrong,
+          disabled && field.locked,
+        ]}
+      >
+        {leading}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          readOnly={disabled}
+          placeholderTextColor={palette.softInk}
+          secureTextEntry={secureTextEntry && !revealed}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[field.words, styles.input, input.multiline && styles.tall, style]}
+        />
+        {secureTextEntry && (
+          <IconButton
+            label={revealed ? 'Hide what is typed' : 'Show what is typed'}
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            paint="softInk"
+            size={18}
+            style={atBoxEnd}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,54 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useWindowTitle } from '@/components/page/use-window-title';
+import { AppText, Heading } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/Flex';
+import { AboveKeyboard } from '@/components/ui/Keyboard';
+import { palettes } from '@/constants/palette';
+import { wideGutter } from '@/constants/tokens';
+import { SchemeContext } from '@/lib/theme';
+import { BrandMark } from '../shell/BrandMark';
+
+/** The dark navy frame of every screen before sign-in. */
+export function EntryPage({
+  title,
+  text,
+  children,
+}: {
+  title: string;
+  text: string;
+  children: ReactNode;
+}): ReactNode {
+  useWindowTitle(title);
+  return (
+    <SchemeContext value="dark">
+      <StatusBar style="light" />
+      <AboveKeyboard role="main" style={styles.page}>
+        <SafeAreaView style={styles.page}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centred}>
+            <Column gap={16} style={styles.form}>
+              <Column gap={8} align="center">
+                <BrandMark size={64} />
+                <Heading level={1} centred>
+                  {title}
+                </Heading>
+                <AppText paint="softInk" centred>
+                  {text}
+                </AppText>
+              </Column>
+              {children}
+            </Column>
+          </ScrollView>
+        </SafeAreaView>
+      </AboveKeyboard>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palettes.dark.page },
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: wideGutter },
+  form: { width: '100%', maxWidth: 400 },
+});

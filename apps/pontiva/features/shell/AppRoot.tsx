@@ -1,0 +1,62 @@
+import '@/lib/requests';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { SplashScreen, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { FeedbackOutlet } from '@/components/ui/FeedbackOutlet';
+import { palettes } from '@/constants/palette';
+import { queryCache } from '@/lib/cache/client';
+import { useLoginState } from '@/lib/login/state';
+import { SchemeContext, useAppearance } from '@/lib/theme';
+import { DeviceRoot } from './DeviceRoot';
+
+void SplashScreen.preventAutoHideAsync();
+
+const fonts = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...Ionicons.font,
+};
+
+export function AppRoot(): ReactNode {
+  const [fontsLoaded, fontError] = useFonts(fonts);
+  const loginLoaded = useSyncExternalStore(
+    useLoginState.persist.onFinishHydration,
+    useLoginState.persist.hasHydrated,
+  );
+  const ready = loginLoaded && (fontsLoaded || fontError !== null);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useAppearance(({ choice }) => (choice === 'system' ? system : choice));
+
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <SchemeContext value={scheme}>
+      <QueryClientProvider client={queryCache}>
+        <DeviceRoot>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              animation: 'none',
+              contentStyle: { backgroundColor: palettes[scheme].page },
+            }}
+          />
+          <FeedbackOutlet />
+        </DeviceRoot>
+      </QueryClientProvider>
+    </SchemeContext>
+  );
+}

@@ -1,0 +1,64 @@
+import { usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { useIdentity } from '@/lib/login/state';
+import { themedStyles } from '@/lib/theme';
+import { DestinationCount } from './DestinationCount';
+import { behindMore, goToDestination, isWithin, menuFor } from './destinations';
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: palette.card,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+  },
+  tab: {
+    flex: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    outlineOffset: -2,
+  },
+  label: { fontSize: 11 },
+  count: { position: 'absolute', top: 2, left: '55%' },
+}));
+
+export function BottomTabs(): ReactNode {
+  const [styles, pathname, { role }] = [useStyles(), usePathname(), useIdentity().member];
+  return (
+    <View role="navigation" aria-label="Main" style={styles.bar}>
+      {menuFor[role].tabs.map((tab) => {
+        const leadsTo = tab.path === '/more' ? [tab, ...behindMore(role)] : [tab];
+        const current = leadsTo.some((destination) => isWithin(pathname, destination));
+        const paint = current ? 'brand' : 'softInk';
+        return (
+          <Tappable
+            key={tab.path}
+            aria-current={current && 'page'}
+            onPress={() => goToDestination(tab)}
+            style={styles.tab}
+          >
+            <Icon name={current ? tab.icon : `${tab.icon}-outline`} size={22} paint={paint} />
+            <AppText
+              variant={current ? 'label' : 'caption'}
+              paint={paint}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
+              {tab.label}
+            </AppText>
+            <View style={styles.count}>
+              <DestinationCount among={leadsTo} />
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

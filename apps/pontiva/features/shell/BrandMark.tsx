@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { Image } from 'react-native';
+import icon from '@/assets/icon.png';
+
+export function BrandMark({ size }: { size: number }): ReactNode {
+  return (
+    <Image
+      aria-hidden
+      source={icon}
+      style={{ width: size, height: size, borderRadius: size / 4 }}
+    />
+  );
+}

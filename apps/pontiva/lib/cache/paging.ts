@@ -1,0 +1,38 @@
+import { limits } from '@pontiva/contract/limits';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+type PageReader<Item> = (paging: {
+  cursor?: string;
+  limit: number;
+}) => Promise<{ items: Item[]; nextCursor: string | null }>;
+
+/** A whole list, for pickers. `key` starts with the list's API path, as generated keys do. */
+export function useEveryPage<Item>(
+  key: readonly [path: string, ...filters: unknown[]],
+  readPage: PageReader<Item>,
+  enabled = true,
+): UseQueryResult<Item[]> {
+  return useQuery({
+    queryKey: [...key, 'every page'],
+    enabled,
+    queryFn: async () => {
+      const items: Item[] = [];
+      let cursor: string | undefined;
+      do {
+        const page = await readPage({ cursor, limit: limits.pageSize });
+        items.push(...page.items);
+        cursor = page.nextCursor ?? undefined;
+      } while (cursor);
+      return items;
+    },
+  });
+}
+
+/** Options for a generated infinite hook. The old rows stay in view while a new filter loads. */
+export const paged = {
+  query: {
+    initialPageParam: undefined,
+    getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
+    placeholderData: keepPreviousData,
+  },
+};

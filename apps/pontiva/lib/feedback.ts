@@ -1,0 +1,59 @@
+import { create } from 'zustand';
+
+export interface ToastNote {
+  text: string;
+  failed?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface Question {
+  title: string;
+  text: string;
+  /** Says what will happen, such as "Deliver". */
+  yes: string;
+  no?: string;
+  destructive?: boolean;
+}
+
+interface Feedback {
+  toasts: (ToastNote & { id: number })[];
+  question?: Question & { answer: (agreed: boolean) => void };
+}
+
+export const useFeedback = create<Feedback>(() => ({ toasts: [] }));
+
+const mostToasts = 2;
+let toastsShown = 0;
+
+export function dropToast(id: number): void {
+  useFeedback.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+}
+
+export function flashToast(note: ToastNote): void {
+  const id = ++toastsShown;
+  useFeedback.setState(({ toasts }) => ({
+    toasts: [...toasts.filter(({ text }) => text !== note.text), { ...note, id }].slice(
+      -mostToasts,
+    ),
+  }));
+  setTimeout(() => dropToast(id), note.action || note.failed ? 9000 : 4000);
+}
+
+export function askFirst(question: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    const answer = (agreed: boolean): void => {
+      useFeedback.setState({ question: undefined });
+      resolve(agreed);
+    };
+    useFeedback.setState({ question: { ...question, answer } });
+  });
+}
+
+export const askToDiscard = (): Promise<boolean> =>
+  askFirst({
+    title: 'Discard your changes?',
+    text: 'What you entered has not been saved.',
+    yes: 'Discard',
+    no: 'Keep editing',
+    destructive: true,
+  });

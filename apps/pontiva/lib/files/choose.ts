@@ -1,0 +1,52 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { flashToast } from '../feedback';
+import type { LocalFile } from './local-file';
+
+/** Empty if the person cancels. */
+export async function chooseDocuments(
+  options: { multiple?: boolean; type?: string[] } = {},
+): Promise<LocalFile[]> {
+  const { assets } = await getDocumentAsync({ ...options, base64: false });
+  return (assets ?? []).map(({ name, mimeType, size, uri, file }) => ({
+    name,
+    mime: mimeType || 'application/octet-stream',
+    sizeBytes: size ?? 0,
+    uri,
+    blob: file,
+  }));
+}
+
+export function hintAtSettings(what: 'camera' | 'photos'): void {
+  flashToast({
+    text: `Pontiva may not use your ${what}, so nothing was attached. You can allow it in Settings.`,
+    failed: true,
+    action: { label: 'Settings', onPress: () => void Linking.openSettings() },
+  });
+}
+
+/** Empty if the person cancels or withholds permission. */
+export async function choosePhotos(from: 'camera' | 'photos', most = 0): Promise<LocalFile[]> {
+  if (from === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+    hintAtSettings(from);
+    return [];
+  }
+  // The system's photo picker needs no permission, and fails only where photos are locked away.
+  const picking =
+    from === 'camera'
+      ? launchCameraAsync()
+      : launchImageLibraryAsync({ allowsMultipleSelection: most !== 1, selectionLimit: most });
+  const picked = await picking.catch(() => hintAtSettings(from));
+  return (picked?.assets ?? []).map(({ fileName, mimeType, fileSize, uri, file }) => ({
+    name: fileName ?? 'photo.jpg',
+    mime: mimeType ?? 'image/jpeg',
+    sizeBytes: fileSize ?? 0,
+    uri,
+    blob: file,
+  }));
+}

@@ -1,0 +1,95 @@
+import { dayAt, hourMs, minuteMs, type Day } from '@pontiva/domain/calendar';
+import type { Money } from '@pontiva/domain/money';
+import { useSyncExternalStore } from 'react';
+import { useIdentity } from './login/state';
+
+/** Dates and money in the viewer's locale, and the lab's currency and time zone. */
+export interface Formats {
+  today: Day;
+  /** $1,860.00 */
+  money: (amount: Money) => string;
+  /** $1,860 */
+  roundMoney: (amount: Money) => string;
+  /** 14 Jan, with the year unless it is this one */
+  day: (day: Day) => string;
+  /** Thu 14 Jan */
+  weekday: (day: Day) => string;
+  /** Thursday 14 January */
+  fullDay: (day: Day) => string;
+  /** January */
+  month: (day: Day) => string;
+  /** 14 Jan, 09:12 */
+  moment: (instant: string) => string;
+}
+
+export const thousandsMark = (11111).toLocaleString().replace(/\p{N}/gu, '');
+export const decimalMark = (1.5).toLocaleString().includes(',') ? ',' : '.';
+
+function formatsFor(currency: string, timeZone: string, today: Day): Formats {
+  function amounts(digits: number): (amount: Money) => string {
+    const written = new Intl.NumberFormat(undefined, {
+      style: 'currency',
+      currency,
+      currencyDisplay: 'narrowSymbol',
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+    return (amount) => written.format(Number(amount));
+  }
+  // A calendar date parses as midnight UTC, so writing it in UTC keeps its day in every zone.
+  function dates(options: Intl.DateTimeFormatOptions): (value: string) => string {
+    const thisYear = new Intl.DateTimeFormat(undefined, { timeZone: 'UTC', ...options });
+    const otherYear = new Intl.DateTimeFormat(undefined, {
+      timeZone: 'UTC',
+      ...options,
+      year: 'numeric',
+    });
+    return (value) =>
+      (value.startsWith(today.slice(0, 4)) ? thisYear : otherYear).format(new Date(value));
+  }
+  return {
+    today,
+    money: amounts(2),
+    roundMoney: amounts(0),
+    day: dates({ day: 'numeric', month: 'short' }),
+    weekday: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
+    fullDay: dates({ weekday: 'long', day: 'numeric', month: 'long' }),
+    month: dates({ month: 'long' }),
+    moment: dates({ timeZone, day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' }),
+  };
+}
+
+function everyMinute(listener: () => void): () => void {
+  const timer = setInterval(listener, minuteMs);
+  return () => clearInterval(timer);
+}
+
+// Intl's formatters are slow to make, and every row of a list asks for them.
+const made = new Map<string, Formats>();
+
+export function useFormats(): Formats {
+  const { currency, timeZone } = useIdentity().lab;
+  const today = useSyncExternalStore(everyMinute, () => dayAt(new Date(), timeZone));
+  const key = [currency, timeZone, today].join();
+  const formats = made.get(key) ?? formatsFor(currency, timeZone, today);
+  made.set(key, formats);
+  return formats;
+}
+
+/** "1 order", "2 orders" */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? one : many}`;
+}
+
+/** "25 min", "31 h", "4 d" */
+export function spanInWords(milliseconds: number): string {
+  const hours = milliseconds / hourMs;
+  if (hours < 1) return `${Math.round(milliseconds / minuteMs)} min`;
+  return hours < 72 ? `${Math.round(hours)} h` : `${Math.round(hours / 24)} d`;
+}
+
+export function sizeInWords(bytes: number): string {
+  const [size, unit] =
+    bytes < 1024 ** 2 ? [Math.ceil(bytes / 1024), 'kB'] : [bytes / 1024 ** 2, 'MB'];
+  return `${size.toLocaleString(undefined, { maximumFractionDigits: 1 })} ${unit}`;
+}

@@ -1,0 +1,18 @@
+import * as SecureStore from 'expo-secure-store';
+
+const tokenName = 'pontiva.refresh-token';
+
+/** A build may come with its server's address. Otherwise the person gives it once. */
+export const knownServer: string | null = process.env.EXPO_PUBLIC_SERVER_URL ?? null;
+export const choosesServer: boolean = true;
+export const refreshCookie: boolean = false;
+
+export async function heldRefreshToken(): Promise<string | undefined> {
+  return (await SecureStore.getItemAsync(tokenName)) ?? undefined;
+}
+
+export function holdRefreshToken(token: string | undefined): Promise<void> {
+  return token
+    ? SecureStore.setItemAsync(tokenName, token)
+    : SecureStore.deleteItemAsync(tokenName);
+}

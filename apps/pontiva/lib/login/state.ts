@@ -1,0 +1,31 @@
+import type { Identity } from '@pontiva/queries/models';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createContext, use } from 'react';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { knownServer } from './device';
+
+interface LoginState {
+  /** Such as https://lab.example.com. Null until a phone has been told. */
+  serverUrl: string | null;
+  /** Kept on the device, so that the app opens without a network. */
+  identity: Identity | null;
+  /** The person signed out, and the server has yet to hear of it. */
+  signOutOwed: boolean;
+}
+
+export const useLoginState = create(
+  persist<LoginState>(() => ({ serverUrl: knownServer, identity: null, signOutOwed: false }), {
+    name: 'pontiva.login',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export const IdentityContext = createContext<Identity | null>(null);
+
+/** The signed-in member and their lab. Only for screens behind sign-in. */
+export function useIdentity(): Identity {
+  const identity = use(IdentityContext);
+  if (!identity) throw new Error('This screen needs a signed-in member.');
+  return identity;
+}

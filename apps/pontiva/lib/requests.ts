@@ -1,0 +1,85 @@
+// Teaches the generated hooks' transport the server's address, the login and Idempotency-Key.
+import { transport } from '@pontiva/queries/transport';
+import { CanceledError, isAxiosError, type InternalAxiosRequestConfig } from 'axios';
+import { getRandomBytes } from 'expo-crypto';
+import { usableAccessToken } from './login/actions';
+import { useLoginState } from './login/state';
+import { wentUnanswered } from './problems';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** The member that the request was made for. It is never sent as anybody else. */
+    onBehalfOf?: string;
+    refusedToken?: string;
+  }
+}
+
+const callsWithoutToken = [
+  '/auth/refresh',
+  '/auth/sign-out',
+  '/auth/sign-in',
+  '/auth/sign-up',
+  '/health',
+];
+
+// crypto.randomUUID is missing on plain HTTP.
+export const randomKey = (): string =>
+  Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+
+export const apiRoot = (): string => `${useLoginState.getState().serverUrl ?? ''}/api`;
+
+const signedInMemberId = (): string | undefined => useLoginState.getState().identity?.member.id;
+
+/** A write keeps its key until the server answers, so a double tap or a retry does nothing twice. */
+const keysAwaitingAnswer = new Map<string, string>();
+
+function addIdempotencyKey({
+  method,
+  url,
+  data,
+  headers,
+  onBehalfOf,
+}: InternalAxiosRequestConfig<unknown>): void {
+  if (method !== 'post' || headers.has('Idempotency-Key')) return;
+  if (data instanceof FormData || !onBehalfOf)
+    return void headers.set('Idempotency-Key', randomKey());
+  const write = JSON.stringify([url, data]);
+  const key = keysAwaitingAnswer.get(write) ?? randomKey();
+  keysAwaitingAnswer.set(write, key);
+  headers.set('Idempotency-Key', key);
+}
+
+function markAnswered({ headers }: InternalAxiosRequestConfig): void {
+  for (const [write, key] of keysAwaitingAnswer)
+    if (key === headers.get('Idempotency-Key')) keysAwaitingAnswer.delete(write);
+}
+
+transport.interceptors.request.use(async (request) => {
+  request.baseURL ??= apiRoot();
+  if (!callsWithoutToken.includes(request.url ?? '')) request.onBehalfOf ??= signedInMemberId();
+  addIdempotencyKey(request);
+  if (request.onBehalfOf) {
+    request.headers.setAuthorization(`Bearer ${await usableAccessToken(request.refusedToken)}`);
+    if (request.onBehalfOf !== signedInMemberId()) throw new CanceledError();
+  }
+  return request;
+});
+
+transport.interceptors.response.use(
+  (response) => {
+    markAnswered(response.config);
+    return response;
+  },
+  (error: unknown) => {
+    if (!isAxiosError(error) || !error.config) throw error;
+    const { config, response } = error;
+    if (response?.status === 401 && config.onBehalfOf && !config.refusedToken) {
+      return transport.request({
+        ...config,
+        refusedToken: String(config.headers.Authorization).replace('Bearer ', ''),
+      });
+    }
+    if (!wentUnanswered(error)) markAnswered(config);
+    throw error;
+  },
+);

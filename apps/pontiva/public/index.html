@@ -1,0 +1,43 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Pontiva</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus-ring);
+        outline-offset: 1px;
+      }
+      /* A field's frame shows its focus. */
+      input:focus-visible,
+      textarea:focus-visible,
+      [tabindex='-1']:focus-visible {
+        outline: none;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Pontiva needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

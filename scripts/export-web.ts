@@ -1,0 +1,3 @@
+import { runExpo } from './expo';
+
+await runExpo(['export', '--platform', 'web']);
