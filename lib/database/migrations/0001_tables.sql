@@ -1,4 +1,5 @@
 CREATE TYPE "public"."pricing_unit" AS ENUM('tooth', 'arch', 'item');--> statement-breakpoint
+CREATE TYPE "public"."entry_kind" AS ENUM('receivable', 'payable');--> statement-breakpoint
 CREATE TYPE "public"."paper_size" AS ENUM('A4', 'LETTER');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('stage_changed', 'comment', 'due_soon', 'overdue', 'scan_received', 'payment_due', 'new_order', 'assigned', 'on_hold', 'ready', 'delivered', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."order_source" AS ENUM('manual', 'scanner');--> statement-breakpoint
@@ -69,6 +70,31 @@ CREATE TABLE "clients" (
 	CONSTRAINT "clients_discount" CHECK ("clients"."discount_percent" between 0 and 100)
 );
 --> statement-breakpoint
+CREATE TABLE "finance_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"kind" "entry_kind" NOT NULL,
+	"number" integer,
+	"counterparty" text NOT NULL,
+	"client_id" uuid,
+	"order_id" uuid,
+	"category" text NOT NULL,
+	"description" text NOT NULL,
+	"amount" numeric(12, 2) NOT NULL,
+	"paid" numeric(12, 2) DEFAULT '0.00' NOT NULL,
+	"status" text GENERATED ALWAYS AS (case when voided_at is not null then 'void' when paid = 0 then 'open' when paid < amount then 'partial' else 'paid' end) STORED NOT NULL,
+	"issue_date" date NOT NULL,
+	"due_date" date NOT NULL,
+	"opening" boolean DEFAULT false NOT NULL,
+	"voided_at" timestamp (3) with time zone,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "finance_entries_one_per_order" UNIQUE("order_id"),
+	CONSTRAINT "finance_entries_in_lab" UNIQUE("lab_id","id"),
+	CONSTRAINT "finance_entries_number" UNIQUE("lab_id","number"),
+	CONSTRAINT "finance_entries_paid" CHECK ("finance_entries"."amount" > 0 and "finance_entries"."paid" between 0 and "finance_entries"."amount")
+);
+--> statement-breakpoint
 CREATE TABLE "intake_keys" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"lab_id" uuid NOT NULL,
@@ -117,6 +143,17 @@ CREATE TABLE "member_notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "order_history" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"note" text,
+	"about_member_id" uuid,
+	"by_member_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "order_lines" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"lab_id" uuid NOT NULL,
@@ -158,6 +195,7 @@ CREATE TABLE "orders" (
 	"parent_link" text,
 	"remake_reason" text,
 	"remake_fault" text,
+	"before_move" jsonb,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -263,12 +301,20 @@ ALTER TABLE "services" ADD CONSTRAINT "services_lab_id_labs_id_fk" FOREIGN KEY (
 ALTER TABLE "stages" ADD CONSTRAINT "stages_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stages" ADD CONSTRAINT "stages_default_assignee" FOREIGN KEY ("lab_id","default_assignee_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_client" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lab_counters" ADD CONSTRAINT "lab_counters_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_notifications" ADD CONSTRAINT "member_notifications_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_notifications" ADD CONSTRAINT "member_notifications_member" FOREIGN KEY ("lab_id","member_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_notifications" ADD CONSTRAINT "member_notifications_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_history" ADD CONSTRAINT "order_history_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_history" ADD CONSTRAINT "order_history_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_history" ADD CONSTRAINT "order_history_subject" FOREIGN KEY ("lab_id","about_member_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_history" ADD CONSTRAINT "order_history_actor" FOREIGN KEY ("lab_id","by_member_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_service" FOREIGN KEY ("lab_id","service_id") REFERENCES "public"."services"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -295,7 +341,12 @@ CREATE INDEX "attachments_by_scan" ON "attachments" USING btree ("scan_id");--> 
 CREATE UNIQUE INDEX "services_name" ON "services" USING btree ("lab_id",folded("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "stages_name" ON "stages" USING btree ("lab_id",folded("name")) WHERE "stages"."deleted_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_name" ON "clients" USING btree ("lab_id",folded("clinic_name"));--> statement-breakpoint
+CREATE INDEX "finance_entries_unpaid" ON "finance_entries" USING btree ("lab_id","kind","due_date","id") WHERE "finance_entries"."status" in ('open', 'partial');--> statement-breakpoint
+CREATE INDEX "finance_entries_by_issue" ON "finance_entries" USING btree ("lab_id","kind","issue_date","id");--> statement-breakpoint
+CREATE INDEX "finance_entries_by_client" ON "finance_entries" USING btree ("client_id","issue_date");--> statement-breakpoint
+CREATE INDEX "member_notifications_by_order" ON "member_notifications" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "member_notifications_by_member" ON "member_notifications" USING btree ("member_id","id");--> statement-breakpoint
+CREATE INDEX "order_history_by_order" ON "order_history" USING btree ("order_id","at");--> statement-breakpoint
 CREATE INDEX "order_lines_by_order" ON "order_lines" USING btree ("order_id","position");--> statement-breakpoint
 CREATE INDEX "orders_by_client" ON "orders" USING btree ("client_id","number");--> statement-breakpoint
 CREATE INDEX "orders_by_due_date" ON "orders" USING btree ("lab_id","due_date","number");--> statement-breakpoint

@@ -17,6 +17,21 @@ export const openStatuses = [...unfinishedStatuses, 'ready'] as const;
 
 export const orderSources = ['manual', 'scanner'] as const;
 
+export const orderHistoryKinds = [
+  'created',
+  'edited',
+  'assigned',
+  'held',
+  'resumed',
+  'ready',
+  'delivered',
+  'cancelled',
+  'try_in_answered',
+  'split',
+  'remade',
+] as const;
+export type OrderHistoryKind = (typeof orderHistoryKinds)[number];
+
 export const pricingUnits = ['tooth', 'arch', 'item'] as const;
 export type PricingUnit = (typeof pricingUnits)[number];
 

@@ -20,6 +20,7 @@ export const memberNotifications = pgTable(
     createdAt: instantColumn().notNull(),
   },
   (notice) => [
+    index('member_notifications_by_order').on(notice.orderId),
     index('member_notifications_by_member').on(notice.memberId, notice.id),
     withinLab('member_notifications_member', notice, notice.memberId, members),
     withinLab('member_notifications_order', notice, notice.orderId, orders),

@@ -1,10 +1,16 @@
-import { orderSources, orderStatuses } from '@pontiva/domain/vocabulary';
+import {
+  orderHistoryKinds,
+  orderSources,
+  orderStatuses,
+  type OrderStatus,
+} from '@pontiva/domain/vocabulary';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -20,6 +26,16 @@ import { members } from './people';
 
 export const orderStatus = pgEnum('order_status', orderStatuses);
 export const orderSource = pgEnum('order_source', orderSources);
+
+/** Where an order stood before its latest move. Any other change clears it. */
+export interface BeforeMove {
+  status: OrderStatus;
+  stageId: string | null;
+  assigneeId: string | null;
+  readyAt: string | null;
+  /** The stay that the move ended. */
+  stayId: string | null;
+}
 
 export const orders = pgTable(
   'orders',
@@ -54,6 +70,7 @@ export const orders = pgTable(
     parentLink: text({ enum: ['split', 'remake'] }),
     remakeReason: text(),
     remakeFault: text({ enum: ['lab', 'clinic', 'other'] }),
+    beforeMove: jsonb().$type<BeforeMove>(),
     version: integer().notNull().default(1),
     createdBy: uuid(),
     createdAt: instantColumn().notNull(),
@@ -132,5 +149,28 @@ export const stageEvents = pgTable(
     withinLab('stage_events_order', event, event.orderId, orders),
     withinLab('stage_events_stage', event, event.toStageId, stages),
     withinLab('stage_events_mover', event, event.byMemberId, members),
+  ],
+);
+
+/** What happened to an order, other than entering a stage. */
+export const orderHistory = pgTable(
+  'order_history',
+  {
+    id: idColumn(),
+    labId: labColumn(),
+    orderId: uuid().notNull(),
+    kind: text({ enum: orderHistoryKinds }).notNull(),
+    /** A reason, or what changed. Never a person's name or an amount. */
+    note: text(),
+    /** Whom it was assigned to. */
+    aboutMemberId: uuid(),
+    byMemberId: uuid(),
+    at: instantColumn().notNull(),
+  },
+  (entry) => [
+    index('order_history_by_order').on(entry.orderId, entry.at),
+    withinLab('order_history_order', entry, entry.orderId, orders),
+    withinLab('order_history_subject', entry, entry.aboutMemberId, members),
+    withinLab('order_history_actor', entry, entry.byMemberId, members),
   ],
 );

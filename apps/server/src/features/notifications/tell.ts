@@ -1,7 +1,7 @@
 import { memberNotifications } from '@pontiva/database/schema/notifications';
 import { members } from '@pontiva/database/schema/people';
 import type { NotificationKind } from '@pontiva/domain/vocabulary';
-import { and, eq, ne, or } from 'drizzle-orm';
+import { and, eq, inArray, ne, or } from 'drizzle-orm';
 import type { LabWriteContext } from '../../core/context';
 import { roomOf } from '../../realtime/rooms';
 
@@ -51,4 +51,28 @@ export async function tell(
     .returning();
   for (const { id, memberId } of written)
     announce([roomOf.member(memberId)], 'notification:new', { id, type, orderId, text });
+}
+
+/** Takes back what a move told people, when that move is undone. */
+export async function retractMoveNews(
+  { db, announce }: LabWriteContext,
+  orderId: string,
+  movedAt: Date,
+): Promise<void> {
+  const { type, createdAt, memberId } = memberNotifications;
+  const retracted = await db
+    .delete(memberNotifications)
+    .where(
+      and(
+        eq(memberNotifications.orderId, orderId),
+        eq(createdAt, movedAt),
+        inArray(type, ['stage_changed', 'ready', 'assigned']),
+      ),
+    )
+    .returning({ memberId });
+  announce(
+    retracted.map((notice) => roomOf.member(notice.memberId)),
+    'records:changed',
+    { paths: ['/notifications'] },
+  );
 }

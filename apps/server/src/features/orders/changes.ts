@@ -1,0 +1,126 @@
+// The steps that every change of an order shares.
+import type { OrderChange } from '@pontiva/contract/events';
+import { statement } from '@pontiva/database/connection';
+import { orderHistory, orders } from '@pontiva/database/schema/orders';
+import {
+  afterStep,
+  finalObstacle,
+  obstacles,
+  type FlowStep,
+  type Position,
+} from '@pontiva/domain/order-flow';
+import type { NotificationKind, OrderHistoryKind } from '@pontiva/domain/vocabulary';
+import { eq, sql } from 'drizzle-orm';
+import type { LabContext, LabWriteContext } from '../../core/context';
+import { found, refuse } from '../../core/refusal';
+import { idInScope, scopePlaceholders } from '../../core/scope';
+import { roomOf } from '../../realtime/rooms';
+import { tell } from '../notifications/tell';
+
+export type OrderRecord = typeof orders.$inferSelect;
+
+const selectOrder = statement('order_record', (db) =>
+  db
+    .select()
+    .from(orders)
+    .where(idInScope(orders, scopePlaceholders, sql.placeholder('id'))),
+);
+
+export async function orderById({ db, scope }: LabContext, id: string): Promise<OrderRecord> {
+  return found(await selectOrder(db).execute({ ...scope, id }), 'order');
+}
+
+/** The order, if it is not final and is still as the caller saw it. */
+export async function changeableOrder(
+  context: LabWriteContext,
+  id: string,
+  seenVersion: number,
+): Promise<OrderRecord> {
+  const order = await orderById(context, id);
+  const final = finalObstacle(order.status);
+  if (final) throw refuse.conflict(final, obstacles[final]);
+  if (order.version !== seenVersion)
+    throw refuse.conflict(
+      'stale_version',
+      `Someone else changed order #${order.number} in the meantime.`,
+    );
+  return order;
+}
+
+export function positionAfter(order: OrderRecord, step: FlowStep): Position {
+  const outcome = afterStep(order, step);
+  if (typeof outcome === 'string') throw refuse.conflict(outcome, obstacles[outcome]);
+  return outcome;
+}
+
+export function announceOrder(
+  { announce }: LabWriteContext,
+  order: OrderRecord,
+  change: OrderChange['change'],
+): void {
+  const { id, version, status, stageId, assigneeId } = order;
+  announce([roomOf.staff(order.labId)], 'order:stage', {
+    id,
+    version,
+    status,
+    stageId,
+    assigneeId,
+    change,
+  });
+  announce([roomOf.client(order.clientId)], 'order:stage', {
+    id,
+    version,
+    status,
+    stageId,
+    change,
+  });
+}
+
+/** Stores the changes as the order's next version, and announces it. */
+export async function saveOrder(
+  context: LabWriteContext,
+  order: OrderRecord,
+  changes: Partial<OrderRecord>,
+  change: OrderChange['change'] = 'changed',
+): Promise<OrderRecord> {
+  const next = { beforeMove: null, ...changes, version: order.version + 1, updatedAt: context.now };
+  const saved = found(
+    await context.db.update(orders).set(next).where(eq(orders.id, order.id)).returning(),
+    'order',
+  );
+  announceOrder(context, saved, change);
+  return saved;
+}
+
+export async function addToHistory(
+  { db, member, now }: LabWriteContext,
+  order: OrderRecord,
+  kind: OrderHistoryKind,
+  detail: { note?: string | null; aboutMemberId?: string | null } = {},
+): Promise<void> {
+  await db
+    .insert(orderHistory)
+    .values({
+      labId: order.labId,
+      orderId: order.id,
+      kind,
+      ...detail,
+      byMemberId: member?.id,
+      at: now,
+    });
+}
+
+/** Tells the order's assignee, the admins and the clinic that "Order #12 `happened`." */
+export function tellOfOrder(
+  context: LabWriteContext,
+  { id, number, assigneeId, clientId }: OrderRecord,
+  type: NotificationKind,
+  happened: string,
+): Promise<void> {
+  return tell(context, {
+    type,
+    orderId: id,
+    text: `Order #${number} ${happened}.`,
+    to: { admins: true, assigneeId, clientId },
+  });
+}

@@ -1,0 +1,107 @@
+import type { BodyOf } from '@pontiva/contract/operation';
+import type * as api from '@pontiva/contract/operations/orders';
+import type { WriteContext } from '../../core/context';
+import { found, refuse } from '../../core/refusal';
+import { roomOf } from '../../realtime/rooms';
+import { clientById } from '../clients/clients';
+import { withholdFromNewClient } from '../comments/client-change';
+import { addToHistory, saveOrder, type OrderRecord } from './changes';
+import { orderingClient } from './intake';
+import {
+  ensureMaySetPrices,
+  linesOf,
+  replaceLines,
+  workOut,
+  type DraftedLine,
+  type LineRecord,
+} from './lines';
+
+type Edit = BodyOf<typeof api.editOrder>;
+
+const fieldNames = {
+  clientId: 'client',
+  patientRef: 'patient reference',
+  dueDate: 'due date',
+  notes: 'notes',
+  rush: 'rush',
+  dentist: 'dentist',
+  tray: 'tray',
+  appointmentDate: 'appointment',
+} satisfies Record<Exclude<keyof Edit, 'lines' | 'version'>, string>;
+
+/** A draft continues the line that it names, or else an unclaimed line of the same service. */
+function continuing(
+  drafts: DraftedLine[],
+  before: LineRecord[],
+  keepsPrices: boolean,
+): DraftedLine[] {
+  const unclaimed = new Set(before);
+  const named = drafts.map((draft) => draft.id);
+  return drafts.map((draft) => {
+    const candidates = [...unclaimed].filter(({ id, serviceId }) =>
+      draft.id ? id === draft.id : serviceId === draft.serviceId && !named.includes(id),
+    );
+    const line = draft.id ? found(candidates, 'line') : candidates[0];
+    if (line?.serviceId !== draft.serviceId) return { ...draft, id: undefined };
+    unclaimed.delete(line);
+    return {
+      ...draft,
+      id: line.id,
+      unitPrice: draft.unitPrice ?? (keepsPrices ? line.unitPrice : null),
+    };
+  });
+}
+
+const essenceOf = (lines: DraftedLine[]): string =>
+  JSON.stringify(
+    lines.map(({ serviceId, qty, teeth, shade, unitPrice }) => [
+      serviceId,
+      qty,
+      teeth,
+      shade,
+      unitPrice,
+    ]),
+  );
+
+export async function edit(
+  context: WriteContext,
+  order: OrderRecord,
+  { lines, version, ...details }: Edit,
+): Promise<OrderRecord> {
+  const newClient = details.clientId !== undefined && details.clientId !== order.clientId;
+  if (newClient && context.member.role !== 'admin')
+    throw refuse.notAllowed("Only an admin can change an order's client.");
+  ensureMaySetPrices(context, lines ?? []);
+  const client = await (newClient
+    ? orderingClient(context, details.clientId)
+    : clientById(context, order.clientId));
+
+  const before = await linesOf(context, order);
+  const after = continuing(
+    lines ?? before.map((line) => ({ ...line, unitPrice: null })),
+    before,
+    !newClient,
+  );
+  // Untouched lines leave the route alone, even if their services have been edited since.
+  const work =
+    essenceOf(after) === essenceOf(before)
+      ? undefined
+      : await workOut(context, client, after, order.stageId);
+  const changed = (Object.keys(fieldNames) as (keyof typeof fieldNames)[])
+    .filter((field) => details[field] !== undefined && details[field] !== order[field])
+    .map((field) => fieldNames[field]);
+  if (!work && changed.length === 0) return order;
+
+  if (work) await replaceLines(context, order, work.lines);
+  const edited = await saveOrder(context, order, { ...details, ...work?.derived });
+  await addToHistory(context, edited, 'edited', {
+    note: [...changed, ...(work ? ['lines'] : [])].join(', '),
+  });
+  if (newClient) {
+    await withholdFromNewClient(context, order);
+    context.announce([roomOf.client(order.clientId)], 'records:changed', {
+      paths: ['/orders', '/notifications'],
+    });
+  }
+  return edited;
+}
