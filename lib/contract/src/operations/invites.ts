@@ -1,8 +1,18 @@
-import { memberRoles } from '@pontiva/domain/vocabulary';
 import { z } from 'zod';
-import { optionalEmailAddress, reference } from '../inputs';
+import { optionalEmailAddress, paging, reference } from '../inputs';
 import { admins, operation } from '../operation';
+import { pageOf } from '../outputs';
 import { inviteView } from '../schemas/invites';
+import { roleChoice } from '../schemas/members';
+
+export const listInvites = operation({
+  method: 'get',
+  path: '/invites',
+  summary: 'Invites that are neither used nor revoked, newest first',
+  roles: admins,
+  query: z.object({ clientId: reference().optional(), ...paging }),
+  result: pageOf(inviteView),
+});
 
 export const issueInvite = operation({
   method: 'post',
@@ -11,14 +21,29 @@ export const issueInvite = operation({
   roles: admins,
   body: z
     .object({
-      role: z.enum(memberRoles, 'Choose a role.'),
+      role: roleChoice,
       clientId: reference('Choose a client.').nullish(),
       email: optionalEmailAddress,
     })
-    .refine(({ role, clientId }) => (role === 'client') === Boolean(clientId), {
+    .refine(({ role, clientId }) => role !== 'client' || clientId, {
       path: ['clientId'],
-      error: 'A client user needs a client, and staff have none.',
+      error: 'Choose a client.',
     }),
   result: inviteView,
   creates: true,
+});
+
+export const renewInvite = operation({
+  method: 'post',
+  path: '/invites/{id}/resend',
+  summary: 'Give an invite seven more days, and mail it again if it has an address',
+  roles: admins,
+  result: inviteView,
+});
+
+export const withdrawInvite = operation({
+  method: 'delete',
+  path: '/invites/{id}',
+  summary: 'Revoke an invite',
+  roles: admins,
 });

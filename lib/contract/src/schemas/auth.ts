@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { requiredText } from '../inputs';
 import { labView } from './lab';
 import { memberView } from './members';
 
@@ -10,6 +11,15 @@ export const currentPassword = z
   .string('Enter your password.')
   .min(1, 'Enter your password.')
   .max(128, 'Use at most 128 characters.');
+
+/** An invite or sign-in code, in any letter case, with or without spaces and hyphens. */
+export function typedCode(whenMissing: string): z.ZodString {
+  return requiredText(20, whenMissing).overwrite((code) =>
+    code.replace(/[\s-]/g, '').toUpperCase(),
+  );
+}
+
+export const inviteCodeInput = typedCode('Enter your invite code.');
 
 export const cookieChoice = {
   refreshCookie: z.boolean().optional().meta({

@@ -1,6 +1,11 @@
 import { memberRoles } from '@pontiva/domain/vocabulary';
 import { z } from 'zod';
-import { id } from '../outputs';
+import { requiredText } from '../inputs';
+import { admins } from '../operation';
+import { id, onlyFor } from '../outputs';
+
+export const personName = requiredText(80, 'Enter your name.');
+export const roleChoice = z.enum(memberRoles, 'Choose a role.');
 
 export const memberView = z
   .object({
@@ -13,3 +18,12 @@ export const memberView = z
     active: z.boolean(),
   })
   .meta({ id: 'Member' });
+
+export const listedMemberView = z
+  .object({
+    ...memberView.shape,
+    clinicName: z.string().nullable(),
+    email: onlyFor(admins, z.string().nullable()),
+    awaitingDeletion: onlyFor(admins, z.boolean()),
+  })
+  .meta({ id: 'ListedMember' });

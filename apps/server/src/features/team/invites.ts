@@ -1,35 +1,117 @@
-import type { BodyOf } from '@pontiva/contract/operation';
+import { reference } from '@pontiva/contract/inputs';
+import type { BodyOf, QueryOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/invites';
+import { newRecordId } from '@pontiva/database/columns';
+import { clients } from '@pontiva/database/schema/clients';
 import { invites } from '@pontiva/database/schema/people';
+import { inviteLifeDays } from '@pontiva/domain/accounts';
 import { dayMs } from '@pontiva/domain/calendar';
-import type { WriteContext } from '../../core/context';
-import { found } from '../../core/refusal';
+import { and, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import type { LabContext, WriteContext } from '../../core/context';
+import { keyset, type Page } from '../../core/paging';
+import { found, refuse } from '../../core/refusal';
+import { inScope } from '../../core/scope';
 import { typeableCode } from '../../core/secrets';
 import { queueLetter } from '../../jobs/mail';
-import { clientById } from '../clients/clients';
+import { roomOf } from '../../realtime/rooms';
+import { clientForRole } from './roles';
 
-const validDays = 7;
+type ShownInvite = ResultOf<typeof api.issueInvite>;
+
+/** Neither used nor revoked. */
+export const outstanding = and(isNull(invites.usedBy), isNull(invites.revokedAt));
+
+const expiryFrom = (now: Date): Date => new Date(now.getTime() + inviteLifeDays * dayMs);
+
+async function invitesWhere(
+  { db, scope, now, runtime }: LabContext,
+  condition: SQL | undefined,
+  { orderBy = [], rowsToFetch = 1 }: { orderBy?: SQL[]; rowsToFetch?: number } = {},
+): Promise<ShownInvite[]> {
+  const rows = await db
+    .select({ ...getTableColumns(invites), clinicName: clients.clinicName })
+    .from(invites)
+    .leftJoin(clients, eq(clients.id, invites.clientId))
+    .where(and(inScope(invites, scope), isNull(invites.revokedAt), condition))
+    .orderBy(...orderBy)
+    .limit(rowsToFetch);
+  return rows.map((invite) => ({
+    ...invite,
+    link: `${runtime.settings.publicUrl}/join?code=${invite.code}`,
+    expired: invite.expiresAt <= now,
+  }));
+}
+
+export async function invitesPage(
+  context: LabContext,
+  query: QueryOf<typeof api.listInvites>,
+): Promise<Page<ShownInvite>> {
+  const page = keyset<ShownInvite>(
+    query,
+    [{ column: invites.id, valueOf: (invite) => invite.id, schema: reference() }],
+    'desc',
+  );
+  const ofClient = query.clientId ? eq(invites.clientId, query.clientId) : undefined;
+  return page.toPage(
+    await invitesWhere(context, and(outstanding, ofClient, page.afterCursor), page),
+  );
+}
+
+async function unusedInvite(context: LabContext, id: string): Promise<ShownInvite> {
+  const invite = found(await invitesWhere(context, eq(invites.id, id)), 'invite');
+  if (invite.usedBy) throw refuse.conflict('invite_used', 'This invite has already been used.');
+  return invite;
+}
+
+function announceInvites({ announce, lab }: WriteContext): void {
+  announce([roomOf.admins(lab.id)], 'records:changed', { paths: ['/invites'] });
+}
+
+async function handOut(context: WriteContext, id: string): Promise<ShownInvite> {
+  const [invite, { name }] = [await unusedInvite(context, id), context.lab];
+  if (invite.email)
+    await queueLetter(context, {
+      to: invite.email,
+      subject: `${name} invites you to Pontiva`,
+      text: `Join ${name} here:\n${invite.link}\n\nYour invite code is ${invite.code}. It works once, for ${inviteLifeDays} days.`,
+    });
+  announceInvites(context);
+  return invite;
+}
 
 export async function makeInvite(
   context: WriteContext,
-  body: BodyOf<typeof api.issueInvite>,
-): Promise<typeof invites.$inferSelect> {
-  const { db, lab, member, now, runtime } = context;
-  if (body.clientId) await clientById(context, body.clientId);
-  const code = typeableCode();
-  const expiresAt = new Date(now.getTime() + validDays * dayMs);
-  if (body.email) {
-    await queueLetter(context, {
-      to: body.email,
-      subject: `${lab.name} invites you to Pontiva`,
-      text: `Join ${lab.name} here:\n${runtime.settings.publicUrl}/join?code=${code}\n\nYour invite code is ${code}. It works once, for ${validDays} days.`,
-    });
-  }
-  return found(
-    await db
-      .insert(invites)
-      .values({ ...body, labId: lab.id, code, createdBy: member.id, expiresAt })
-      .returning(),
-    'invite',
-  );
+  { role, clientId, email }: BodyOf<typeof api.issueInvite>,
+): Promise<ShownInvite> {
+  const { db, lab, member, now } = context;
+  const id = newRecordId();
+  await db.insert(invites).values({
+    id,
+    labId: lab.id,
+    code: typeableCode(),
+    role,
+    clientId: await clientForRole(context, role, clientId),
+    email,
+    createdBy: member.id,
+    expiresAt: expiryFrom(now),
+  });
+  return handOut(context, id);
+}
+
+export async function prolongInvite(context: WriteContext, id: string): Promise<ShownInvite> {
+  await unusedInvite(context, id);
+  await context.db
+    .update(invites)
+    .set({ expiresAt: expiryFrom(context.now) })
+    .where(eq(invites.id, id));
+  return handOut(context, id);
+}
+
+export async function takeBackInvite(context: WriteContext, id: string): Promise<void> {
+  await unusedInvite(context, id);
+  await context.db
+    .update(invites)
+    .set({ revokedAt: context.now, email: null })
+    .where(eq(invites.id, id));
+  announceInvites(context);
 }
