@@ -18,6 +18,7 @@ const light = {
   sidebar: '#122031',
   onSidebar: '#D1DAE6',
   sidebarLine: '#29415E',
+  backdrop: '#203247',
   scrim: 'rgba(8, 17, 29, 0.5)',
   shadow: 'rgba(15, 23, 42, 0.16)',
   hover: 'rgba(99, 167, 232, 0.12)',
@@ -59,6 +60,7 @@ const dark: Palette = {
   sidebar: '#0F1929',
   onSidebar: '#D1DAE6',
   sidebarLine: '#29415E',
+  backdrop: '#08111D',
   scrim: 'rgba(0, 0, 0, 0.6)',
   shadow: 'rgba(0, 0, 0, 0.5)',
   hover: 'rgba(99, 167, 232, 0.1)',
@@ -81,3 +83,13 @@ const dark: Palette = {
 };
 
 export const palettes = { light, dark };
+
+/** The shades of dental stone, for meshes that have no colours of their own. */
+export const meshColours = [
+  '#EBDDC3',
+  '#B9D3EA',
+  '#EBB9AE',
+  '#BFDDC4',
+  '#F0DC94',
+  '#D3C6EA',
+] as const;

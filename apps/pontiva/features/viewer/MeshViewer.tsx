@@ -1,0 +1,65 @@
+import type { Attachment } from '@pontiva/queries/models';
+import { useRef, useState, type ReactNode } from 'react';
+import type { LocalFile } from '@/lib/files/local-file';
+import { usePalette } from '@/lib/theme';
+import { CanvasNews } from './CanvasNews';
+import MeshCanvas, { type CanvasHandle } from './MeshCanvas';
+import type { StandardView } from './standard-views';
+import { photoFrom } from './transfer';
+import { useMeshes } from './use-meshes';
+import { ViewerFrame } from './ViewerFrame';
+import { ViewerPanel } from './ViewerPanel';
+
+interface MeshViewerOptions {
+  files: Attachment[];
+  orderId?: string;
+  onClose: () => void;
+}
+
+const webView = {
+  style: { flex: 1 },
+  scrollEnabled: false,
+  bounces: false,
+  contentInsetAdjustmentBehavior: 'never',
+} as const;
+
+/** Brings three.js with it, so it is imported only through ViewIn3D. */
+export default function MeshViewer({ files, orderId, onClose }: MeshViewerOptions): ReactNode {
+  const open = useMeshes(files);
+  const canvas = useRef<CanvasHandle>(null);
+  const [view, setView] = useState<StandardView | null>('Front');
+  const [hasGraphics, setHasGraphics] = useState(true);
+  const [, setPhoto] = useState<LocalFile>();
+  const takePhoto = (): void => canvas.current?.takePhoto();
+
+  return (
+    <ViewerFrame
+      onClose={onClose}
+      panel={
+        hasGraphics && (
+          <ViewerPanel
+            open={open}
+            view={view}
+            onView={setView}
+            onComment={orderId ? takePhoto : undefined}
+          />
+        )
+      }
+    >
+      <MeshCanvas
+        ref={canvas}
+        dom={webView}
+        meshes={open.meshes.filter(({ progress }) => ['reading', 'shown'].includes(progress.step))}
+        view={view}
+        backdrop={usePalette().backdrop}
+        readPiece={open.readPiece}
+        onShown={(id, faces) => open.change(id, { progress: { step: 'shown', faces } })}
+        onUnreadable={(id) => open.change(id, { progress: { step: 'unreadable' } })}
+        onMoved={() => setView(null)}
+        onPhoto={(base64) => setPhoto(photoFrom(base64, '3D view.jpg'))}
+        onNoGraphics={() => setHasGraphics(false)}
+      />
+      <CanvasNews meshes={open.meshes} hasGraphics={hasGraphics} />
+    </ViewerFrame>
+  );
+}

@@ -1,0 +1,41 @@
+// How bytes cross between the app and the canvas. On a phone the canvas is a WebView, which holds
+// no login and is sent only text: a file is downloaded here, and handed over in base64 pieces.
+import { getIdentity } from '@pontiva/queries/auth';
+import { File, Paths } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
+import type { LocalFile } from '@/lib/files/local-file';
+import { usableAccessToken } from '@/lib/login/actions';
+import { apiRoot, randomKey } from '@/lib/requests';
+
+/** The bytes from `offset` on, or some of them. A string is base64. */
+export type PieceReader = (offset: number) => Promise<ArrayBuffer | string>;
+
+export interface MeshFetching {
+  /** Ends the download, and lets go of what it fetched. */
+  signal: AbortSignal;
+  onBytes: (received: number) => void;
+}
+
+const pieceBytes = 1024 * 1024;
+
+export async function fetchMesh(
+  fileId: string,
+  { signal, onBytes }: MeshFetching,
+): Promise<PieceReader> {
+  const copy = new File(Paths.cache, `mesh-${randomKey()}`);
+  signal.addEventListener('abort', () => copy.exists && copy.delete());
+  await getIdentity();
+  await File.downloadFileAsync(`${apiRoot()}/files/${fileId}`, copy, {
+    headers: { Authorization: `Bearer ${await usableAccessToken()}` },
+    onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
+    signal,
+  });
+  return (position) =>
+    readAsStringAsync(copy.uri, { encoding: 'base64', position, length: pieceBytes });
+}
+
+export function photoFrom(base64: string, name: string): LocalFile {
+  const photo = new File(Paths.cache, `${randomKey()}.jpg`);
+  photo.write(base64, { encoding: 'base64' });
+  return { name, mime: 'image/jpeg', sizeBytes: photo.size, uri: photo.uri };
+}
