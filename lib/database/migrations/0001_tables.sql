@@ -5,6 +5,8 @@ CREATE TYPE "public"."notification_kind" AS ENUM('stage_changed', 'comment', 'du
 CREATE TYPE "public"."order_source" AS ENUM('manual', 'scanner');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('received', 'in_production', 'on_hold', 'ready', 'delivered', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('admin', 'technician', 'client');--> statement-breakpoint
+CREATE TYPE "public"."settlement_kind" AS ENUM('payment', 'refund', 'credit_note', 'write_off', 'opening_credit', 'recharge');--> statement-breakpoint
+CREATE TYPE "public"."way_to_pay" AS ENUM('transfer', 'card', 'cash', 'cheque', 'other');--> statement-breakpoint
 CREATE TABLE "attachments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"lab_id" uuid NOT NULL,
@@ -70,6 +72,15 @@ CREATE TABLE "clients" (
 	CONSTRAINT "clients_discount" CHECK ("clients"."discount_percent" between 0 and 100)
 );
 --> statement-breakpoint
+CREATE TABLE "entry_edits" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"changes" jsonb NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "finance_entries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"lab_id" uuid NOT NULL,
@@ -82,17 +93,40 @@ CREATE TABLE "finance_entries" (
 	"description" text NOT NULL,
 	"amount" numeric(12, 2) NOT NULL,
 	"paid" numeric(12, 2) DEFAULT '0.00' NOT NULL,
+	"last_paid_on" date,
 	"status" text GENERATED ALWAYS AS (case when voided_at is not null then 'void' when paid = 0 then 'open' when paid < amount then 'partial' else 'paid' end) STORED NOT NULL,
 	"issue_date" date NOT NULL,
 	"due_date" date NOT NULL,
 	"opening" boolean DEFAULT false NOT NULL,
+	"monthly_id" uuid,
+	"monthly_index" integer,
 	"voided_at" timestamp (3) with time zone,
+	"voided_by" uuid,
+	"void_reason" text,
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "finance_entries_one_per_order" UNIQUE("order_id"),
 	CONSTRAINT "finance_entries_in_lab" UNIQUE("lab_id","id"),
 	CONSTRAINT "finance_entries_number" UNIQUE("lab_id","number"),
-	CONSTRAINT "finance_entries_paid" CHECK ("finance_entries"."amount" > 0 and "finance_entries"."paid" between 0 and "finance_entries"."amount")
+	CONSTRAINT "finance_entries_one_per_month" UNIQUE("monthly_id","monthly_index"),
+	CONSTRAINT "finance_entries_paid" CHECK ("finance_entries"."amount" > 0 and "finance_entries"."paid" between 0 and "finance_entries"."amount"),
+	CONSTRAINT "finance_entries_void_holds_nothing" CHECK ("finance_entries"."voided_at" is null or "finance_entries"."paid" = 0),
+	CONSTRAINT "finance_entries_payable_has_no_client" CHECK ("finance_entries"."kind" = 'receivable' or "finance_entries"."client_id" is null)
+);
+--> statement-breakpoint
+CREATE TABLE "monthly_payables" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"counterparty" text NOT NULL,
+	"category" text NOT NULL,
+	"description" text NOT NULL,
+	"amount" numeric(12, 2) NOT NULL,
+	"first_due_date" date NOT NULL,
+	"months_made" integer NOT NULL,
+	"next_due_date" date NOT NULL,
+	"stopped_at" timestamp (3) with time zone,
+	CONSTRAINT "monthly_payables_in_lab" UNIQUE("lab_id","id"),
+	CONSTRAINT "monthly_payables_amount" CHECK ("monthly_payables"."amount" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "intake_keys" (
@@ -291,6 +325,48 @@ CREATE TABLE "socket_io_attachments" (
 	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
+CREATE TABLE "allocations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"settlement_id" uuid NOT NULL,
+	"entry_id" uuid,
+	"refund_id" uuid,
+	"amount" numeric(12, 2) NOT NULL,
+	"date" date NOT NULL,
+	"released_at" timestamp (3) with time zone,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "allocations_amount" CHECK ("allocations"."amount" > 0),
+	CONSTRAINT "allocations_one_target" CHECK (num_nonnulls("allocations"."entry_id", "allocations"."refund_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "settlements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"kind" "settlement_kind" NOT NULL,
+	"side" "entry_kind" NOT NULL,
+	"client_id" uuid,
+	"counterparty" text NOT NULL,
+	"entry_id" uuid,
+	"amount" numeric(12, 2) NOT NULL,
+	"unapplied" numeric(12, 2) NOT NULL,
+	"date" date NOT NULL,
+	"method" "way_to_pay",
+	"reference" text,
+	"reason" text,
+	"reversed_at" timestamp (3) with time zone,
+	"reversed_by" uuid,
+	"reversal_reason" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "settlements_in_lab" UNIQUE("lab_id","id"),
+	CONSTRAINT "settlements_amount" CHECK ("settlements"."amount" > 0 and "settlements"."unapplied" between 0 and "settlements"."amount"),
+	CONSTRAINT "settlements_credit" CHECK ("settlements"."unapplied" = 0 or ("settlements"."reversed_at" is null and "settlements"."kind" <> 'refund')),
+	CONSTRAINT "settlements_reversal_says_why" CHECK (("settlements"."reversed_at" is null) = ("settlements"."reversal_reason" is null)),
+	CONSTRAINT "settlements_reduction_has_entry" CHECK ("settlements"."kind" not in ('credit_note', 'write_off') or "settlements"."entry_id" is not null),
+	CONSTRAINT "settlements_payable_side" CHECK ("settlements"."side" = 'receivable' or ("settlements"."client_id" is null and "settlements"."kind" in ('payment', 'refund')))
+);
+--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploader" FOREIGN KEY ("lab_id","uploaded_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -301,10 +377,16 @@ ALTER TABLE "services" ADD CONSTRAINT "services_lab_id_labs_id_fk" FOREIGN KEY (
 ALTER TABLE "stages" ADD CONSTRAINT "stages_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stages" ADD CONSTRAINT "stages_default_assignee" FOREIGN KEY ("lab_id","default_assignee_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_edits" ADD CONSTRAINT "entry_edits_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_edits" ADD CONSTRAINT "entry_edits_entry" FOREIGN KEY ("lab_id","entry_id") REFERENCES "public"."finance_entries"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_edits" ADD CONSTRAINT "entry_edits_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_monthly" FOREIGN KEY ("lab_id","monthly_id") REFERENCES "public"."monthly_payables"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_voider" FOREIGN KEY ("lab_id","voided_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_client" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "monthly_payables" ADD CONSTRAINT "monthly_payables_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lab_counters" ADD CONSTRAINT "lab_counters_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -336,13 +418,27 @@ ALTER TABLE "logins" ADD CONSTRAINT "logins_member_id_members_id_fk" FOREIGN KEY
 ALTER TABLE "members" ADD CONSTRAINT "members_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_accounts_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_client" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_settlement" FOREIGN KEY ("lab_id","settlement_id") REFERENCES "public"."settlements"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_entry" FOREIGN KEY ("lab_id","entry_id") REFERENCES "public"."finance_entries"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_refund" FOREIGN KEY ("lab_id","refund_id") REFERENCES "public"."settlements"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_client" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_entry" FOREIGN KEY ("lab_id","entry_id") REFERENCES "public"."finance_entries"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_reverser" FOREIGN KEY ("lab_id","reversed_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attachments_by_order" ON "attachments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "attachments_by_scan" ON "attachments" USING btree ("scan_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "services_name" ON "services" USING btree ("lab_id",folded("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "stages_name" ON "stages" USING btree ("lab_id",folded("name")) WHERE "stages"."deleted_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_name" ON "clients" USING btree ("lab_id",folded("clinic_name"));--> statement-breakpoint
+CREATE INDEX "entry_edits_by_entry" ON "entry_edits" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "finance_entries_unpaid" ON "finance_entries" USING btree ("lab_id","kind","due_date","id") WHERE "finance_entries"."status" in ('open', 'partial');--> statement-breakpoint
+CREATE INDEX "finance_entries_unpaid_by_client" ON "finance_entries" USING btree ("client_id","due_date") WHERE "finance_entries"."status" in ('open', 'partial');--> statement-breakpoint
 CREATE INDEX "finance_entries_by_issue" ON "finance_entries" USING btree ("lab_id","kind","issue_date","id");--> statement-breakpoint
+CREATE INDEX "finance_entries_by_due" ON "finance_entries" USING btree ("lab_id","kind","due_date","id");--> statement-breakpoint
+CREATE INDEX "finance_entries_by_last_paid" ON "finance_entries" USING btree ("lab_id","last_paid_on","issue_date");--> statement-breakpoint
 CREATE INDEX "finance_entries_by_client" ON "finance_entries" USING btree ("client_id","issue_date");--> statement-breakpoint
 CREATE INDEX "member_notifications_by_order" ON "member_notifications" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "member_notifications_by_member" ON "member_notifications" USING btree ("member_id","id");--> statement-breakpoint
@@ -357,4 +453,11 @@ CREATE INDEX "stage_events_by_order" ON "stage_events" USING btree ("order_id","
 CREATE INDEX "stage_events_by_end" ON "stage_events" USING btree ("lab_id","left_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "stage_events_one_open" ON "stage_events" USING btree ("order_id") WHERE "stage_events"."left_at" is null;--> statement-breakpoint
 CREATE INDEX "invites_lab" ON "invites" USING btree ("lab_id","id");--> statement-breakpoint
-CREATE INDEX "logins_member" ON "logins" USING btree ("member_id");
+CREATE INDEX "logins_member" ON "logins" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "allocations_by_settlement" ON "allocations" USING btree ("settlement_id");--> statement-breakpoint
+CREATE INDEX "allocations_by_entry" ON "allocations" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "allocations_by_refund" ON "allocations" USING btree ("refund_id") WHERE "allocations"."refund_id" is not null;--> statement-breakpoint
+CREATE INDEX "settlements_by_date" ON "settlements" USING btree ("lab_id","kind","date");--> statement-breakpoint
+CREATE INDEX "settlements_by_client" ON "settlements" USING btree ("client_id","date");--> statement-breakpoint
+CREATE INDEX "settlements_by_entry" ON "settlements" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "settlements_with_credit" ON "settlements" USING btree ("lab_id","client_id") WHERE "settlements"."unapplied" > 0;

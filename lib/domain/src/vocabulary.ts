@@ -41,6 +41,21 @@ export type EntryKind = (typeof entryKinds)[number];
 export const entryStatuses = ['open', 'partial', 'paid', 'void'] as const;
 export type EntryStatus = (typeof entryStatuses)[number];
 
+export const unpaidStatuses = ['open', 'partial'] as const;
+
+export const settlementKinds = [
+  'payment',
+  'refund',
+  'credit_note',
+  'write_off',
+  'opening_credit',
+  'recharge',
+] as const;
+export type SettlementKind = (typeof settlementKinds)[number];
+
+export const waysToPay = ['transfer', 'card', 'cash', 'cheque', 'other'] as const;
+export type WayToPay = (typeof waysToPay)[number];
+
 export const notificationTypes = [
   'stage_changed',
   'comment',

@@ -1,0 +1,150 @@
+// The one definition of each money figure, as a subquery to select from, join and group.
+// Drizzle names a subquery's computed columns without their table, hence the prefixed aliases.
+import { financeEntries } from '@pontiva/database/schema/entries';
+import { allocations, settlements } from '@pontiva/database/schema/settlements';
+import type { Day } from '@pontiva/domain/calendar';
+import type { Money } from '@pontiva/domain/money';
+import type { SettlementKind, WayToPay } from '@pontiva/domain/vocabulary';
+import { and, between, eq, gt, inArray, isNull, lte, not, or, sql } from 'drizzle-orm';
+import type { LabContext } from '../../core/context';
+import { inScope } from '../../core/scope';
+import { isReceivable, isUnpaid, leftToPay, moneySum } from './balance-sql';
+
+type Reader = Pick<LabContext, 'db' | 'scope'>;
+
+interface Days {
+  from: Day;
+  to: Day;
+}
+
+const entries = financeEntries;
+const isInvoice = and(isReceivable, isNull(entries.voidedAt));
+const earns = and(isInvoice, not(entries.opening));
+const stands = isNull(settlements.reversedAt);
+
+/** Invoices by issue date, and as negative rows their credit notes and write-offs by their own. */
+export const revenueRows = ({ db, scope }: Reader, { from, to }: Days) => {
+  const invoice = { entryId: entries.id, clientId: entries.clientId, orderId: entries.orderId };
+  const issued = db
+    .select({
+      ...invoice,
+      date: sql<Day>`${entries.issueDate}`.as('revenue_date'),
+      amount: sql<Money>`${entries.amount}`.as('revenue_amount'),
+    })
+    .from(entries)
+    .where(and(inScope(entries, scope), earns, between(entries.issueDate, from, to)));
+  const reduced = db
+    .select({
+      ...invoice,
+      date: sql<Day>`${settlements.date}`.as('revenue_date'),
+      amount: sql<Money>`-${settlements.amount}`.as('revenue_amount'),
+    })
+    .from(settlements)
+    .innerJoin(entries, and(eq(entries.id, settlements.entryId), earns))
+    .where(
+      and(
+        inScope(settlements, scope),
+        inArray(settlements.kind, ['credit_note', 'write_off']),
+        stands,
+        between(settlements.date, from, to),
+      ),
+    );
+  return issued.unionAll(reduced).as('revenue');
+};
+
+export const isCash = sql`(${settlements.kind} in ('payment', 'refund') and ${stands})`;
+
+/** Of cash: a payment to the lab, or a supplier's refund. */
+export const comesIn = sql`((${settlements.kind} = 'payment') = (${settlements.side} = 'receivable'))`;
+
+/** Payments and refunds, by their own dates. */
+export const cashRows = ({ db, scope }: Reader, { from, to }: Days) =>
+  db
+    .select({
+      date: settlements.date,
+      cashIn: sql<Money>`case when ${comesIn} then ${settlements.amount} else 0.00 end`.as(
+        'cash_in',
+      ),
+      cashOut: sql<Money>`case when ${comesIn} then 0.00 else ${settlements.amount} end`.as(
+        'cash_out',
+      ),
+    })
+    .from(settlements)
+    .where(and(inScope(settlements, scope), isCash, between(settlements.date, from, to)))
+    .as('cash');
+
+/**
+ * The invoices with something left at the end of `day`. It works back from what is left now, so it
+ * reads only those invoices, however long the lab's history.
+ */
+export const owedOn = ({ db, scope }: Reader, day: Day) => {
+  const since = and(
+    eq(allocations.entryId, entries.id),
+    isNull(allocations.releasedAt),
+    gt(allocations.date, day),
+  );
+  const paidSince = sql`case when ${entries.lastPaidOn} > ${day}
+    then (select ${moneySum(allocations.amount)} from ${allocations} where ${since}) else 0 end`;
+  return db
+    .select({
+      entryId: entries.id,
+      clientId: entries.clientId,
+      dueDate: entries.dueDate,
+      amount: sql<Money>`${leftToPay} + ${paidSince}`.as('owed_amount'),
+    })
+    .from(entries)
+    .where(
+      and(
+        inScope(entries, scope),
+        isInvoice,
+        lte(entries.issueDate, day),
+        or(isUnpaid, gt(entries.lastPaidOn, day)),
+      ),
+    )
+    .as('owed');
+};
+
+/**
+ * Every line of clients' accounts. Invoices and refunds are positive and the rest negative, so a
+ * client's lines up to a day add up to what they owed on it, less the credit that they held.
+ * Order them by `date`, then `id`. `entryId` and `number` are those of the invoice concerned.
+ */
+export const movementRows = ({ db, scope }: Reader) => {
+  const invoiced = db
+    .select({
+      id: sql<string>`${entries.id}`.as('movement_id'),
+      clientId: entries.clientId,
+      kind: sql<SettlementKind | 'invoice'>`'invoice'`.as('movement_kind'),
+      date: sql<Day>`${entries.issueDate}`.as('movement_date'),
+      amount: sql<Money>`${entries.amount}`.as('movement_amount'),
+      entryId: sql<string | null>`${entries.id}`.as('movement_entry_id'),
+      number: entries.number,
+      orderId: entries.orderId,
+      description: sql<string | null>`${entries.description}`.as('movement_description'),
+      method: sql<WayToPay | null>`null::text`.as('movement_method'),
+      reference: sql<string | null>`null::text`.as('movement_reference'),
+    })
+    .from(entries)
+    .where(and(inScope(entries, scope), isInvoice));
+  const settled = db
+    .select({
+      id: sql<string>`${settlements.id}`.as('movement_id'),
+      clientId: settlements.clientId,
+      kind: sql<SettlementKind | 'invoice'>`${settlements.kind}::text`.as('movement_kind'),
+      date: sql<Day>`${settlements.date}`.as('movement_date'),
+      amount:
+        sql<Money>`${settlements.amount} * case ${settlements.kind} when 'refund' then 1 else -1 end`.as(
+          'movement_amount',
+        ),
+      entryId: sql<string | null>`${settlements.entryId}`.as('movement_entry_id'),
+      number: entries.number,
+      orderId: entries.orderId,
+      description: sql<string | null>`null::text`.as('movement_description'),
+      method: sql<WayToPay | null>`${settlements.method}::text`.as('movement_method'),
+      reference: sql<string | null>`${settlements.reference}`.as('movement_reference'),
+    })
+    .from(settlements)
+    .leftJoin(entries, eq(entries.id, settlements.entryId))
+    .where(and(inScope(settlements, scope), eq(settlements.side, 'receivable'), stands));
+  return invoiced.unionAll(settled).as('movements');
+};
