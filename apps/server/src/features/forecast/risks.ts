@@ -1,0 +1,112 @@
+import { statement } from '@pontiva/database/connection';
+import { stages } from '@pontiva/database/schema/catalogue';
+import { orders, stageEvents } from '@pontiva/database/schema/orders';
+import { dayMs, daysAfter, type Day } from '@pontiva/domain/calendar';
+import { benchTime, historyDays } from '@pontiva/domain/forecast/bench-time';
+import { forecastFinishes, type Forecast } from '@pontiva/domain/forecast/finish';
+import { stagePaces } from '@pontiva/domain/forecast/stage-pace';
+import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import type { LabContext } from '../../core/context';
+import { inScope, scopePlaceholders } from '../../core/scope';
+import { hasWorkLeft } from '../orders/filters';
+
+export interface Risk {
+  orderId: string;
+  finishDate: Day;
+  reason: string;
+}
+
+/** A return that is further off than this is late enough for any forecast. */
+const longestHoldDays = 365;
+
+const selectOrdersInHand = statement('orders_in_hand', (db) => {
+  const { id, status, dueDate, rush, units, route, stageId, tryInReturnDate } = orders;
+  return db
+    .select({
+      ...{ id, status, dueDate, rush, units, route, stageId, tryInReturnDate },
+      enteredAt: sql<
+        number | null
+      >`(select date_part('epoch', stay.at) * 1000 from stage_events stay where stay.order_id = orders.id and stay.left_at is null)`,
+      leadDays: sql<number>`(select max(service.lead_days) from order_lines line join services service on service.id = line.service_id where line.order_id = orders.id)`,
+    })
+    .from(orders)
+    .where(and(inScope(orders, scopePlaceholders), hasWorkLeft, gt(units, 0)))
+    .orderBy(dueDate, orders.number);
+});
+
+const selectRecentStays = statement('recent_stays', (db) =>
+  db
+    .select({
+      stageId: stageEvents.toStageId,
+      enteredAt: sql<number>`date_part('epoch', ${stageEvents.at}) * 1000`,
+      leftAt: sql<number>`date_part('epoch', ${stageEvents.leftAt}) * 1000`,
+      units: orders.units,
+    })
+    .from(stageEvents)
+    .innerJoin(orders, eq(orders.id, stageEvents.orderId))
+    .where(
+      and(
+        inScope(stageEvents, scopePlaceholders),
+        gt(stageEvents.leftAt, sql.placeholder('since')),
+        isNotNull(stageEvents.finishedBy),
+      ),
+    ),
+);
+
+const selectStageNames = statement('stage_names', (db) =>
+  db
+    .select({ id: stages.id, name: stages.name })
+    .from(stages)
+    .where(inScope(stages, scopePlaceholders)),
+);
+
+function reasonFor(
+  { workingDaysLeft, stagesLeft, queue }: Forecast,
+  held: boolean,
+  stageNames: Map<string, string>,
+): string {
+  const days = Math.round(workingDaysLeft);
+  const needs = days > 1 ? `about ${days} working days` : 'up to a working day';
+  if (held) return `It is on hold, and needs ${needs} once it is resumed.`;
+  if (queue)
+    return `${stageNames.get(queue.stageId)} has ${queue.unitsAhead === 1 ? 'a unit' : `${queue.unitsAhead} units`} to do first, so it needs ${needs} more.`;
+  return stagesLeft > 1
+    ? `Its ${stagesLeft} remaining stages need ${needs}.`
+    : `Its last stage needs ${needs}.`;
+}
+
+/** The orders that are not late yet but are expected to be, the soonest due first. */
+export async function ordersAtRisk({ db, scope, lab, now, today }: LabContext): Promise<Risk[]> {
+  const [inHand, stays, names] = await Promise.all([
+    selectOrdersInHand(db).execute(scope),
+    selectRecentStays(db).execute({
+      ...scope,
+      since: new Date(now.getTime() - historyDays * dayMs),
+    }),
+    selectStageNames(db).execute(scope),
+  ]);
+  const stageNames = new Map(names.map(({ id, name }) => [id, name]));
+  const expectedBack = (promised: Day | null): Day =>
+    [daysAfter(today, 1), promised ?? today, daysAfter(today, longestHoldDays)].sort()[1] ?? today;
+
+  const time = benchTime(now, lab);
+  const forecasts = forecastFinishes(
+    inHand.map((order) => ({
+      ...order,
+      heldUntil: order.status === 'on_hold' ? expectedBack(order.tryInReturnDate) : null,
+    })),
+    stagePaces(stays, time),
+    time,
+  );
+  return inHand.flatMap(({ id, dueDate, status }) => {
+    const forecast = forecasts.get(id);
+    if (!forecast || dueDate < today || forecast.finishDate <= dueDate) return [];
+    return [
+      {
+        orderId: id,
+        finishDate: forecast.finishDate,
+        reason: reasonFor(forecast, status === 'on_hold', stageNames),
+      },
+    ];
+  });
+}

@@ -1,0 +1,50 @@
+import type { BenchTime } from './bench-time';
+
+/** A stay that ended within the history. Instants are in milliseconds. */
+export interface PastStay {
+  stageId: string;
+  enteredAt: number;
+  leftAt: number;
+  units: number;
+}
+
+export interface StagePace {
+  /** Working days that an order stays when little is ahead of it. */
+  quickStay: number;
+  /** Units that the stage finishes on a busy day. */
+  unitsPerDay: number;
+}
+
+/** Below this many stays, a stage's history is too thin to go by. */
+const enoughStays = 10;
+
+function quantile(values: number[], share: number): number {
+  return (
+    [...values].sort((first, second) => first - second)[Math.floor((values.length - 1) * share)] ??
+    0
+  );
+}
+
+function paceOf(stays: PastStay[], time: BenchTime): StagePace {
+  const unitsByDay = new Map<number, number>();
+  for (const { leftAt, units } of stays) {
+    const day = Math.ceil(time.at(leftAt));
+    unitsByDay.set(day, (unitsByDay.get(day) ?? 0) + units);
+  }
+  return {
+    quickStay: quantile(
+      stays.map(({ enteredAt, leftAt }) => time.at(leftAt) - time.at(enteredAt)),
+      0.25,
+    ),
+    unitsPerDay: Math.max(1, quantile([...unitsByDay.values()], 0.75)),
+  };
+}
+
+export function stagePaces(stays: readonly PastStay[], time: BenchTime): Map<string, StagePace> {
+  const paces = new Map<string, StagePace>();
+  for (const stageId of new Set(stays.map((stay) => stay.stageId))) {
+    const own = stays.filter((stay) => stay.stageId === stageId);
+    if (own.length >= enoughStays) paces.set(stageId, paceOf(own, time));
+  }
+  return paces;
+}
