@@ -14,6 +14,7 @@ export const limits = {
   importRows: 20_000,
   reportYears: 10,
   stages: 100,
+  boardDepth: 5000,
 } as const;
 
 /** A byte limit as a refusal names it, such as "50 MB". */

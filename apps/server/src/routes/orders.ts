@@ -3,7 +3,7 @@ import { onOrder } from '../features/orders/acting';
 import { assign } from '../features/orders/assignment';
 import { edit } from '../features/orders/editing';
 import { place } from '../features/orders/intake';
-import { ordersPage } from '../features/orders/listing';
+import { openOrderCounts, ordersPage } from '../features/orders/listing';
 import { move, undoMove } from '../features/orders/moves';
 import { cancel, deliver, hold, resume } from '../features/orders/statuses';
 import { wholeOrder } from '../features/orders/views';
@@ -11,6 +11,7 @@ import { read, write, type Route } from '../http/route';
 
 export const routes: Route[] = [
   read(api.listOrders, (context, { query }) => ordersPage(context, query)),
+  read(api.countOrders, (context, { query }) => openOrderCounts(context, query)),
   read(api.readOrder, (context, { params }) => wholeOrder(context, params.id)),
   write(api.placeOrder, async (context, { body }) =>
     wholeOrder(context, (await place(context, body)).id),

@@ -20,6 +20,24 @@ export const listOrders = operation({
   result: pageOf(orderSummary),
 });
 
+export const countOrders = operation({
+  method: 'get',
+  path: '/orders/counts',
+  summary: 'How many open orders meet the filters',
+  roles: everyRole,
+  query: orderFilters,
+  result: z
+    .object({
+      open: z.int(),
+      overdue: z.int(),
+      dueSoon: z.int(),
+      ready: z.int(),
+      needsDetails: z.int(),
+      everOrdered: z.boolean().meta({ description: 'Whether the caller has any order at all.' }),
+    })
+    .meta({ id: 'OrderCounts' }),
+});
+
 export const readOrder = operation({
   method: 'get',
   path: '/orders/{id}',

@@ -60,6 +60,9 @@ export const orderFilters = z.object({
   q: searchWords
     .optional()
     .meta({ description: 'An order number, a tray, or part of a patient reference.' }),
+  exact: queryFlag
+    .optional()
+    .meta({ description: 'Makes `q` match a patient reference only as a whole.' }),
   status: queryList(z.enum(orderStatuses)).optional(),
   open: queryFlag.optional(),
   stageId: reference().optional(),

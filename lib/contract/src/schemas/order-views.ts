@@ -30,6 +30,7 @@ export const orderSummary = z
     clientName: z.string(),
     patientRef: z.string(),
     status: z.enum(orderStatuses),
+    statusBeforeHold: z.enum(orderStatuses).nullable(),
     stageId: id.nullable(),
     stageName: maybeText,
     route: z.array(id),

@@ -15,11 +15,12 @@ export const overdueOn = (today: Day): SQL =>
 export const dueSoonOn = (today: Day): SQL =>
   sql`(${hasWorkLeft} and ${orders.dueDate} between ${today} and ${lastDueSoonDay(today)})`;
 
-function searchFor(words: string): SQL | undefined {
+function searchFor(words: string, exact = false): SQL | undefined {
   const digits = /^#?(\d{1,9})$/.exec(words)?.[1];
+  const pattern = containingPattern(words);
   return or(
     digits ? eq(orders.number, Number(digits)) : undefined,
-    ilike(orders.patientRef, containingPattern(words)),
+    ilike(orders.patientRef, exact ? pattern.slice(1, -1) : pattern),
     // Trays are used again and again, so only the order that is in one now matches.
     sql`(${isOpen} and lower(${orders.tray}) = lower(${words}))`,
   );
@@ -35,7 +36,7 @@ export function ordersMatching(
   // A client user is not told who works on an order, by a filter either.
   const assigneeId = scope.ownClientId ? undefined : filters.assigneeId;
   return and(
-    q ? searchFor(q) : undefined,
+    q ? searchFor(q, filters.exact) : undefined,
     status && inArray(orders.status, status),
     stageId ? and(isOpen, eq(orders.stageId, stageId)) : undefined,
     clientId ? eq(orders.clientId, clientId) : undefined,

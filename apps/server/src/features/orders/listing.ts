@@ -1,11 +1,13 @@
 import { calendarDay, wholeNumber } from '@pontiva/contract/inputs';
-import type { QueryOf } from '@pontiva/contract/operation';
+import type { QueryOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/orders';
 import { orders } from '@pontiva/database/schema/orders';
-import { and } from 'drizzle-orm';
+import { and, count, exists, eq, sql, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { keyset, type Page, type SortPart } from '../../core/paging';
-import { ordersMatching } from './filters';
+import { found } from '../../core/refusal';
+import { inScope } from '../../core/scope';
+import { dueSoonOn, isOpen, ordersMatching, overdueOn } from './filters';
 import { orderSummaries, type OrderSummaryView } from './views';
 
 const byNumber: SortPart<OrderSummaryView> = {
@@ -36,4 +38,26 @@ export async function ordersPage(
       page.rowsToFetch,
     ),
   );
+}
+
+const countWhere = (condition: SQL): SQL<number> => sql`count(*) filter (where ${condition})::int`;
+
+export async function openOrderCounts(
+  context: LabContext,
+  filters: QueryOf<typeof api.countOrders>,
+): Promise<ResultOf<typeof api.countOrders>> {
+  const { db, scope, today } = context;
+  const own = inScope(orders, scope);
+  const counts = await db
+    .select({
+      open: count(),
+      overdue: countWhere(overdueOn(today)),
+      dueSoon: countWhere(dueSoonOn(today)),
+      ready: countWhere(eq(orders.status, 'ready')),
+      needsDetails: countWhere(eq(orders.units, 0)),
+      everOrdered: exists(db.select({ id: orders.id }).from(orders).where(own)).mapWith(Boolean),
+    })
+    .from(orders)
+    .where(and(own, isOpen, ordersMatching(context, filters)));
+  return found(counts, 'lab');
 }

@@ -35,6 +35,7 @@ const {
   clientId,
   patientRef,
   status,
+  statusBeforeHold,
   stageId,
   route,
   assigneeId,
@@ -53,6 +54,7 @@ const summaryColumns = {
   ...{ id, labId, number, clientId, patientRef, status, stageId, route, assigneeId, dueDate },
   ...{ rush, total, units, source, tray, tryInReturnDate, version, createdAt, updatedAt },
   ...names,
+  statusBeforeHold,
   lines: linesWith<OrderSummaryView['lines'][number]>(lineFields),
 };
 
@@ -61,14 +63,14 @@ export async function orderSummaries(
   { db, scope, today }: LabContext,
   where: SQL | undefined,
   orderBy: SQL[],
-  limit: number,
+  limit?: number,
 ): Promise<OrderSummaryView[]> {
-  const rows = await db
+  const matching = db
     .select(summaryColumns)
     .from(orders)
     .where(and(inScope(orders, scope), where))
-    .orderBy(...orderBy)
-    .limit(limit);
+    .orderBy(...orderBy);
+  const rows = await (limit === undefined ? matching : matching.limit(limit));
   return rows.map((order) => Object.assign(order, { overdue: runsLate(order, today) }));
 }
 

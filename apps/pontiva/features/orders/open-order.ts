@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export const openOrder = ({ id }: { id: string }): void => router.push(`/orders/${id}`);
+
+export const startNewOrder = (): void => router.push('/orders/new');

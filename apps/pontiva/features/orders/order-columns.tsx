@@ -1,0 +1,72 @@
+import { runsLate } from '@pontiva/domain/deadlines';
+import type { Role } from '@pontiva/domain/vocabulary';
+import type { OrderSummary } from '@pontiva/queries/models';
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import type { TableColumn } from '@/components/ui/Table';
+import type { Formats } from '@/lib/format';
+import { DueBadge, RushBadge } from './DueBadge';
+import { workInWords } from './order-words';
+import { OrderStatusBadge } from './OrderStatusBadge';
+
+/** The columns of a table of orders, less those that the role is not sent. */
+export function orderColumns(role: Role, { today, money }: Formats): TableColumn<OrderSummary>[] {
+  const columns: (TableColumn<OrderSummary> | false)[] = [
+    {
+      title: 'Order',
+      width: 68,
+      sortBy: 'number',
+      cell: (order) => (
+        <AppText variant="strong" paint={runsLate(order, today) ? 'alarm' : 'ink'}>
+          #{order.number}
+        </AppText>
+      ),
+    },
+    role !== 'client' && { title: 'Client', share: 4, cell: (order) => order.clientName },
+    {
+      title: 'Patient ref',
+      share: 3,
+      cell: (order) => (
+        <AppText paint="softInk" numberOfLines={1}>
+          {order.patientRef}
+        </AppText>
+      ),
+    },
+    {
+      title: 'Work',
+      share: 6,
+      cell: (order) => (
+        <>
+          <AppText numberOfLines={1} paint={order.units === 0 ? 'caution' : 'ink'}>
+            {workInWords(order)}
+          </AppText>
+          <RushBadge order={order} />
+        </>
+      ),
+    },
+    {
+      title: 'Stage',
+      share: 3,
+      cell: (order) =>
+        order.status === 'in_production' && order.stageName ? (
+          <Badge tone="working" label={order.stageName} />
+        ) : (
+          <OrderStatusBadge order={order} />
+        ),
+    },
+    { title: 'Due', width: 112, sortBy: 'dueDate', cell: (order) => <DueBadge order={order} /> },
+    role !== 'client' && {
+      title: 'With',
+      width: 36,
+      cell: ({ assigneeName }) => (assigneeName ? <Avatar name={assigneeName} /> : null),
+    },
+    role !== 'technician' && {
+      title: 'Total',
+      share: 3,
+      numeric: true,
+      cell: ({ total }) => total && money(total),
+    },
+  ];
+  return columns.filter((column) => column !== false);
+}

@@ -1,0 +1,49 @@
+import { teethInWords } from '@pontiva/domain/teeth';
+import type { OrderStatus } from '@pontiva/domain/vocabulary';
+import type { LineSummary, OrderSummary } from '@pontiva/queries/models';
+
+export const statusNames: Record<OrderStatus, string> = {
+  received: 'Received',
+  in_production: 'In production',
+  on_hold: 'On hold',
+  ready: 'Ready',
+  delivered: 'Delivered',
+  cancelled: 'Cancelled',
+};
+
+export const dotted = (...parts: (string | null | undefined | false)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+export const capitalised = (words: string): string =>
+  words.charAt(0).toUpperCase() + words.slice(1);
+
+/** "Zirconia crown × 2" */
+export const lineInWords = ({ serviceName, qty }: LineSummary): string =>
+  qty > 1 ? `${serviceName} × ${qty}` : serviceName;
+
+/** "Teeth 14, 15 · shade A2" */
+export function lineParticulars({ teeth, pricedPer, shade }: LineSummary): string {
+  const where = teethInWords(teeth, pricedPer);
+  const noun = teeth.length === 1 ? 'tooth' : 'teeth';
+  return capitalised(
+    dotted(/\d/.test(where) ? `${noun} ${where}` : where, shade && `shade ${shade}`),
+  );
+}
+
+/** "Zirconia crown × 2, Night guard" */
+export function workInWords({ lines }: { lines: LineSummary[] }): string {
+  return lines.map(lineInWords).join(', ') || 'Needs details';
+}
+
+export function teethOfWork({ lines }: { lines: LineSummary[] }): string {
+  const teeth = [...new Set(lines.flatMap((line) => line.teeth))];
+  return teethInWords(teeth, lines.some((line) => line.pricedPer === 'arch') ? 'arch' : 'tooth');
+}
+
+/** "Milling, step 3 of 7" */
+export function progressInWords({ status, stageId, stageName, route }: OrderSummary): string {
+  if (status === 'received') return 'Waiting to start';
+  if (status === 'ready') return 'Ready for delivery';
+  if (!stageId) return statusNames[status];
+  return `${stageName}, step ${route.indexOf(stageId) + 1} of ${route.length}`;
+}

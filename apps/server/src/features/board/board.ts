@@ -1,0 +1,54 @@
+import type { QueryOf, ResultOf } from '@pontiva/contract/operation';
+import type * as api from '@pontiva/contract/operations/board';
+import { stages } from '@pontiva/database/schema/catalogue';
+import { orders } from '@pontiva/database/schema/orders';
+import { and, asc, count, desc, sql, type SQL } from 'drizzle-orm';
+import type { LabContext } from '../../core/context';
+import { inScope } from '../../core/scope';
+import { presentStages } from '../catalogue/stages';
+import { isOpen, ordersMatching } from '../orders/filters';
+import { orderSummaries } from '../orders/views';
+import { averageHoursByStage } from './stage-hours';
+
+// The SQL twins of the domain's columnOf and byUrgency.
+const column = sql<string>`coalesce(${orders.stageId}::text,
+  case when 'ready' in (${orders.status}, ${orders.statusBeforeHold}) then 'ready' else 'received' end)`;
+const urgency = [asc(orders.dueDate), desc(orders.rush), asc(orders.number)];
+
+function mostUrgentOfEachColumn(where: SQL | undefined, depth: number): SQL {
+  return sql`${orders.id} = any(array(select id from (
+    select ${orders.id}, row_number() over (partition by ${column} order by ${sql.join(urgency, sql`, `)}) as place
+    from ${orders} where ${where}) ranked where place <= ${depth}))`;
+}
+
+export async function boardOf(
+  context: LabContext,
+  { depth, ...filters }: QueryOf<typeof api.readBoard>,
+): Promise<ResultOf<typeof api.readBoard>> {
+  const { db, scope } = context;
+  const onBoard = and(inScope(orders, scope), isOpen, ordersMatching(context, filters));
+  const [labStages, tallies, hours, items] = await Promise.all([
+    db
+      .select({ id: stages.id, stageId: stages.id, name: stages.name })
+      .from(stages)
+      .where(presentStages(scope))
+      .orderBy(stages.order, stages.id),
+    db.select({ id: column, orders: count() }).from(orders).where(onBoard).groupBy(column),
+    averageHoursByStage(context),
+    orderSummaries(context, mostUrgentOfEachColumn(onBoard, depth), urgency),
+  ]);
+  const columns = [
+    { id: 'received', stageId: null, name: 'Received' },
+    ...labStages,
+    { id: 'ready', stageId: null, name: 'Ready' },
+  ].map((head) => {
+    const held = tallies.find(({ id }) => id === head.id)?.orders ?? 0;
+    return {
+      ...head,
+      orders: held,
+      unlisted: Math.max(0, held - depth),
+      averageHours: hours.get(head.id) ?? null,
+    };
+  });
+  return { columns, items };
+}

@@ -1,0 +1,26 @@
+import { stageEvents } from '@pontiva/database/schema/orders';
+import { daysAfter, instantOn } from '@pontiva/domain/calendar';
+import { and, gte, sql } from 'drizzle-orm';
+import type { LabContext } from '../../core/context';
+import { inScope } from '../../core/scope';
+
+/** By stage id, over the stays that ended in the last 30 days. A stage with none is left out. */
+export async function averageHoursByStage({
+  db,
+  scope,
+  lab,
+  today,
+}: LabContext): Promise<Map<string, number>> {
+  const { toStageId, at, leftAt } = stageEvents;
+  const rows = await db
+    .select({
+      stageId: toStageId,
+      hours: sql<number>`round(extract(epoch from avg(${leftAt} - ${at})) / 3600, 2)::float`,
+    })
+    .from(stageEvents)
+    .where(
+      and(inScope(stageEvents, scope), gte(leftAt, instantOn(daysAfter(today, -29), lab.timeZone))),
+    )
+    .groupBy(toStageId);
+  return new Map(rows.map(({ stageId, hours }) => [stageId, hours]));
+}

@@ -1,0 +1,28 @@
+import type { Day } from './calendar';
+import { afterStep, type FlowingOrder, type MoveStep, type Position } from './order-flow';
+import type { OrderStatus } from './vocabulary';
+
+/** A stage's id, "received" or "ready". An order on hold stays where it was. */
+export function columnOf(order: Position & { statusBeforeHold?: OrderStatus | null }): string {
+  const status = order.status === 'on_hold' ? order.statusBeforeHold : order.status;
+  return order.stageId ?? (status === 'ready' ? 'ready' : 'received');
+}
+
+/** The move that takes an order to a column, if there is one. */
+export function stepInto(order: FlowingOrder, column: string): MoveStep | undefined {
+  const step: MoveStep =
+    column === 'ready' ? { kind: 'advance' } : { kind: 'move', stageId: column };
+  const outcome = afterStep(order, step);
+  return typeof outcome !== 'string' && columnOf(outcome) === column ? step : undefined;
+}
+
+interface Urgency {
+  dueDate: Day;
+  rush: boolean;
+  number: number;
+}
+
+export function byUrgency(first: Urgency, second: Urgency): number {
+  if (first.dueDate !== second.dueDate) return first.dueDate < second.dueDate ? -1 : 1;
+  return Number(second.rush) - Number(first.rush) || first.number - second.number;
+}
