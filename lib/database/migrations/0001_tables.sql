@@ -17,6 +17,10 @@ CREATE TABLE "attachments" (
 	"mime" text NOT NULL,
 	"size_bytes" bigint NOT NULL,
 	"file_key" text NOT NULL,
+	"photo" boolean DEFAULT false NOT NULL,
+	"thumbnail_key" text,
+	"viewing_key" text,
+	"from_clinic" boolean DEFAULT false NOT NULL,
 	"uploaded_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -70,6 +74,18 @@ CREATE TABLE "clients" (
 	"archived" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "clients_in_lab" UNIQUE("lab_id","id"),
 	CONSTRAINT "clients_discount" CHECK ("clients"."discount_percent" between 0 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE "order_comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"internal" boolean NOT NULL,
+	"draft_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "order_comments_in_lab" UNIQUE("lab_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "entry_edits" (
@@ -368,6 +384,7 @@ CREATE TABLE "settlements" (
 );
 --> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_comment" FOREIGN KEY ("lab_id","comment_id") REFERENCES "public"."order_comments"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploader" FOREIGN KEY ("lab_id","uploaded_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_prices" ADD CONSTRAINT "client_prices_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -377,6 +394,9 @@ ALTER TABLE "services" ADD CONSTRAINT "services_lab_id_labs_id_fk" FOREIGN KEY (
 ALTER TABLE "stages" ADD CONSTRAINT "stages_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stages" ADD CONSTRAINT "stages_default_assignee" FOREIGN KEY ("lab_id","default_assignee_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_comments" ADD CONSTRAINT "order_comments_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_comments" ADD CONSTRAINT "order_comments_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_comments" ADD CONSTRAINT "order_comments_author" FOREIGN KEY ("lab_id","author_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_edits" ADD CONSTRAINT "entry_edits_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_edits" ADD CONSTRAINT "entry_edits_entry" FOREIGN KEY ("lab_id","entry_id") REFERENCES "public"."finance_entries"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_edits" ADD CONSTRAINT "entry_edits_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -430,9 +450,11 @@ ALTER TABLE "settlements" ADD CONSTRAINT "settlements_maker" FOREIGN KEY ("lab_i
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_reverser" FOREIGN KEY ("lab_id","reversed_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attachments_by_order" ON "attachments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "attachments_by_scan" ON "attachments" USING btree ("scan_id");--> statement-breakpoint
+CREATE INDEX "attachments_by_key" ON "attachments" USING btree ("file_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "services_name" ON "services" USING btree ("lab_id",folded("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "stages_name" ON "stages" USING btree ("lab_id",folded("name")) WHERE "stages"."deleted_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "clients_name" ON "clients" USING btree ("lab_id",folded("clinic_name"));--> statement-breakpoint
+CREATE INDEX "order_comments_by_order" ON "order_comments" USING btree ("order_id","id");--> statement-breakpoint
 CREATE INDEX "entry_edits_by_entry" ON "entry_edits" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "finance_entries_unpaid" ON "finance_entries" USING btree ("lab_id","kind","due_date","id") WHERE "finance_entries"."status" in ('open', 'partial');--> statement-breakpoint
 CREATE INDEX "finance_entries_unpaid_by_client" ON "finance_entries" USING btree ("client_id","due_date") WHERE "finance_entries"."status" in ('open', 'partial');--> statement-breakpoint

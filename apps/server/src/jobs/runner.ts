@@ -1,5 +1,6 @@
 import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
 import type { Runtime } from '../core/context';
+import { eraseBytes } from '../features/files/order-files';
 import { jobs as accounts } from './accounts';
 import type { Job } from './job';
 import { jobs as ledger } from './ledger';
@@ -11,6 +12,7 @@ import { jobs as sweeps } from './sweeps';
 
 const everyJob: Job<unknown>[] = [
   deliverLetter,
+  eraseBytes,
   ...accounts,
   ...ledger,
   ...notifications,

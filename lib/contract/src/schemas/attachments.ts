@@ -10,6 +10,11 @@ export const attachmentView = z
     mime: z.string(),
     sizeBytes: z.int(),
     url: z.string(),
+    photo: z.boolean().meta({ description: 'Its url also takes `copy`.' }),
+    fromClinic: z.boolean(),
     createdAt: instant,
   })
   .meta({ id: 'Attachment' });
+
+export const photoCopies = ['thumbnail', 'viewing'] as const;
+export type PhotoCopy = (typeof photoCopies)[number];

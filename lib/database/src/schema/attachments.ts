@@ -1,5 +1,6 @@
-import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, withinLab } from '../columns';
+import { orderComments } from './comments';
 import { labColumn } from './labs';
 import { orders } from './orders';
 import { members } from './people';
@@ -16,13 +17,21 @@ export const attachments = pgTable(
     name: text().notNull(),
     mime: text().notNull(),
     sizeBytes: bigint({ mode: 'number' }).notNull(),
+    /** Rows may share one, and then share its copies too. */
     fileKey: text().notNull(),
+    photo: boolean().notNull().default(false),
+    /** A photo's copies, made when it is first looked at. */
+    thumbnailKey: text(),
+    viewingKey: text(),
+    fromClinic: boolean().notNull().default(false),
     uploadedBy: uuid(),
     createdAt: instantColumn().notNull(),
   },
   (file) => [
     index('attachments_by_order').on(file.orderId),
     index('attachments_by_scan').on(file.scanId),
+    index('attachments_by_key').on(file.fileKey),
+    withinLab('attachments_comment', file, file.commentId, orderComments),
     withinLab('attachments_order', file, file.orderId, orders),
     withinLab('attachments_uploader', file, file.uploadedBy, members),
   ],

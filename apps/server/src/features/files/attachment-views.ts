@@ -8,6 +8,7 @@ export type AttachmentView = z.input<typeof attachmentView>;
 export function attachmentsWhere(condition: SQL): SQL<AttachmentView[]> {
   return sql`(select coalesce(json_agg(json_build_object(
       'id', file.id, 'orderId', file.order_id, 'scanId', file.scan_id, 'name', file.name, 'mime', file.mime,
-      'sizeBytes', file.size_bytes, 'url', '/api/files/' || file.id, 'createdAt', file.created_at
+      'sizeBytes', file.size_bytes, 'url', '/api/files/' || file.id, 'photo', file.photo, 'fromClinic', file.from_clinic,
+      'createdAt', file.created_at
     ) order by file.id), '[]') from attachments file where ${condition})`;
 }
