@@ -4,3 +4,6 @@ import type { LocalFile } from './local-file';
 export function useDroppedFiles(_onFiles: (files: LocalFile[]) => void): boolean {
   return false;
 }
+
+/** While a field is `focused`, takes pasted files ahead of `useDroppedFiles`. */
+export function usePastedFiles(_onFiles: (files: LocalFile[]) => void, _focused: boolean): void {}

@@ -1,0 +1,14 @@
+import type { Attachment } from '@pontiva/queries/models';
+import type { ReactNode } from 'react';
+import { FileLine } from './FileLine';
+import { SaveFileButton } from './SaveFileButton';
+
+/** A stored file, with its download and any further `actions`. */
+export function FileRow({ file, actions }: { file: Attachment; actions?: ReactNode }): ReactNode {
+  return (
+    <FileLine file={file}>
+      {actions}
+      <SaveFileButton file={file} />
+    </FileLine>
+  );
+}

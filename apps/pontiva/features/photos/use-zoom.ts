@@ -1,0 +1,85 @@
+import { useEffect, useRef, useState } from 'react';
+import {
+  Image,
+  useWindowDimensions,
+  type GestureResponderEvent,
+  type ViewProps,
+} from 'react-native';
+import {
+  fitted,
+  followFingers,
+  keptInView,
+  zoomedAbout,
+  type Extent,
+  type Spot,
+  type Zoom,
+} from './zoom';
+
+const doubleTap = { withinMs: 300, withinPoints: 30, factor: 3 };
+
+export interface PagePoint {
+  pageX: number;
+  pageY: number;
+}
+
+interface Zooming {
+  zoom: Zoom;
+  zoomBy: (factor: number, at?: PagePoint) => void;
+  /** Drag, pinch and double tap, for a view that fills the window. */
+  gestures: ViewProps;
+}
+
+export function useZoom(uri: string | undefined): Zooming {
+  const stage = useWindowDimensions();
+  const [picture, setPicture] = useState<Extent>(stage);
+  const [zoom, setZoom] = useState(fitted);
+  const fingers = useRef<Spot[]>([]);
+  const lastTap = useRef({ time: 0, pageX: 0, pageY: 0 });
+
+  useEffect(() => {
+    if (uri) Image.getSize(uri, (width, height) => setPicture({ width, height }));
+  }, [uri]);
+
+  const change = (next: (zoom: Zoom) => Zoom): void =>
+    setZoom((present) => keptInView(next(present), stage, picture));
+  const spotOf = ({ pageX, pageY }: PagePoint): Spot => ({
+    x: pageX - stage.width / 2,
+    y: pageY - stage.height / 2,
+  });
+  const zoomBy: Zooming['zoomBy'] = (factor, at) => {
+    const spot = at && spotOf(at);
+    change((present) => zoomedAbout(present, factor, spot));
+  };
+
+  function noteFingers({ nativeEvent }: GestureResponderEvent): Spot[] {
+    fingers.current = Array.from(nativeEvent.touches, spotOf);
+    return fingers.current;
+  }
+
+  function onResponderMove(event: GestureResponderEvent): void {
+    const [before, after] = [fingers.current, noteFingers(event)];
+    change((present) => followFingers(present, before, after));
+  }
+
+  function onResponderGrant({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const [earlier, tap] = [lastTap.current, { time: Date.now(), pageX, pageY }];
+    const doubled =
+      tap.time - earlier.time < doubleTap.withinMs &&
+      Math.hypot(pageX - earlier.pageX, pageY - earlier.pageY) < doubleTap.withinPoints;
+    lastTap.current = doubled ? { ...tap, time: 0 } : tap;
+    if (doubled) zoomBy(zoom.scale > 1 ? 1 / zoom.scale : doubleTap.factor, tap);
+  }
+
+  return {
+    zoom,
+    zoomBy,
+    gestures: {
+      onStartShouldSetResponder: () => true,
+      onResponderTerminationRequest: () => false,
+      onResponderGrant,
+      onResponderStart: noteFingers,
+      onResponderEnd: noteFingers,
+      onResponderMove,
+    },
+  };
+}
