@@ -111,6 +111,7 @@ CREATE TABLE "finance_entries" (
 	"paid" numeric(12, 2) DEFAULT '0.00' NOT NULL,
 	"last_paid_on" date,
 	"status" text GENERATED ALWAYS AS (case when voided_at is not null then 'void' when paid = 0 then 'open' when paid < amount then 'partial' else 'paid' end) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (folded(description || ' ' || category || case when client_id is null then ' ' || counterparty else '' end)) STORED NOT NULL,
 	"issue_date" date NOT NULL,
 	"due_date" date NOT NULL,
 	"opening" boolean DEFAULT false NOT NULL,
@@ -462,6 +463,8 @@ CREATE INDEX "finance_entries_by_issue" ON "finance_entries" USING btree ("lab_i
 CREATE INDEX "finance_entries_by_due" ON "finance_entries" USING btree ("lab_id","kind","due_date","id");--> statement-breakpoint
 CREATE INDEX "finance_entries_by_last_paid" ON "finance_entries" USING btree ("lab_id","last_paid_on","issue_date");--> statement-breakpoint
 CREATE INDEX "finance_entries_by_client" ON "finance_entries" USING btree ("client_id","issue_date");--> statement-breakpoint
+CREATE INDEX "finance_entries_search" ON "finance_entries" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "finance_entries_by_hand" ON "finance_entries" USING btree ("lab_id","kind","id") WHERE "finance_entries"."order_id" is null;--> statement-breakpoint
 CREATE INDEX "member_notifications_by_order" ON "member_notifications" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "member_notifications_by_member" ON "member_notifications" USING btree ("member_id","id");--> statement-breakpoint
 CREATE INDEX "order_history_by_order" ON "order_history" USING btree ("order_id","at");--> statement-breakpoint
@@ -479,7 +482,8 @@ CREATE INDEX "logins_member" ON "logins" USING btree ("member_id");--> statement
 CREATE INDEX "allocations_by_settlement" ON "allocations" USING btree ("settlement_id");--> statement-breakpoint
 CREATE INDEX "allocations_by_entry" ON "allocations" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "allocations_by_refund" ON "allocations" USING btree ("refund_id") WHERE "allocations"."refund_id" is not null;--> statement-breakpoint
-CREATE INDEX "settlements_by_date" ON "settlements" USING btree ("lab_id","kind","date");--> statement-breakpoint
+CREATE INDEX "settlements_by_date" ON "settlements" USING btree ("lab_id","date","id");--> statement-breakpoint
+CREATE INDEX "settlements_by_kind" ON "settlements" USING btree ("lab_id","kind","date");--> statement-breakpoint
 CREATE INDEX "settlements_by_client" ON "settlements" USING btree ("client_id","date");--> statement-breakpoint
 CREATE INDEX "settlements_by_entry" ON "settlements" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "settlements_with_credit" ON "settlements" USING btree ("lab_id","client_id") WHERE "settlements"."unapplied" > 0;

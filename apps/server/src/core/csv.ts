@@ -3,6 +3,8 @@ import { Download } from '../http/download';
 
 export type CsvCell = string | number | boolean | null | undefined;
 
+export const csvMediaType = 'text/csv; charset=utf-8';
+
 /** Spreadsheets read a CSV file as UTF-8 only when it starts with this. */
 export const byteOrderMark = '\uFEFF';
 
@@ -16,7 +18,7 @@ export function csvLines(rows: CsvCell[][]): string {
 export function csvDownload(name: string, headings: string[], rows: CsvCell[][]): Download {
   return new Download(
     name,
-    'text/csv; charset=utf-8',
+    csvMediaType,
     Buffer.from(byteOrderMark + csvLines([headings, ...rows])),
   );
 }

@@ -75,3 +75,10 @@ export function keyset<Row>(
     },
   };
 }
+
+type Unsigned<Sort> = Sort extends `-${infer Field}` ? Field : Sort;
+
+/** "-amount" sorts by amount, the largest first. */
+export function readSort<Sort extends string>(sort: Sort): [Unsigned<Sort>, 'asc' | 'desc'] {
+  return [sort.replace(/^-/, '') as Unsigned<Sort>, sort.startsWith('-') ? 'desc' : 'asc'];
+}

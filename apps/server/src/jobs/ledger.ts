@@ -1,3 +1,11 @@
+import { makeMonthlyPayables } from '../features/ledger/monthly';
 import type { Job } from './job';
 
-export const jobs: Job<unknown>[] = [];
+// Hourly, because each lab's month opens at its own midnight.
+export const repeatPayables: Job = {
+  name: 'repeat-payables',
+  cron: '7 * * * *',
+  run: makeMonthlyPayables,
+};
+
+export const jobs: Job<unknown>[] = [repeatPayables];

@@ -65,6 +65,11 @@ export const financeEntries = pgTable(
       .generatedAlwaysAs(
         sql`case when voided_at is not null then 'void' when paid = 0 then 'open' when paid < amount then 'partial' else 'paid' end`,
       ),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`folded(description || ' ' || category || case when client_id is null then ' ' || counterparty else '' end)`,
+      ),
     issueDate: dayColumn().notNull(),
     dueDate: dayColumn().notNull(),
     /** Owed and aged, but not revenue: an imported opening balance, or a refund charged back. */
@@ -91,6 +96,10 @@ export const financeEntries = pgTable(
     index('finance_entries_by_due').on(entry.labId, entry.kind, entry.dueDate, entry.id),
     index('finance_entries_by_last_paid').on(entry.labId, entry.lastPaidOn, entry.issueDate),
     index('finance_entries_by_client').on(entry.clientId, entry.issueDate),
+    index('finance_entries_search').using('gin', entry.searchText.op('gin_trgm_ops')),
+    index('finance_entries_by_hand')
+      .on(entry.labId, entry.kind, entry.id)
+      .where(sql`${entry.orderId} is null`),
     unique('finance_entries_one_per_month').on(entry.monthlyId, entry.monthlyIndex),
     withinLab('finance_entries_monthly', entry, entry.monthlyId, monthlyPayables),
     withinLab('finance_entries_voider', entry, entry.voidedBy, members),

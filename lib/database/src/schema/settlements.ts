@@ -48,7 +48,8 @@ export const settlements = pgTable(
   },
   (row) => [
     unique('settlements_in_lab').on(row.labId, row.id),
-    index('settlements_by_date').on(row.labId, row.kind, row.date),
+    index('settlements_by_date').on(row.labId, row.date, row.id),
+    index('settlements_by_kind').on(row.labId, row.kind, row.date),
     index('settlements_by_client').on(row.clientId, row.date),
     index('settlements_by_entry').on(row.entryId),
     index('settlements_with_credit')

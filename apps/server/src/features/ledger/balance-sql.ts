@@ -1,6 +1,7 @@
 // What is owed and held as credit now. `figures.ts` answers for other days.
 import { financeEntries } from '@pontiva/database/schema/entries';
 import { settlements } from '@pontiva/database/schema/settlements';
+import type { Day } from '@pontiva/domain/calendar';
 import type { Money } from '@pontiva/domain/money';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
@@ -14,6 +15,10 @@ export const isReceivable = sql`${financeEntries.kind} = 'receivable'`;
 
 export const leftToPay = sql<Money>`(case when ${financeEntries.voidedAt} is null
   then ${financeEntries.amount} - ${financeEntries.paid} else 0.00 end)`;
+
+export function isPastDue(today: Day): SQL<boolean> {
+  return sql`(${isUnpaid} and ${financeEntries.dueDate} < ${today})`;
+}
 
 /** A sum with two places, "0.00" over no rows. */
 export function moneySum(amount: SQLWrapper, only: SQL = sql`true`): SQL<Money> {

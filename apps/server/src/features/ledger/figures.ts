@@ -1,14 +1,29 @@
 // The one definition of each money figure, as a subquery to select from, join and group.
 // Drizzle names a subquery's computed columns without their table, hence the prefixed aliases.
+import { clients } from '@pontiva/database/schema/clients';
 import { financeEntries } from '@pontiva/database/schema/entries';
 import { allocations, settlements } from '@pontiva/database/schema/settlements';
 import type { Day } from '@pontiva/domain/calendar';
 import type { Money } from '@pontiva/domain/money';
 import type { SettlementKind, WayToPay } from '@pontiva/domain/vocabulary';
-import { and, between, eq, gt, inArray, isNull, lte, not, or, sql } from 'drizzle-orm';
+import {
+  and,
+  between,
+  count,
+  eq,
+  gt,
+  isNull,
+  lt,
+  lte,
+  min,
+  not,
+  or,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
-import { isReceivable, isUnpaid, leftToPay, moneySum } from './balance-sql';
+import { holdsCredit, isReceivable, isUnpaid, leftToPay, moneySum } from './balance-sql';
 
 type Reader = Pick<LabContext, 'db' | 'scope'>;
 
@@ -21,6 +36,8 @@ const entries = financeEntries;
 const isInvoice = and(isReceivable, isNull(entries.voidedAt));
 const earns = and(isInvoice, not(entries.opening));
 const stands = isNull(settlements.reversedAt);
+
+export const isReduction = sql`(${settlements.kind} in ('credit_note', 'write_off') and ${stands})`;
 
 /** Invoices by issue date, and as negative rows their credit notes and write-offs by their own. */
 export const revenueRows = ({ db, scope }: Reader, { from, to }: Days) => {
@@ -41,14 +58,7 @@ export const revenueRows = ({ db, scope }: Reader, { from, to }: Days) => {
     })
     .from(settlements)
     .innerJoin(entries, and(eq(entries.id, settlements.entryId), earns))
-    .where(
-      and(
-        inScope(settlements, scope),
-        inArray(settlements.kind, ['credit_note', 'write_off']),
-        stands,
-        between(settlements.date, from, to),
-      ),
-    );
+    .where(and(inScope(settlements, scope), isReduction, between(settlements.date, from, to)));
   return issued.unionAll(reduced).as('revenue');
 };
 
@@ -77,7 +87,10 @@ export const cashRows = ({ db, scope }: Reader, { from, to }: Days) =>
  * The invoices with something left at the end of `day`. It works back from what is left now, so it
  * reads only those invoices, however long the lab's history.
  */
-export const owedOn = ({ db, scope }: Reader, day: Day) => {
+export const wasOwedOn = (day: Day) =>
+  and(isInvoice, lte(entries.issueDate, day), or(isUnpaid, gt(entries.lastPaidOn, day)));
+
+export const leftOn = (day: Day) => {
   const since = and(
     eq(allocations.entryId, entries.id),
     isNull(allocations.releasedAt),
@@ -85,24 +98,20 @@ export const owedOn = ({ db, scope }: Reader, day: Day) => {
   );
   const paidSince = sql`case when ${entries.lastPaidOn} > ${day}
     then (select ${moneySum(allocations.amount)} from ${allocations} where ${since}) else 0 end`;
-  return db
+  return sql<Money>`(${leftToPay} + ${paidSince})`;
+};
+
+export const owedOn = ({ db, scope }: Reader, day: Day) =>
+  db
     .select({
       entryId: entries.id,
       clientId: entries.clientId,
       dueDate: entries.dueDate,
-      amount: sql<Money>`${leftToPay} + ${paidSince}`.as('owed_amount'),
+      amount: leftOn(day).as('owed_amount'),
     })
     .from(entries)
-    .where(
-      and(
-        inScope(entries, scope),
-        isInvoice,
-        lte(entries.issueDate, day),
-        or(isUnpaid, gt(entries.lastPaidOn, day)),
-      ),
-    )
+    .where(and(inScope(entries, scope), wasOwedOn(day)))
     .as('owed');
-};
 
 /**
  * Every line of clients' accounts. Invoices and refunds are positive and the rest negative, so a
@@ -147,4 +156,51 @@ export const movementRows = ({ db, scope }: Reader) => {
     .leftJoin(entries, eq(entries.id, settlements.entryId))
     .where(and(inScope(settlements, scope), eq(settlements.side, 'receivable'), stands));
   return invoiced.unionAll(settled).as('movements');
+};
+
+/** Every client with their balance and credit now. */
+export const balanceRows = ({ db, scope, today }: LabContext) => {
+  const unpaid = db
+    .select({
+      clientId: entries.clientId,
+      left: moneySum(leftToPay).as('unpaid_left'),
+      overdue: moneySum(leftToPay, lt(entries.dueDate, today)).as('unpaid_overdue'),
+      count: count().as('unpaid_count'),
+      earliestDueDate: min(entries.dueDate).as('unpaid_earliest'),
+    })
+    .from(entries)
+    .where(and(inScope(entries, scope), isReceivable, isUnpaid))
+    .groupBy(entries.clientId)
+    .as('unpaid');
+  const held = db
+    .select({
+      clientId: settlements.clientId,
+      credit: moneySum(settlements.unapplied).as('held_credit'),
+    })
+    .from(settlements)
+    .where(and(inScope(settlements, scope), holdsCredit))
+    .groupBy(settlements.clientId)
+    .as('held');
+  const orZero = (sum: SQLWrapper) => sql<Money>`coalesce(${sum}, 0.00)`;
+  const exposure = sql`${orZero(unpaid.left)} - ${orZero(held.credit)}`;
+  return db
+    .select({
+      clientId: clients.id,
+      clinicName: clients.clinicName,
+      archived: clients.archived,
+      creditLimit: clients.creditLimit,
+      balance: orZero(unpaid.left).as('balance'),
+      overdue: orZero(unpaid.overdue).as('balance_overdue'),
+      credit: orZero(held.credit).as('balance_credit'),
+      overLimit: sql<boolean>`coalesce(${exposure} > ${clients.creditLimit}, false)`.as(
+        'balance_over_limit',
+      ),
+      unpaidInvoices: sql<number>`coalesce(${unpaid.count}, 0)::int`.as('balance_invoices'),
+      earliestDueDate: unpaid.earliestDueDate,
+    })
+    .from(clients)
+    .leftJoin(unpaid, eq(unpaid.clientId, clients.id))
+    .leftJoin(held, eq(held.clientId, clients.id))
+    .where(inScope(clients, scope))
+    .as('balances');
 };

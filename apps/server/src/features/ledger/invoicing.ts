@@ -1,9 +1,28 @@
 import { financeEntries } from '@pontiva/database/schema/entries';
 import { daysAfter } from '@pontiva/domain/calendar';
+import { deliveryCategory } from '@pontiva/domain/ledger';
 import { isAboveZero, type Money } from '@pontiva/domain/money';
 import type { LabWriteContext } from '../../core/context';
 import { takeNumbers } from '../../core/numbering';
+import { found } from '../../core/refusal';
 import { clientById } from '../clients/clients';
+import { announceMoney } from './news';
+import { madeIn, type EntryRecord } from './records';
+
+type NewEntry = Omit<typeof financeEntries.$inferInsert, 'labId' | 'number' | 'createdAt'>;
+
+/** Stores an entry. A receivable takes the lab's next invoice number. */
+export async function issueEntry(context: LabWriteContext, entry: NewEntry): Promise<EntryRecord> {
+  const number = entry.kind === 'receivable' ? await takeNumbers(context, 'invoice') : null;
+  announceMoney(context, entry.clientId ?? null);
+  return found(
+    await context.db
+      .insert(financeEntries)
+      .values({ ...entry, ...madeIn(context), number })
+      .returning(),
+    'entry',
+  );
+}
 
 /** The receivable of a delivered order, due by the client's terms. Free work has none. */
 export async function invoiceDelivery(
@@ -11,21 +30,16 @@ export async function invoiceDelivery(
   order: { id: string; number: number; clientId: string; total: Money },
 ): Promise<void> {
   if (!isAboveZero(order.total)) return;
-  const { db, lab, member, now, today } = context;
   const client = await clientById(context, order.clientId);
-  await db.insert(financeEntries).values({
-    labId: lab.id,
+  await issueEntry(context, {
     kind: 'receivable',
-    number: await takeNumbers(context, 'invoice'),
     counterparty: client.clinicName,
     clientId: client.id,
     orderId: order.id,
-    category: 'Lab work',
+    category: deliveryCategory,
     description: `Order #${order.number}`,
     amount: order.total,
-    issueDate: today,
-    dueDate: daysAfter(today, client.termsDays),
-    createdBy: member?.id,
-    createdAt: now,
+    issueDate: context.today,
+    dueDate: daysAfter(context.today, client.termsDays),
   });
 }
