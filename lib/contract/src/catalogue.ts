@@ -9,6 +9,7 @@ import * as clients from './operations/clients';
 import * as comments from './operations/comments';
 import * as dashboard from './operations/dashboard';
 import * as deliveries from './operations/deliveries';
+import * as drafts from './operations/drafts';
 import * as entries from './operations/entries';
 import * as labExports from './operations/exports';
 import * as files from './operations/files';
@@ -40,6 +41,7 @@ const resources: Record<string, Record<string, Operation>> = {
   comments,
   dashboard,
   deliveries,
+  drafts,
   entries,
   exports: labExports,
   files,

@@ -14,6 +14,7 @@ export const limits = {
   importRows: 20_000,
   reportYears: 10,
   stages: 100,
+  closedDates: 1000,
   boardDepth: 5000,
 } as const;
 

@@ -11,3 +11,8 @@ export function priceForClient(
 export function totalOfLines(lines: readonly { qty: number; unitPrice: Money }[]): Money {
   return addUp(lines.map(({ qty, unitPrice }) => times(unitPrice, qty)));
 }
+
+/** Rounds the price that results, half-up. A negative percentage lowers it. */
+export function raisedBy(price: Money, percent: number): Money {
+  return lessPercent(price, -percent);
+}

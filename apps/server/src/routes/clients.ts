@@ -1,5 +1,11 @@
 import * as api from '@pontiva/contract/operations/clients';
-import { changeClient, clientById, clientsPage, storeClient } from '../features/clients/clients';
+import {
+  changeClient,
+  clientById,
+  clientsPage,
+  eraseClient,
+  storeClient,
+} from '../features/clients/clients';
 import { read, write, type Route } from '../http/route';
 
 export const routes: Route[] = [
@@ -7,4 +13,5 @@ export const routes: Route[] = [
   read(api.readClient, (context, { params }) => clientById(context, params.id)),
   write(api.addClient, (context, { body }) => storeClient(context, body)),
   write(api.editClient, (context, { params, body }) => changeClient(context, params.id, body)),
+  write(api.dropClient, (context, { params }) => eraseClient(context, params.id)),
 ];

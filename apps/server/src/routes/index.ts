@@ -7,6 +7,7 @@ import { routes as clients } from './clients';
 import { routes as comments } from './comments';
 import { routes as dashboard } from './dashboard';
 import { routes as deliveries } from './deliveries';
+import { routes as drafts } from './drafts';
 import { routes as entries } from './entries';
 import { routes as labExports } from './exports';
 import { routes as files } from './files';
@@ -38,6 +39,7 @@ export const everyRoute: Route[] = [
   comments,
   dashboard,
   deliveries,
+  drafts,
   entries,
   labExports,
   files,

@@ -39,3 +39,10 @@ export const editClient = operation({
   body: clientDraft.extend({ archived: z.boolean() }).partial(),
   result: clientView,
 });
+
+export const dropClient = operation({
+  method: 'delete',
+  path: '/clients/{id}',
+  summary: 'Delete a client that has never been used',
+  roles: admins,
+});

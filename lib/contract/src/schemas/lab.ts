@@ -1,6 +1,7 @@
 import { paperSizes } from '@pontiva/domain/vocabulary';
 import { z } from 'zod';
-import { allDifferent, requiredText, wholeNumber } from '../inputs';
+import { allDifferent, calendarDay, optionalNote, requiredText, wholeNumber } from '../inputs';
+import { limits } from '../limits';
 import { day, id, instant } from '../outputs';
 
 function isIanaZone(timeZone: string): boolean {
@@ -28,6 +29,21 @@ export const labDraft = z.object({
     'Choose a time zone such as Europe/Lisbon.',
   ),
 });
+
+export const labChanges = labDraft
+  .extend({
+    closedDates: z
+      .array(calendarDay)
+      .max(limits.closedDates, `A lab can list at most ${limits.closedDates} closed dates.`)
+      .transform((days) => [...new Set(days)].sort()),
+    address: optionalNote(400),
+    taxId: optionalNote(40),
+    taxNote: optionalNote(400),
+    paymentInstructions: optionalNote(1000),
+    deviceStatement: optionalNote(2000),
+    paperSize: z.enum(paperSizes),
+  })
+  .partial();
 
 export const labView = z
   .object({

@@ -1,13 +1,14 @@
 import { textUpTo } from '@pontiva/contract/inputs';
 import type { BodyOf, QueryOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/clients';
+import { clientPrices } from '@pontiva/database/schema/catalogue';
 import { clients } from '@pontiva/database/schema/clients';
 import { and, eq, or } from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
 import { keyset, type Page } from '../../core/paging';
 import { found, refuse } from '../../core/refusal';
 import { idInScope, inScope } from '../../core/scope';
-import { mentions, whenBreaking } from '../../core/sql-parts';
+import { mentions, postgresErrorOf, whenBreaking } from '../../core/sql-parts';
 import { roomOf } from '../../realtime/rooms';
 
 export type ClientRecord = typeof clients.$inferSelect;
@@ -62,7 +63,8 @@ export async function clientsPage(
 function announced({ announce, lab }: LabWriteContext, rows: ClientRecord[]): ClientRecord {
   const client = found(rows, 'client');
   announce([roomOf.staff(lab.id), roomOf.client(client.id)], 'records:changed', {
-    paths: ['/clients'],
+    // Their names show on orders and entries, and their discounts in prices.
+    paths: ['/clients', '/services', '/orders', '/finance'],
   });
   return client;
 }
@@ -95,5 +97,30 @@ export async function changeClient(
       .where(idInScope(clients, context.scope, id))
       .returning()
       .catch(nameTaken),
+  );
+}
+
+const foreignKeyViolation = '23503';
+
+function stillInUse(error: unknown): never {
+  if (postgresErrorOf(error)?.code !== foreignKeyViolation) throw error;
+  throw refuse.conflict(
+    'client_in_use',
+    'This client has orders, money records, users or invites, so it can only be archived.',
+  );
+}
+
+export async function eraseClient(context: LabWriteContext, id: string): Promise<void> {
+  const { db, scope } = context;
+  await db
+    .delete(clientPrices)
+    .where(and(inScope(clientPrices, scope), eq(clientPrices.clientId, id)));
+  announced(
+    context,
+    await db
+      .delete(clients)
+      .where(idInScope(clients, scope, id))
+      .returning()
+      .catch(stillInUse),
   );
 }

@@ -1,0 +1,7 @@
+import type { LabWriteContext } from '../../core/context';
+import { wholeLab } from '../../realtime/rooms';
+
+/** Tells every open app of the lab that its reads under these API paths are out of date. */
+export function announceToLab({ announce, lab }: LabWriteContext, ...paths: string[]): void {
+  announce(wholeLab(lab.id), 'records:changed', { paths });
+}

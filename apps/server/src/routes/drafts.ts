@@ -1,0 +1,7 @@
+import * as api from '@pontiva/contract/operations/drafts';
+import { unitsDueByDay } from '../features/drafts/units-due';
+import { read, type Route } from '../http/route';
+
+export const routes: Route[] = [
+  read(api.readUnitsDue, async (context) => ({ days: await unitsDueByDay(context) })),
+];

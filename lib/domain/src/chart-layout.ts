@@ -1,0 +1,117 @@
+// Where each tooth stands on the chart, for the screen and for paper alike.
+import { lowerArch, upperArch } from './teeth';
+
+type Point = readonly [x: number, y: number];
+
+export interface ChartedTooth {
+  tooth: number;
+  x: number;
+  y: number;
+  /** An SVG path, in the chart's coordinates. */
+  outline: string;
+}
+
+export const chartSize = { width: 288, height: 436 };
+
+const centre = { x: chartSize.width / 2, y: chartSize.height / 2 };
+const arch = { halfWidth: 123, depth: 192, fromMiddle: 9 };
+
+// Half a crown seen from above, in a unit box: x runs along the arch, and y towards the tongue.
+// prettier-ignore
+const halfCrowns = {
+  incisor: [[0.2, -0.52], [0.56, -0.42], [0.42, 0.22], [0.16, 0.54]],
+  canine: [[0.12, -0.58], [0.55, -0.2], [0.44, 0.28], [0.14, 0.54]],
+  premolar: [[0.26, -0.54], [0.51, -0.22], [0.48, 0.28], [0.24, 0.53]],
+  molar: [[0.04, -0.46], [0.28, -0.56], [0.52, -0.34], [0.47, 0], [0.52, 0.34], [0.28, 0.56], [0.04, 0.46]],
+} satisfies Record<string, Point[]>;
+
+/** From the midline back. */
+const crowns = [
+  { name: 'central incisor', half: halfCrowns.incisor, width: 29, depth: 28 },
+  { name: 'lateral incisor', half: halfCrowns.incisor, width: 28, depth: 27 },
+  { name: 'canine', half: halfCrowns.canine, width: 29, depth: 29 },
+  { name: 'first premolar', half: halfCrowns.premolar, width: 28, depth: 31 },
+  { name: 'second premolar', half: halfCrowns.premolar, width: 28, depth: 32 },
+  { name: 'first molar', half: halfCrowns.molar, width: 35, depth: 36 },
+  { name: 'second molar', half: halfCrowns.molar, width: 33, depth: 35 },
+  { name: 'third molar', half: halfCrowns.molar, width: 31, depth: 34 },
+];
+
+/** `turn` runs from 0 at the midline to a right angle behind the last molar. */
+const onArch = (turn: number): Point => [
+  arch.halfWidth * Math.sin(turn),
+  -arch.fromMiddle - arch.depth * Math.cos(turn),
+];
+const headingAt = (turn: number): Point => [
+  arch.halfWidth * Math.cos(turn),
+  arch.depth * Math.sin(turn),
+];
+
+const sumOf = (numbers: number[]): number => numbers.reduce((sum, number) => sum + number, 0);
+const turns = Array.from({ length: 360 }, (_, step) => (step / 360) * (Math.PI / 2));
+const strides = turns.map((turn) => Math.hypot(...headingAt(turn)));
+
+/** An ellipse's length has no formula, so this walks it. */
+function turnAfter(share: number): number {
+  let left = share * sumOf(strides);
+  return turns[strides.findIndex((stride) => (left -= stride) <= 0)] ?? Math.PI / 2;
+}
+
+function roundedPath(corners: Point[]): string {
+  const written = ([x, y]: Point): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
+  const curves = corners.map(([x, y], index) => {
+    const [nextX, nextY] = corners[(index + 1) % corners.length] ?? [x, y];
+    return { around: written([x, y]), to: written([(x + nextX) / 2, (y + nextY) / 2]) };
+  });
+  return `M${curves.at(-1)?.to}${curves.map(({ around, to }) => `Q${around} ${to}`).join('')}Z`;
+}
+
+const isOnPatientsRight = (tooth: number): boolean => [1, 4].includes(Math.floor(tooth / 10));
+
+function quadrantLayout(quadrant: number): ChartedTooth[] {
+  const widths = crowns.map(({ width }) => width);
+  return crowns.map(({ half, width, depth }, index) => {
+    const tooth = quadrant * 10 + index + 1;
+    const turn = turnAfter((sumOf(widths.slice(0, index)) + width / 2) / sumOf(widths));
+    const [[archX, archY], [runX, runY]] = [onArch(turn), headingAt(turn)];
+    const [cos, sin] = [runX / Math.hypot(runX, runY), runY / Math.hypot(runX, runY)];
+    const [flipX, flipY] = [isOnPatientsRight(tooth) ? -1 : 1, upperArch.includes(tooth) ? 1 : -1];
+    const placed = ([along, inward]: Point): Point => [
+      centre.x + flipX * (archX + along * width * cos - inward * depth * sin),
+      centre.y + flipY * (archY + along * width * sin + inward * depth * cos),
+    ];
+    const otherHalf = half.map(([along, inward]): Point => [-along, inward]).reverse();
+    const [x, y] = placed([0, 0]);
+    return { tooth, x, y, outline: roundedPath([...half, ...otherHalf].map(placed)) };
+  });
+}
+
+export const chartedTeeth = [1, 2, 3, 4].flatMap(quadrantLayout);
+
+const thumbReach = 34;
+
+/** Teeth are smaller than a thumb, so a touch beside one counts for the nearest. */
+export function toothNear(x: number, y: number): number | undefined {
+  return chartedTeeth
+    .map((charted) => ({ tooth: charted.tooth, away: Math.hypot(charted.x - x, charted.y - y) }))
+    .filter(({ away }) => away <= thumbReach)
+    .sort((first, second) => first.away - second.away)[0]?.tooth;
+}
+
+/** "upper right first molar" */
+export function anatomicalName(tooth: number): string {
+  const side = isOnPatientsRight(tooth) ? 'right' : 'left';
+  return `${upperArch.includes(tooth) ? 'upper' : 'lower'} ${side} ${crowns[(tooth % 10) - 1]?.name}`;
+}
+
+/** Left and right follow the arch as the viewer sees it. Up and down cross to the opposing tooth. */
+export function neighboursOf(tooth: number): Record<'left' | 'right' | 'up' | 'down', number> {
+  const own = upperArch.includes(tooth) ? upperArch : lowerArch;
+  const place = own.indexOf(tooth);
+  return {
+    left: own[place - 1] ?? tooth,
+    right: own[place + 1] ?? tooth,
+    up: upperArch[place] ?? tooth,
+    down: lowerArch[place] ?? tooth,
+  };
+}
