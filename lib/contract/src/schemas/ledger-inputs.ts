@@ -6,6 +6,7 @@ import {
   calendarDay,
   optionalNote,
   priceInput,
+  queryList,
   reference,
   requiredText,
   searchWords,
@@ -69,7 +70,7 @@ export const reversalDraft = z.object({ reason });
 
 export const entryFilters = z.object({
   kind: entryKindInput.optional(),
-  status: z.enum([...entryStatuses, 'unpaid', 'overdue', 'all']).optional(),
+  status: queryList(z.enum([...entryStatuses, 'unpaid', 'overdue', 'all'])).optional(),
   q: searchWords.optional(),
   clientId: reference().optional(),
   orderId: reference().optional(),

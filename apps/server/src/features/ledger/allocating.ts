@@ -26,7 +26,7 @@ export interface Need {
   amount: Money;
 }
 
-type Link = Need & { settlementId: string };
+export type Link = Need & { settlementId: string };
 
 export type NewSettlement = Pick<SettlementRecord, 'kind' | 'amount'> &
   Partial<Pick<SettlementRecord, 'entryId' | 'date' | 'method' | 'reference' | 'reason'>>;

@@ -16,7 +16,7 @@ export const isReceivable = sql`${financeEntries.kind} = 'receivable'`;
 export const leftToPay = sql<Money>`(case when ${financeEntries.voidedAt} is null
   then ${financeEntries.amount} - ${financeEntries.paid} else 0.00 end)`;
 
-export function isPastDue(today: Day): SQL<boolean> {
+export function isUnpaidAndLate(today: Day): SQL<boolean> {
   return sql`(${isUnpaid} and ${financeEntries.dueDate} < ${today})`;
 }
 

@@ -8,7 +8,7 @@ import type { z } from 'zod';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
 import { containingPattern, mentions } from '../../core/sql-parts';
-import { isPastDue, isUnpaid } from './balance-sql';
+import { isUnpaidAndLate, isUnpaid } from './balance-sql';
 import { wasOwedOn } from './figures';
 
 export type EntryFilters = z.output<typeof entryFilters>;
@@ -45,17 +45,17 @@ function foundBy(context: LabContext, words: string): SQL | undefined {
   );
 }
 
-function hasStatus(status: EntryFilters['status'], today: Day): SQL | undefined {
-  if (status === undefined || status === 'all') return undefined;
+function hasStatus(status: NonNullable<EntryFilters['status']>[number], today: Day): SQL {
+  if (status === 'all') return sql`true`;
   if (status === 'unpaid') return isUnpaid;
-  return status === 'overdue' ? isPastDue(today) : eq(entries.status, status);
+  return status === 'overdue' ? isUnpaidAndLate(today) : eq(entries.status, status);
 }
 
 export function entriesMatching(context: LabContext, filters: EntryFilters): SQL | undefined {
-  const { kind, q, clientId, orderId, category, owedOn } = filters;
+  const { status = [], kind, q, clientId, orderId, category, owedOn } = filters;
   return and(
     inScope(entries, context.scope),
-    hasStatus(filters.status, context.today),
+    or(...status.map((wanted) => hasStatus(wanted, context.today))),
     kind ? eq(entries.kind, kind) : undefined,
     q ? foundBy(context, q) : undefined,
     clientId ? eq(entries.clientId, clientId) : undefined,

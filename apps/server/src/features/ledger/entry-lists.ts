@@ -9,7 +9,7 @@ import { and, count, eq, getTableColumns, isNull, lt, sql, type SQL } from 'driz
 import type { LabContext } from '../../core/context';
 import { keyset, readSort, type Page, type SortPart } from '../../core/paging';
 import { found } from '../../core/refusal';
-import { isPastDue, leftToPay, moneySum } from './balance-sql';
+import { isUnpaidAndLate, leftToPay, moneySum } from './balance-sql';
 import { entriesMatching, type EntryFilters } from './entry-filters';
 import { leftOn } from './figures';
 
@@ -46,7 +46,7 @@ export function entrySummaries(
       orderNumber: orders.number,
       patientRef: orders.patientRef,
       left,
-      overdue: isPastDue(today),
+      overdue: isUnpaidAndLate(today),
     })
     .from(entries)
     .leftJoin(clients, eq(clients.id, entries.clientId))

@@ -3,10 +3,10 @@ import type * as api from '@pontiva/contract/operations/entries';
 import { financeEntries } from '@pontiva/database/schema/entries';
 import { allocations, settlements } from '@pontiva/database/schema/settlements';
 import { noMoney } from '@pontiva/domain/money';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { WriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
-import { allocate, release, storeSettlement, type Need } from './allocating';
+import { allocate, release, storeSettlement, type Link, type Need } from './allocating';
 import { refundFrom, totalOf } from './credit';
 import { issueEntry } from './invoicing';
 import { announceMoney } from './news';
@@ -19,12 +19,12 @@ import {
   type SettlementRecord,
 } from './records';
 
-/** Takes a settlement out of every figure, and returns what it had been covering. */
+/** Takes a settlement out of every figure, and returns the allocations that go with it. */
 async function strikeOut(
   context: WriteContext,
   { id, kind }: SettlementRecord,
   reason: string,
-): Promise<Need[]> {
+): Promise<Link[]> {
   const link = kind === 'refund' ? allocations.refundId : allocations.settlementId;
   const released = await release(context, eq(link, id));
   await context.db
@@ -36,7 +36,7 @@ async function strikeOut(
       reversalReason: reason,
     })
     .where(eq(settlements.id, id));
-  return kind === 'refund' ? [] : released;
+  return released;
 }
 
 /**
@@ -76,6 +76,21 @@ async function chargeRefundsBack(
   }
 }
 
+/** A refund that never happened is not owed back either. */
+async function dropCharges(context: WriteContext, refundParts: Link[]): Promise<void> {
+  const reason = 'The refund was reversed.';
+  const sources = refundParts.map((part) => part.settlementId);
+  const charges = await context.db
+    .select({ recharge: settlements, invoice: financeEntries })
+    .from(settlements)
+    .innerJoin(financeEntries, eq(financeEntries.id, settlements.entryId))
+    .where(and(inArray(settlements.id, sources), eq(settlements.kind, 'recharge')));
+  for (const { recharge, invoice } of charges) {
+    if (!invoice.voidedAt) await makeVoid(context, invoice.id, { reason });
+    await strikeOut(context, recharge, reason);
+  }
+}
+
 export async function reverseWhole(
   context: WriteContext,
   id: string,
@@ -87,7 +102,9 @@ export async function reverseWhole(
       'not_reversible',
       'This follows from a refund. Reverse that refund instead.',
     );
-  await chargeRefundsBack(context, settlement, await strikeOut(context, settlement, reason));
+  const released = await strikeOut(context, settlement, reason);
+  if (settlement.kind === 'refund') await dropCharges(context, released);
+  else await chargeRefundsBack(context, settlement, released);
   announceMoney(context, settlement.clientId);
 }
 
