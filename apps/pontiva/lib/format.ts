@@ -10,6 +10,8 @@ export interface Formats {
   money: (amount: Money) => string;
   /** $1,860 */
   roundMoney: (amount: Money) => string;
+  /** $1.9K, for a chart's axis */
+  briefMoney: (amount: number) => string;
   /** 14 Jan, with the year unless it is this one */
   day: (day: Day) => string;
   /** Thu 14 Jan */
@@ -26,13 +28,17 @@ export const thousandsMark = (11111).toLocaleString().replace(/\p{N}/gu, '');
 export const decimalMark = (1.5).toLocaleString().includes(',') ? ',' : '.';
 
 function formatsFor(currency: string, timeZone: string, today: Day): Formats {
-  function amounts(digits: number): (amount: Money) => string {
+  function amounts(
+    digits: number,
+    options?: Intl.NumberFormatOptions,
+  ): (amount: Money | number) => string {
     const written = new Intl.NumberFormat(undefined, {
       style: 'currency',
       currency,
       currencyDisplay: 'narrowSymbol',
       minimumFractionDigits: digits,
       maximumFractionDigits: digits,
+      ...options,
     });
     return (amount) => written.format(Number(amount));
   }
@@ -51,6 +57,7 @@ function formatsFor(currency: string, timeZone: string, today: Day): Formats {
     today,
     money: amounts(2),
     roundMoney: amounts(0),
+    briefMoney: amounts(0, { notation: 'compact', maximumFractionDigits: 1 }),
     day: dates({ day: 'numeric', month: 'short' }),
     weekday: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
     fullDay: dates({ weekday: 'long', day: 'numeric', month: 'long' }),

@@ -1,3 +1,5 @@
-import type { Route } from '../http/route';
+import * as api from '@pontiva/contract/operations/dashboard';
+import { labOverview } from '../features/dashboard/overview';
+import { read, type Route } from '../http/route';
 
-export const routes: Route[] = [];
+export const routes: Route[] = [read(api.readDashboard, labOverview)];

@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
+import { G, Rect, Text } from 'react-native-svg';
+import { textStyles, typeface } from '@/constants/tokens';
+import { usePalette } from '@/lib/theme';
+import { plotTheme } from './plot-theme';
+import type { PlotSize, RowsPlot } from './plots';
+
+const { body, label: figure, overline } = textStyles;
+
+/** A letter's usual width, as a share of its size. */
+const letterWidth = 0.56;
+/** The chart keeps this room for a value axis even when that is hidden. The frame crops it. */
+const axisHeight = 34;
+
+function shortened(name: string, letters: number): string {
+  const all = [...name];
+  return all.length <= letters ? name : all.slice(0, letters).join('').replace(/\s*.$/u, '…');
+}
+
+export function RowBars({
+  label,
+  bars,
+  heading,
+  namesShare,
+  width,
+  height,
+}: RowsPlot & PlotSize): ReactNode {
+  const palette = usePalette();
+  const nameLetters = Math.floor((width * namesShare) / (body.fontSize * letterWidth));
+  const names = bars.map(({ name }) => shortened(name, nameLetters));
+  const widthOf = (texts: string[], size: number): number =>
+    Math.max(...texts.map(({ length }) => length)) * size * letterWidth;
+
+  // The scale runs on past the longest bar, to leave room for the text at its end.
+  const textShare = Math.min(
+    0.7,
+    widthOf(
+      bars.map(({ text }) => `${text} `),
+      figure.fontSize,
+    ) /
+      (width - widthOf(names, body.fontSize)),
+  );
+  const values = bars.map(({ value }) => value);
+  const lowest = Math.min(0, ...values);
+  const span = Math.max(0, ...values) - lowest || 1;
+
+  function drawRow({ bar, radius }: BarChartRenderBarProps): ReactNode {
+    const row = bars[bar.dataIndex];
+    if (!row) return null;
+    const middle = bar.y + bar.height / 2;
+    const length = Math.max(bar.width, 2);
+    return (
+      <G fill={palette.ink}>
+        {heading && bar.dataIndex === 0 && (
+          <Text
+            x={bar.x}
+            y={overline.fontSize}
+            fill={palette.softInk}
+            fontFamily={overline.fontFamily}
+            fontSize={overline.fontSize}
+            letterSpacing={overline.letterSpacing}
+          >
+            {heading.toUpperCase()}
+          </Text>
+        )}
+        <Text
+          x={0}
+          y={middle + 5}
+          fontFamily={row.stressed ? typeface.semibold : typeface.regular}
+          fontSize={body.fontSize}
+        >
+          {names[bar.dataIndex]}
+        </Text>
+        <Rect
+          x={bar.x}
+          y={bar.y}
+          width={length}
+          height={bar.height}
+          rx={radius}
+          fill={palette[row.value === 0 ? 'line' : row.paint]}
+        />
+        <Text
+          x={bar.x + length + 8}
+          y={middle + 4}
+          fontFamily={figure.fontFamily}
+          fontSize={figure.fontSize}
+        >
+          {row.text}
+        </Text>
+      </G>
+    );
+  }
+
+  return (
+    <BarChart
+      accessibilityLabel={`${label}: ${bars.map(({ name, text }) => `${name} ${text}`).join(', ')}`}
+      orientation="horizontal"
+      data={bars.map(({ key, value }) => ({ key, value }))}
+      xKey="key"
+      yKey="value"
+      width={width}
+      height={height + axisHeight}
+      theme={plotTheme(palette, body.fontSize)}
+      yDomain={[lowest, lowest + span / (1 - textShare)]}
+      formatXLabel={(_key, index) => names[index] ?? ''}
+      showXAxisLabels={false}
+      showYAxisLabels={false}
+      showHorizontalGridLines={false}
+      barWidthRatio={0.54}
+      barRadius={4}
+      renderBar={drawRow}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { LabOverview } from '@pontiva/queries/models';
+import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
+import { heightOfRows, LazyPlot } from '@/components/charts/LazyPlot';
+import type { TimePlot } from '@/components/charts/plots';
+import { SeriesKey } from '@/components/charts/SeriesKey';
+import { Card } from '@/components/ui/Card';
+import { useFormats } from '@/lib/format';
+import { useIsWide } from '@/lib/theme';
+
+export function RunningRevenueCard({
+  overview,
+  style,
+}: {
+  overview: LabOverview;
+  style?: ViewStyle;
+}): ReactNode {
+  const { day, money, briefMoney } = useFormats();
+  const { runningRevenue: days, revenueLast30Days, revenuePrevious30Days, stages } = overview;
+  // Beside the stages it is as tall as they are, within reason.
+  const rows = useIsWide() ? Math.min(Math.max(stages.length, 7), 14) : 6;
+  const plot: TimePlot = {
+    kind: 'lines',
+    label: `Revenue adds up to ${money(revenueLast30Days)} over the last 30 days, against ${money(revenuePrevious30Days)} over the previous 30`,
+    steps: days.map(({ date }) => day(date)),
+    series: [
+      { name: 'Last 30 days', paint: 'brand', values: days.map(({ last }) => Number(last)) },
+      {
+        name: 'Previous 30',
+        paint: 'firmLine',
+        dashed: true,
+        values: days.map(({ previous }) => Number(previous)),
+      },
+    ],
+    valueInWords: briefMoney,
+  };
+  return (
+    <Card title="Revenue" action={<SeriesKey plot={plot} />} style={style}>
+      <LazyPlot plot={plot} height={heightOfRows(rows)} />
+    </Card>
+  );
+}
