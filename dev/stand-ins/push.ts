@@ -2,7 +2,13 @@ import type { PushSender } from '@pontiva/server/ports/push-sender';
 
 export interface RecordingPushSender extends PushSender {
   registered: { token: string; memberId: string }[];
-  sent: { memberId: string; title: string; body: string; orderId: string | null }[];
+  sent: {
+    memberId: string;
+    title: string;
+    body: string;
+    orderId: string | null;
+    tokens: string[];
+  }[];
 }
 
 export function recordingPushSender(): RecordingPushSender {
@@ -11,8 +17,8 @@ export function recordingPushSender(): RecordingPushSender {
     sent: [],
     register: (token, memberId) =>
       Promise.resolve(void sender.registered.push({ token, memberId })),
-    send: (memberId, title, body, orderId) =>
-      Promise.resolve(void sender.sent.push({ memberId, title, body, orderId })),
+    send: (memberId, title, body, orderId, tokens) =>
+      Promise.resolve(void sender.sent.push({ memberId, title, body, orderId, tokens })),
   };
   return sender;
 }

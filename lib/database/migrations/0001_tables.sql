@@ -183,15 +183,33 @@ CREATE TABLE "labs" (
 	CONSTRAINT "labs_work_some_day" CHECK (cardinality("labs"."working_days") > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "hearing_choices" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"every_move" boolean NOT NULL,
+	"channels" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "member_notifications" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"lab_id" uuid NOT NULL,
 	"member_id" uuid NOT NULL,
 	"order_id" uuid,
+	"entry_id" uuid,
 	"type" "notification_kind" NOT NULL,
 	"text" text NOT NULL,
 	"read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "morning_rounds" (
+	"lab_id" uuid PRIMARY KEY NOT NULL,
+	"day" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"login_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "push_devices_token" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "order_history" (
@@ -411,9 +429,13 @@ ALTER TABLE "monthly_payables" ADD CONSTRAINT "monthly_payables_lab_id_labs_id_f
 ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lab_counters" ADD CONSTRAINT "lab_counters_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hearing_choices" ADD CONSTRAINT "hearing_choices_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_notifications" ADD CONSTRAINT "member_notifications_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_notifications" ADD CONSTRAINT "member_notifications_entry" FOREIGN KEY ("lab_id","entry_id") REFERENCES "public"."finance_entries"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_notifications" ADD CONSTRAINT "member_notifications_member" FOREIGN KEY ("lab_id","member_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_notifications" ADD CONSTRAINT "member_notifications_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "morning_rounds" ADD CONSTRAINT "morning_rounds_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_login_id_logins_id_fk" FOREIGN KEY ("login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_history" ADD CONSTRAINT "order_history_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_history" ADD CONSTRAINT "order_history_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_history" ADD CONSTRAINT "order_history_subject" FOREIGN KEY ("lab_id","about_member_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -467,6 +489,9 @@ CREATE INDEX "finance_entries_search" ON "finance_entries" USING gin ("search_te
 CREATE INDEX "finance_entries_by_hand" ON "finance_entries" USING btree ("lab_id","kind","id") WHERE "finance_entries"."order_id" is null;--> statement-breakpoint
 CREATE INDEX "member_notifications_by_order" ON "member_notifications" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "member_notifications_by_member" ON "member_notifications" USING btree ("member_id","id");--> statement-breakpoint
+CREATE INDEX "member_notifications_unread" ON "member_notifications" USING btree ("member_id","id") WHERE not "member_notifications"."read";--> statement-breakpoint
+CREATE INDEX "member_notifications_reminders" ON "member_notifications" USING btree ("lab_id","type") WHERE "member_notifications"."type" in ('overdue', 'due_soon');--> statement-breakpoint
+CREATE INDEX "member_notifications_by_entry" ON "member_notifications" USING btree ("entry_id") WHERE "member_notifications"."entry_id" is not null;--> statement-breakpoint
 CREATE INDEX "order_history_by_order" ON "order_history" USING btree ("order_id","at");--> statement-breakpoint
 CREATE INDEX "order_lines_by_order" ON "order_lines" USING btree ("order_id","position");--> statement-breakpoint
 CREATE INDEX "orders_by_client" ON "orders" USING btree ("client_id","number");--> statement-breakpoint

@@ -1,5 +1,4 @@
 import type { Db } from '@pontiva/database/connection';
-import { sql } from 'drizzle-orm';
 import type { Runtime } from '../core/context';
 
 /** Work that runs after a commit or on a schedule. A job that throws is tried again. */
@@ -19,13 +18,36 @@ interface QueueOptions {
 /** With the queue's back-off, twelve tries span about a day. */
 const mostTries = 12;
 
-/** Queues the job in the transaction of `db`, so it runs only if that commits. */
-export async function queueJob<Payload>(
+export interface PlannedJob extends QueueOptions {
+  name: string;
+  payload: unknown;
+}
+
+export function planJob<Payload>(
+  { name }: Job<Payload>,
+  payload: Payload,
+  options?: QueueOptions,
+): PlannedJob {
+  return { name, payload: payload ?? {}, ...options };
+}
+
+/** Queues the jobs in the transaction of `db`, so they run only if that commits. */
+export async function queueJobs(db: Db, planned: PlannedJob[]): Promise<void> {
+  if (planned.length === 0) return;
+  await db.$client.query({
+    name: 'queue_jobs',
+    text: `select from json_to_recordset($1) as job(name text, payload json, "delaySeconds" float, key text),
+      graphile_worker.add_job(job.name, job.payload, max_attempts => ${mostTries}, job_key => job.key,
+        run_at => now() + make_interval(secs => coalesce(job."delaySeconds", 0)))`,
+    values: [JSON.stringify(planned)],
+  });
+}
+
+export function queueJob<Payload>(
   db: Db,
   job: Job<Payload>,
   payload: Payload,
-  { delaySeconds = 0, key }: QueueOptions = {},
+  options?: QueueOptions,
 ): Promise<void> {
-  await db.execute(sql`select from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload ?? {})}::json,
-    run_at => now() + make_interval(secs => ${delaySeconds}), max_attempts => ${mostTries}, job_key => ${key ?? null})`);
+  return queueJobs(db, [planJob(job, payload, options)]);
 }

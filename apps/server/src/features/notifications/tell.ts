@@ -1,59 +1,40 @@
 import { memberNotifications } from '@pontiva/database/schema/notifications';
-import { members } from '@pontiva/database/schema/people';
-import type { NotificationKind } from '@pontiva/domain/vocabulary';
-import { and, eq, inArray, ne, or } from 'drizzle-orm';
+import { undoSeconds } from '@pontiva/domain/order-flow';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { LabWriteContext } from '../../core/context';
+import { planJob, queueJobs, type PlannedJob } from '../../jobs/job';
 import { roomOf } from '../../realtime/rooms';
+import { mailNotices } from './mailing';
+import { writeNotices, type News, type WrittenNotice } from './notices';
+import { pushNotice } from './pushing';
 
-export interface News {
-  type: NotificationKind;
-  /** Also goes out by mail and push: no patient reference, person's name, comment or reason. */
-  text: string;
-  orderId: string | null;
-  to: { admins?: boolean; assigneeId?: string | null; clientId?: string | null };
+/** Lets an undo that came in the minute's last moment commit first. */
+const readyMailWaitSeconds = undoSeconds + 5;
+
+function deliveriesOf({
+  id,
+  memberId,
+  type,
+  text,
+  orderId,
+  channels,
+}: WrittenNotice): PlannedJob[] {
+  const delaySeconds = type === 'ready' ? readyMailWaitSeconds : 0;
+  return [
+    channels.push && planJob(pushNotice, { id, text, orderId }),
+    channels.mail && planJob(mailNotices, { memberId, ids: [id] }, { delaySeconds }),
+  ].filter((planned) => planned !== false);
 }
 
 /** Notifies people in the transaction of the change. Nobody is told of their own action. */
-export async function tell(
-  { db, lab, member, now, announce }: LabWriteContext,
-  { type, text, orderId, to }: News,
-): Promise<void> {
-  const addressed = or(
-    to.admins ? eq(members.role, 'admin') : undefined,
-    to.assigneeId ? eq(members.id, to.assigneeId) : undefined,
-    to.clientId ? eq(members.clientId, to.clientId) : undefined,
-  );
-  if (!addressed) return;
-  const hearers = await db
-    .select({ id: members.id })
-    .from(members)
-    .where(
-      and(
-        eq(members.labId, lab.id),
-        eq(members.active, true),
-        addressed,
-        member ? ne(members.id, member.id) : undefined,
-      ),
-    );
-  if (hearers.length === 0) return;
-  const written = await db
-    .insert(memberNotifications)
-    .values(
-      hearers.map(({ id }) => ({
-        labId: lab.id,
-        memberId: id,
-        orderId,
-        type,
-        text,
-        createdAt: now,
-      })),
-    )
-    .returning();
-  for (const { id, memberId } of written)
-    announce([roomOf.member(memberId)], 'notification:new', { id, type, orderId, text });
+export async function tell(context: LabWriteContext, news: News): Promise<void> {
+  const notices = await writeNotices(context, [news]);
+  for (const { id, memberId, type, orderId, text } of notices)
+    context.announce([roomOf.member(memberId)], 'notification:new', { id, type, orderId, text });
+  await queueJobs(context.db, notices.flatMap(deliveriesOf));
 }
 
-/** Takes back what a move told people, when that move is undone. */
+/** Takes back what a move told people, when that move is undone. Its waiting mail finds nothing to send. */
 export async function retractMoveNews(
   { db, announce }: LabWriteContext,
   orderId: string,

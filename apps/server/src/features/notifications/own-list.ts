@@ -1,0 +1,45 @@
+import { memberNotifications } from '@pontiva/database/schema/notifications';
+import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { ReadContext, WriteContext } from '../../core/context';
+import { keyset, type Page } from '../../core/paging';
+import { roomOf } from '../../realtime/rooms';
+
+const { id, memberId, read } = memberNotifications;
+
+const ownUnread = ({ member }: ReadContext): SQL | undefined =>
+  and(eq(memberId, member.id), not(read));
+
+export async function ownNoticesPage(
+  context: ReadContext,
+  query: { unread?: boolean; cursor?: string; limit: number },
+): Promise<Page<typeof memberNotifications.$inferSelect>> {
+  const page = keyset<{ id: string }>(
+    query,
+    [{ column: id, valueOf: (notice) => notice.id, schema: z.guid() }],
+    'desc',
+  );
+  return page.toPage(
+    await context.db
+      .select()
+      .from(memberNotifications)
+      .where(
+        and(query.unread ? ownUnread(context) : eq(memberId, context.member.id), page.afterCursor),
+      )
+      .orderBy(...page.orderBy)
+      .limit(page.rowsToFetch),
+  );
+}
+
+export async function unreadTally(context: ReadContext): Promise<{ count: number }> {
+  return { count: await context.db.$count(memberNotifications, ownUnread(context)) };
+}
+
+export async function noteAsRead(context: WriteContext, ids: string[] | undefined): Promise<void> {
+  const { db, member, announce } = context;
+  await db
+    .update(memberNotifications)
+    .set({ read: true })
+    .where(and(ownUnread(context), ids && inArray(id, ids)));
+  announce([roomOf.member(member.id)], 'records:changed', { paths: ['/notifications'] });
+}
