@@ -58,6 +58,7 @@ function FormParsed<Values extends FieldValues, Checked>({
     const value = typed.trim() === '' && whenEmpty === null ? null : (parse(typed) ?? '');
     setLast({ typed, value });
     field.onChange(value);
+    box.onChangeText?.(typed);
   }
 
   const shown =

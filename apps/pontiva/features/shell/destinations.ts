@@ -2,6 +2,7 @@ import type { Role } from '@pontiva/domain/vocabulary';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import type { Glyph } from '@/components/ui/Icon';
+import { leaveForms } from '@/lib/leaving';
 
 type Outlinable<Name> = Name extends `${infer Filled extends Glyph}-outline` ? Filled : never;
 
@@ -81,7 +82,7 @@ export const opensAsDrawer = (routeName: string): boolean =>
 
 export function goToDestination({ path }: Destination): void {
   // A browser's Back retraces every step. On a phone, a tab starts afresh.
-  if (Platform.OS === 'web') return router.push(path);
+  if (Platform.OS === 'web') return leaveForms(() => router.push(path));
   if (router.canDismiss()) router.dismissAll();
   router.replace(path);
 }

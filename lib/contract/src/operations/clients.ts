@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { paging, queryFlag, searchWords } from '../inputs';
 import { admins, everyRole, operation, staff } from '../operation';
 import { pageOf } from '../outputs';
-import { clientDraft, clientView } from '../schemas/clients';
+import { clientDraft, clientView, listedClientView } from '../schemas/clients';
 
 export const listClients = operation({
   method: 'get',
@@ -10,7 +10,7 @@ export const listClients = operation({
   summary: 'Clients by name',
   roles: staff,
   query: z.object({ q: searchWords.optional(), archived: queryFlag.optional(), ...paging }),
-  result: pageOf(clientView),
+  result: pageOf(listedClientView),
 });
 
 export const readClient = operation({

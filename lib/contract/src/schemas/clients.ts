@@ -41,3 +41,7 @@ export const clientView = z
     discountPercent: onlyFor(admins, z.number()),
   })
   .meta({ id: 'Client' });
+
+export const listedClientView = z
+  .object({ ...clientView.shape, balance: onlyFor(admins, money) })
+  .meta({ id: 'ListedClient' });

@@ -3,13 +3,15 @@ import type { BodyOf, QueryOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/clients';
 import { clientPrices } from '@pontiva/database/schema/catalogue';
 import { clients } from '@pontiva/database/schema/clients';
-import { and, eq, or } from 'drizzle-orm';
+import type { Money } from '@pontiva/domain/money';
+import { and, eq, getTableColumns, or } from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
 import { keyset, type Page } from '../../core/paging';
 import { found, refuse } from '../../core/refusal';
 import { idInScope, inScope } from '../../core/scope';
 import { mentions, postgresErrorOf, whenBreaking } from '../../core/sql-parts';
 import { roomOf } from '../../realtime/rooms';
+import { balanceOf } from '../ledger/balance-sql';
 
 export type ClientRecord = typeof clients.$inferSelect;
 
@@ -34,7 +36,7 @@ export async function clientById({ db, scope }: LabContext, id: string): Promise
 export async function clientsPage(
   { db, scope }: LabContext,
   query: QueryOf<typeof api.listClients>,
-): Promise<Page<ClientRecord>> {
+): Promise<Page<ClientRecord & { balance: Money }>> {
   const { q, archived } = query;
   const page = keyset<ClientRecord>(query, [
     {
@@ -52,7 +54,7 @@ export async function clientsPage(
   );
   return page.toPage(
     await db
-      .select()
+      .select({ ...getTableColumns(clients), balance: balanceOf(scope.labId, clients.id) })
       .from(clients)
       .where(matching)
       .orderBy(...page.orderBy)
@@ -64,7 +66,7 @@ function announced({ announce, lab }: LabWriteContext, rows: ClientRecord[]): Cl
   const client = found(rows, 'client');
   announce([roomOf.staff(lab.id), roomOf.client(client.id)], 'records:changed', {
     // Their names show on orders and entries, and their discounts in prices.
-    paths: ['/clients', '/services', '/orders', '/finance'],
+    paths: ['/clients', '/services', '/orders', '/board', '/finance', '/reports'],
   });
   return client;
 }

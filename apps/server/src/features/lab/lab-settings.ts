@@ -1,5 +1,6 @@
 import { financeEntries } from '@pontiva/database/schema/entries';
 import { labs } from '@pontiva/database/schema/labs';
+import { settlements } from '@pontiva/database/schema/settlements';
 import { eq } from 'drizzle-orm';
 import type { LabContext, LabRecord, LabWriteContext } from '../../core/context';
 import { found, refuse } from '../../core/refusal';
@@ -11,6 +12,9 @@ export async function hasRecordedMoney({ db, scope }: LabContext): Promise<boole
     .select({ id: financeEntries.id })
     .from(financeEntries)
     .where(inScope(financeEntries, scope))
+    .unionAll(
+      db.select({ id: settlements.id }).from(settlements).where(inScope(settlements, scope)),
+    )
     .limit(1);
   return records.length > 0;
 }

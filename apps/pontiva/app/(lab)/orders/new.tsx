@@ -1,0 +1,1 @@
+export { NewOrderPage as default } from '@/features/order-form/NewOrderPage';

@@ -1,0 +1,101 @@
+import { lineDraft } from '@pontiva/contract/schemas/order-inputs';
+import { totalOfLines } from '@pontiva/domain/pricing';
+import type { ReactNode } from 'react';
+import { FormFailure } from '@/components/form/SheetForm';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { useIsOnline } from '@/lib/connection';
+import { counted, useFormats } from '@/lib/format';
+import { useIdentity } from '@/lib/login/state';
+import type { OrderFormState } from './order-values';
+import { useDraftWarnings } from './use-draft-warnings';
+import { usePricedLines, type PricingBasis } from './use-priced-lines';
+
+interface OrderFormFooterOptions extends PricingBasis {
+  form: OrderFormState;
+  submitLabel: string;
+  notice: ReactNode;
+}
+
+export function OrderFormFooter({
+  form,
+  submitLabel,
+  notice,
+  ...basis
+}: OrderFormFooterOptions): ReactNode {
+  const online = useIsOnline();
+  return (
+    <Column grow gap={8}>
+      {notice}
+      <Warnings orderId={basis.edited?.id} />
+      {Object.keys(form.formState.errors).length > 0 && (
+        <Notice tone="alarm" text="Check the fields marked in red." />
+      )}
+      {online ? (
+        <FormFailure form={form} />
+      ) : (
+        <Notice icon="cloud-offline-outline" text="This can be saved once you reconnect." />
+      )}
+      <Row justify="space-between" gap={12}>
+        <RunningTotal {...basis} />
+        <Button
+          label={submitLabel}
+          busy={form.sending}
+          disabled={!online}
+          onPress={form.submit}
+          style={{ flex: 1, maxWidth: 220 }}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const numbered = (numbers: number[]): string => numbers.map((number) => `#${number}`).join(', ');
+
+/** They stand by the button, where they are seen in time and move no field from under a finger. */
+function Warnings({ orderId }: { orderId: string | undefined }): ReactNode {
+  const { money } = useFormats();
+  const {
+    overCreditLimit,
+    overBy,
+    sameReferenceAs = [],
+    trayHeldBy = [],
+  } = useDraftWarnings(orderId) ?? {};
+  const whose = useIdentity().member.role === 'client' ? 'your' : "the client's";
+  const sentences = [
+    overCreditLimit &&
+      `This order goes ${overBy ? `${money(overBy)} ` : ''}over ${whose} credit limit.`,
+    sameReferenceAs.length > 0 &&
+      `This patient reference is already open as ${numbered(sameReferenceAs)}.`,
+    trayHeldBy.length > 0 && `That tray is in use by ${numbered(trayHeldBy)}.`,
+  ].filter(Boolean);
+  if (sentences.length === 0) return null;
+  return (
+    <Column role="alert">
+      <Notice icon="warning" text={sentences.join(' ')} />
+    </Column>
+  );
+}
+
+function RunningTotal(basis: PricingBasis): ReactNode {
+  const [{ money }, { role }] = [useFormats(), useIdentity().member];
+  const lines = usePricedLines(basis).filter(
+    ({ service, qty }) => service && lineDraft.shape.qty.safeParse(qty).success,
+  );
+  const priced = lines.flatMap(({ qty, unitPrice: typed, standardPrice }) => {
+    const unitPrice = typed ?? standardPrice;
+    return unitPrice ? { qty, unitPrice } : [];
+  });
+  const units = lines.reduce((sum, { qty }) => sum + qty, 0);
+  const amount = priced.length === lines.length ? money(totalOfLines(priced)) : '–';
+  return (
+    <Column gap={0} role="status" aria-label="Total">
+      <AppText variant="caption" paint="softInk">
+        Total
+      </AppText>
+      <AppText variant="heading">{role === 'technician' ? counted(units, 'unit') : amount}</AppText>
+    </Column>
+  );
+}

@@ -1,0 +1,162 @@
+import {
+  anatomicalName,
+  chartedTeeth,
+  chartSize,
+  neighboursOf,
+  toothNear,
+} from '@pontiva/domain/chart-layout';
+import { everyTooth, lowerArch, teethFromTo, teethInWords, upperArch } from '@pontiva/domain/teeth';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Flex';
+import { Tappable } from '@/components/ui/Tappable';
+import { corner, touchTarget } from '@/constants/tokens';
+import { ArchDrawing } from './FdiChart';
+
+interface TeethPickerOptions {
+  teeth: readonly number[];
+  onChange: (teeth: number[]) => void;
+}
+
+interface KeyStroke {
+  nativeEvent: { key: string; shiftKey?: boolean };
+  preventDefault: () => void;
+}
+
+const spot = 24;
+
+const styles = StyleSheet.create({
+  chart: { ...chartSize, alignSelf: 'center' },
+  untouchable: { pointerEvents: 'none' },
+  tooth: { position: 'absolute', width: spot, height: spot, borderRadius: spot, outlineOffset: 4 },
+  palate: {
+    position: 'absolute',
+    top: 72,
+    bottom: 72,
+    left: 70,
+    right: 70,
+    pointerEvents: 'box-none',
+  },
+  arch: {
+    minHeight: touchTarget,
+    paddingHorizontal: 12,
+    justifyContent: 'center',
+    borderRadius: corner.field,
+  },
+});
+
+/** The chart as a field. It is one tab stop: arrows move, Space picks, and Shift makes a range. */
+export function TeethPicker({ teeth, onChange }: TeethPickerOptions): ReactNode {
+  const [spots] = useState(() => new Map<number, View | null>());
+  const [focused, setFocused] = useState(teeth[0] ?? 11);
+  const [lastPicked, setLastPicked] = useState<number>();
+  const [ranging, setRanging] = useState(false);
+  const rangeStart = teeth.find((tooth) => tooth === lastPicked);
+
+  function mark(some: readonly number[], marked: boolean): void {
+    onChange(
+      everyTooth.filter((tooth) => (some.includes(tooth) ? marked : teeth.includes(tooth))).sort(),
+    );
+  }
+
+  function pick(tooth: number, asRange: boolean): void {
+    setLastPicked(tooth);
+    if (!asRange || rangeStart === undefined)
+      return mark([tooth], asRange || !teeth.includes(tooth));
+    mark([tooth, ...teethFromTo(rangeStart, tooth)], true);
+    setRanging(false);
+  }
+
+  function answerKey(tooth: number, stroke: KeyStroke): void {
+    const { key, shiftKey = false } = stroke.nativeEvent;
+    const { left, right, up, down } = neighboursOf(tooth);
+    const next = { ArrowLeft: left, ArrowRight: right, ArrowUp: up, ArrowDown: down }[key];
+    if (next === undefined && key !== ' ') return;
+    stroke.preventDefault();
+    if (next === undefined) return pick(tooth, ranging || shiftKey);
+    if (shiftKey) mark([tooth, next], true);
+    spots.get(next)?.focus();
+  }
+
+  const prompt =
+    rangeStart === undefined ? 'Pick the first tooth' : `From ${rangeStart} to which tooth?`;
+  return (
+    <View role="group" aria-label="Teeth" style={styles.chart}>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={({ nativeEvent }) => {
+          const tooth = toothNear(nativeEvent.locationX, nativeEvent.locationY);
+          if (tooth) pick(tooth, ranging || holdsShift(nativeEvent));
+        }}
+      >
+        <View style={styles.untouchable}>
+          <ArchDrawing teeth={teeth} />
+        </View>
+      </View>
+      {chartedTeeth.map(({ tooth, x, y }) => (
+        <Tappable
+          key={tooth}
+          ref={(view) => void spots.set(tooth, view)}
+          role="checkbox"
+          aria-label={`Tooth ${tooth}, ${anatomicalName(tooth)}`}
+          aria-checked={teeth.includes(tooth)}
+          tabIndex={tooth === focused ? 0 : -1}
+          onFocus={() => setFocused(tooth)}
+          onPress={({ nativeEvent }) => pick(tooth, ranging || holdsShift(nativeEvent))}
+          {...{ onKeyDown: (stroke: KeyStroke) => answerKey(tooth, stroke) }}
+          style={[styles.tooth, { left: x - spot / 2, top: y - spot / 2 }]}
+        />
+      ))}
+      <Column align="center" justify="space-between" style={styles.palate}>
+        <WholeArch name="upper" arch={upperArch} teeth={teeth} onMark={mark} />
+        <Column gap={4} align="center">
+          <AppText
+            centred
+            aria-live="polite"
+            numberOfLines={4}
+            variant={teeth.length > 0 && !ranging ? 'heading' : 'body'}
+            paint={teeth.length > 0 ? 'ink' : 'softInk'}
+          >
+            {ranging ? prompt : teethInWords(teeth) || 'Pick the teeth'}
+          </AppText>
+          <Row gap={4}>
+            <Chip label="Range" chosen={ranging} onPress={() => setRanging(!ranging)} />
+            {teeth.length > 0 && <Button kind="plain" label="Clear" onPress={() => onChange([])} />}
+          </Row>
+        </Column>
+        <WholeArch name="lower" arch={lowerArch} teeth={teeth} onMark={mark} />
+      </Column>
+    </View>
+  );
+}
+
+/** Only a browser's pointer events tell, and a press by Enter brings none. */
+function holdsShift(event: object = {}): boolean {
+  return 'shiftKey' in event && event.shiftKey === true;
+}
+
+interface WholeArchOptions {
+  name: string;
+  arch: number[];
+  teeth: readonly number[];
+  onMark: (arch: number[], marked: boolean) => void;
+}
+
+function WholeArch({ name, arch, teeth, onMark }: WholeArchOptions): ReactNode {
+  const whole = arch.every((tooth) => teeth.includes(tooth));
+  return (
+    <Tappable
+      aria-label={`Whole ${name} arch`}
+      aria-pressed={whole}
+      onPress={() => onMark(arch, !whole)}
+      style={styles.arch}
+    >
+      <AppText variant="overline" paint="brand">
+        {name}
+      </AppText>
+    </Tappable>
+  );
+}
