@@ -37,12 +37,8 @@ export async function launchLocalServer({
   webApp,
   parts,
 }: LocalServerOptions): Promise<LocalServer> {
-  const [clock, mail, push, scanner] = [
-    settableClock(),
-    await catchMail(),
-    recordingPushSender(),
-    scannerStandIn(),
-  ];
+  const clock = settableClock();
+  const [mail, push, scanner] = [await catchMail(), recordingPushSender(), scannerStandIn(clock)];
   const pages = express.Router().use(inboxPath, mailInbox(mail, settings.publicUrl + inboxPath));
   const server = await launchServer(
     {

@@ -8,6 +8,7 @@ export const limits = {
   photoBytes: 50 * megabyte,
   photoPixels: 200_000_000,
   commentPhotos: 5,
+  scanFiles: 50,
   zipEntries: 500,
   zipUnpackedBytes: 2048 * megabyte,
   importBytes: 10 * megabyte,

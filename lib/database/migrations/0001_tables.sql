@@ -5,6 +5,7 @@ CREATE TYPE "public"."notification_kind" AS ENUM('stage_changed', 'comment', 'du
 CREATE TYPE "public"."order_source" AS ENUM('manual', 'scanner');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('received', 'in_production', 'on_hold', 'ready', 'delivered', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('admin', 'technician', 'client');--> statement-breakpoint
+CREATE TYPE "public"."scan_state" AS ENUM('pending', 'converted', 'discarded');--> statement-breakpoint
 CREATE TYPE "public"."settlement_kind" AS ENUM('payment', 'refund', 'credit_note', 'write_off', 'opening_credit', 'recharge');--> statement-breakpoint
 CREATE TYPE "public"."way_to_pay" AS ENUM('transfer', 'card', 'cash', 'cheque', 'other');--> statement-breakpoint
 CREATE TABLE "attachments" (
@@ -360,6 +361,41 @@ CREATE TABLE "socket_io_attachments" (
 	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
+CREATE TABLE "incoming_scans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"scanner_clinic_id" text,
+	"patient_ref" text NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"state" "scan_state" DEFAULT 'pending' NOT NULL,
+	"picked_client_id" uuid,
+	"order_id" uuid,
+	CONSTRAINT "incoming_scans_in_lab" UNIQUE("lab_id","id"),
+	CONSTRAINT "incoming_scans_external_id" UNIQUE("lab_id","external_id"),
+	CONSTRAINT "incoming_scans_converted" CHECK (("incoming_scans"."state" = 'converted') = ("incoming_scans"."order_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "scanner_accounts" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"sealed_key" text,
+	"since" timestamp (3) with time zone NOT NULL,
+	"next_poll_at" timestamp (3) with time zone NOT NULL,
+	"checking" boolean DEFAULT false NOT NULL,
+	"last_good_poll_at" timestamp (3) with time zone,
+	"last_error" text,
+	"last_error_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "scanner_clinics" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"scanner_clinic_id" text NOT NULL,
+	"client_id" uuid NOT NULL,
+	CONSTRAINT "scanner_clinics_id" UNIQUE("lab_id","scanner_clinic_id")
+);
+--> statement-breakpoint
 CREATE TABLE "allocations" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"lab_id" uuid NOT NULL,
@@ -405,6 +441,7 @@ CREATE TABLE "settlements" (
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_comment" FOREIGN KEY ("lab_id","comment_id") REFERENCES "public"."order_comments"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_scan" FOREIGN KEY ("lab_id","scan_id") REFERENCES "public"."incoming_scans"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploader" FOREIGN KEY ("lab_id","uploaded_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_prices" ADD CONSTRAINT "client_prices_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_prices" ADD CONSTRAINT "client_prices_client" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -461,6 +498,12 @@ ALTER TABLE "logins" ADD CONSTRAINT "logins_member_id_members_id_fk" FOREIGN KEY
 ALTER TABLE "members" ADD CONSTRAINT "members_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_accounts_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_client" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incoming_scans" ADD CONSTRAINT "incoming_scans_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incoming_scans" ADD CONSTRAINT "incoming_scans_client" FOREIGN KEY ("lab_id","picked_client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incoming_scans" ADD CONSTRAINT "incoming_scans_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scanner_accounts" ADD CONSTRAINT "scanner_accounts_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scanner_clinics" ADD CONSTRAINT "scanner_clinics_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scanner_clinics" ADD CONSTRAINT "scanner_clinics_client" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_settlement" FOREIGN KEY ("lab_id","settlement_id") REFERENCES "public"."settlements"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_entry" FOREIGN KEY ("lab_id","entry_id") REFERENCES "public"."finance_entries"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -504,6 +547,9 @@ CREATE INDEX "stage_events_by_end" ON "stage_events" USING btree ("lab_id","left
 CREATE UNIQUE INDEX "stage_events_one_open" ON "stage_events" USING btree ("order_id") WHERE "stage_events"."left_at" is null;--> statement-breakpoint
 CREATE INDEX "invites_lab" ON "invites" USING btree ("lab_id","id");--> statement-breakpoint
 CREATE INDEX "logins_member" ON "logins" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "incoming_scans_by_state" ON "incoming_scans" USING btree ("lab_id","state","id");--> statement-breakpoint
+CREATE INDEX "incoming_scans_by_order" ON "incoming_scans" USING btree ("order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "scanner_accounts_linked" ON "scanner_accounts" USING btree ("lab_id") WHERE "scanner_accounts"."sealed_key" is not null;--> statement-breakpoint
 CREATE INDEX "allocations_by_settlement" ON "allocations" USING btree ("settlement_id");--> statement-breakpoint
 CREATE INDEX "allocations_by_entry" ON "allocations" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "allocations_by_refund" ON "allocations" USING btree ("refund_id") WHERE "allocations"."refund_id" is not null;--> statement-breakpoint

@@ -17,6 +17,8 @@ export const openStatuses = [...unfinishedStatuses, 'ready'] as const;
 
 export const orderSources = ['manual', 'scanner'] as const;
 
+export const scanStates = ['pending', 'converted', 'discarded'] as const;
+
 export const orderHistoryKinds = [
   'created',
   'edited',

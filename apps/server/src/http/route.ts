@@ -8,6 +8,7 @@ import { admit, credentialOf } from '../middlewares/access';
 import { onlyOnce } from '../middlewares/idempotency';
 import { receiveFiles, type ReceivedFile } from '../middlewares/uploads';
 import { inputReader } from '../middlewares/validation';
+import type { FileStore } from '../ports/file-store';
 import { Download } from './download';
 import { presenter } from './presenter';
 
@@ -105,7 +106,8 @@ export function write<Stated extends Guarded>(
 
 /**
  * A write with slow work first, such as taking uploads or hashing a password. `prepare` does that
- * outside the lab's turn, and returns the step that `write` would run.
+ * outside the lab's turn, and returns the step that `write` would run. `unpack` may put other
+ * files in the place of those that were sent.
  */
 export function preparedWrite<Stated extends Guarded>(
   stated: Stated,
@@ -113,6 +115,8 @@ export function preparedWrite<Stated extends Guarded>(
     context: ReadContext,
     input: InputOf<Stated> & { files: ReceivedFile[] },
   ) => Promise<Commit<Stated>>,
+  unpack = (_store: FileStore, files: ReceivedFile[]): Promise<ReceivedFile[]> =>
+    Promise.resolve(files),
 ): Route {
   const [readInput, present] = [inputReader(stated), presenter(stated)];
   return {
@@ -120,9 +124,10 @@ export function preparedWrite<Stated extends Guarded>(
     answer: async (runtime, request, response) => {
       const credential = await credentialOf(runtime, request, stated);
       const reader = await admit(runtime, runtime.database.db, credential, stated.roles);
-      const files = stated.upload
+      const sent = stated.upload
         ? await receiveFiles(runtime.files, stated.upload, request, response)
         : [];
+      const files = await unpack(runtime.files, sent);
       let unusedFiles = files;
       try {
         const input = readInput(request);

@@ -4,6 +4,7 @@ import { orderComments } from './comments';
 import { labColumn } from './labs';
 import { orders } from './orders';
 import { members } from './people';
+import { incomingScans } from './scans';
 
 /** A stored file of an order, of one of its comments, or of a scan. */
 export const attachments = pgTable(
@@ -33,6 +34,7 @@ export const attachments = pgTable(
     index('attachments_by_key').on(file.fileKey),
     withinLab('attachments_comment', file, file.commentId, orderComments),
     withinLab('attachments_order', file, file.orderId, orders),
+    withinLab('attachments_scan', file, file.scanId, incomingScans),
     withinLab('attachments_uploader', file, file.uploadedBy, members),
   ],
 );

@@ -21,6 +21,7 @@ export interface Surface {
 
 // Under a micrometre across an arch, and the most whose cube a number still counts exactly.
 const finestGrid = 200_000;
+const longestPlyHeader = 8192;
 const lightGrid = 160;
 const mostFacesInMotion = 250_000;
 
@@ -35,7 +36,11 @@ function objGeometry(bytes: ArrayBuffer): BufferGeometry {
 
 function plyGeometry(bytes: ArrayBuffer): BufferGeometry {
   const geometry = new PLYLoader().parse(bytes);
-  if (!geometry.index) throw new Error('The file has no faces.');
+  const header = new TextDecoder().decode(bytes.slice(0, longestPlyHeader));
+  const statedFaces = Number(/^element face (\d+)/m.exec(header)?.[1]);
+  // The loader reads a text file that was cut short without complaint.
+  if (!geometry.index || geometry.index.count < statedFaces * 3)
+    throw new Error('Faces are missing.');
   return geometry;
 }
 
