@@ -1,0 +1,31 @@
+import type { IncomingScan } from '@pontiva/queries/models';
+import { useReadScan } from '@pontiva/queries/scans';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { DrawerPage } from '@/components/page/DrawerPage';
+import { Unloaded } from '@/components/ui/Placeholder';
+import { DraftOrderScan } from './DraftOrderScan';
+import { UnmatchedScan } from './matching';
+import { scanDrawer } from './ScanFrame';
+import { ConvertedScan, DiscardedScan } from './settled-scans';
+
+function NextStep({ scan }: { scan: IncomingScan }): ReactNode {
+  if (scan.state === 'converted') return <ConvertedScan scan={scan} />;
+  if (scan.state === 'discarded') return <DiscardedScan scan={scan} />;
+  return scan.clientId ? (
+    <DraftOrderScan scan={scan} clientId={scan.clientId} />
+  ) : (
+    <UnmatchedScan scan={scan} />
+  );
+}
+
+export function ScanPage(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const scan = useReadScan(id);
+  if (scan.data) return <NextStep key={id} scan={scan.data} />;
+  return (
+    <DrawerPage {...scanDrawer} title="Scan">
+      <Unloaded query={scan} />
+    </DrawerPage>
+  );
+}
