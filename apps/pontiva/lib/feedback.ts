@@ -3,6 +3,8 @@ import { create } from 'zustand';
 export interface ToastNote {
   text: string;
   failed?: boolean;
+  /** It takes the place of an earlier toast on the same topic. */
+  topic?: string;
   action?: { label: string; onPress: () => void };
 }
 
@@ -31,8 +33,9 @@ export function dropToast(id: number): void {
 
 export function flashToast(note: ToastNote): void {
   const id = ++toastsShown;
+  const topic = note.topic ?? note.text;
   useFeedback.setState(({ toasts }) => ({
-    toasts: [...toasts.filter(({ text }) => text !== note.text), { ...note, id }].slice(
+    toasts: [...toasts.filter((toast) => toast.topic !== topic), { ...note, id, topic }].slice(
       -mostToasts,
     ),
   }));

@@ -1,14 +1,21 @@
 import type { NotificationKind, OrderStatus } from '@pontiva/domain/vocabulary';
 
-export interface OrderChange {
-  id: string;
-  version: number;
+export interface OrderStanding {
   status: OrderStatus;
   stageId: string | null;
   /** Sent to staff only. */
   assigneeId?: string | null;
+}
+
+export interface OrderChange extends OrderStanding {
+  id: string;
+  version: number;
   /** "moved" promises that only the fields here changed, so a list can patch its row in place. */
   change: 'created' | 'moved' | 'changed';
+  /** These come with "moved", the assignee's name to staff only. */
+  stageName?: string | null;
+  assigneeName?: string | null;
+  before?: OrderStanding;
 }
 
 /** What the server sends over Socket.IO, after the commit. No event carries an amount. */

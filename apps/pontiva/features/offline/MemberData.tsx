@@ -1,5 +1,21 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { keepReadsSaved } from '@/lib/cache/saved';
+import { useLiveCache } from '@/lib/live/use-live-cache';
+import { useIdentity } from '@/lib/login/state';
+import { keepDispatching } from './dispatch';
+import { outboxOf } from './member-outbox';
 
+/** Shows its children once the member's cache and outbox are restored, and keeps both going. */
 export function MemberData({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const outbox = outboxOf(useIdentity());
+  const [restored, setRestored] = useState(false);
+  useLiveCache();
+  useEffect(() => keepDispatching(outbox), [outbox]);
+  useEffect(() => {
+    const [stopSaving, restoring] = keepReadsSaved();
+    // Without what was saved, the app still works from the server.
+    void Promise.allSettled([restoring, outbox.reload()]).then(() => setRestored(true));
+    return stopSaving;
+  }, [outbox]);
+  return restored ? children : null;
 }

@@ -13,6 +13,7 @@ import { useColorScheme } from 'react-native';
 import { FeedbackOutlet } from '@/components/ui/FeedbackOutlet';
 import { palettes } from '@/constants/palette';
 import { queryCache } from '@/lib/cache/client';
+import { watchConnection } from '@/lib/connection';
 import { useLoginState } from '@/lib/login/state';
 import { SchemeContext, useAppearance } from '@/lib/theme';
 import { DeviceRoot } from './DeviceRoot';
@@ -40,6 +41,8 @@ export function AppRoot(): ReactNode {
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);
+
+  useEffect(() => (loginLoaded ? watchConnection() : undefined), [loginLoaded]);
 
   if (!ready) return null;
   return (

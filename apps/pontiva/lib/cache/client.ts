@@ -1,3 +1,4 @@
+import { dayMs } from '@pontiva/domain/calendar';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { flashToast } from '../feedback';
 import { explain, problemOf, wentUnanswered } from '../problems';
@@ -9,7 +10,11 @@ import { explain, problemOf, wentUnanswered } from '../problems';
  */
 export const queryCache: QueryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry: (failures, error) => failures < 2 && wentUnanswered(error) },
+    queries: {
+      retry: (failures, error) => failures < 2 && wentUnanswered(error),
+      // What leaves memory also leaves the device's saved copy.
+      gcTime: 7 * dayMs,
+    },
     // A write fails at once when offline. Only the outbox holds writes back.
     mutations: { networkMode: 'always' },
   },

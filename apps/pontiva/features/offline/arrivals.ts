@@ -1,0 +1,39 @@
+// The server's reply enters the cache before the change leaves the outbox, so nothing flickers.
+import type { Day } from '@pontiva/domain/calendar';
+import { getListCommentsInfiniteQueryKey } from '@pontiva/queries/comments';
+import type { Order, OrderComment } from '@pontiva/queries/models';
+import { getReadOrderQueryKey } from '@pontiva/queries/orders';
+import type { InfiniteData } from '@tanstack/react-query';
+import { queryCache } from '@/lib/cache/client';
+import { listedOrder } from '@/lib/cache/orders';
+import { markStale } from '@/lib/cache/staleness';
+import { followOrder } from '@/lib/live/order-changes';
+
+export function cacheOwnMove(order: Order, today: Day): void {
+  const { id, version, status, stageId, stageName, assigneeId, assigneeName } = order;
+  const key = getReadOrderQueryKey(id);
+  const known = listedOrder(id) ?? queryCache.getQueryData<Order>(key);
+  // As a rule the socket has brought the news already.
+  if (!known || known.version < version) {
+    const fields = { id, version, status, stageId, stageName, assigneeId, assigneeName };
+    followOrder({ ...fields, change: 'moved', before: known }, today);
+  }
+  queryCache.setQueryData<Order>(key, (cached) =>
+    cached && cached.version > version ? undefined : order,
+  );
+}
+
+export function cacheOwnComment(comment: OrderComment): void {
+  queryCache.setQueryData<InfiniteData<{ items: OrderComment[] }>>(
+    getListCommentsInfiniteQueryKey(comment.orderId, { newestFirst: true }),
+    (thread) => {
+      if (!thread || thread.pages.some(({ items }) => items.some(({ id }) => id === comment.id)))
+        return undefined;
+      const pages = thread.pages.map((page, place) =>
+        place === 0 ? { ...page, items: [comment, ...page.items] } : page,
+      );
+      return { ...thread, pages };
+    },
+  );
+  markStale(({ path }) => path === `/orders/${comment.orderId}/comments`);
+}

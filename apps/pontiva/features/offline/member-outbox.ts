@@ -1,0 +1,87 @@
+import { dayAt } from '@pontiva/domain/calendar';
+import type { Identity } from '@pontiva/queries/models';
+import { sendRequest } from '@pontiva/queries/transport';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { create, useStore } from 'zustand';
+import { flashToast } from '@/lib/feedback';
+import { sendFiles } from '@/lib/files/send';
+import { useIdentity, useLoginState } from '@/lib/login/state';
+import { courier, type Parcel } from '@/lib/outbox/courier';
+import { Outbox, type OutboxState } from '@/lib/outbox/outbox';
+import { dropPhotos, keptPhotos } from '@/lib/outbox/photos';
+import { shelfOf } from '@/lib/outbox/shelf';
+import { cacheOwnComment, cacheOwnMove } from './arrivals';
+
+/** The comment whose photos are going up, and how far they are, from 0 to 1. */
+export const usePhotoProgress = create<{ commentId?: string; share?: number }>(() => ({}));
+
+async function postAs<Reply>(memberId: string, parcel: Parcel): Promise<Reply> {
+  const { id, path, body, photos = [] } = parcel;
+  // An upload has no time limit, so a dead connection would hold the queue up for good.
+  const cutOff = new AbortController();
+  const stopWatching = onlineManager.subscribe(() => cutOff.abort());
+  const options = {
+    headers: { 'Idempotency-Key': id },
+    onBehalfOf: memberId,
+    signal: cutOff.signal,
+  };
+  try {
+    if (photos.length === 0)
+      return await sendRequest({ url: path, method: 'POST', data: body }, options);
+    return await sendFiles({
+      ...options,
+      path,
+      field: 'photos',
+      files: await keptPhotos(id, photos),
+      fields: Object.fromEntries(
+        Object.entries(body).map(([name, value]) => [name, String(value)]),
+      ),
+      onProgress: (share) => usePhotoProgress.setState({ commentId: id, share }),
+    });
+  } finally {
+    stopWatching();
+    usePhotoProgress.setState({ commentId: undefined });
+  }
+}
+
+const outboxes = new Map<string, Outbox>();
+
+export function outboxOf({ member, lab }: Identity): Outbox {
+  const outbox =
+    outboxes.get(member.id) ??
+    new Outbox({
+      shelf: shelfOf(member.id, AsyncStorage),
+      maySend: () =>
+        onlineManager.isOnline() && useLoginState.getState().identity?.member.id === member.id,
+      carry: courier({
+        post: (parcel) => postAs(member.id, parcel),
+        onMoved: (order) => cacheOwnMove(order, dayAt(new Date(), lab.timeZone)),
+        onCommented: cacheOwnComment,
+      }),
+      release: async (change) => {
+        if (change.kind === 'comment' && change.photos.length > 0) await dropPhotos(change.id);
+      },
+    });
+  outboxes.set(member.id, outbox);
+  return outbox;
+}
+
+/** For what a person does, which takes being signed in. */
+export function ownOutbox(): Outbox {
+  const { identity } = useLoginState.getState();
+  if (!identity) throw new Error('Only a signed-in member has an outbox.');
+  return outboxOf(identity);
+}
+
+export function useOutbox<Part>(select: (state: OutboxState) => Part): Part {
+  return useStore(outboxOf(useIdentity()).store, select);
+}
+
+export function sayDeviceIsFull(topic?: string): void {
+  flashToast({
+    text: 'This device could not store the change. Free some space and try again.',
+    failed: true,
+    topic,
+  });
+}

@@ -1,0 +1,75 @@
+import { afterStep, obstacles, type MoveStep } from '@pontiva/domain/order-flow';
+import { isUnfinished } from '@pontiva/domain/deadlines';
+import type { OrderSummary } from '@pontiva/queries/models';
+import { useListStages } from '@pontiva/queries/stages';
+import { impactAsync } from 'expo-haptics';
+import { useCallback, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { flashToast } from '@/lib/feedback';
+import {
+  afterQueuedMoves,
+  isWaiting,
+  plannedMove,
+  type NewMove,
+  type QueuedChange,
+} from '@/lib/outbox/changes';
+import { randomKey } from '@/lib/requests';
+import { ownOutbox, sayDeviceIsFull, useOutbox } from './member-outbox';
+
+export const moveTopic = (orderId: string): string => `move of ${orderId}`;
+
+const waitingMoves = (changes: QueuedChange[], orderId?: string): QueuedChange[] =>
+  changes.filter(
+    (change) =>
+      change.kind === 'move' && isWaiting(change) && (orderId ?? change.orderId) === change.orderId,
+  );
+
+function asQueued<Shown extends OrderSummary>(order: Shown, moves: QueuedChange[]): Shown {
+  const moved = afterQueuedMoves(order, moves);
+  return moved.overdue && !isUnfinished(moved.status) ? { ...moved, overdue: false } : moved;
+}
+
+/** The order where the member's unsent moves put it. */
+export function useWithQueuedMoves<Shown extends OrderSummary>(order: Shown): Shown {
+  const moves = useOutbox(useShallow(({ changes }) => waitingMoves(changes, order.id)));
+  return useMemo(() => asQueued(order, moves), [order, moves]);
+}
+
+export function useAllWithQueuedMoves<Shown extends OrderSummary>(orders: Shown[]): Shown[] {
+  const moves = useOutbox(useShallow(({ changes }) => waitingMoves(changes)));
+  return useMemo(() => orders.map((order) => asQueued(order, moves)), [orders, moves]);
+}
+
+export function useHasQueuedMove(orderId: string): boolean {
+  return useOutbox(({ changes }) => waitingMoves(changes, orderId).length > 0);
+}
+
+function queueMove(move: NewMove): void {
+  const [outbox, topic] = [ownOutbox(), moveTopic(move.orderId)];
+  const onFailure = (): void => sayDeviceIsFull(topic);
+  outbox.add(move).catch(onFailure);
+  // Not every device can vibrate.
+  impactAsync().catch(() => undefined);
+  const { status, stageName } = move.to;
+  const outcome = status === 'ready' ? 'is ready' : `moved to ${stageName ?? 'its new stage'}`;
+  flashToast({
+    topic,
+    text: `Order #${move.orderNumber} ${outcome}.`,
+    action: { label: 'Undo', onPress: () => void outbox.takeBack(move).catch(onFailure) },
+  });
+}
+
+/** How every stage move is made: shown at once, offered for undoing, and sent when it can be. */
+export function useMoveOrder(): (order: OrderSummary, step: MoveStep) => void {
+  const stages = useListStages().data?.items;
+  return useCallback(
+    (order, step) => {
+      const seen = afterQueuedMoves(order, ownOutbox().store.getState().changes);
+      const to = afterStep(seen, step);
+      if (typeof to === 'string') return flashToast({ text: obstacles[to], failed: true });
+      const stageName = stages?.find(({ id }) => id === to.stageId)?.name ?? null;
+      queueMove(plannedMove(randomKey(), seen, step, { ...to, stageName }));
+    },
+    [stages],
+  );
+}

@@ -1,0 +1,78 @@
+import type { Identity } from '@pontiva/queries/models';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
+import {
+  persistQueryClient,
+  persistQueryClientSave,
+  type PersistedClient,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
+import { AppState } from 'react-native';
+import { useLoginState } from '../login/state';
+import { problemOf } from '../problems';
+import { runningRelease } from '../release';
+import { queryCache } from './client';
+import { roomForReads, trimmedJson } from './trimming';
+
+// One key for whoever is signed in, so that a shared device stays within the cap too.
+const storageKey = 'pontiva.reads';
+
+/** Whose view of the lab a cache is. Another release may expect other fields. */
+const viewOf = (identity: Identity | null): string | undefined =>
+  identity
+    ? [identity.member.id, identity.member.role, identity.member.clientId, runningRelease].join()
+    : undefined;
+
+export const forgetSavedReads = (): Promise<void> => AsyncStorage.removeItem(storageKey);
+
+useLoginState.subscribe(({ identity, signOutOwed }, before) => {
+  if (viewOf(identity) === viewOf(before.identity)) return;
+  queryCache.clear();
+  // Every tab does this, since one may have saved again after another signed out.
+  if (!identity && signOutOwed) void forgetSavedReads();
+});
+
+function worthSaving({ state, meta }: Query): boolean {
+  const withdrawn = [403, 404].includes(problemOf(state.error)?.status ?? 0);
+  return state.data !== undefined && !withdrawn && !meta?.fleeting;
+}
+
+function persisterFor(view: string | undefined): Persister {
+  const isCurrent = (): boolean => view === viewOf(useLoginState.getState().identity);
+  return createAsyncStoragePersister({
+    key: storageKey,
+    serialize: (client: PersistedClient) => trimmedJson(client, roomForReads),
+    // Saving and restoring take a while, and the member may have left by then.
+    storage: {
+      getItem: async (key) => {
+        const saved = await AsyncStorage.getItem(key);
+        return isCurrent() ? saved : null;
+      },
+      setItem: (key, json) => isCurrent() && AsyncStorage.setItem(key, json),
+      removeItem: forgetSavedReads,
+    },
+  });
+}
+
+/** Restores the member's cache and keeps saving it. Anybody else's is removed. */
+export function keepReadsSaved(): [stop: () => void, restored: Promise<void>] {
+  const view = viewOf(useLoginState.getState().identity);
+  const options = {
+    queryClient: queryCache,
+    buster: view,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: worthSaving },
+  };
+  const [stopSaving, restored] = persistQueryClient({ ...options, persister: persisterFor(view) });
+  // A persister saves once a second at most, and a closing app doesn't have that long.
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state !== 'active')
+      void persistQueryClientSave({ ...options, persister: persisterFor(view) });
+  });
+  const stop = (): void => {
+    stopSaving();
+    appState.remove();
+  };
+  return [stop, restored];
+}
