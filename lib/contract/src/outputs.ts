@@ -5,10 +5,10 @@ import { z } from 'zod';
 export const id = z.string().meta({ format: 'uuid' });
 export const day = z.string().meta({ format: 'date' });
 export const money = z.string().meta({ format: 'decimal', example: '200.00' });
-export const instant = z
-  .union([z.date(), z.string()])
-  .transform((value) => new Date(value).toISOString())
-  .meta({ type: 'string', format: 'date-time' });
+export const instant = z.preprocess(
+  (value: Date | string) => value && new Date(value).toISOString(),
+  z.iso.datetime(),
+);
 
 export function pageOf<Item extends z.ZodType>(
   item: Item,

@@ -1,7 +1,6 @@
 import { afterStep, obstacles, type MoveStep } from '@pontiva/domain/order-flow';
 import { isUnfinished } from '@pontiva/domain/deadlines';
 import type { OrderSummary } from '@pontiva/queries/models';
-import { useListStages } from '@pontiva/queries/stages';
 import { impactAsync } from 'expo-haptics';
 import { useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -14,6 +13,7 @@ import {
   type QueuedChange,
 } from '@/lib/outbox/changes';
 import { randomKey } from '@/lib/requests';
+import { useStages } from '../catalogue/use-catalogue';
 import { ownOutbox, sayDeviceIsFull, useOutbox } from './member-outbox';
 
 export const moveTopic = (orderId: string): string => `move of ${orderId}`;
@@ -61,7 +61,7 @@ function queueMove(move: NewMove): void {
 
 /** How every stage move is made: shown at once, offered for undoing, and sent when it can be. */
 export function useMoveOrder(): (order: OrderSummary, step: MoveStep) => void {
-  const stages = useListStages().data?.items;
+  const stages = useStages().data;
   return useCallback(
     (order, step) => {
       const seen = afterQueuedMoves(order, ownOutbox().store.getState().changes);

@@ -16,7 +16,7 @@ const aboutOneOrder = /^\/orders\/([\da-f-]{36})/;
 /** Whether an order that stands so passes those of a list's filters that a move can sway. */
 function passes(filters: CachedRead['params'], order: OrderStanding): boolean {
   const allows = (filter: unknown, value: unknown): boolean =>
-    filter === undefined || [filter].flat().includes(value);
+    filter === undefined || [filter].flat().some((allowed) => allowed === value);
   return (
     allows(filters.status, order.status) &&
     allows(filters.stageId, order.stageId) &&
