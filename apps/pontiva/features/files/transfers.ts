@@ -7,7 +7,7 @@ import { flashToast } from '@/lib/feedback';
 import type { LocalFile } from '@/lib/files/local-file';
 import { sendFiles } from '@/lib/files/send';
 import { warnBeforeClosing } from '@/lib/files/warn-before-closing';
-import { useLoginState } from '@/lib/login/state';
+import { onMemberChange } from '@/lib/login/member-change';
 import { explain } from '@/lib/problems';
 import { randomKey } from '@/lib/requests';
 
@@ -95,7 +95,4 @@ export function attachToOrder(orderId: string, files: LocalFile[]): void {
 
 onlineManager.subscribe(startWaiting);
 warnBeforeClosing(() => useTransfers.getState().all.length > inState('failed').length);
-useLoginState.subscribe(({ identity }, before) => {
-  if (identity?.member.id !== before.identity?.member.id)
-    useTransfers.getState().all.forEach(dropTransfer);
-});
+onMemberChange(() => useTransfers.getState().all.forEach(dropTransfer));

@@ -4,7 +4,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { flashToast } from '../feedback';
 import type { LocalFile } from './local-file';
 
@@ -32,6 +32,9 @@ export function hintAtSettings(what: 'camera' | 'photos'): void {
 
 /** Empty if the person cancels or withholds permission. */
 export async function choosePhotos(from: 'camera' | 'photos', most = 0): Promise<LocalFile[]> {
+  // In a browser the image picker refuses a HEIC file that the system gives no type.
+  if (from === 'photos' && Platform.OS === 'web')
+    return chooseDocuments({ multiple: most !== 1, type: ['image/*', '.heic', '.heif'] });
   if (from === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
     hintAtSettings(from);
     return [];

@@ -1,0 +1,1 @@
+export { HearingPage as default } from '@/features/notifications/HearingPage';

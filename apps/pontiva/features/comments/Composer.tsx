@@ -1,0 +1,163 @@
+import { limits } from '@pontiva/contract/limits';
+import { commentDraft } from '@pontiva/contract/schemas/comments';
+import type { Order } from '@pontiva/queries/models';
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { ActionMenu } from '@/components/ui/ActionMenu';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Flex';
+import { atBoxEnd, TextBox } from '@/components/ui/TextBox';
+import { TickBox } from '@/components/ui/Toggles';
+import { touchTarget } from '@/constants/tokens';
+import { flashToast } from '@/lib/feedback';
+import { looksLikePhoto, withinLimits, type LocalFile } from '@/lib/files/local-file';
+import { usePastedFiles } from '@/lib/files/use-dropped-files';
+import { useIdentity } from '@/lib/login/state';
+import { useIsWide } from '@/lib/theme';
+import { queueComment } from '../offline/comments';
+import { DraftPhotos } from '../photos/DraftPhotos';
+import { photoSources } from '../photos/photo-sources';
+import { saysSomething, useCommentDraft } from './drafts';
+
+export interface ComposerOptions {
+  order: Order;
+  inputRef?: Ref<TextInput>;
+}
+
+const styles = StyleSheet.create({
+  // A browser's box grows with its text only when told to.
+  input: {
+    minHeight: touchTarget - 2,
+    maxHeight: 160,
+    paddingVertical: 11,
+    ...{ fieldSizing: 'content' },
+  },
+  camera: { marginLeft: -12, marginRight: -8, marginVertical: -1, alignSelf: 'flex-end' },
+  send: { alignSelf: 'flex-end' },
+  audience: { textAlign: 'right' },
+});
+
+function withMorePhotos(photos: LocalFile[], offered: LocalFile[]): LocalFile[] {
+  const all = [...photos, ...withinLimits(offered.filter(looksLikePhoto))];
+  if (!offered.every(looksLikePhoto))
+    flashToast({ text: 'A comment takes only photos. Add other files under Files.', failed: true });
+  if (all.length > limits.commentPhotos)
+    flashToast({ text: `A comment takes at most ${limits.commentPhotos} photos.`, failed: true });
+  return all.slice(0, limits.commentPhotos);
+}
+
+function isPlainEnter({ nativeEvent }: TextInputKeyPressEvent): boolean {
+  const {
+    key,
+    shiftKey,
+    isComposing,
+  }: Partial<Pick<KeyboardEvent, 'key' | 'shiftKey' | 'isComposing'>> = nativeEvent;
+  return key === 'Enter' && shiftKey === false && !isComposing;
+}
+
+function AudienceChoice({
+  internal,
+  onChange,
+}: {
+  internal: boolean;
+  onChange: (internal: boolean) => void;
+}): ReactNode {
+  if (useIdentity().member.role === 'client') return null;
+  return (
+    <Row style={{ marginVertical: -8 }}>
+      <TickBox label="Internal note" value={internal} onChange={onChange} />
+      <AppText
+        grow
+        variant={internal ? 'label' : 'caption'}
+        paint={internal ? 'caution' : 'softInk'}
+        style={styles.audience}
+      >
+        {internal ? 'Only the lab will see it' : 'The clinic will see it'}
+      </AppText>
+    </Row>
+  );
+}
+
+export function Composer({ order, inputRef }: ComposerOptions): ReactNode {
+  const wide = useIsWide();
+  const [draft, change] = useCommentDraft(order.id);
+  const [focused, setFocused] = useState(false);
+  const [storing, setStoring] = useState(false);
+  const error = commentDraft.safeParse(draft).error?.issues[0]?.message;
+  const sendable = saysSomething(draft) && !error && !storing;
+
+  const addPhotos = (offered: LocalFile[]): void =>
+    change({ photos: withMorePhotos(draft.photos, offered) });
+  usePastedFiles(addPhotos, focused);
+
+  async function send(): Promise<void> {
+    setStoring(true);
+    const queued = await queueComment({
+      ...draft,
+      text: draft.text.trim(),
+      orderId: order.id,
+      orderNumber: order.number,
+    });
+    // "Internal" stays ticked, so that an afterthought doesn't slip out to the clinic.
+    if (queued) change({ text: '', photos: [] });
+    setStoring(false);
+  }
+
+  function sendOnEnter(event: TextInputKeyPressEvent): void {
+    if (!wide || !isPlainEnter(event)) return;
+    event.preventDefault();
+    if (sendable) void send();
+  }
+
+  return (
+    <Column gap={8}>
+      <DraftPhotos
+        photos={draft.photos}
+        onRemove={(photo) => change({ photos: draft.photos.filter((other) => other !== photo) })}
+      />
+      <TextBox
+        ref={inputRef}
+        label="Comment"
+        hideLabel
+        multiline
+        placeholder={draft.internal ? 'Write an internal note' : 'Write a comment'}
+        value={draft.text}
+        error={error}
+        style={styles.input}
+        onChangeText={(text) => change({ text })}
+        onKeyPress={sendOnEnter}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        leading={
+          <ActionMenu
+            label="Add photos"
+            actions={photoSources(addPhotos, limits.commentPhotos)}
+            opener={(opener) => (
+              <IconButton
+                {...opener}
+                label="Add photos"
+                icon="camera-outline"
+                size={20}
+                paint="softInk"
+                style={styles.camera}
+              />
+            )}
+          />
+        }
+        trailing={
+          <IconButton
+            label="Send comment"
+            icon="send"
+            size={18}
+            paint="brand"
+            disabled={!sendable}
+            style={[atBoxEnd, styles.send]}
+            onPress={send}
+          />
+        }
+      />
+      <AudienceChoice internal={draft.internal} onChange={(internal) => change({ internal })} />
+    </Column>
+  );
+}
