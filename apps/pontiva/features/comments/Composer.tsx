@@ -83,25 +83,23 @@ export function Composer({ order, inputRef }: ComposerOptions): ReactNode {
   const wide = useIsWide();
   const [draft, change] = useCommentDraft(order.id);
   const [focused, setFocused] = useState(false);
-  const [storing, setStoring] = useState(false);
   const error = commentDraft.safeParse(draft).error?.issues[0]?.message;
-  const sendable = saysSomething(draft) && !error && !storing;
+  const sendable = saysSomething(draft) && !error;
 
   const addPhotos = (offered: LocalFile[]): void =>
     change({ photos: withMorePhotos(draft.photos, offered) });
   usePastedFiles(addPhotos, focused);
 
   async function send(): Promise<void> {
-    setStoring(true);
-    const queued = await queueComment({
+    // "Internal" stays ticked, so that an afterthought doesn't slip out to the clinic.
+    change({ text: '', photos: [] });
+    const comment = {
       ...draft,
       text: draft.text.trim(),
       orderId: order.id,
       orderNumber: order.number,
-    });
-    // "Internal" stays ticked, so that an afterthought doesn't slip out to the clinic.
-    if (queued) change({ text: '', photos: [] });
-    setStoring(false);
+    };
+    if (!(await queueComment(comment))) change(draft);
   }
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {

@@ -101,6 +101,7 @@ function Switches({ saved }: { saved: Hearing }): ReactNode {
 }
 
 export function HearingPage(): ReactNode {
+  const reading = useReadHearing();
   return (
     <Page
       title="Notification settings"
@@ -108,7 +109,7 @@ export function HearingPage(): ReactNode {
       parent="/settings"
       narrow
     >
-      <Loaded query={useReadHearing()}>
+      <Loaded query={reading}>
         {(hearing) => (
           <>
             <Obstacles hearing={hearing} />

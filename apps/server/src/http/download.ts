@@ -19,6 +19,7 @@ export async function sendDownload(
   response
     .attachment(name)
     .type(mediaType)
+    .set('X-Content-Type-Options', 'nosniff')
     .set('Content-Security-Policy', "sandbox; default-src 'none'");
   if (content instanceof Readable) return pipeline(content, response);
   if (content instanceof Uint8Array) return void response.send(content);

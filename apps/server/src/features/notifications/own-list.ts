@@ -1,3 +1,4 @@
+import type { Db } from '@pontiva/database/connection';
 import { memberNotifications } from '@pontiva/database/schema/notifications';
 import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
@@ -42,4 +43,9 @@ export async function noteAsRead(context: WriteContext, ids: string[] | undefine
     .set({ read: true })
     .where(and(ownUnread(context), ids && inArray(id, ids)));
   announce([roomOf.member(member.id)], 'records:changed', { paths: ['/notifications'] });
+}
+
+/** For a member with a new role or client, who may no longer read what they were told. */
+export async function forgetNoticesOf(db: Db, changedMemberId: string): Promise<void> {
+  await db.delete(memberNotifications).where(eq(memberId, changedMemberId));
 }
