@@ -43,8 +43,6 @@ export type EntryKind = (typeof entryKinds)[number];
 export const entryStatuses = ['open', 'partial', 'paid', 'void'] as const;
 export type EntryStatus = (typeof entryStatuses)[number];
 
-export const unpaidStatuses = ['open', 'partial'] as const;
-
 export const settlementKinds = [
   'payment',
   'refund',

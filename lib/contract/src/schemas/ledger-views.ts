@@ -92,7 +92,7 @@ export const entryView = z
     ...entrySummary.shape,
     payments: z.array(z.object({ ...settlementSummary.shape, applied: money })),
     creditAvailable: money,
-    monthly: onlyFor(admins, monthlyView.nullable()),
+    monthly: onlyFor(admins, z.object(monthlyView.shape).nullable()),
     history: onlyFor(admins, z.array(entryHappening)),
   })
   .meta({ id: 'Entry' });

@@ -3,7 +3,7 @@ import { clients } from '@pontiva/database/schema/clients';
 import { financeEntries as entries } from '@pontiva/database/schema/entries';
 import { orders } from '@pontiva/database/schema/orders';
 import type { Day } from '@pontiva/domain/calendar';
-import { and, eq, gte, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, gte, ilike, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
@@ -36,7 +36,7 @@ function foundBy(context: LabContext, words: string): SQL | undefined {
   const forPatient = context.db
     .select({ id: orders.id })
     .from(orders)
-    .where(and(inScope(orders, context.scope), mentions(orders.patientRef, words)));
+    .where(and(inScope(orders, context.scope), ilike(orders.patientRef, containingPattern(words))));
   return or(
     number ? eq(entries.number, Number(number)) : undefined,
     sql`${entries.searchText} like folded(${containingPattern(words)})`,

@@ -45,6 +45,8 @@ export const revenueRows = ({ db, scope }: Reader, { from, to }: Days) => {
   const issued = db
     .select({
       ...invoice,
+      id: sql<string>`${entries.id}`.as('revenue_id'),
+      kind: sql<SettlementKind | 'invoice'>`'invoice'`.as('revenue_kind'),
       date: sql<Day>`${entries.issueDate}`.as('revenue_date'),
       amount: sql<Money>`${entries.amount}`.as('revenue_amount'),
     })
@@ -53,6 +55,8 @@ export const revenueRows = ({ db, scope }: Reader, { from, to }: Days) => {
   const reduced = db
     .select({
       ...invoice,
+      id: sql<string>`${settlements.id}`.as('revenue_id'),
+      kind: sql<SettlementKind | 'invoice'>`${settlements.kind}::text`.as('revenue_kind'),
       date: sql<Day>`${settlements.date}`.as('revenue_date'),
       amount: sql<Money>`-${settlements.amount}`.as('revenue_amount'),
     })

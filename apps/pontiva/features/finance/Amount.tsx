@@ -1,0 +1,19 @@
+import type { Money } from '@pontiva/domain/money';
+import type { ReactNode } from 'react';
+import { AppText, type AppTextProps } from '@/components/ui/AppText';
+import { useFormats } from '@/lib/format';
+
+const struckOut: AppTextProps = { paint: 'softInk', style: { textDecorationLine: 'line-through' } };
+
+/** `struck` is for what is void or reversed. Say so in words beside it too. */
+export function Amount({
+  value,
+  struck,
+  ...text
+}: AppTextProps & { value: Money; struck?: boolean }): ReactNode {
+  return (
+    <AppText numeric variant="strong" {...text} {...(struck && struckOut)}>
+      {useFormats().money(value)}
+    </AppText>
+  );
+}

@@ -1,0 +1,83 @@
+import { settlementFilters } from '@pontiva/contract/schemas/ledger-inputs';
+import { minus } from '@pontiva/domain/money';
+import { useTotalSettlements } from '@pontiva/queries/payments';
+import { keepPreviousData } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Page } from '@/components/page/Page';
+import { Card } from '@/components/ui/Card';
+import { ChipStrip } from '@/components/ui/Chip';
+import type { PlaceholderOptions } from '@/components/ui/Placeholder';
+import { useUrlValues } from '@/lib/navigation';
+import { ClientChip } from './lists/ClientChip';
+import { ListTools, nothingMatches, OneOfChips } from './lists/ListTools';
+import { MonthsChip } from './lists/MonthsChip';
+import { SettlementList } from './lists/SettlementList';
+import { Sums, type Sum } from './Sums';
+
+const showChoices = [
+  { value: 'all', label: 'All' },
+  { value: 'cash', label: 'Cash' },
+  { value: 'in', label: 'In' },
+  { value: 'out', label: 'Out' },
+  { value: 'reductions', label: 'Credit notes and write-offs' },
+  { value: 'reversed', label: 'Reversed' },
+];
+
+const noPayments: PlaceholderOptions = {
+  icon: 'cash-outline',
+  title: 'No payments yet',
+  text: 'Record one on a receivable or a payable, and it is listed here.',
+};
+
+export function CashBookPage(): ReactNode {
+  const [{ q, clientId, from, to, ...url }, setUrl] =
+    useUrlValues<keyof typeof settlementFilters.shape>();
+  const filters = {
+    q,
+    clientId,
+    from,
+    to,
+    show: settlementFilters.shape.show.safeParse(url.show).data,
+  };
+  const totals = useTotalSettlements(filters, {
+    query: { placeholderData: keepPreviousData },
+  }).data;
+  const sums: Sum[] = [
+    { label: 'Cash in', amount: totals?.cashIn, paint: 'done' },
+    { label: 'Cash out', amount: totals?.cashOut },
+    { label: 'Net', amount: totals && minus(totals.cashIn, totals.cashOut) },
+  ];
+  return (
+    <Page title="Payments" parent="/finance" scrolls={false}>
+      <SettlementList
+        filters={filters}
+        empty={Object.values(filters).some(Boolean) ? nothingMatches : noPayments}
+        header={
+          <>
+            <Card>
+              <Sums sums={sums} />
+            </Card>
+            <ListTools
+              searchLabel="Name or reference"
+              csv={{ path: '/finance/payments', filters, name: 'payments' }}
+            />
+            <ChipStrip>
+              <MonthsChip
+                label="Dated"
+                from={from}
+                to={to}
+                onChange={(days) => setUrl({ from: days.from, to: days.to })}
+              />
+              <ClientChip />
+              <OneOfChips
+                choices={showChoices}
+                value={filters.show ?? 'all'}
+                onChange={(show) => setUrl({ show })}
+              />
+            </ChipStrip>
+          </>
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,50 @@
+import { isAboveZero, type Money } from '@pontiva/domain/money';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Flex';
+import type { Paint } from '@/constants/palette';
+import { useFormats } from '@/lib/format';
+import { useIsWide } from '@/lib/theme';
+
+export interface Sum {
+  label: string;
+  /** Undefined while it loads. */
+  amount: Money | undefined;
+  /** Its colour when it is above zero. */
+  paint?: Paint;
+}
+
+const styles = StyleSheet.create({ sum: { flexGrow: 1, maxWidth: '100%' } });
+
+/** A few labelled amounts side by side. Large ones wrap to a line of their own. */
+export function Sums({ sums }: { sums: Sum[] }): ReactNode {
+  const [{ money }, wide] = [useFormats(), useIsWide()];
+  return (
+    <Row wrap gap={12} align="flex-start">
+      {sums.map(({ label, amount, paint }) => (
+        <Column key={label} role="group" aria-label={label} gap={2} style={styles.sum}>
+          <AppText variant="label" paint="softInk">
+            {label}
+          </AppText>
+          <AppText
+            variant={wide ? 'figure' : 'heading'}
+            paint={amount && isAboveZero(amount) ? paint : undefined}
+          >
+            {amount ? money(amount) : '–'}
+          </AppText>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+export function sumsOfAccount(
+  account: Record<'balance' | 'overdue' | 'credit', Money> | undefined,
+): Sum[] {
+  return [
+    { label: 'Balance', amount: account?.balance },
+    { label: 'Of it overdue', amount: account?.overdue, paint: 'alarm' },
+    { label: 'Credit', amount: account?.credit, paint: 'done' },
+  ];
+}

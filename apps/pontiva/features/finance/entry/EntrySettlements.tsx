@@ -1,0 +1,39 @@
+import { isAboveZero } from '@pontiva/domain/money';
+import type { Entry } from '@pontiva/queries/models';
+import { useState, type ReactNode } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ItemRow } from '@/components/ui/Rows';
+import { useFormats } from '@/lib/format';
+import { Amount } from '../Amount';
+import { SettlementSheet } from '../sheets/SettlementSheet';
+import { dotted, howItWasPaid, settlementTitle } from '../words';
+
+export function EntrySettlements({ entry: { payments } }: { entry: Entry }): ReactNode {
+  const { day, money } = useFormats();
+  const [openId, setOpenId] = useState<string>();
+  return (
+    <Card flush={payments.length > 0} title="Payments">
+      {payments.length === 0 && <AppText paint="softInk">Nothing has been paid on it.</AppText>}
+      {payments.map((row) => {
+        const isPart = isAboveZero(row.applied) && row.applied !== row.amount;
+        return (
+          <ItemRow
+            key={row.id}
+            title={settlementTitle(row)}
+            caption={dotted(
+              day(row.date),
+              howItWasPaid(row),
+              isPart && `part of ${money(row.amount)}`,
+            )}
+            trailing={
+              <Amount value={isPart ? row.applied : row.amount} struck={Boolean(row.reversedAt)} />
+            }
+            onPress={() => setOpenId(row.id)}
+          />
+        );
+      })}
+      {openId && <SettlementSheet id={openId} onClose={() => setOpenId(undefined)} />}
+    </Card>
+  );
+}

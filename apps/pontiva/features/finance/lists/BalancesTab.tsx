@@ -1,0 +1,78 @@
+import { balanceFilters, balanceSort } from '@pontiva/contract/schemas/ledger-inputs';
+import type { ClientBalance } from '@pontiva/queries/models';
+import { useListBalancesInfinite, useTotalBalances } from '@pontiva/queries/payments';
+import { keepPreviousData } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ActionMenu } from '@/components/ui/ActionMenu';
+import { Card } from '@/components/ui/Card';
+import { ChipStrip } from '@/components/ui/Chip';
+import type { PlaceholderOptions } from '@/components/ui/Placeholder';
+import { RecordList } from '@/components/ui/RecordList';
+import { paged } from '@/lib/cache/paging';
+import { useUrlValues } from '@/lib/navigation';
+import { useAccountActions } from '../sheets/use-account-actions';
+import { Sums, sumsOfAccount } from '../Sums';
+import { AccountSummary, balanceColumns } from './balance-rows';
+import { ListTools, nothingMatches, OneOfChips } from './ListTools';
+
+const showChoices = [
+  { value: 'all', label: 'All' },
+  { value: 'owing', label: 'Owing' },
+  { value: 'overdue', label: 'Overdue' },
+  { value: 'over_limit', label: 'Over limit' },
+  { value: 'credit', label: 'In credit' },
+];
+
+const noClients: PlaceholderOptions = {
+  icon: 'business-outline',
+  title: 'No clients yet',
+  text: 'Add a clinic under Clients, and its balance shows here.',
+};
+
+const openClient = ({ clientId }: ClientBalance): void => router.push(`/clients/${clientId}`);
+
+export function BalancesTab({ tabs }: { tabs: ReactNode }): ReactNode {
+  const [url, setUrl] = useUrlValues<'q' | 'show' | 'sort'>();
+  const filters = { q: url.q, show: balanceFilters.shape.show.safeParse(url.show).data ?? 'all' };
+  const sort = balanceSort.safeParse(url.sort).data ?? '-balance';
+  const query = useListBalancesInfinite({ ...filters, sort }, paged);
+  const totals = useTotalBalances(filters, { query: { placeholderData: keepPreviousData } }).data;
+  const { actionsFor, sheet } = useAccountActions();
+  return (
+    <>
+      <RecordList
+        query={query}
+        keyOf={(account) => account.clientId}
+        onOpen={openClient}
+        sorting={{ value: sort, onChange: (chosen) => setUrl({ sort: chosen }) }}
+        columns={balanceColumns}
+        after={(account) => (
+          <ActionMenu label={`Actions for ${account.clinicName}`} actions={actionsFor(account)} />
+        )}
+        card={(account) => <AccountSummary account={account} onPress={() => openClient(account)} />}
+        empty={filters.q || filters.show !== 'all' ? nothingMatches : noClients}
+        header={
+          <>
+            {tabs}
+            <Card>
+              <Sums sums={sumsOfAccount(totals)} />
+            </Card>
+            <ListTools
+              searchLabel="Client name"
+              csv={{ path: '/finance/balances', filters: { ...filters, sort }, name: 'balances' }}
+            />
+            <ChipStrip>
+              <OneOfChips
+                choices={showChoices}
+                value={filters.show}
+                onChange={(show) => setUrl({ show })}
+              />
+            </ChipStrip>
+          </>
+        }
+      />
+      {sheet}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { useClientChoices } from '@/features/clients/use-client-choices';
+import { useUrlValues } from '@/lib/navigation';
+
+export function ClientChip(): ReactNode {
+  const [{ clientId }, setUrl] = useUrlValues<'clientId'>();
+  const choices = useClientChoices({ archivedToo: true });
+  return (
+    <ChoiceChip
+      label="Client"
+      choices={choices}
+      value={clientId}
+      onChange={(chosen) => setUrl({ clientId: chosen })}
+    />
+  );
+}

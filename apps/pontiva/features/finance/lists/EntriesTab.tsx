@@ -1,0 +1,92 @@
+import type { EntryKind } from '@pontiva/domain/vocabulary';
+import { useTotalEntries } from '@pontiva/queries/entries';
+import { keepPreviousData } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Card } from '@/components/ui/Card';
+import type { PlaceholderOptions } from '@/components/ui/Placeholder';
+import { RecordList } from '@/components/ui/RecordList';
+import { useFormats } from '@/lib/format';
+import { useIsWide } from '@/lib/theme';
+import { Sums, type Sum } from '../Sums';
+import { useOpenEntry } from '../use-open-entry';
+import { dotted } from '../words';
+import { EntryCard, entryColumnsOf } from './entry-rows';
+import { EntryChips } from './EntryChips';
+import { ListTools, nothingMatches } from './ListTools';
+import { useEntryList } from './use-entry-list';
+
+const nothingUnpaid: Record<EntryKind, PlaceholderOptions> = {
+  receivable: {
+    icon: 'receipt-outline',
+    title: 'Nobody owes you anything',
+    text: 'Delivering an order makes its invoice. You can also add a receivable yourself.',
+  },
+  payable: {
+    icon: 'wallet-outline',
+    title: 'Nothing to pay',
+    text: 'Add rent, wages and supplier bills, to see what goes out each month.',
+  },
+};
+
+export function EntriesTab({ kind, tabs }: { kind: EntryKind; tabs: ReactNode }): ReactNode {
+  const [formats, wide, openEntry] = [useFormats(), useIsWide(), useOpenEntry()];
+  const { filters, status, narrowed, sorting, query } = useEntryList(kind);
+  const totals = useTotalEntries(filters, { query: { placeholderData: keepPreviousData } }).data;
+  const receivable = kind === 'receivable';
+  const sums: Sum[] = [
+    { label: receivable ? 'Left to receive' : 'Left to pay', amount: totals?.left },
+    { label: 'Of it overdue', amount: totals?.overdue, paint: 'alarm' },
+    { label: receivable ? 'Invoiced' : 'Billed', amount: totals?.amount },
+    ...(wide ? [{ label: 'Settled', amount: totals?.paid }] : []),
+  ];
+  return (
+    <RecordList
+      query={query}
+      keyOf={(entry) => entry.id}
+      onOpen={openEntry}
+      sorting={sorting}
+      columns={
+        receivable
+          ? entryColumnsOf(formats, [
+              'number',
+              'who',
+              'what',
+              'issued',
+              'due',
+              'status',
+              'amount',
+              'left',
+            ])
+          : entryColumnsOf(
+              formats,
+              ['who', 'what', 'category', 'due', 'status', 'amount', 'left'],
+              'Pay to',
+            )
+      }
+      card={(entry) => (
+        <EntryCard
+          entry={entry}
+          title={dotted(receivable && `#${entry.number}`, entry.counterparty)}
+        />
+      )}
+      empty={narrowed || status !== 'unpaid' ? nothingMatches : nothingUnpaid[kind]}
+      header={
+        <>
+          {tabs}
+          <Card>
+            <Sums sums={sums} />
+          </Card>
+          <ListTools
+            searchLabel={receivable ? 'Client, invoice or order' : 'Supplier or description'}
+            csv={{
+              path: '/finance/entries',
+              filters: { ...filters, sort: sorting.value },
+              name: `${kind}s`,
+            }}
+          />
+          <EntryChips kind={kind} status={status} />
+        </>
+      }
+    />
+  );
+}

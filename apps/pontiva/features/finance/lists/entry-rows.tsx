@@ -1,0 +1,129 @@
+import { daysFromTo } from '@pontiva/domain/calendar';
+import { isAboveZero } from '@pontiva/domain/money';
+import type { EntrySummary } from '@pontiva/queries/models';
+import type { ReactNode } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import type { TableColumn } from '@/components/ui/Table';
+import { counted, useFormats, type Formats } from '@/lib/format';
+import { Amount } from '../Amount';
+import { EntryStatusBadge } from '../EntryStatusBadge';
+import { useOpenEntry } from '../use-open-entry';
+import { whatItIsFor } from '../words';
+
+export function LateBadge({ dueDate }: { dueDate: string }): ReactNode {
+  const days = daysFromTo(dueDate, useFormats().today);
+  return <Badge tone="alarm" icon="alert-circle" label={`${counted(days, 'day')} late`} />;
+}
+
+type ColumnName =
+  'number' | 'who' | 'what' | 'category' | 'issued' | 'due' | 'status' | 'amount' | 'left';
+
+export function entryColumnsOf(
+  { day }: Formats,
+  names: ColumnName[],
+  whoTitle = 'Client',
+): TableColumn<EntrySummary>[] {
+  const columns: Record<ColumnName, TableColumn<EntrySummary>> = {
+    number: {
+      title: 'Invoice',
+      width: 64,
+      cell: (entry) => <AppText variant="strong">#{entry.number}</AppText>,
+    },
+    who: {
+      title: whoTitle,
+      share: 3,
+      cell: (entry) => (
+        <AppText variant="medium" numberOfLines={1}>
+          {entry.counterparty}
+        </AppText>
+      ),
+    },
+    what: {
+      title: 'For',
+      share: 3,
+      cell: (entry) => (
+        <AppText paint="softInk" numberOfLines={1}>
+          {whatItIsFor(entry)}
+        </AppText>
+      ),
+    },
+    category: { title: 'Category', share: 2, cell: (entry) => entry.category },
+    issued: {
+      title: 'Issued',
+      share: 1.5,
+      sortBy: 'issueDate',
+      cell: (entry) => day(entry.issueDate),
+    },
+    due: {
+      title: 'Due',
+      width: 116,
+      sortBy: 'dueDate',
+      cell: ({ overdue, dueDate }) => (overdue ? <LateBadge dueDate={dueDate} /> : day(dueDate)),
+    },
+    status: {
+      title: 'Status',
+      width: 60,
+      cell: (entry) => <EntryStatusBadge status={entry.status} />,
+    },
+    amount: {
+      title: 'Amount',
+      width: 108,
+      numeric: true,
+      sortBy: 'amount',
+      cell: (entry) => (
+        <Amount variant="body" value={entry.amount} struck={entry.status === 'void'} />
+      ),
+    },
+    left: {
+      title: 'Left',
+      width: 108,
+      numeric: true,
+      cell: (entry) => <Amount value={entry.left} />,
+    },
+  };
+  return names.map((name) => columns[name]);
+}
+
+export function EntryCard({ entry, title }: { entry: EntrySummary; title: string }): ReactNode {
+  const [{ day, money }, openEntry] = [useFormats(), useOpenEntry()];
+  const partly = isAboveZero(entry.left) && entry.left !== entry.amount;
+  return (
+    <Card alarming={entry.overdue} onPress={() => openEntry(entry)}>
+      <Column gap={4}>
+        <Row>
+          <AppText grow variant="strong" numberOfLines={1}>
+            {title}
+          </AppText>
+          <EntryStatusBadge status={entry.status} />
+        </Row>
+        <AppText paint="softInk" numberOfLines={1}>
+          {whatItIsFor(entry)}
+        </AppText>
+        <Row wrap justify="space-between">
+          {entry.overdue ? (
+            <LateBadge dueDate={entry.dueDate} />
+          ) : (
+            <AppText variant="caption" paint="softInk">
+              Due {day(entry.dueDate)}
+            </AppText>
+          )}
+          <Row gap={4} align="baseline">
+            <Amount
+              variant="heading"
+              value={partly ? entry.left : entry.amount}
+              struck={entry.status === 'void'}
+            />
+            {partly && (
+              <AppText variant="caption" paint="softInk">
+                left of {money(entry.amount)}
+              </AppText>
+            )}
+          </Row>
+        </Row>
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,115 @@
+import { useReadBalance } from '@pontiva/queries/payments';
+import type { ReactNode } from 'react';
+import { Page } from '@/components/page/Page';
+import { Card } from '@/components/ui/Card';
+import { ChipStrip } from '@/components/ui/Chip';
+import type { PlaceholderOptions } from '@/components/ui/Placeholder';
+import { RecordList } from '@/components/ui/RecordList';
+import { Segments } from '@/components/ui/Segments';
+import { useFormats } from '@/lib/format';
+import { useIdentity } from '@/lib/login/state';
+import { useUrlValues } from '@/lib/navigation';
+import { EntryCard, entryColumnsOf } from '../lists/entry-rows';
+import { ListTools, nothingMatches, OneOfChips } from '../lists/ListTools';
+import { SettlementList } from '../lists/SettlementList';
+import { entryStatusChoices, useEntryList } from '../lists/use-entry-list';
+import { MovementsCard } from '../MovementsCard';
+import { Sums, sumsOfAccount } from '../Sums';
+import { useOpenEntry } from '../use-open-entry';
+import { entryTitle } from '../words';
+import { HowToPay } from './HowToPay';
+
+const tabChoices = [
+  { value: 'invoices', label: 'Invoices' },
+  { value: 'payments', label: 'Payments' },
+  { value: 'statements', label: 'Statements' },
+] as const;
+
+const nothingToPay: PlaceholderOptions = {
+  icon: 'checkmark-circle-outline',
+  title: 'Nothing to pay',
+  text: 'An invoice appears here when the lab delivers your work.',
+};
+
+const noPayments: PlaceholderOptions = {
+  icon: 'cash-outline',
+  title: 'No payments yet',
+  text: 'A payment appears here once the lab has recorded it.',
+};
+
+function OwnInvoices({ head }: { head: ReactNode }): ReactNode {
+  const [formats, openEntry, [, setUrl]] = [useFormats(), useOpenEntry(), useUrlValues<'status'>()];
+  const { filters, status, narrowed, sorting, query } = useEntryList('receivable');
+  return (
+    <RecordList
+      query={query}
+      keyOf={(entry) => entry.id}
+      onOpen={openEntry}
+      sorting={sorting}
+      columns={entryColumnsOf(formats, [
+        'number',
+        'what',
+        'issued',
+        'due',
+        'status',
+        'amount',
+        'left',
+      ])}
+      card={(entry) => <EntryCard entry={entry} title={entryTitle(entry)} />}
+      empty={narrowed || status !== 'unpaid' ? nothingMatches : nothingToPay}
+      header={
+        <>
+          {head}
+          <ListTools
+            searchLabel="Invoice, order or patient"
+            csv={{ path: '/finance/entries', filters, name: 'invoices' }}
+          />
+          <ChipStrip>
+            <OneOfChips
+              choices={entryStatusChoices}
+              value={status}
+              onChange={(chosen) => setUrl({ status: chosen })}
+            />
+          </ChipStrip>
+        </>
+      }
+    />
+  );
+}
+
+/** A client user's invoices, payments and statements. */
+export function OwnAccountPage(): ReactNode {
+  const { member, lab } = useIdentity();
+  const clientId = member.clientId ?? '';
+  const [url, setUrl] = useUrlValues<'tab'>();
+  const tab = tabChoices.find(({ value }) => value === url.tab)?.value ?? 'invoices';
+  const account = useReadBalance(clientId).data;
+  const head = (
+    <>
+      <Segments
+        label="Your account"
+        choices={tabChoices}
+        value={tab}
+        onChange={(chosen) => setUrl({ tab: chosen })}
+      />
+      <Card>
+        <Sums sums={sumsOfAccount(account)} />
+      </Card>
+    </>
+  );
+  return (
+    <Page title="Invoices" subtitle={`Your account at ${lab.name}`} scrolls={tab === 'statements'}>
+      {tab === 'invoices' && <OwnInvoices head={head} />}
+      {tab === 'payments' && (
+        <SettlementList filters={{ clientId }} header={head} empty={noPayments} />
+      )}
+      {tab === 'statements' && (
+        <>
+          {head}
+          <HowToPay />
+          <MovementsCard clientId={clientId} />
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,161 @@
+import { entryChanges, entryDraft } from '@pontiva/contract/schemas/ledger-inputs';
+import { daysAfter } from '@pontiva/domain/calendar';
+import { deliveryCategory } from '@pontiva/domain/ledger';
+import type { EntryKind } from '@pontiva/domain/vocabulary';
+import { addEntry, editEntry, useSuggestForEntry } from '@pontiva/queries/entries';
+import type { Entry } from '@pontiva/queries/models';
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { FormAmount, FormDay, FormOnOff, FormPicker, FormText } from '@/components/form/fields';
+import { SheetForm } from '@/components/form/SheetForm';
+import { useApiForm, type ApiForm } from '@/components/form/use-api-form';
+import { Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { Picker } from '@/components/ui/Picker';
+import { useEveryClient } from '@/features/clients/use-client-choices';
+import { flashToast } from '@/lib/feedback';
+import { useFormats } from '@/lib/format';
+import { useOpenEntry } from '../use-open-entry';
+import { entryTitle } from '../words';
+
+const entryForm = entryDraft.extend({ laterMonthsToo: entryChanges.shape.laterMonthsToo });
+
+interface CounterpartyOptions {
+  form: ApiForm<z.input<typeof entryForm>, z.output<typeof entryForm>>;
+  kind: EntryKind;
+  entry: Entry | undefined;
+}
+
+/** A client, an earlier name or a new one. On a new entry it proposes the due date or category. */
+function CounterpartyField({ form, kind, entry }: CounterpartyOptions): ReactNode {
+  const clientId = useWatch({ control: form.control, name: 'clientId' });
+  const { field, fieldState } = useController({ control: form.control, name: 'counterparty' });
+  const { dirtyFields } = form.formState;
+  const earlier = useSuggestForEntry({ kind }).data?.counterparties ?? [];
+  const clients = (useEveryClient().data ?? []).filter(
+    ({ id, archived }) => kind === 'receivable' && (!archived || id === clientId),
+  );
+
+  function choose(value: string): void {
+    const client = clients.find(({ id }) => id === value);
+    const known = earlier.find(({ name }) => name === value);
+    form.setValue('clientId', client?.id ?? null, { shouldDirty: true, shouldValidate: true });
+    field.onChange(client?.clinicName ?? value);
+    if (entry) return;
+    const issueDate = form.getValues('issueDate');
+    if (client && issueDate && !dirtyFields.dueDate)
+      form.setValue('dueDate', daysAfter(issueDate, client.termsDays ?? 0));
+    if (known && !dirtyFields.category)
+      form.setValue('category', known.category, { shouldValidate: true });
+  }
+
+  return (
+    <Picker
+      acceptsTyped
+      label={kind === 'payable' ? 'Pay to' : 'Owed by'}
+      placeholder="Choose, or type a name"
+      disabled={Boolean(entry?.orderId)}
+      choices={[
+        ...clients.map(({ id, clinicName }) => ({ value: id, label: clinicName })),
+        ...earlier.map(({ name }) => ({
+          value: name,
+          label: name,
+          detail: kind === 'receivable' ? 'not a client' : undefined,
+        })),
+      ]}
+      value={clients.some(({ id }) => id === clientId) ? clientId : field.value}
+      onChange={choose}
+      error={fieldState.error?.message ?? form.formState.errors.clientId?.message}
+    />
+  );
+}
+
+interface EntrySheetOptions {
+  kind: EntryKind;
+  /** The entry to edit. Without one, it adds an entry. */
+  entry?: Entry;
+  onClose: () => void;
+}
+
+export function EntrySheet({ kind, entry, onClose }: EntrySheetOptions): ReactNode {
+  const [{ today }, openEntry] = [useFormats(), useOpenEntry()];
+  const categories = useSuggestForEntry({ kind }).data?.categories ?? [];
+  const blank = { kind, clientId: null, counterparty: '', description: '', amount: '' };
+  const form = useApiForm({
+    schema: entryForm,
+    defaultValues: entry
+      ? { ...entry, monthly: false, laterMonthsToo: false }
+      : {
+          ...blank,
+          category: kind === 'receivable' ? deliveryCategory : '',
+          issueDate: today,
+          dueDate: today,
+          monthly: false,
+        },
+    send: (values) => (entry ? editEntry(entry.id, values) : addEntry(values)),
+    onDone: (saved) => {
+      onClose();
+      if (!entry)
+        flashToast({
+          text: `${entryTitle(saved)} added.`,
+          action: { label: 'Open', onPress: () => openEntry(saved) },
+        });
+    },
+  });
+  return (
+    <SheetForm
+      form={form}
+      width={520}
+      title={entry ? `Edit ${entryTitle(entry).toLowerCase()}` : `New ${kind}`}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      {entry?.orderId && (
+        <Notice
+          tone="quiet"
+          text="A delivery's invoice keeps its amount and client. Correct it with a credit note or a further entry."
+        />
+      )}
+      <CounterpartyField form={form} kind={kind} entry={entry} />
+      <FormText form={form} name="description" label="Description" />
+      <Row align="flex-start">
+        <FormAmount
+          grow
+          form={form}
+          name="amount"
+          label="Amount"
+          disabled={Boolean(entry?.orderId)}
+        />
+        <FormPicker
+          grow
+          acceptsTyped
+          form={form}
+          name="category"
+          label="Category"
+          choices={categories.map((category) => ({ value: category, label: category }))}
+        />
+      </Row>
+      <Row align="flex-start">
+        <FormDay grow form={form} name="issueDate" label="Issue date" />
+        <FormDay grow form={form} name="dueDate" label="Due date" />
+      </Row>
+      {kind === 'payable' && !entry && (
+        <FormOnOff
+          form={form}
+          name="monthly"
+          label="Repeat every month"
+          hint="Each month's payable appears on the 1st, until you stop it."
+        />
+      )}
+      {entry?.monthly && !entry.monthly.stoppedAt && (
+        <FormOnOff
+          form={form}
+          name="laterMonthsToo"
+          label="Change the months to come too"
+          hint="They take this amount and wording."
+        />
+      )}
+    </SheetForm>
+  );
+}
