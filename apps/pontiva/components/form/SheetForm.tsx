@@ -20,6 +20,12 @@ export function FormFailure({ form }: { form: Submission }): ReactNode {
   return form.failure ? <Notice tone="alarm" text={form.failure} /> : null;
 }
 
+/** The form's failure, or that it has to wait for the network. */
+export function SavingNotice({ form }: { form: Submission }): ReactNode {
+  if (useIsOnline()) return <FormFailure form={form} />;
+  return <Notice icon="cloud-offline-outline" text="This can be saved once you reconnect." />;
+}
+
 /** A form in a sheet. Closing it asks before dropping what was typed. */
 export function SheetForm({
   form,
@@ -34,11 +40,7 @@ export function SheetForm({
   }
   const footer = (
     <Column grow>
-      {online ? (
-        <FormFailure form={form} />
-      ) : (
-        <Notice icon="cloud-offline-outline" text="This can be saved once you reconnect." />
-      )}
+      <SavingNotice form={form} />
       <Row justify="flex-end">
         {wide && <Button kind="outlined" label="Cancel" onPress={() => void leave()} />}
         <Button

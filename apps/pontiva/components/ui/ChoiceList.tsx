@@ -23,7 +23,8 @@ export interface ChoiceListOptions<Value extends string> {
   acceptsTyped?: boolean;
 }
 
-const plain = (text: string): string =>
+/** Text as a search compares it. */
+export const plain = (text: string): string =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -34,7 +34,7 @@ export function Picker<Value extends string>(options: PickerOptions<Value>): Rea
             aria-haspopup="listbox"
             aria-label={`${label}: ${shown || placeholder}`}
             disabled={disabled}
-            style={[styles.box, Boolean(error) && styles.wrong]}
+            style={[styles.box, Boolean(error) && styles.wrong, disabled && styles.locked]}
           >
             <AppText grow numberOfLines={1} paint={shown ? 'ink' : 'softInk'}>
               {shown || placeholder}

@@ -1,7 +1,7 @@
 import { lineDraft } from '@pontiva/contract/schemas/order-inputs';
 import { totalOfLines } from '@pontiva/domain/pricing';
 import type { ReactNode } from 'react';
-import { FormFailure } from '@/components/form/SheetForm';
+import { SavingNotice } from '@/components/form/SheetForm';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
@@ -33,11 +33,7 @@ export function OrderFormFooter({
       {Object.keys(form.formState.errors).length > 0 && (
         <Notice tone="alarm" text="Check the fields marked in red." />
       )}
-      {online ? (
-        <FormFailure form={form} />
-      ) : (
-        <Notice icon="cloud-offline-outline" text="This can be saved once you reconnect." />
-      )}
+      <SavingNotice form={form} />
       <Row justify="space-between" gap={12}>
         <RunningTotal {...basis} />
         <Button

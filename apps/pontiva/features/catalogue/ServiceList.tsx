@@ -1,0 +1,127 @@
+import { noMoney } from '@pontiva/domain/money';
+import type { Service } from '@pontiva/queries/models';
+import { useState, type ReactNode } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { plain } from '@/components/ui/ChoiceList';
+import { Column, Row } from '@/components/ui/Flex';
+import type { PlaceholderOptions } from '@/components/ui/Placeholder';
+import { RecordList } from '@/components/ui/RecordList';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { counted, useFormats } from '@/lib/format';
+import { useServices, useStages } from './use-catalogue';
+import { useStarterCatalogue } from './use-starter-catalogue';
+
+interface ServiceListOptions {
+  header: ReactNode;
+  /** Without a service, it asks for a new one. */
+  onEdit: (service?: Service) => void;
+}
+
+const noMatch: PlaceholderOptions = {
+  icon: 'search-outline',
+  title: 'No services here',
+  text: 'Try other words, or switch between archived and current services.',
+};
+
+export function ServiceList({ header, onEdit }: ServiceListOptions): ReactNode {
+  const [services, stages, { money }, starter] = [
+    useServices(),
+    useStages(),
+    useFormats(),
+    useStarterCatalogue(),
+  ];
+  const [words, setWords] = useState<string>();
+  const [archived, setArchived] = useState(false);
+  const all = services.data ?? [];
+  const matching = services.data?.filter(
+    (service) => service.archived === archived && plain(service.name).includes(plain(words ?? '')),
+  );
+
+  const priceOf = ({ price = noMoney }: Service): string => money(price);
+  const leadTimeOf = ({ leadDays }: Service): string => counted(leadDays, 'working day');
+  const routeOf = ({ stageIds }: Service): string =>
+    stageIds.map((id) => stages.data?.find((stage) => stage.id === id)?.name ?? '…').join(' › ') ||
+    'No stages';
+
+  const firstRun: PlaceholderOptions = {
+    icon: 'construct-outline',
+    title: 'What does your lab make?',
+    text: 'Each service has a price, a lead time and the stages that it passes. Start with the common ones and adjust them, or add your own.',
+    action: (
+      <>
+        <Button label="Start with common services" busy={starter.adding} onPress={starter.add} />
+        <Button kind="outlined" label="Add a service" onPress={() => onEdit()} />
+      </>
+    ),
+  };
+  return (
+    <RecordList
+      query={{ ...services, data: matching }}
+      keyOf={(service) => service.id}
+      onOpen={onEdit}
+      empty={all.length === 0 ? firstRun : noMatch}
+      header={
+        <Column style={{ paddingTop: 4 }}>
+          {header}
+          {all.length > 0 && (
+            <Row>
+              <SearchBox grow label="Search services" value={words} onSearch={setWords} />
+              {(archived || all.some((service) => service.archived)) && (
+                <Chip label="Archived" chosen={archived} onPress={() => setArchived(!archived)} />
+              )}
+            </Row>
+          )}
+        </Column>
+      }
+      columns={[
+        {
+          title: 'Service',
+          share: 2,
+          cell: ({ name }) => (
+            <AppText variant="strong" numberOfLines={1}>
+              {name}
+            </AppText>
+          ),
+        },
+        {
+          title: 'Stages',
+          share: 4,
+          cell: (service) => (
+            <AppText paint="softInk" numberOfLines={1}>
+              {routeOf(service)}
+            </AppText>
+          ),
+        },
+        { title: 'Lead time', width: 120, cell: leadTimeOf },
+        { title: 'Price', width: 120, numeric: true, cell: priceOf },
+        { title: 'Per', width: 48, cell: ({ pricedPer }) => pricedPer },
+      ]}
+      card={(service) => (
+        <Card onPress={() => onEdit(service)}>
+          <Column gap={4}>
+            <Row align="flex-start">
+              <AppText grow variant="strong">
+                {service.name}
+              </AppText>
+              <AppText numeric variant="strong">
+                {priceOf(service)}
+              </AppText>
+            </Row>
+            <Row>
+              <AppText grow paint="softInk">
+                {leadTimeOf(service)}
+              </AppText>
+              <AppText paint="softInk">per {service.pricedPer}</AppText>
+            </Row>
+            <AppText variant="caption" paint="softInk">
+              {routeOf(service)}
+            </AppText>
+          </Column>
+        </Card>
+      )}
+    />
+  );
+}

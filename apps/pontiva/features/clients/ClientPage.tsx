@@ -1,0 +1,70 @@
+import { useReadClient } from '@pontiva/queries/clients';
+import type { Client } from '@pontiva/queries/models';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Page } from '@/components/page/Page';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Loaded } from '@/components/ui/Placeholder';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { useIdentity } from '@/lib/login/state';
+import { useIsWide } from '@/lib/theme';
+import { ClientOpenWork } from '../orders/ClientOpenWork';
+import { AccountStanding } from './AccountStanding';
+import { ClientActions } from './ClientActions';
+import { ClinicDetails } from './ClinicDetails';
+import { OwnPrices } from './OwnPrices';
+
+export function ClientPage(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [wide, isAdmin] = [useIsWide(), useIdentity().member.role === 'admin'];
+  const query = useReadClient(id);
+  const client = query.data;
+  const ordering = client && !client.archived && (
+    <Button
+      grow={!wide}
+      kind={wide ? 'outlined' : 'primary'}
+      icon="add"
+      label="Order for this client"
+      onPress={() => router.push({ pathname: '/orders/new', params: { clientId: id } })}
+    />
+  );
+  return (
+    <Page
+      title={client?.clinicName ?? 'Client'}
+      parent="/clients"
+      footer={!wide && ordering}
+      actions={
+        <>
+          {wide && ordering}
+          {client && isAdmin && <ClientActions client={client} />}
+        </>
+      }
+    >
+      <Loaded query={query}>{(loaded) => <ClientCards client={loaded} isAdmin={isAdmin} />}</Loaded>
+    </Page>
+  );
+}
+
+function ClientCards({ client, isAdmin }: { client: Client; isAdmin: boolean }): ReactNode {
+  return (
+    <>
+      {client.archived && (
+        <Notice
+          icon="archive-outline"
+          text="This client is archived. Its records stay, and it can have no new orders."
+        />
+      )}
+      <TwoColumns>
+        <>
+          {isAdmin && <AccountStanding client={client} />}
+          <ClinicDetails client={client} />
+          {isAdmin && <OwnPrices client={client} />}
+        </>
+        <>
+          <ClientOpenWork clientId={client.id} />
+        </>
+      </TwoColumns>
+    </>
+  );
+}

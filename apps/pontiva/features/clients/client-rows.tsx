@@ -1,0 +1,82 @@
+import { exceeds } from '@pontiva/domain/money';
+import type { ListedClient } from '@pontiva/queries/models';
+import type { ReactNode } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import type { TableColumn } from '@/components/ui/Table';
+import { useFormats, type Formats } from '@/lib/format';
+
+function Clinic({ client: { clinicName, contactName } }: { client: ListedClient }): ReactNode {
+  return (
+    <Row grow gap={12}>
+      <Column aria-hidden>
+        <Avatar name={clinicName} size={36} />
+      </Column>
+      <Column grow gap={0}>
+        <AppText variant="strong" numberOfLines={2}>
+          {clinicName}
+        </AppText>
+        {contactName !== '' && (
+          <AppText variant="caption" paint="softInk" numberOfLines={1}>
+            {contactName}
+          </AppText>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+function Owed({ client: { balance, creditLimit } }: { client: ListedClient }): ReactNode {
+  const { money } = useFormats();
+  if (balance === undefined) return null;
+  const over = creditLimit ? exceeds(balance, creditLimit) : false;
+  return (
+    <Column gap={0}>
+      <AppText numeric variant="strong" paint={over ? 'alarm' : 'ink'}>
+        {money(balance)}
+      </AppText>
+      {over && (
+        <AppText numeric variant="caption" paint="alarm">
+          Over the limit
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+export function ClinicCard({
+  client,
+  onPress,
+}: {
+  client: ListedClient;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <Card onPress={onPress}>
+      <Row>
+        <Clinic client={client} />
+        <Owed client={client} />
+      </Row>
+    </Card>
+  );
+}
+
+export const contactColumns: TableColumn<ListedClient>[] = [
+  { title: 'Clinic', share: 2, cell: (client) => <Clinic client={client} /> },
+  { title: 'Phone', cell: (client) => client.phone },
+  { title: 'E-mail', share: 1.6, cell: (client) => client.email },
+];
+
+export function moneyColumns({ money }: Formats): TableColumn<ListedClient>[] {
+  return [
+    {
+      title: 'Credit limit',
+      width: 130,
+      numeric: true,
+      cell: ({ creditLimit }) => (creditLimit ? money(creditLimit) : '–'),
+    },
+    { title: 'Balance', width: 130, numeric: true, cell: (client) => <Owed client={client} /> },
+  ];
+}
