@@ -11,9 +11,9 @@ import { corner } from '@/constants/tokens';
 import { chooseDocuments } from '@/lib/files/choose';
 import type { LocalFile } from '@/lib/files/local-file';
 import { sendFiles } from '@/lib/files/send';
+import { usePicture } from '@/lib/files/use-picture';
 import { explain } from '@/lib/problems';
 import { themedStyles } from '@/lib/theme';
-import { usePicture } from '../photos/use-photo';
 
 const useStyles = themedStyles((palette) => ({
   // White in dark mode too, like the paper that it is printed on.

@@ -44,3 +44,27 @@ test('pages follow each other without a gap or a repeat', async () => {
   expect(second.nextCursor).toBeNull();
   expect((await lab.admin.refused('get', '/clients?cursor=nonsense')).status).toBe(400);
 });
+
+test('a client that has been used keeps its orders and balance, and can only be archived', async () => {
+  const lab = await server.newLab();
+  const [client, unused] = [await lab.addClient(), await lab.addClient()];
+  const order = await lab.deliver(await lab.addOrder({ client }));
+  await lab.admin.put(`/clients/${unused.id}/prices/${order.lines[0].serviceId}`, { price: '5' });
+
+  await lab.admin.patch(`/clients/${client.id}`, { clinicName: 'North Dental', archived: true });
+  expect((await lab.admin.refused('delete', `/clients/${client.id}`)).code).toBe('client_in_use');
+  await lab.admin.delete(`/clients/${unused.id}`);
+
+  expect((await lab.admin.get('/clients')).items).toMatchObject([
+    { clinicName: 'North Dental', balance: '200.00' },
+  ]);
+  expect((await lab.admin.get(`/orders?clientId=${client.id}`)).items).toMatchObject([
+    { id: order.id, clientName: 'North Dental' },
+  ]);
+  expect((await (await lab.addMember('technician')).get('/clients')).items[0]).not.toHaveProperty(
+    'balance',
+  );
+  expect(
+    (await lab.admin.refused('post', '/clients', { clinicName: ' north dental ' })).status,
+  ).toBe(409);
+});
