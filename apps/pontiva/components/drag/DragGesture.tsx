@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import {
   Gesture,
   GestureDetector,
+  GestureHandlerRootView,
   PointerType,
   type PanGesture,
 } from 'react-native-gesture-handler';
@@ -35,7 +36,7 @@ export default function DragGesture(options: DraggableOptions): ReactNode {
           // In a browser, a held Enter key counts as a long press.
           if (event.pointerType === PointerType.KEY) return;
           lifted.current = true;
-          void impactAsync(ImpactFeedbackStyle.Light);
+          impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
           latest.current.onLift(event);
         })
         .onUpdate((event) => {
@@ -57,11 +58,14 @@ export default function DragGesture(options: DraggableOptions): ReactNode {
     return Gesture.Race(byMouse, byFinger);
   }, [afterLongPress, disabled]);
 
+  // On Android a sheet is a window of its own, which the app's gesture root does not reach.
   return (
-    <GestureDetector gesture={gesture} touchAction={afterLongPress ? 'manipulation' : 'none'}>
-      <View collapsable={false}>
-        <View ref={surface}>{children}</View>
-      </View>
-    </GestureDetector>
+    <GestureHandlerRootView style={{ flexGrow: 0 }}>
+      <GestureDetector gesture={gesture} touchAction={afterLongPress ? 'manipulation' : 'none'}>
+        <View collapsable={false}>
+          <View ref={surface}>{children}</View>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }

@@ -12,6 +12,7 @@ import type { Submission } from './use-api-form';
 interface SheetFormOptions extends Omit<SheetOptions, 'footer'> {
   form: Submission;
   submitLabel: string;
+  leaveLabel?: string;
   destructive?: boolean;
 }
 
@@ -30,6 +31,7 @@ export function SavingNotice({ form }: { form: Submission }): ReactNode {
 export function SheetForm({
   form,
   submitLabel,
+  leaveLabel = 'Cancel',
   destructive,
   onClose,
   ...sheet
@@ -42,7 +44,7 @@ export function SheetForm({
     <Column grow>
       <SavingNotice form={form} />
       <Row justify="flex-end">
-        {wide && <Button kind="outlined" label="Cancel" onPress={() => void leave()} />}
+        {wide && <Button kind="outlined" label={leaveLabel} onPress={() => void leave()} />}
         <Button
           grow={!wide}
           kind={destructive ? 'danger' : 'primary'}

@@ -9,6 +9,8 @@ import { Tappable, type TappableProps } from './Tappable';
 
 interface ChipOptions extends Omit<TappableProps, 'children'> {
   label: string;
+  /** Shown after the label, unless it is zero. */
+  count?: number;
   chosen?: boolean;
   leading?: ReactNode;
   endIcon?: Glyph;
@@ -38,7 +40,7 @@ const useStyles = themedStyles((palette) => ({
   stripContent: { gap: 8, paddingHorizontal: gutter, alignItems: 'center' },
 }));
 
-export function Chip({ label, chosen, leading, endIcon, ...rest }: ChipOptions): ReactNode {
+export function Chip({ label, count, chosen, leading, endIcon, ...rest }: ChipOptions): ReactNode {
   const styles = useStyles();
   const paint = chosen ? 'onBrand' : 'ink';
   return (
@@ -46,7 +48,7 @@ export function Chip({ label, chosen, leading, endIcon, ...rest }: ChipOptions):
       <View style={[styles.chip, chosen && styles.chosen]}>
         {leading}
         <AppText variant="medium" paint={paint} numberOfLines={1}>
-          {label}
+          {count ? `${label} ${count.toLocaleString()}` : label}
         </AppText>
         {endIcon && <Icon name={endIcon} size={14} paint={paint} />}
       </View>

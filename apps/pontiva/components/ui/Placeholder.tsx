@@ -110,6 +110,10 @@ export function Unloaded({ query }: { query: Reading<unknown> }): ReactNode {
   );
 }
 
+/** The record may no longer be shown, even if it is still cached. */
+export const isWithdrawn = ({ error }: Reading<unknown>): boolean =>
+  [403, 404].includes(problemOf(error)?.status ?? 0);
+
 /** Shows its children once the read has data, and until then says why not. */
 export function Loaded<Data>({
   query,
@@ -118,6 +122,9 @@ export function Loaded<Data>({
   query: Reading<Data>;
   children: (data: Data) => ReactNode;
 }): ReactNode {
-  const withdrawn = [403, 404].includes(problemOf(query.error)?.status ?? 0);
-  return query.data === undefined || withdrawn ? <Unloaded query={query} /> : children(query.data);
+  return query.data === undefined || isWithdrawn(query) ? (
+    <Unloaded query={query} />
+  ) : (
+    children(query.data)
+  );
 }

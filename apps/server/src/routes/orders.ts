@@ -4,7 +4,7 @@ import { assign } from '../features/orders/assignment';
 import { edit } from '../features/orders/editing';
 import { place } from '../features/orders/intake';
 import { openOrderCounts, ordersPage } from '../features/orders/listing';
-import { move, undoMove } from '../features/orders/moves';
+import { move, moveToStage, undoMove } from '../features/orders/moves';
 import { cancel, deliver, hold, resume } from '../features/orders/statuses';
 import { wholeOrder } from '../features/orders/views';
 import { read, write, type Route } from '../http/route';
@@ -21,10 +21,7 @@ export const routes: Route[] = [
     api.advanceOrder,
     onOrder((context, order) => move(context, order, { kind: 'advance' })),
   ),
-  write(
-    api.moveOrder,
-    onOrder((context, order, { stageId }) => move(context, order, { kind: 'move', stageId })),
-  ),
+  write(api.moveOrder, onOrder(moveToStage)),
   write(api.undoOrderMove, onOrder(undoMove)),
   write(
     api.assignOrder,

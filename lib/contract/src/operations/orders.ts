@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDay, optionalNote, paging, reference, requiredText } from '../inputs';
 import { everyRole, operation, staff } from '../operation';
 import { pageOf } from '../outputs';
-import { orderDraft, orderFilters, seenVersion } from '../schemas/order-inputs';
+import { orderDraft, orderFilters, orderSort, seenVersion } from '../schemas/order-inputs';
 import { orderSummary, orderView } from '../schemas/order-views';
 
 const asSeen = z.object(seenVersion);
@@ -14,7 +14,7 @@ export const listOrders = operation({
   summary: 'Orders, the newest first unless sorted',
   roles: everyRole,
   query: orderFilters.extend({
-    sort: z.enum(['number', '-number', 'dueDate', '-dueDate']).default('-number'),
+    sort: orderSort.default('-number'),
     ...paging,
   }),
   result: pageOf(orderSummary),

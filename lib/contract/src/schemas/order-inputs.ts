@@ -75,3 +75,5 @@ export const orderFilters = z.object({
   dueFrom: calendarDay.optional(),
   dueTo: calendarDay.optional(),
 });
+
+export const orderSort = z.enum(['number', '-number', 'dueDate', '-dueDate']);

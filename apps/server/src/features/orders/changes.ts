@@ -10,12 +10,13 @@ import {
   type Position,
 } from '@pontiva/domain/order-flow';
 import type { NotificationKind, OrderHistoryKind } from '@pontiva/domain/vocabulary';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
 import { found, refuse } from '../../core/refusal';
 import { idInScope, scopePlaceholders } from '../../core/scope';
 import { roomOf } from '../../realtime/rooms';
 import { tell } from '../notifications/tell';
+import { orderNames } from './views';
 
 export type OrderRecord = typeof orders.$inferSelect;
 
@@ -53,27 +54,24 @@ export function positionAfter(order: OrderRecord, step: FlowStep): Position {
   return outcome;
 }
 
+/** Tells the open apps of staff, and those of the clinic without saying who works on it. */
 export function announceOrder(
   { announce }: LabWriteContext,
   order: OrderRecord,
   change: OrderChange['change'],
+  move?: { from: OrderRecord; stageName: string | null; assigneeName: string | null },
 ): void {
   const { id, version, status, stageId, assigneeId } = order;
-  announce([roomOf.staff(order.labId)], 'order:stage', {
-    id,
-    version,
-    status,
-    stageId,
+  const before = move && { status: move.from.status, stageId: move.from.stageId };
+  const forClinic = { id, version, status, stageId, change, stageName: move?.stageName, before };
+  const forStaff = {
+    ...forClinic,
     assigneeId,
-    change,
-  });
-  announce([roomOf.client(order.clientId)], 'order:stage', {
-    id,
-    version,
-    status,
-    stageId,
-    change,
-  });
+    assigneeName: move?.assigneeName,
+    before: before && { ...before, assigneeId: move.from.assigneeId },
+  };
+  announce([roomOf.staff(order.labId)], 'order:stage', forStaff);
+  announce([roomOf.client(order.clientId)], 'order:stage', forClinic);
 }
 
 /** Stores the changes as the order's next version, and announces it. */
@@ -84,11 +82,23 @@ export async function saveOrder(
   change: OrderChange['change'] = 'changed',
 ): Promise<OrderRecord> {
   const next = { beforeMove: null, ...changes, version: order.version + 1, updatedAt: context.now };
-  const saved = found(
-    await context.db.update(orders).set(next).where(eq(orders.id, order.id)).returning(),
+  const { stageName, assigneeName, ...saved } = found(
+    await context.db
+      .update(orders)
+      .set(next)
+      .where(eq(orders.id, order.id))
+      .returning({
+        ...getTableColumns(orders),
+        stageName: orderNames.stageName,
+        assigneeName: orderNames.assigneeName,
+      }),
     'order',
   );
-  announceOrder(context, saved, change);
+  const move = change === 'moved' ? { from: order, stageName, assigneeName } : undefined;
+  announceOrder(context, saved, change, move);
+  // The scan inbox lists the orders that still need their details.
+  if (order.units === 0)
+    context.announce([roomOf.admins(order.labId)], 'records:changed', { paths: ['/scans'] });
   return saved;
 }
 
@@ -98,16 +108,14 @@ export async function addToHistory(
   kind: OrderHistoryKind,
   detail: { note?: string | null; aboutMemberId?: string | null } = {},
 ): Promise<void> {
-  await db
-    .insert(orderHistory)
-    .values({
-      labId: order.labId,
-      orderId: order.id,
-      kind,
-      ...detail,
-      byMemberId: member?.id,
-      at: now,
-    });
+  await db.insert(orderHistory).values({
+    labId: order.labId,
+    orderId: order.id,
+    kind,
+    ...detail,
+    byMemberId: member?.id,
+    at: now,
+  });
 }
 
 /** Tells the order's assignee, the admins and the clinic that "Order #12 `happened`." */

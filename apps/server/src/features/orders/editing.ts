@@ -1,5 +1,7 @@
 import type { BodyOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/orders';
+import { dayAt, type Day } from '@pontiva/domain/calendar';
+import { usualDueDate } from '@pontiva/domain/deadlines';
 import type { WriteContext } from '../../core/context';
 import { found, refuse } from '../../core/refusal';
 import { roomOf } from '../../realtime/rooms';
@@ -14,6 +16,7 @@ import {
   workOut,
   type DraftedLine,
   type LineRecord,
+  type Work,
 } from './lines';
 
 type Edit = BodyOf<typeof api.editOrder>;
@@ -30,7 +33,7 @@ const fieldNames = {
 } satisfies Record<Exclude<keyof Edit, 'lines' | 'version'>, string>;
 
 /** A draft continues the line that it names, or else an unclaimed line of the same service. */
-function continuing(
+export function continuing(
   drafts: DraftedLine[],
   before: LineRecord[],
   keepsPrices: boolean,
@@ -63,6 +66,14 @@ const essenceOf = (lines: DraftedLine[]): string =>
     ]),
   );
 
+/** The date given to an order without lines holds only until it has some, unless staff chose it. */
+function dueDateWith({ lab, today }: WriteContext, order: OrderRecord, work?: Work): Day {
+  const provisional =
+    order.units === 0 &&
+    order.dueDate === usualDueDate(dayAt(order.createdAt, lab.timeZone), [], lab);
+  return work && provisional ? usualDueDate(today, work.leadDays, lab) : order.dueDate;
+}
+
 export async function edit(
   context: WriteContext,
   order: OrderRecord,
@@ -93,7 +104,11 @@ export async function edit(
   if (!work && changed.length === 0) return order;
 
   if (work) await replaceLines(context, order, work.lines);
-  const edited = await saveOrder(context, order, { ...details, ...work?.derived });
+  const edited = await saveOrder(context, order, {
+    ...details,
+    ...work?.derived,
+    dueDate: details.dueDate ?? dueDateWith(context, order, work),
+  });
   await addToHistory(context, edited, 'edited', {
     note: [...changed, ...(work ? ['lines'] : [])].join(', '),
   });

@@ -48,7 +48,9 @@ export async function receiveOrder(
     work.lines.map((line) => ({ ...line, id: undefined })),
   );
   await addToHistory(context, order, 'created');
-  await tellOfOrder(context, order, 'new_order', 'was received');
+  await (order.source === 'scanner' && order.units === 0
+    ? tellOfOrder(context, order, 'scan_received', 'came in as a scan')
+    : tellOfOrder(context, order, 'new_order', 'was received'));
   announceOrder(context, order, 'created');
   return order;
 }

@@ -5,7 +5,8 @@ import { members } from '@pontiva/database/schema/people';
 import { undoSeconds, type MoveStep } from '@pontiva/domain/order-flow';
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import type { WriteContext } from '../../core/context';
-import { refuse } from '../../core/refusal';
+import { found, refuse } from '../../core/refusal';
+import { idInScope } from '../../core/scope';
 import { retractMoveNews } from '../notifications/tell';
 import { noteAssignment } from './assignment';
 import { addToHistory, positionAfter, saveOrder, tellOfOrder, type OrderRecord } from './changes';
@@ -77,16 +78,14 @@ export async function move(
     await tellOfOrder(context, moved, 'ready', 'is ready');
     return moved;
   }
-  await db
-    .insert(stageEvents)
-    .values({
-      labId: order.labId,
-      orderId: order.id,
-      fromStageId: stageId,
-      toStageId: stage.id,
-      byMemberId: member.id,
-      at: now,
-    });
+  await db.insert(stageEvents).values({
+    labId: order.labId,
+    orderId: order.id,
+    fromStageId: stageId,
+    toStageId: stage.id,
+    byMemberId: member.id,
+    at: now,
+  });
   const handedOver = moved.assigneeId !== assigneeId;
   if (handedOver) await noteAssignment(context, moved);
   // Whoever has just been told that it is theirs needs no second notice.
@@ -99,11 +98,31 @@ export async function move(
   return moved;
 }
 
+export async function moveToStage(
+  context: WriteContext,
+  order: OrderRecord,
+  { stageId }: { stageId: string },
+): Promise<OrderRecord> {
+  const { db, scope } = context;
+  // Another lab's stage is not found, where one of this lab's is only off the route.
+  if (!order.route.includes(stageId))
+    found(
+      await db
+        .select()
+        .from(stages)
+        .where(idInScope(stages, scope, stageId)),
+      'stage',
+    );
+  return move(context, order, { kind: 'move', stageId });
+}
+
 /** Leaves no trace of the move in the timeline, the history or anyone's notifications. */
 export async function undoMove(context: WriteContext, order: OrderRecord): Promise<OrderRecord> {
   const { db, now } = context;
   const { beforeMove, updatedAt: movedAt } = order;
-  if (!beforeMove || now.getTime() - movedAt.getTime() > undoSeconds * 1000) {
+  const tooLate = now.getTime() - movedAt.getTime() > undoSeconds * 1000;
+  const stageDeleted = beforeMove?.stageId && !order.route.includes(beforeMove.stageId);
+  if (!beforeMove || tooLate || stageDeleted) {
     throw refuse.conflict(
       'nothing_to_undo',
       'A move can be undone only for a minute, and only if nothing else has changed.',

@@ -20,7 +20,7 @@ function linesWith<Line>(fields: SQL): SQL<Line[]> {
     from order_lines line join services service on service.id = line.service_id where line.order_id = orders.id)`;
 }
 
-const names = {
+export const orderNames = {
   clientName: sql<string>`(select clinic_name from clients where clients.id = orders.client_id)`,
   stageName: sql<string | null>`(select name from stages where stages.id = orders.stage_id)`,
   assigneeName: sql<
@@ -53,7 +53,7 @@ const {
 const summaryColumns = {
   ...{ id, labId, number, clientId, patientRef, status, stageId, route, assigneeId, dueDate },
   ...{ rush, total, units, source, tray, tryInReturnDate, version, createdAt, updatedAt },
-  ...names,
+  ...orderNames,
   statusBeforeHold,
   lines: linesWith<OrderSummaryView['lines'][number]>(lineFields),
 };
@@ -78,7 +78,7 @@ const selectWholeOrder = statement('whole_order', (db) =>
   db
     .select({
       ...getTableColumns(orders),
-      ...names,
+      ...orderNames,
       clientPreferences: sql<
         string | null
       >`(select preferences from clients where clients.id = orders.client_id)`,
