@@ -2,8 +2,9 @@ import type { BodyOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/orders';
 import { dayAt, type Day } from '@pontiva/domain/calendar';
 import { usualDueDate } from '@pontiva/domain/deadlines';
+import { linesContinued } from '@pontiva/domain/pricing';
 import type { WriteContext } from '../../core/context';
-import { found, refuse } from '../../core/refusal';
+import { refuse } from '../../core/refusal';
 import { roomOf } from '../../realtime/rooms';
 import { clientById } from '../clients/clients';
 import { withholdFromNewClient } from '../comments/client-change';
@@ -32,27 +33,20 @@ const fieldNames = {
   appointmentDate: 'appointment',
 } satisfies Record<Exclude<keyof Edit, 'lines' | 'version'>, string>;
 
-/** A draft continues the line that it names, or else an unclaimed line of the same service. */
-export function continuing(
+/** Gives each draft the id, and perhaps the price, of the line that it continues. */
+function continuing(
   drafts: DraftedLine[],
   before: LineRecord[],
   keepsPrices: boolean,
 ): DraftedLine[] {
-  const unclaimed = new Set(before);
-  const named = drafts.map((draft) => draft.id);
-  return drafts.map((draft) => {
-    const candidates = [...unclaimed].filter(({ id, serviceId }) =>
-      draft.id ? id === draft.id : serviceId === draft.serviceId && !named.includes(id),
-    );
-    const line = draft.id ? found(candidates, 'line') : candidates[0];
-    if (line?.serviceId !== draft.serviceId) return { ...draft, id: undefined };
-    unclaimed.delete(line);
-    return {
-      ...draft,
-      id: line.id,
-      unitPrice: draft.unitPrice ?? (keepsPrices ? line.unitPrice : null),
-    };
-  });
+  if (drafts.some(({ id }) => id && !before.some((line) => line.id === id)))
+    throw refuse.missing('line');
+  const continued = linesContinued(drafts, before);
+  return drafts.map((draft, index) => ({
+    ...draft,
+    id: continued[index]?.id,
+    unitPrice: draft.unitPrice ?? (keepsPrices ? continued[index]?.unitPrice : null),
+  }));
 }
 
 const essenceOf = (lines: DraftedLine[]): string =>

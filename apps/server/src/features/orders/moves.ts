@@ -1,3 +1,5 @@
+import type { BodyOf } from '@pontiva/contract/operation';
+import type * as api from '@pontiva/contract/operations/orders';
 import { statement } from '@pontiva/database/connection';
 import { stages } from '@pontiva/database/schema/catalogue';
 import { orderHistory, stageEvents } from '@pontiva/database/schema/orders';
@@ -101,7 +103,7 @@ export async function move(
 export async function moveToStage(
   context: WriteContext,
   order: OrderRecord,
-  { stageId }: { stageId: string },
+  { stageId }: BodyOf<typeof api.moveOrder>,
 ): Promise<OrderRecord> {
   const { db, scope } = context;
   // Another lab's stage is not found, where one of this lab's is only off the route.

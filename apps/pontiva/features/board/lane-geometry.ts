@@ -1,0 +1,34 @@
+export const laneGap = 12;
+
+export interface LaneLayout {
+  /** Of the part of the board that is in view. */
+  frameWidth: number;
+  laneWidth: number;
+  /** Before the first lane and after the last. */
+  margin: number;
+}
+
+const [narrowest, widest] = [252, 320];
+const [edgeWidth, fastestScroll] = [56, 0.9];
+
+/** Lanes share a wide screen. On a phone one fills it, with the next peeping in. */
+export function layOutLanes(frameWidth: number, lanes: number, margin: number): LaneLayout {
+  const room = frameWidth - 2 * margin;
+  const share = room < 2 * narrowest ? room - edgeWidth : (room + laneGap) / lanes - laneGap;
+  return {
+    frameWidth,
+    margin,
+    laneWidth: Math.floor(Math.min(widest, Math.max(narrowest, share))),
+  };
+}
+
+/** The index of the lane nearest to `x`, which counts from the start of the scrolled content. */
+export function laneAt(x: number, { laneWidth, margin }: LaneLayout): number {
+  return Math.floor((x - margin + laneGap / 2) / (laneWidth + laneGap));
+}
+
+/** Points a millisecond: faster the nearer `x` is to an edge of the frame, and negative at the left. */
+export function edgeScrollSpeed(x: number, { frameWidth }: LaneLayout): number {
+  const into = Math.max(0, x - frameWidth + edgeWidth) - Math.max(0, edgeWidth - x);
+  return Math.max(-1, Math.min(1, into / edgeWidth)) * fastestScroll;
+}

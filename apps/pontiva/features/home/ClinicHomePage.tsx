@@ -1,0 +1,35 @@
+import { useReadClient } from '@pontiva/queries/clients';
+import type { ReactNode } from 'react';
+import { Page } from '@/components/page/Page';
+import { Column, Row } from '@/components/ui/Flex';
+import { useIdentity } from '@/lib/login/state';
+import { useIsWide } from '@/lib/theme';
+import { OwnBalanceCard } from '../finance/OwnBalanceCard';
+import { UnpaidInvoicesCard } from './UnpaidInvoicesCard';
+import { WorkInTheLab } from './WorkInTheLab';
+
+export function ClinicHomePage(): ReactNode {
+  const [{ member, lab }, wide] = [useIdentity(), useIsWide()];
+  const clinic = useReadClient(member.clientId ?? '').data;
+  return (
+    <Page title={clinic?.clinicName ?? 'Home'} subtitle={`Your work at ${lab.name}`}>
+      {wide ? (
+        <Row gap={24} align="flex-start">
+          <Column grow>
+            <WorkInTheLab />
+          </Column>
+          <Column style={{ width: 340 }}>
+            <OwnBalanceCard />
+            <UnpaidInvoicesCard />
+          </Column>
+        </Row>
+      ) : (
+        <>
+          <OwnBalanceCard />
+          <WorkInTheLab />
+          <UnpaidInvoicesCard />
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,74 @@
+import { useCountOrders, useListOrdersInfinite } from '@pontiva/queries/orders';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Heading } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Placeholder, Unloaded, type PlaceholderOptions } from '@/components/ui/Placeholder';
+import { itemsOf } from '@/components/ui/RecordList';
+import { corner } from '@/constants/tokens';
+import { paged } from '@/lib/cache/paging';
+import { useIsWide } from '@/lib/theme';
+import { noOrdersYet } from '../orders/no-orders';
+import { startNewOrder } from '../orders/open-order';
+import { OrderCard } from '../orders/OrderCard';
+
+const twoAbreastFrom = 1280;
+
+const styles = StyleSheet.create({
+  grid: { margin: -4 },
+  whole: { width: '100%', padding: 4 },
+  half: { width: '50%', padding: 4 },
+  pill: { borderRadius: corner.pill },
+});
+
+const allDelivered: PlaceholderOptions = {
+  icon: 'checkmark-done-outline',
+  title: 'Nothing in the lab',
+  text: 'Send a new order, or find earlier work under Orders.',
+};
+
+function NoWork(): ReactNode {
+  const counts = useCountOrders().data;
+  return (
+    <Card>
+      <Placeholder {...(counts?.everOrdered === false ? noOrdersYet : allDelivered)} />
+    </Card>
+  );
+}
+
+/** A clinic's open orders, the first due first. */
+export function WorkInTheLab(): ReactNode {
+  const [wide, { width }] = [useIsWide(), useWindowDimensions()];
+  const work = useListOrdersInfinite({ open: true, sort: 'dueDate' }, paged);
+  const orders = itemsOf(work.data);
+  return (
+    <Column gap={8}>
+      {!wide && (
+        <Row justify="space-between">
+          <Heading variant="overline" paint="softInk">
+            In the lab
+          </Heading>
+          <Button icon="add" label="New order" style={styles.pill} onPress={startNewOrder} />
+        </Row>
+      )}
+      {work.data ? orders.length === 0 && <NoWork /> : <Unloaded query={work} />}
+      <Row wrap gap={0} align="flex-start" style={styles.grid}>
+        {orders.map((order) => (
+          <View key={order.id} style={width >= twoAbreastFrom ? styles.half : styles.whole}>
+            <OrderCard order={order} />
+          </View>
+        ))}
+      </Row>
+      {work.hasNextPage && (
+        <Button
+          kind="outlined"
+          label="Show more"
+          busy={work.isFetchingNextPage}
+          onPress={() => void work.fetchNextPage()}
+        />
+      )}
+    </Column>
+  );
+}

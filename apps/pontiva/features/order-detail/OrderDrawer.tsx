@@ -1,0 +1,95 @@
+import type { Order } from '@pontiva/queries/models';
+import { useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { DrawerPage } from '@/components/page/DrawerPage';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Flex';
+import { useFormats } from '@/lib/format';
+import { useIdentity } from '@/lib/login/state';
+import { useIsWide } from '@/lib/theme';
+import { CommentsCard } from '../comments/CommentsCard';
+import { FilesCard } from '../files/FilesCard';
+import { useWithQueuedMoves } from '../offline/moves';
+import { dotted } from '../orders/order-words';
+import { HistoryCard } from './HistoryCard';
+import { OrderBadges } from './OrderBadges';
+import { OrderMenu } from './OrderMenu';
+import { OrderNotices } from './OrderNotices';
+import { ParticularsCard } from './ParticularsCard';
+import { StagesCard } from './StagesCard';
+import { useNextStep } from './use-next-step';
+import { WorkCard } from './WorkCard';
+
+/** One order: its cards in two columns on wide screens, and in one on phones. */
+export function OrderDrawer({ stored, partial }: { stored: Order; partial: boolean }): ReactNode {
+  const order = useWithQueuedMoves(stored);
+  const [wide, { weekday }, nextStep] = [useIsWide(), useFormats(), useNextStep(order)];
+  const isStaff = useIdentity().member.role !== 'client';
+  const commentBox = useRef<TextInput>(null);
+
+  const toComments = {
+    label: 'Write a comment',
+    icon: 'chatbubble-outline',
+    onPress: () => commentBox.current?.focus(),
+  } as const;
+  const footer = nextStep ? (
+    <>
+      <IconButton outlined {...toComments} />
+      <Button grow {...nextStep} />
+    </>
+  ) : (
+    <Button grow kind="outlined" {...toComments} />
+  );
+
+  const work = <WorkCard order={order} />;
+  const stages = <StagesCard order={order} />;
+  const comments = <CommentsCard order={order} inputRef={commentBox} />;
+  const records = !partial && (
+    <>
+      <FilesCard order={order} />
+      <ParticularsCard order={order} />
+      {order.history && <HistoryCard history={order.history} />}
+    </>
+  );
+
+  return (
+    <DrawerPage
+      title={`#${order.number}`}
+      subtitle={dotted(
+        isStaff && order.clientName,
+        order.patientRef,
+        `due ${weekday(order.dueDate)}`,
+      )}
+      parent="/orders"
+      badges={<OrderBadges order={order} />}
+      footer={!wide && footer}
+      actions={
+        <>
+          <OrderMenu order={order} />
+          {wide && nextStep && <Button {...nextStep} style={{ maxWidth: 280 }} />}
+        </>
+      }
+    >
+      <OrderNotices order={order} partial={partial} />
+      {wide ? (
+        <Row gap={16} align="flex-start">
+          <Column grow>
+            {work}
+            {records}
+          </Column>
+          <Column grow>
+            {stages}
+            {comments}
+          </Column>
+        </Row>
+      ) : (
+        <>
+          {work}
+          {stages}
+          {comments}
+          {records}
+        </>
+      )}
+    </DrawerPage>
+  );
+}
