@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { corner, touchTarget } from '@/constants/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
@@ -37,6 +37,14 @@ const styles = StyleSheet.create({
   },
 });
 
+const iosDismissalMs = 300;
+
+/** iOS drops a system picker or share sheet that opens while another sheet is still closing. */
+function onceMenuIsGone(act: () => void): void {
+  if (Platform.OS === 'ios') setTimeout(act, iosDismissalMs);
+  else act();
+}
+
 export function ActionMenu({
   label = 'More actions',
   actions,
@@ -64,7 +72,7 @@ export function ActionMenu({
               style={styles.action}
               onPress={() => {
                 close();
-                action.onPress();
+                onceMenuIsGone(action.onPress);
               }}
             >
               <Icon name={action.icon} paint={action.destructive ? 'alarm' : 'softInk'} />

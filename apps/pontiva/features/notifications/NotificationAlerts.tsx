@@ -26,6 +26,7 @@ export function NotificationAlerts(): null {
     const inView = screenOfNotice(notice, member.role) === pathname;
     flashToast({
       text: notice.text,
+      topic: 'news',
       action: inView ? undefined : { label: 'Open', onPress: open },
     });
     if (enrolled && hearing?.kinds.some(({ type, push }) => type === notice.type && push))
