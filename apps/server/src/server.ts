@@ -4,7 +4,6 @@ import type { AddressInfo } from 'node:net';
 import { connectDatabase } from '@pontiva/database/connection';
 import { migrateDatabase } from '@pontiva/database/migrate';
 import { hourMs } from '@pontiva/domain/calendar';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { RequestHandler } from 'express';
 import { Server as SocketServer } from 'socket.io';
 import type { Runtime, ServerParts } from './core/context';
@@ -12,6 +11,7 @@ import { deriveSecrets } from './core/secrets';
 import { httpApp } from './http/app';
 import { runJobs } from './jobs/runner';
 import { admitSockets, liveOver } from './realtime/live';
+import { relayThrough } from './realtime/relay';
 
 export interface RunningServer {
   port: number;
@@ -38,11 +38,7 @@ export async function launchServer(
     destroyUpgrade: false,
     maxHttpBufferSize: 10_000,
   });
-  io.adapter(
-    createAdapter(database.pool, {
-      errorHandler: (err) => log.warn({ err }, 'socket adapter failed'),
-    }),
-  );
+  relayThrough(database.pool, io, log);
   const runtime: Runtime = {
     ...parts,
     database,

@@ -4,13 +4,16 @@ import { useLiveCache } from '@/lib/live/use-live-cache';
 import { useIdentity } from '@/lib/login/state';
 import { keepDispatching } from './dispatch';
 import { outboxOf } from './member-outbox';
+import { keepReadingAhead } from './reading-ahead';
 
 /** Shows its children once the member's cache and outbox are restored, and keeps both going. */
 export function MemberData({ children }: { children: ReactNode }): ReactNode {
-  const outbox = outboxOf(useIdentity());
+  const identity = useIdentity();
+  const [outbox, { id, role }] = [outboxOf(identity), identity.member];
   const [restored, setRestored] = useState(false);
   useLiveCache();
   useEffect(() => keepDispatching(outbox), [outbox]);
+  useEffect(() => (role === 'technician' ? keepReadingAhead(id) : undefined), [id, role]);
   useEffect(() => {
     const [stopSaving, restoring] = keepReadsSaved();
     // Without what was saved, the app still works from the server.

@@ -16,11 +16,17 @@ import { cacheOwnComment, cacheOwnMove } from './arrivals';
 /** The comment whose photos are going up, and how far they are, from 0 to 1. */
 export const usePhotoProgress = create<{ commentId?: string; share?: number }>(() => ({}));
 
+const outboxes = new Map<string, Outbox>();
+
 async function postAs<Reply>(memberId: string, parcel: Parcel): Promise<Reply> {
   const { id, path, body, photos = [] } = parcel;
   // An upload has no time limit, so a dead connection would hold the queue up for good.
   const cutOff = new AbortController();
   const stopWatching = onlineManager.subscribe(() => cutOff.abort());
+  // The person may cancel the upload, or another tab may finish it first.
+  const stopFollowing = outboxes.get(memberId)?.store.subscribe(({ changes }) => {
+    if (photos.length > 0 && !changes.some((change) => change.id === id)) cutOff.abort();
+  });
   const options = {
     headers: { 'Idempotency-Key': id },
     onBehalfOf: memberId,
@@ -41,11 +47,10 @@ async function postAs<Reply>(memberId: string, parcel: Parcel): Promise<Reply> {
     });
   } finally {
     stopWatching();
+    stopFollowing?.();
     usePhotoProgress.setState({ commentId: undefined });
   }
 }
-
-const outboxes = new Map<string, Outbox>();
 
 export function outboxOf({ member, lab }: Identity): Outbox {
   const outbox =

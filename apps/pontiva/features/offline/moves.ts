@@ -7,8 +7,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { flashToast } from '@/lib/feedback';
 import {
   afterQueuedMoves,
-  isWaiting,
   plannedMove,
+  waitingMoves,
   type NewMove,
   type QueuedChange,
 } from '@/lib/outbox/changes';
@@ -17,12 +17,6 @@ import { useStages } from '../catalogue/use-catalogue';
 import { ownOutbox, sayDeviceIsFull, useOutbox } from './member-outbox';
 
 export const moveTopic = (orderId: string): string => `move of ${orderId}`;
-
-const waitingMoves = (changes: QueuedChange[], orderId?: string): QueuedChange[] =>
-  changes.filter(
-    (change) =>
-      change.kind === 'move' && isWaiting(change) && (orderId ?? change.orderId) === change.orderId,
-  );
 
 function asQueued<Shown extends OrderSummary>(order: Shown, moves: QueuedChange[]): Shown {
   const moved = afterQueuedMoves(order, moves);

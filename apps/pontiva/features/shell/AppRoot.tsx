@@ -15,6 +15,7 @@ import { palettes } from '@/constants/palette';
 import { queryCache } from '@/lib/cache/client';
 import { watchConnection } from '@/lib/connection';
 import { useLoginState } from '@/lib/login/state';
+import { installRelease } from '@/lib/release';
 import { SchemeContext, useAppearance } from '@/lib/theme';
 import { DeviceRoot } from './DeviceRoot';
 
@@ -39,7 +40,9 @@ export function AppRoot(): ReactNode {
   const scheme = useAppearance(({ choice }) => (choice === 'system' ? system : choice));
 
   useEffect(() => {
-    if (ready) void SplashScreen.hideAsync();
+    if (!ready) return;
+    void SplashScreen.hideAsync();
+    void installRelease();
   }, [ready]);
 
   useEffect(() => (loginLoaded ? watchConnection() : undefined), [loginLoaded]);

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { Placeholder, type PlaceholderOptions } from '@/components/ui/Placeholder';
 import { usePalette } from '@/lib/theme';
+import { useSwitchToNewRelease } from '../offline/use-release';
 
 function DeadEnd(options: PlaceholderOptions): ReactNode {
   return (
@@ -28,7 +29,8 @@ export function UnknownAddress(): ReactNode {
 }
 
 export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
-  // In a browser the cause may be a screen's script that a new release replaced.
+  useSwitchToNewRelease();
+  // A browser asks again for a script that failed to load only after a reload.
   const again = (): void => (Platform.OS === 'web' ? window.location.reload() : void retry());
   return (
     <DeadEnd

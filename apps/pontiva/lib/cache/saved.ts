@@ -16,7 +16,7 @@ import { queryCache } from './client';
 import { roomForReads, trimmedJson } from './trimming';
 
 // One key for whoever is signed in, so that a shared device stays within the cap too.
-const storageKey = 'pontiva.reads';
+const savedReadsName = 'pontiva.reads';
 
 /** Whose view of the lab a cache is. Another release may expect other fields. */
 const viewOf = (identity: Identity | null): string | undefined =>
@@ -24,7 +24,7 @@ const viewOf = (identity: Identity | null): string | undefined =>
     ? [identity.member.id, identity.member.role, identity.member.clientId, runningRelease].join()
     : undefined;
 
-export const forgetSavedReads = (): Promise<void> => AsyncStorage.removeItem(storageKey);
+export const forgetSavedReads = (): Promise<void> => AsyncStorage.removeItem(savedReadsName);
 
 useLoginState.subscribe(({ identity, signOutOwed }, before) => {
   if (viewOf(identity) === viewOf(before.identity)) return;
@@ -41,7 +41,7 @@ function worthSaving({ state, meta }: Query): boolean {
 function persisterFor(view: string | undefined): Persister {
   const isCurrent = (): boolean => view === viewOf(useLoginState.getState().identity);
   return createAsyncStoragePersister({
-    key: storageKey,
+    key: savedReadsName,
     serialize: (client: PersistedClient) => trimmedJson(client, roomForReads),
     // Saving and restoring take a while, and the member may have left by then.
     storage: {

@@ -62,7 +62,12 @@ export interface SeenOrder extends Placing {
 
 export const isWaiting = (change: QueuedChange): boolean => change.refusal === undefined;
 
-export const placingOf = ({ status, stageId, stageName }: Placing): Placing => ({
+export const waitingMoves = (changes: QueuedChange[], orderId?: string): QueuedMove[] =>
+  changes
+    .filter((change) => change.kind === 'move')
+    .filter((move) => isWaiting(move) && (orderId === undefined || move.orderId === orderId));
+
+const placingOf = ({ status, stageId, stageName }: Placing): Placing => ({
   status,
   stageId,
   stageName,
@@ -76,13 +81,12 @@ export const callsUpTo = ({ buildsOn, id, version, step }: NewMove): StageCall[]
 /** The order as it will stand once its queued moves have arrived. */
 export function afterQueuedMoves<Seen extends SeenOrder>(
   order: Seen,
-  changes: readonly QueuedChange[],
+  changes: QueuedChange[],
 ): Seen {
   let seen = order;
-  for (const change of changes) {
-    if (change.kind !== 'move' || change.orderId !== order.id) continue;
-    if (isWaiting(change) && change.version === seen.version)
-      seen = { ...seen, ...change.to, version: seen.version + 1, unconfirmed: callsUpTo(change) };
+  for (const move of waitingMoves(changes, order.id)) {
+    if (move.version === seen.version)
+      seen = { ...seen, ...move.to, version: seen.version + 1, unconfirmed: callsUpTo(move) };
   }
   return seen;
 }
