@@ -20,6 +20,8 @@ export interface Formats {
   fullDay: (day: Day) => string;
   /** January */
   month: (day: Day) => string;
+  /** Jan */
+  briefMonth: (day: Day) => string;
   /** 14 Jan, 09:12 */
   moment: (instant: string) => string;
 }
@@ -62,6 +64,7 @@ function formatsFor(currency: string, timeZone: string, today: Day): Formats {
     weekday: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
     fullDay: dates({ weekday: 'long', day: 'numeric', month: 'long' }),
     month: dates({ month: 'long' }),
+    briefMonth: dates({ month: 'short' }),
     moment: dates({ timeZone, day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' }),
   };
 }

@@ -8,6 +8,7 @@ CREATE TYPE "public"."member_role" AS ENUM('admin', 'technician', 'client');--> 
 CREATE TYPE "public"."scan_state" AS ENUM('pending', 'converted', 'discarded');--> statement-breakpoint
 CREATE TYPE "public"."settlement_kind" AS ENUM('payment', 'refund', 'credit_note', 'write_off', 'opening_credit', 'recharge');--> statement-breakpoint
 CREATE TYPE "public"."way_to_pay" AS ENUM('transfer', 'card', 'cash', 'cheque', 'other');--> statement-breakpoint
+CREATE TYPE "public"."mailing_state" AS ENUM('queued', 'sent', 'delayed', 'refused');--> statement-breakpoint
 CREATE TABLE "attachments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"lab_id" uuid NOT NULL,
@@ -438,6 +439,16 @@ CREATE TABLE "settlements" (
 	CONSTRAINT "settlements_payable_side" CHECK ("settlements"."side" = 'receivable' or ("settlements"."client_id" is null and "settlements"."kind" in ('payment', 'refund')))
 );
 --> statement-breakpoint
+CREATE TABLE "statement_mailings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"first_day" date NOT NULL,
+	"state" "mailing_state" NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "statement_mailings_once" UNIQUE("lab_id","first_day","client_id")
+);
+--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_comment" FOREIGN KEY ("lab_id","comment_id") REFERENCES "public"."order_comments"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -514,6 +525,8 @@ ALTER TABLE "settlements" ADD CONSTRAINT "settlements_client" FOREIGN KEY ("lab_
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_entry" FOREIGN KEY ("lab_id","entry_id") REFERENCES "public"."finance_entries"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_reverser" FOREIGN KEY ("lab_id","reversed_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statement_mailings" ADD CONSTRAINT "statement_mailings_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statement_mailings" ADD CONSTRAINT "statement_mailings_client" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attachments_by_order" ON "attachments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "attachments_by_scan" ON "attachments" USING btree ("scan_id");--> statement-breakpoint
 CREATE INDEX "attachments_by_key" ON "attachments" USING btree ("file_key");--> statement-breakpoint

@@ -1,29 +1,17 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import { useIsOnline } from '@/lib/connection';
-import { useSaveFile } from '@/lib/files/use-save-file';
+import { SaveFileButton } from '@/components/ui/SaveFileButton';
 
-interface InvoicePdfOptions {
+interface InvoiceButtonOptions {
   entry: { id: string; number: number | null };
   grow?: boolean;
 }
 
-export function InvoicePdfButton({ entry, grow }: InvoicePdfOptions): ReactNode {
-  const saving = useSaveFile();
+export function InvoicePdfButton({ entry: { id, number }, grow }: InvoiceButtonOptions): ReactNode {
   return (
-    <Button
+    <SaveFileButton
       grow={grow}
-      kind="outlined"
-      icon="download-outline"
       label="Invoice PDF"
-      busy={saving.isPending}
-      disabled={!useIsOnline()}
-      onPress={() =>
-        saving.mutate({
-          path: `/finance/entries/${entry.id}/invoice.pdf`,
-          name: `invoice-${entry.number}.pdf`,
-        })
-      }
+      file={{ path: `/finance/entries/${id}/invoice.pdf`, name: `invoice-${number}.pdf` }}
     />
   );
 }

@@ -1,7 +1,11 @@
+import { monthAround } from '@pontiva/domain/periods';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
+import { useFormats } from '@/lib/format';
+import { PeriodChooser } from '../reports/PeriodChooser';
 import { StatementSheet } from './StatementSheet';
 
+/** Opens the client's statement for any period. */
 export function StatementButton({
   clientId,
   grow,
@@ -10,6 +14,7 @@ export function StatementButton({
   grow?: boolean;
 }): ReactNode {
   const [open, setOpen] = useState(false);
+  const [period, setPeriod] = useState(monthAround(useFormats().today));
   return (
     <>
       <Button
@@ -19,7 +24,11 @@ export function StatementButton({
         label="Statement"
         onPress={() => setOpen(true)}
       />
-      {open && <StatementSheet clientId={clientId} onClose={() => setOpen(false)} />}
+      {open && (
+        <StatementSheet clientId={clientId} period={period} onClose={() => setOpen(false)}>
+          <PeriodChooser period={period} onChange={setPeriod} />
+        </StatementSheet>
+      )}
     </>
   );
 }

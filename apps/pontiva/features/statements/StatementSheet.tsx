@@ -1,33 +1,48 @@
-import { monthAround } from '@pontiva/domain/periods';
-import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
+import type { Period } from '@pontiva/domain/periods';
+import { useReadStatement } from '@pontiva/queries/statements';
+import type { ReactNode } from 'react';
+import { Loaded } from '@/components/ui/Placeholder';
+import { SaveFileButton } from '@/components/ui/SaveFileButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { useSaveFile } from '@/lib/files/use-save-file';
-import { useFormats } from '@/lib/format';
-import { PeriodChooser } from '../reports/PeriodChooser';
+import { useIsWide } from '@/lib/theme';
+import { steadily } from '../reports/report-figures';
+import { StatementFigures } from './StatementFigures';
+
+interface StatementSheetOptions {
+  clientId: string;
+  period: Period;
+  /** Buttons beside the download. */
+  actions?: ReactNode;
+  onClose: () => void;
+  /** Controls above the figures. */
+  children: ReactNode;
+}
+
+const fitForFileName = (text: string): string =>
+  text.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, '-');
 
 export function StatementSheet({
   clientId,
+  period,
+  actions,
   onClose,
-}: {
-  clientId: string;
-  onClose: () => void;
-}): ReactNode {
-  const [period, setPeriod] = useState(monthAround(useFormats().today));
-  const saving = useSaveFile();
-  const save = (): void =>
-    saving.mutate({
-      path: `/clients/${clientId}/statement.pdf`,
-      params: period,
-      name: 'statement.pdf',
-    });
+  children,
+}: StatementSheetOptions): ReactNode {
+  const query = useReadStatement(clientId, period, steadily);
+  const name = fitForFileName(
+    `statement ${query.data?.clientName.slice(0, 60) ?? ''} ${period.to}`,
+  );
+  const file = { path: `/clients/${clientId}/statement.pdf`, params: period, name: `${name}.pdf` };
+  const footer = (
+    <>
+      {actions}
+      <SaveFileButton grow={!useIsWide()} kind="primary" label="Download PDF" file={file} />
+    </>
+  );
   return (
-    <Sheet
-      title="Statement"
-      onClose={onClose}
-      footer={<Button label="Download PDF" busy={saving.isPending} onPress={save} />}
-    >
-      <PeriodChooser period={period} onChange={setPeriod} />
+    <Sheet title="Statement" width={680} footer={footer} onClose={onClose}>
+      {children}
+      <Loaded query={query}>{(statement) => <StatementFigures statement={statement} />}</Loaded>
     </Sheet>
   );
 }

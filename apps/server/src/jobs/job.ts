@@ -13,6 +13,8 @@ interface QueueOptions {
   delaySeconds?: number;
   /** A waiting job with the same key is replaced. */
   key?: string;
+  /** Gives way to other jobs, so that a large batch delays no notification. */
+  unhurried?: boolean;
 }
 
 /** With the queue's back-off, twelve tries span about a day. */
@@ -36,8 +38,9 @@ export async function queueJobs(db: Db, planned: PlannedJob[]): Promise<void> {
   if (planned.length === 0) return;
   await db.$client.query({
     name: 'queue_jobs',
-    text: `select from json_to_recordset($1) as job(name text, payload json, "delaySeconds" float, key text),
+    text: `select from json_to_recordset($1) as job(name text, payload json, "delaySeconds" float, key text, unhurried boolean),
       graphile_worker.add_job(job.name, job.payload, max_attempts => ${mostTries}, job_key => job.key,
+        priority => (job.unhurried is true)::int,
         run_at => now() + make_interval(secs => coalesce(job."delaySeconds", 0)))`,
     values: [JSON.stringify(planned)],
   });

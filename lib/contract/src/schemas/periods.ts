@@ -16,3 +16,7 @@ export const periodInput = z
     error: `A range covers at most ${limits.reportYears} years.`,
     when: ({ issues }) => issues.length === 0,
   });
+
+export const calendarMonth = z
+  .string('Choose a month.')
+  .regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/, 'Enter a month such as 2027-03.');

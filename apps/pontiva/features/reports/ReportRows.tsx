@@ -1,0 +1,89 @@
+import { router, type Href } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ItemRow } from '@/components/ui/Rows';
+import { TableHeadings, TableLine, type TableColumn } from '@/components/ui/Table';
+import { useIsWide } from '@/lib/theme';
+
+export interface TotalledColumn<Item> extends TableColumn<Item> {
+  /** What the last line shows. */
+  total?: string;
+}
+
+interface ReportRowsOptions<Item> {
+  rows: Item[];
+  columns: TotalledColumn<Item>[];
+  /** The row on a phone. */
+  inBrief: (row: Item) => { title: string; caption: string; figure: string };
+  /** The list behind the row. */
+  opens: (row: Item) => Href;
+}
+
+const rowsAtFirst = 40;
+
+const arrowColumn = {
+  title: '',
+  width: 18,
+  cell: () => <Icon name="chevron-forward" size={18} paint="softInk" />,
+};
+
+function TotalsLine<Item>({ columns }: { columns: TotalledColumn<Item>[] }): ReactNode {
+  const totals = columns.map((column) => ({
+    ...column,
+    cell: () => (
+      <AppText variant="strong" numeric={column.numeric}>
+        {column.total}
+      </AppText>
+    ),
+  }));
+  return <TableLine marked columns={totals} item={null} />;
+}
+
+/** The lower half of a report: its table. */
+export function ReportRows<Item>({
+  rows,
+  columns,
+  inBrief,
+  opens,
+}: ReportRowsOptions<Item>): ReactNode {
+  const wide = useIsWide();
+  const [shownCount, setShownCount] = useState(rowsAtFirst);
+  const withArrow = [...columns, arrowColumn];
+
+  function lineOf(row: Item, index: number): ReactNode {
+    const open = (): void => router.push(opens(row));
+    if (wide) return <TableLine key={index} columns={withArrow} item={row} onPress={open} />;
+    const { figure, ...words } = inBrief(row);
+    return (
+      <ItemRow
+        key={index}
+        {...words}
+        trailing={
+          <AppText numeric variant="strong">
+            {figure}
+          </AppText>
+        }
+        onPress={open}
+      />
+    );
+  }
+
+  if (rows.length === 0 && !wide) return null;
+  return (
+    <Card flush>
+      {wide && <TableHeadings columns={withArrow} />}
+      {rows.slice(0, shownCount).map(lineOf)}
+      {rows.length > shownCount && (
+        <Button
+          kind="plain"
+          label={`Show all ${rows.length}`}
+          onPress={() => setShownCount(Infinity)}
+        />
+      )}
+      {wide && <TotalsLine columns={withArrow} />}
+    </Card>
+  );
+}

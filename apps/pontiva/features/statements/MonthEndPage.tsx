@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from 'react';
+import { Page } from '@/components/page/Page';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { RecordList } from '@/components/ui/RecordList';
+import { SaveFileButton } from '@/components/ui/SaveFileButton';
+import { useIsWide } from '@/lib/theme';
+import { Sums } from '../finance/Sums';
+import { MailAllButton } from './MailButtons';
+import { MailProgress } from './MailProgress';
+import { ClientStatementCard, figureColumns, mailColumn, sumLabels } from './month-end-rows';
+import { MonthStatementSheet } from './MonthStatementSheet';
+import { MonthStepper, useUrlMonth } from './MonthStepper';
+import { awaitsMailing, useMonthEnd } from './use-month-end';
+
+const withoutMail =
+  'Mail is not set up on this server. Print the statements, or download each and send it yourself.';
+
+export function MonthEndPage(): ReactNode {
+  const wide = useIsWide();
+  const [month, setMonth] = useUrlMonth();
+  const [previewed, setPreviewed] = useState<string>();
+  const { figures, statements } = useMonthEnd(month);
+  const rows = statements.data ?? [];
+  const showsMail = figures?.mailIsSetUp ?? true;
+
+  const buttons = (
+    <>
+      <SaveFileButton
+        grow={!wide}
+        kind={showsMail ? 'outlined' : 'primary'}
+        label="Print all"
+        icon="print-outline"
+        disabled={rows.every(({ skipped }) => skipped === 'nothing_to_state')}
+        file={{
+          path: '/finance/month-end/statements.pdf',
+          params: { month },
+          name: `statements-${month}.pdf`,
+        }}
+      />
+      {showsMail && <MailAllButton month={month} waiting={rows.filter(awaitsMailing).length} />}
+    </>
+  );
+  return (
+    <Page
+      title="Month end"
+      subtitle="Check the statements, then print or mail them"
+      parent="/finance"
+      scrolls={false}
+      actions={wide && buttons}
+      footer={!wide && buttons}
+    >
+      <RecordList
+        query={statements}
+        keyOf={({ clientId }) => clientId}
+        onOpen={({ clientId }) => setPreviewed(clientId)}
+        header={
+          <Card>
+            <MonthStepper month={month} onChange={setMonth} />
+            <Sums
+              sums={sumLabels.map(([sum, label]) => ({ label, amount: figures?.totals[sum] }))}
+            />
+            {showsMail ? (
+              rows.length > 0 && <MailProgress statements={rows} />
+            ) : (
+              <Notice text={withoutMail} />
+            )}
+          </Card>
+        }
+        columns={showsMail ? [...figureColumns, mailColumn] : figureColumns}
+        card={(row) => (
+          <ClientStatementCard
+            statement={row}
+            showsMail={showsMail}
+            onPress={() => setPreviewed(row.clientId)}
+          />
+        )}
+        empty={{
+          icon: 'documents-outline',
+          title: 'No clients yet',
+          text: 'Each client that you add gets a monthly statement here.',
+        }}
+      />
+      {previewed && figures && (
+        <MonthStatementSheet
+          month={month}
+          figures={figures}
+          statements={rows}
+          clientId={previewed}
+          onShow={setPreviewed}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,84 @@
+import { calendarDay, reference } from '@pontiva/contract/inputs';
+import type { QueryOf, ResultOf } from '@pontiva/contract/operation';
+import type * as api from '@pontiva/contract/operations/reports';
+import { services } from '@pontiva/database/schema/catalogue';
+import { clients } from '@pontiva/database/schema/clients';
+import { financeEntries } from '@pontiva/database/schema/entries';
+import { orderLines } from '@pontiva/database/schema/orders';
+import type { Money } from '@pontiva/domain/money';
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import type { LabContext } from '../../core/context';
+import { keyset } from '../../core/paging';
+import { found } from '../../core/refusal';
+import { idInScope } from '../../core/scope';
+import { moneySum } from '../ledger/balance-sql';
+import { revenueRows } from '../ledger/figures';
+import { billedBy, lineAmount, otherRowName, type Revenue } from './revenue';
+
+type Asked = QueryOf<typeof api.listRevenueLines>;
+type RevenueLines = ResultOf<typeof api.listRevenueLines>;
+
+/** The part of a row that counts for the service, or null if none does. */
+function partFor(revenue: Revenue, serviceId: string | undefined): SQL<Money> {
+  if (!serviceId) return sql`${revenue.amount}`;
+  const ofItsLines = sql`from ${orderLines} where ${billedBy(revenue)}`;
+  return serviceId === 'none'
+    ? sql`case when not exists (select ${ofItsLines}) then ${revenue.amount} end`
+    : sql`(select sum(${lineAmount}) ${ofItsLines} and ${eq(orderLines.serviceId, serviceId)})`;
+}
+
+async function subjectOf(
+  { db, scope }: LabContext,
+  { serviceId, clientId }: Asked,
+): Promise<string | null> {
+  const id = serviceId ?? clientId;
+  if (!id) return null;
+  if (id === 'none') return otherRowName;
+  const [table, name] = serviceId ? [services, services.name] : [clients, clients.clinicName];
+  const [named] = await db
+    .select({ name })
+    .from(table)
+    .where(idInScope(table, scope, id));
+  return named?.name ?? null;
+}
+
+export async function revenueLines(context: LabContext, query: Asked): Promise<RevenueLines> {
+  const { db } = context;
+  const revenue = revenueRows(context, query);
+  const { id, entryId, kind, date, clientId } = revenue;
+  const amount = partFor(revenue, query.serviceId);
+  const matching = and(
+    isNotNull(amount),
+    query.clientId === 'none'
+      ? isNull(clientId)
+      : query.clientId
+        ? eq(clientId, query.clientId)
+        : undefined,
+  );
+  const page = keyset<RevenueLines['items'][number]>(
+    query,
+    [
+      { column: date, valueOf: (line) => line.date, schema: calendarDay },
+      { column: id, valueOf: (line) => line.id, schema: reference() },
+    ],
+    'desc',
+  );
+  const { number, description } = financeEntries;
+  const counterparty = sql<string>`coalesce(${clients.clinicName}, ${financeEntries.counterparty})`;
+  const [lines, sums, subject] = await Promise.all([
+    db
+      .select({ id, entryId, kind, date, number, counterparty, description, amount })
+      .from(revenue)
+      .innerJoin(financeEntries, eq(financeEntries.id, entryId))
+      .leftJoin(clients, eq(clients.id, clientId))
+      .where(and(matching, page.afterCursor))
+      .orderBy(...page.orderBy)
+      .limit(page.rowsToFetch),
+    db
+      .select({ total: moneySum(amount) })
+      .from(revenue)
+      .where(matching),
+    subjectOf(context, query),
+  ]);
+  return { ...page.toPage(lines), ...found(sums, 'total'), subject };
+}

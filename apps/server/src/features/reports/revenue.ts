@@ -1,0 +1,64 @@
+import type { revenueReport } from '@pontiva/contract/schemas/reports';
+import { services } from '@pontiva/database/schema/catalogue';
+import { clients } from '@pontiva/database/schema/clients';
+import { orderLines } from '@pontiva/database/schema/orders';
+import { addUp, type Money } from '@pontiva/domain/money';
+import type { Period } from '@pontiva/domain/periods';
+import { desc, isNull, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { z } from 'zod';
+import type { LabContext } from '../../core/context';
+import { moneySum } from '../ledger/balance-sql';
+import { revenueRows } from '../ledger/figures';
+
+export type RevenueSplit = z.input<typeof revenueReport>;
+export type Revenue = ReturnType<typeof revenueRows>;
+
+export const otherRowName = 'Other';
+
+export const lineAmount = sql<Money>`${orderLines.qty} * ${orderLines.unitPrice}`;
+
+/** The order lines that a row of revenue bills. A credit note or write-off has none. */
+export const billedBy = (revenue: Revenue): SQL =>
+  sql`${orderLines.orderId} = ${revenue.orderId} and ${revenue.kind} = 'invoice'`;
+
+function nameOrOther(name: AnyPgColumn, id: AnyPgColumn, wanted: AnyPgColumn): SQL<string> {
+  return sql`coalesce((select ${name} from ${name.table} where ${sql`${id} = ${wanted}`}), ${otherRowName})`;
+}
+
+const totalled = (rows: RevenueSplit['rows']): RevenueSplit => ({
+  rows,
+  total: addUp(rows.map(({ amount }) => amount)),
+});
+
+export async function revenuePerService(
+  context: LabContext,
+  period: Period,
+): Promise<RevenueSplit> {
+  const revenue = revenueRows(context, period);
+  const id = orderLines.serviceId;
+  const amount = moneySum(sql`coalesce(${lineAmount}, ${revenue.amount})`);
+  const count = sql`coalesce(sum(${orderLines.qty}), 0)`.mapWith(Number);
+  return totalled(
+    await context.db
+      .select({ id, name: nameOrOther(services.name, services.id, id), amount, count })
+      .from(revenue)
+      .leftJoin(orderLines, billedBy(revenue))
+      .groupBy(id)
+      .orderBy(isNull(id), desc(amount), id),
+  );
+}
+
+export async function revenuePerClient(context: LabContext, period: Period): Promise<RevenueSplit> {
+  const revenue = revenueRows(context, period);
+  const id = revenue.clientId;
+  const amount = moneySum(revenue.amount);
+  const count = sql`count(*) filter (where ${revenue.kind} = 'invoice')`.mapWith(Number);
+  return totalled(
+    await context.db
+      .select({ id, name: nameOrOther(clients.clinicName, clients.id, id), amount, count })
+      .from(revenue)
+      .groupBy(id)
+      .orderBy(isNull(id), desc(amount), id),
+  );
+}
