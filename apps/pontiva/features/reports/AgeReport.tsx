@@ -74,9 +74,6 @@ function AgeFigures({ rows, total, agedOn }: AgedDebts): ReactNode {
 }
 
 export function AgeReport({ period }: { period: Period }): ReactNode {
-  return (
-    <Loaded query={useReportReceivablesByAge(period, steadily)}>
-      {(debts) => <AgeFigures {...debts} />}
-    </Loaded>
-  );
+  const query = useReportReceivablesByAge(period, steadily);
+  return <Loaded query={query}>{(debts) => <AgeFigures {...debts} />}</Loaded>;
 }

@@ -71,9 +71,6 @@ function CashFigures({ rows, cashIn, cashOut }: CashByMonth): ReactNode {
 }
 
 export function CashReport({ period }: { period: Period }): ReactNode {
-  return (
-    <Loaded query={useReportCashByMonth(period, steadily)}>
-      {(cash) => <CashFigures {...cash} />}
-    </Loaded>
-  );
+  const query = useReportCashByMonth(period, steadily);
+  return <Loaded query={query}>{(cash) => <CashFigures {...cash} />}</Loaded>;
 }

@@ -100,16 +100,18 @@ function RevenueFigures({
 }
 
 export function ServiceRevenueReport({ period }: { period: Period }): ReactNode {
+  const query = useReportRevenueByService(period, steadily);
   return (
-    <Loaded query={useReportRevenueByService(period, steadily)}>
+    <Loaded query={query}>
       {(split) => <RevenueFigures by="serviceId" period={period} {...split} />}
     </Loaded>
   );
 }
 
 export function ClientRevenueReport({ period }: { period: Period }): ReactNode {
+  const query = useReportRevenueByClient(period, steadily);
   return (
-    <Loaded query={useReportRevenueByClient(period, steadily)}>
+    <Loaded query={query}>
       {(split) => <RevenueFigures by="clientId" period={period} {...split} />}
     </Loaded>
   );

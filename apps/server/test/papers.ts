@@ -1,0 +1,11 @@
+import { extractText } from 'unpdf';
+
+/** The text of each page of a PDF, with all spacing as single spaces. */
+export async function pagesOf(bytes) {
+  const { text } = await extractText(new Uint8Array(bytes));
+  return text.map((page) => page.replace(/\s+/g, ' '));
+}
+
+export async function pagesAt(actor, path) {
+  return pagesOf(await actor.get(path));
+}
