@@ -1,1 +1,4 @@
-export { SignInPage as default } from '@/features/auth/SignInPage';
+import { forStrangers } from '@/features/auth/for-strangers';
+import { SignInPage } from '@/features/auth/SignInPage';
+
+export default forStrangers(SignInPage);

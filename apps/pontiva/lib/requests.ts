@@ -3,6 +3,7 @@ import { transport } from '@pontiva/queries/transport';
 import { CanceledError, isAxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { getRandomBytes } from 'expo-crypto';
 import { usableAccessToken } from './login/actions';
+import { deviceHeaders } from './login/device';
 import { useLoginState } from './login/state';
 import { wentUnanswered } from './problems';
 
@@ -20,6 +21,7 @@ const callsWithoutToken = [
   '/auth/sign-in',
   '/auth/sign-up',
   '/health',
+  '/server',
 ];
 
 // crypto.randomUUID is missing on plain HTTP.
@@ -56,6 +58,7 @@ function markAnswered({ headers }: InternalAxiosRequestConfig): void {
 
 transport.interceptors.request.use(async (request) => {
   request.baseURL ??= apiRoot();
+  request.headers.set(deviceHeaders);
   if (!callsWithoutToken.includes(request.url ?? '')) request.onBehalfOf ??= signedInMemberId();
   addIdempotencyKey(request);
   if (request.onBehalfOf) {

@@ -21,6 +21,7 @@ try {
         port: environment.PORT,
         host: environment.HOST,
         recurringJobs: true,
+        closedToNewLabs: environment.NEW_LABS === 'closed',
       },
       clock: wallClock,
       log,

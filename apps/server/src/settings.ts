@@ -9,6 +9,8 @@ export interface ServerSettings {
   host?: string;
   /** Runs the jobs that recur, such as the daily reminders. */
   recurringJobs: boolean;
+  /** Only people with an invite can sign up. */
+  closedToNewLabs?: boolean;
 }
 
 const needed = z.string('is not set').min(1, 'is not set');
@@ -28,6 +30,7 @@ const environmentSchema = z
       .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
       .optional(),
     MAIL_FROM: z.string().optional(),
+    NEW_LABS: z.enum(['open', 'closed'], 'must be open or closed').default('open'),
   })
   .refine((values) => !values.SMTP_URL || values.MAIL_FROM, {
     path: ['MAIL_FROM'],

@@ -11,15 +11,19 @@ export interface Database {
   db: Db;
   /**
    * One transaction that first waits its turn behind others with the same `turnId`, on any server.
-   * Writes use their lab's id, so two writes of one lab never interleave.
+   * Writes use their lab's id, so two writes of one lab never interleave. Several turns are always
+   * taken in the same order, so they can't deadlock.
    */
-  inTurn: <Result>(turnId: string, work: Work<Result>) => Promise<Result>;
+  inTurn: <Result>(turnId: string | string[], work: Work<Result>) => Promise<Result>;
   /** Several reads that see the database at one moment. */
   inSnapshot: <Result>(work: Work<Result>) => Promise<Result>;
 }
 
 const drizzleOver = (client: pg.Pool | pg.PoolClient): Db =>
   drizzle({ client, casing: 'snake_case' });
+
+const awaitTurn = (turnId: string): string =>
+  `select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(turnId)}, 0))`;
 
 export function connectDatabase(
   connectionString: string,
@@ -64,10 +68,7 @@ export function connectDatabase(
     pool,
     db: drizzleOver(pool),
     inTurn: (turnId, work) =>
-      transact(
-        `begin; select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(turnId)}, 0))`,
-        work,
-      ),
+      transact(['begin', ...[turnId].flat().sort().map(awaitTurn)].join('; '), work),
     inSnapshot: (work) => transact('begin isolation level repeatable read read only', work),
   };
 }

@@ -34,7 +34,10 @@ export type ApiForm<Values extends FieldValues, Checked = unknown> = UseFormRetu
   unknown,
   Checked
 > &
-  Submission;
+  Submission & {
+    /** The code with which the server refused the latest try. */
+    refusal: string | undefined;
+  };
 
 /** A form that is checked by the contract, sent to the server, and shows each refusal at its field. */
 export function useApiForm<Values extends FieldValues, Checked, Result>({
@@ -45,7 +48,11 @@ export function useApiForm<Values extends FieldValues, Checked, Result>({
 }: ApiFormOptions<Values, Checked, Result>): ApiForm<Values, Checked> {
   const form = useForm<Values, unknown, Checked>({ resolver: zodResolver(schema), defaultValues });
   const [failure, setFailure] = useState<string>();
-  const { mutate, isPending } = useMutation({
+  const {
+    mutate,
+    isPending,
+    error: lastError,
+  } = useMutation({
     mutationFn: (values: Checked) => send(values),
     meta: { showsErrors: true },
     onSuccess: (result) => {
@@ -68,5 +75,12 @@ export function useApiForm<Values extends FieldValues, Checked, Result>({
     void form.handleSubmit((values) => mutate(values))();
   }
 
-  return { ...form, submit, sending: isPending, failure, unsaved: form.formState.isDirty };
+  return {
+    ...form,
+    submit,
+    sending: isPending,
+    failure,
+    refusal: problemOf(lastError)?.code,
+    unsaved: form.formState.isDirty,
+  };
 }

@@ -1,26 +1,26 @@
 import { refreshLogin, signOut } from '@pontiva/queries/auth';
 import type { Login } from '@pontiva/queries/models';
 import { queryCache } from '../cache/client';
+import { forgetSavedReads } from '../cache/saved';
+import { flashToast } from '../feedback';
 import { problemOf } from '../problems';
 import { heldRefreshToken, holdRefreshToken, refreshCookie } from './device';
 import { useLoginState } from './state';
 
-let accessToken: string | undefined;
-let renewing: Promise<string> | undefined;
-
-async function adopt({ member, lab, ...tokens }: Login): Promise<void> {
-  await holdRefreshToken(tokens.refreshToken);
-  accessToken = tokens.accessToken;
-  useLoginState.setState({ identity: { member, lab } });
-}
+/** Replaced whenever the member changes, so that a late answer for an earlier one is ignored. */
+let access: { token?: string; renewing?: Promise<string> } = {};
+let signingOut: Promise<void> | undefined;
 
 useLoginState.subscribe(({ identity }, before) => {
-  if (!identity) accessToken = undefined;
-  if (identity?.member.id !== before.identity?.member.id) queryCache.clear();
+  if (identity?.member.id !== before.identity?.member.id) access = {};
 });
 
-export async function sendOwedSignOut(): Promise<void> {
-  if (!useLoginState.getState().signOutOwed) return;
+function continueAs({ member, lab, account, accessToken }: Login): void {
+  useLoginState.setState({ identity: { member, lab, account } });
+  access.token = accessToken;
+}
+
+async function tellOfSignOut(): Promise<void> {
   await signOut({ refreshToken: await heldRefreshToken() }).catch((error: unknown) => {
     if (problemOf(error)?.status !== 401) throw error;
   });
@@ -28,13 +28,19 @@ export async function sendOwedSignOut(): Promise<void> {
   useLoginState.setState({ signOutOwed: false });
 }
 
+export async function sendOwedSignOut(): Promise<void> {
+  if (useLoginState.getState().signOutOwed)
+    await (signingOut ??= tellOfSignOut().finally(() => (signingOut = undefined)));
+}
+
 /** Makes a call that answers with a login, such as sign-in, and continues as that member. */
-export async function enterThrough<Granted extends Login>(
-  call: (choice: { refreshCookie: boolean }) => Promise<Granted>,
-): Promise<Granted> {
+export async function enterThrough(
+  call: (choice: { refreshCookie: boolean }) => Promise<Login>,
+): Promise<Login> {
   await sendOwedSignOut();
   const login = await call({ refreshCookie });
-  await adopt(login);
+  if (login.refreshToken) await holdRefreshToken(login.refreshToken);
+  continueAs(login);
   return login;
 }
 
@@ -44,24 +50,42 @@ export async function leaveLogin(): Promise<void> {
   await sendOwedSignOut().catch(() => undefined);
 }
 
-async function renew(): Promise<string> {
+/** Signs out first, and drops the token even if that fails: one server's token never reaches another. */
+export async function moveToServer(serverUrl: string): Promise<void> {
+  if (await heldRefreshToken()) await leaveLogin();
+  await holdRefreshToken(undefined);
+  queryCache.clear();
+  useLoginState.setState({ serverUrl, identity: null, signOutOwed: false });
+}
+
+/** Only the server's word ends a login. An outage leaves the person signed in. */
+function heedRefusal(error: unknown): void {
+  const problem = problemOf(error);
+  if (problem?.status !== 401) return;
+  useLoginState.setState({ identity: null });
+  if (problem.code !== 'access_ended') return;
+  void forgetSavedReads();
+  flashToast({ text: problem.detail });
+}
+
+async function renew(own: typeof access): Promise<string> {
   try {
     await sendOwedSignOut();
-    const login = await refreshLogin({ refreshToken: await heldRefreshToken() });
-    // The person may have signed out while the call was under way.
-    if (useLoginState.getState().identity) await adopt(login);
+    const refreshToken = await heldRefreshToken();
+    const login = await refreshLogin({ refreshToken });
+    if (refreshToken === (await heldRefreshToken())) await holdRefreshToken(login.refreshToken);
+    if (own === access && useLoginState.getState().identity) continueAs(login);
     return login.accessToken;
   } catch (error) {
-    // Only the server's word ends a login. An outage leaves the person signed in.
-    if (problemOf(error)?.status === 401) useLoginState.setState({ identity: null });
+    if (own === access) heedRefusal(error);
     throw error;
   } finally {
-    renewing = undefined;
+    own.renewing = undefined;
   }
 }
 
 /** The access token, renewed if there is none or it is the `refused` one. Callers share one renewal. */
 export async function usableAccessToken(refused?: string): Promise<string> {
-  if (accessToken && accessToken !== refused) return accessToken;
-  return (renewing ??= renew());
+  if (access.token && access.token !== refused) return access.token;
+  return (access.renewing ??= renew(access));
 }

@@ -1,4 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 
 const tokenName = 'pontiva.refresh-token';
 
@@ -6,6 +7,11 @@ const tokenName = 'pontiva.refresh-token';
 export const knownServer: string | null = process.env.EXPO_PUBLIC_SERVER_URL ?? null;
 export const choosesServer: boolean = true;
 export const refreshCookie: boolean = false;
+
+/** Names this phone in the list of signed-in devices. */
+export const deviceHeaders: Record<string, string> = {
+  'User-Agent': `Pontiva/1 (${Platform.OS === 'ios' ? 'iPhone' : 'Android'})`,
+};
 
 export async function heldRefreshToken(): Promise<string | undefined> {
   return (await SecureStore.getItemAsync(tokenName)) ?? undefined;

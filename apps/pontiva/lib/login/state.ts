@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { onOtherTabWrite } from '../other-tabs';
 import { knownServer } from './device';
 
 interface LoginState {
@@ -14,12 +15,17 @@ interface LoginState {
   signOutOwed: boolean;
 }
 
+const storageName = 'pontiva.login';
+
 export const useLoginState = create(
   persist<LoginState>(() => ({ serverUrl: knownServer, identity: null, signOutOwed: false }), {
-    name: 'pontiva.login',
+    name: storageName,
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
+
+// A browser's tabs share one login.
+onOtherTabWrite(storageName, () => void useLoginState.persist.rehydrate());
 
 export const IdentityContext = createContext<Identity | null>(null);
 

@@ -1,3 +1,4 @@
+// Counts are shared by all servers. Call these outside a transaction: they take their own connection.
 import { attemptCounts } from '@pontiva/database/schema/plumbing';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
@@ -13,17 +14,8 @@ export interface AttemptLimit {
   message: string;
 }
 
-/**
- * Counts one attempt by `who`, across all servers, or refuses with 429. Counting comes first so
- * that simultaneous guesses can't slip past; call the result to give back one that succeeded.
- * Call it outside a transaction: it takes its own connection.
- */
-export async function countAttempt(
-  { database }: Runtime,
-  limit: AttemptLimit,
-  who: string,
-): Promise<() => Promise<unknown>> {
-  const limiter = new RateLimiterPostgres({
+function limiterFor({ database }: Runtime, limit: AttemptLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: database.pool,
     storeType: 'pool',
     tableName: getTableName(attemptCounts),
@@ -33,18 +25,40 @@ export async function countAttempt(
     points: limit.attempts,
     duration: limit.seconds,
   });
-  const key = digestOf(who);
+}
+
+const tooMany = ({ message }: AttemptLimit, { msBeforeNext }: RateLimiterRes): Refusal =>
+  new Refusal(429, 'too_many_attempts', message, undefined, Math.ceil(msBeforeNext / 1000));
+
+/** Counts one attempt by `who`, or refuses with 429. */
+export async function countAttempt(
+  runtime: Runtime,
+  limit: AttemptLimit,
+  who: string,
+): Promise<void> {
   try {
-    await limiter.consume(key);
+    await limiterFor(runtime, limit).consume(digestOf(who));
   } catch (refused) {
-    if (!(refused instanceof RateLimiterRes)) throw refused;
-    throw new Refusal(
-      429,
-      'too_many_attempts',
-      limit.message,
-      undefined,
-      Math.ceil(refused.msBeforeNext / 1000),
-    );
+    throw refused instanceof RateLimiterRes ? tooMany(limit, refused) : refused;
   }
-  return () => limiter.reward(key);
+}
+
+/**
+ * Counts only the guesses that come to nothing, so any number of right ones pass at once. A right
+ * guess is checked against the count again afterwards, so it can't hide in a burst of wrong ones.
+ */
+export async function limitGuesses<Right>(
+  runtime: Runtime,
+  limit: AttemptLimit,
+  who: string,
+  guess: () => Promise<Right | undefined>,
+): Promise<Right | undefined> {
+  async function refuseIfSpent(): Promise<void> {
+    const count = await limiterFor(runtime, limit).get(digestOf(who));
+    if (count?.remainingPoints === 0) throw tooMany(limit, count);
+  }
+  await refuseIfSpent();
+  const right = await guess();
+  await (right === undefined ? countAttempt(runtime, limit, who) : refuseIfSpent());
+  return right;
 }

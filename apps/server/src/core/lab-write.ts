@@ -23,10 +23,10 @@ export function contextOf<Member extends MemberRecord | null>(
   return { runtime, db, lab, member, scope, now, today: dayAt(now, lab.timeZone) };
 }
 
-/** One transaction in the lab's turn. Its effects run once it has committed. */
+/** One transaction in the turn of one lab, or of several. Its effects run once it has committed. */
 export async function takeTurn<Result>(
   runtime: Runtime,
-  labId: string,
+  labId: string | string[],
   work: (db: Db, effects: Effects) => Promise<Result>,
 ): Promise<Result> {
   const waiting: (() => void)[] = [];

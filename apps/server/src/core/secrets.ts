@@ -28,6 +28,8 @@ export interface Secrets {
   claimsOf: (accessToken: string) => AccessClaims | null;
   /** A refresh token always has the same successor, so two tabs that trade it in agree. */
   successorOf: (refreshToken: string) => string;
+  /** A digest of something guessable, such as a short code, that a database dump can't reverse. */
+  fingerprintOf: (text: string) => string;
   seal: (text: string) => Buffer;
   unseal: (sealed: Buffer) => string;
 }
@@ -47,6 +49,7 @@ export function deriveSecrets(tokenSecret: string, clock: Clock): Secrets {
   const keyFor = (use: string): KeyObject =>
     createSecretKey(Buffer.from(hkdfSync('sha256', tokenSecret, '', use, 32)));
   const [accessKey, refreshKey, sealKey] = [keyFor('access'), keyFor('refresh'), keyFor('seal')];
+  const fingerprintKey = keyFor('fingerprint');
   const nowSeconds = (): number => Math.floor(clock.now().getTime() / 1000);
 
   return {
@@ -66,6 +69,7 @@ export function deriveSecrets(tokenSecret: string, clock: Clock): Secrets {
     },
     successorOf: (refreshToken) =>
       createHmac('sha256', refreshKey).update(refreshToken).digest('base64url'),
+    fingerprintOf: (text) => createHmac('sha256', fingerprintKey).update(text).digest('base64url'),
     seal: (text) => {
       const nonce = randomBytes(nonceBytes);
       const cipher = createCipheriv('aes-256-gcm', sealKey, nonce);

@@ -82,6 +82,9 @@ export function read<Stated extends Guarded>(
   };
 }
 
+/** Acts on the caller's account rather than their lab, and takes whatever turns it needs itself. */
+export const forAccount: typeof read = read;
+
 /** Runs in one transaction, in the lab's turn, and once for each Idempotency-Key. */
 export function write<Stated extends Guarded>(
   stated: Stated,

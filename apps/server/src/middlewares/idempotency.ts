@@ -2,9 +2,8 @@ import { statement } from '@pontiva/database/connection';
 import { rememberedReplies } from '@pontiva/database/schema/plumbing';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
-import type { WriteContext } from '../core/context';
+import type { LabContext } from '../core/context';
 import { refuse } from '../core/refusal';
-import { digestOf } from '../core/secrets';
 
 const longestKey = 200;
 
@@ -35,7 +34,12 @@ const rememberReply = statement('remember_reply', (db) =>
  * write's own transaction, and a simultaneous repeat waits for the lab's turn and then finds it.
  */
 export async function onlyOnce(
-  { db, member, now, runtime }: WriteContext,
+  {
+    db,
+    member,
+    now,
+    runtime,
+  }: Pick<LabContext, 'db' | 'now' | 'runtime'> & { member: { id: string } },
   request: Request,
   input: unknown,
   work: () => Promise<string>,
@@ -48,7 +52,9 @@ export async function onlyOnce(
       `An Idempotency-Key has at most ${longestKey} characters.`,
     );
 
-  const fingerprint = digestOf(JSON.stringify([request.method, request.path, input]));
+  const fingerprint = runtime.secrets.fingerprintOf(
+    JSON.stringify([request.method, request.path, input]),
+  );
   const [earlier] = await recallReply(db).execute({ memberId: member.id, key });
   if (earlier?.fingerprint === fingerprint) return runtime.secrets.unseal(earlier.sealedBody);
   if (earlier)

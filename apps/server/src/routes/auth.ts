@@ -1,25 +1,30 @@
 import * as api from '@pontiva/contract/operations/auth';
-import { enrol, enterWithPassword, type Visitor } from '../features/auth/entry';
-import { endLogin, renewLogin } from '../features/auth/logins';
-import { open, read, type Route, type Visit } from '../http/route';
+import { offerBehind } from '../features/auth/joining';
+import { endHeldLogin, moveLogin, renewLogin } from '../features/auth/logins';
+import { ownSeat } from '../features/auth/seats';
+import { enterWithPassword } from '../features/auth/sign-in';
+import { enterWithCode, queueSignInCode } from '../features/auth/sign-in-codes';
+import { enrol } from '../features/auth/sign-up';
+import { forAccount, open, read, type Route } from '../http/route';
 import { bearerOf } from '../middlewares/access';
 import { dropCookie, handOver, tokenInCookie } from '../middlewares/refresh-cookie';
-
-const visitorOf = ({ request }: Visit): Visitor => ({
-  address: request.ip ?? '',
-  userAgent: (request.get('user-agent') ?? '').slice(0, 300),
-});
+import { visitorOf } from '../middlewares/visitor';
 
 export const routes: Route[] = [
+  open(api.describeServer, ({ runtime }) => ({
+    sendsMail: runtime.mailer !== undefined,
+    takesNewLabs: !runtime.settings.closedToNewLabs,
+  })),
+  open(api.lookUpInvite, (visit, { body }) => offerBehind(visitorOf(visit), body.inviteCode)),
   open(api.signUp, async (visit, { body }) =>
-    handOver(visit, await enrol(visit.runtime, body, visitorOf(visit)), body.refreshCookie),
+    handOver(visit, await enrol(visitorOf(visit), body), body.refreshCookie),
   ),
   open(api.signIn, async (visit, { body }) =>
-    handOver(
-      visit,
-      await enterWithPassword(visit.runtime, body, visitorOf(visit)),
-      body.refreshCookie,
-    ),
+    handOver(visit, await enterWithPassword(visitorOf(visit), body), body.refreshCookie),
+  ),
+  open(api.askForSignInCode, ({ runtime }, { body }) => queueSignInCode(runtime, body.email)),
+  open(api.signInWithCode, async (visit, { body }) =>
+    handOver(visit, await enterWithCode(visitorOf(visit), body), body.refreshCookie),
   ),
   open(api.refreshLogin, async (visit, { body }) =>
     handOver(
@@ -29,12 +34,12 @@ export const routes: Route[] = [
     ),
   ),
   open(api.signOut, async (visit, { body }) => {
-    const loginId = visit.runtime.secrets.claimsOf(bearerOf(visit.request))?.loginId;
-    await endLogin(visit.runtime, {
-      loginId,
+    await endHeldLogin(visit.runtime, {
+      loginId: visit.runtime.secrets.claimsOf(bearerOf(visit.request))?.loginId,
       refreshToken: body.refreshToken ?? tokenInCookie(visit),
     });
     dropCookie(visit);
   }),
-  read(api.getIdentity, ({ member, lab }) => ({ member, lab })),
+  forAccount(api.switchLab, (context, { body }) => moveLogin(context, body.labId)),
+  read(api.getIdentity, ownSeat),
 ];

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { requiredText } from '../inputs';
+import { emailAddress, requiredText } from '../inputs';
+import { instant } from '../outputs';
 import { labView } from './lab';
-import { memberView } from './members';
+import { memberView, personName } from './members';
 
 export const newPassword = z
   .string('Choose a password.')
@@ -21,13 +22,25 @@ export function typedCode(whenMissing: string): z.ZodString {
 
 export const inviteCodeInput = typedCode('Enter your invite code.');
 
+export const newcomerDraft = z.object({
+  displayName: personName,
+  email: emailAddress,
+  password: newPassword,
+});
+
 export const cookieChoice = {
   refreshCookie: z.boolean().optional().meta({
     description: 'Set the refresh token as an HttpOnly cookie and leave it out of the body.',
   }),
 };
 
-export const identityView = z.object({ member: memberView, lab: labView }).meta({ id: 'Identity' });
+export const identityView = z
+  .object({
+    member: memberView,
+    lab: labView,
+    account: z.object({ email: z.string(), deletionRequestedAt: instant.nullable() }),
+  })
+  .meta({ id: 'Identity' });
 
 export const loginView = z
   .object({ accessToken: z.string(), refreshToken: z.string().optional(), ...identityView.shape })

@@ -1,6 +1,16 @@
 import { memberRoles } from '@pontiva/domain/vocabulary';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, withinLab } from '../columns';
 import { clients } from './clients';
 import { labColumn } from './labs';
@@ -12,8 +22,20 @@ export const accounts = pgTable('accounts', {
   id: idColumn(),
   email: text().notNull().unique('accounts_email'),
   passwordHash: text().notNull(),
+  /** Where signing in leads a member of several labs. */
+  lastLabId: uuid(),
   deletionRequestedAt: instantColumn(),
   createdAt: instantColumn().notNull(),
+});
+
+/** A person has one at a time: asking again replaces it. */
+export const signInCodes = pgTable('sign_in_codes', {
+  accountId: uuid()
+    .primaryKey()
+    .references(() => accounts.id, { onDelete: 'cascade' }),
+  codeHash: text().notNull(),
+  triesLeft: integer().notNull(),
+  expiresAt: instantColumn().notNull(),
 });
 
 export const members = pgTable(
@@ -65,6 +87,7 @@ export const invites = pgTable(
     code: text().notNull().unique('invites_code'),
     role: memberRole().notNull(),
     clientId: uuid(),
+    /** Forgotten once the invite is used or revoked. */
     email: text(),
     createdBy: uuid().notNull(),
     expiresAt: instantColumn().notNull(),

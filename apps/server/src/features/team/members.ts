@@ -10,6 +10,7 @@ import { found, refuse } from '../../core/refusal';
 import { idInScope, inScope } from '../../core/scope';
 import { mentions } from '../../core/sql-parts';
 import { roomOf } from '../../realtime/rooms';
+import { forgetNoticesOf } from '../notifications/own-list';
 import { revokeGrantsOf } from './grants';
 import { clientForRole, isOnlyAdmin } from './roles';
 
@@ -74,8 +75,8 @@ export async function changeMember(
   const { role = before.role, active = before.active } = changes;
   const keptClientId = role === 'client' ? before.clientId : null;
   const clientId = await clientForRole(context, role, changes.clientId ?? keptClientId);
-  if (role === before.role && active === before.active && clientId === before.clientId)
-    return before;
+  const sameReach = role === before.role && clientId === before.clientId;
+  if (sameReach && active === before.active) return before;
 
   if (role !== 'admin' || !active) {
     if (await isOnlyAdmin(db, before))
@@ -83,13 +84,15 @@ export async function changeMember(
         'last_admin',
         'A lab needs an admin. Make someone else an admin first.',
       );
-    await revokeGrantsOf(db, [id], now);
+    await revokeGrantsOf(db, id, now);
   }
   await db
     .update(members)
     .set({ role, clientId, active })
     .where(idInScope(members, scope, id));
-  if (!active) await db.delete(logins).where(eq(logins.memberId, id));
+  if (!sameReach) await forgetNoticesOf(db, id);
+  // A deactivated member's logins stay only to tell their devices why, and never work again.
+  if (!before.active) await db.delete(logins).where(eq(logins.memberId, id));
 
   afterCommit(() => runtime.live.disconnect([roomOf.member(id)]));
   announce([roomOf.staff(lab.id)], 'records:changed', { paths: ['/members', '/invites'] });

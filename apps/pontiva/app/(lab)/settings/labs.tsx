@@ -1,0 +1,1 @@
+export { OwnLabsPage as default } from '@/features/account/OwnLabsPage';

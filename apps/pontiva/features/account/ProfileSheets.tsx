@@ -1,0 +1,93 @@
+import * as contract from '@pontiva/contract/operations/account';
+import { editOwnEmail, editOwnName, editOwnPassword } from '@pontiva/queries/account';
+import type { ReactNode } from 'react';
+import { FormText } from '@/components/form/fields';
+import { SheetForm } from '@/components/form/SheetForm';
+import { useApiForm } from '@/components/form/use-api-form';
+import { Notice } from '@/components/ui/Notice';
+import { flashToast } from '@/lib/feedback';
+import { useIdentity } from '@/lib/login/state';
+import { boxFor } from '../auth/boxes';
+
+interface Closable {
+  onClose: () => void;
+}
+
+const othersSignedOut = <Notice tone="quiet" text="Your other devices will be signed out." />;
+
+const closeSaying = (onClose: () => void, text: string) => (): void => {
+  onClose();
+  flashToast({ text });
+};
+
+export function OwnNameSheet({ onClose }: Closable): ReactNode {
+  const { member, lab } = useIdentity();
+  const form = useApiForm({
+    schema: contract.editOwnName.body,
+    defaultValues: { displayName: member.displayName },
+    send: editOwnName,
+    onDone: onClose,
+  });
+  return (
+    <SheetForm form={form} title="Change your name" submitLabel="Save name" onClose={onClose}>
+      <FormText
+        form={form}
+        name="displayName"
+        {...boxFor.name}
+        autoFocus
+        hint={`As people at ${lab.name} see it.`}
+      />
+    </SheetForm>
+  );
+}
+
+export function OwnEmailSheet({ onClose }: Closable): ReactNode {
+  const form = useApiForm({
+    schema: contract.editOwnEmail.body,
+    defaultValues: { email: '', password: '' },
+    send: editOwnEmail,
+    onDone: closeSaying(onClose, 'E-mail changed'),
+  });
+  return (
+    <SheetForm form={form} title="Change your e-mail" submitLabel="Save e-mail" onClose={onClose}>
+      <FormText
+        form={form}
+        name="email"
+        {...boxFor.email}
+        autoFocus
+        label="New e-mail"
+        hint="You will sign in with it, so check the spelling."
+      />
+      <FormText form={form} name="password" {...boxFor.password} />
+      {othersSignedOut}
+    </SheetForm>
+  );
+}
+
+export function OwnPasswordSheet({ onClose }: Closable): ReactNode {
+  const form = useApiForm({
+    schema: contract.editOwnPassword.body,
+    defaultValues: { password: '', newPassword: '' },
+    send: editOwnPassword,
+    onDone: closeSaying(onClose, 'Password changed'),
+  });
+  return (
+    <SheetForm
+      form={form}
+      title="Change your password"
+      submitLabel="Save password"
+      onClose={onClose}
+    >
+      <FormText
+        form={form}
+        name="password"
+        {...boxFor.password}
+        autoFocus
+        label="Current password"
+        hint="If you forgot it, sign out and ask for a sign-in code."
+      />
+      <FormText form={form} name="newPassword" {...boxFor.newPassword} />
+      {othersSignedOut}
+    </SheetForm>
+  );
+}
