@@ -13,6 +13,7 @@ import { signOutOfDevice } from '../offline/sign-out';
 import { EntryPage } from './EntryPage';
 import { InviteCodeStep } from './InviteCodeStep';
 import { JoinAsMember, JoinAsNewcomer } from './JoinForms';
+import { ServerChoice } from './ServerChoice';
 
 const goHome = (): void => router.replace('/');
 

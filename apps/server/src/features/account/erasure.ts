@@ -1,5 +1,5 @@
 import { labs } from '@pontiva/database/schema/labs';
-import { memberNotifications } from '@pontiva/database/schema/notifications';
+import { hearingChoices, memberNotifications } from '@pontiva/database/schema/notifications';
 import { accounts, invites, logins, members } from '@pontiva/database/schema/people';
 import { rememberedReplies } from '@pontiva/database/schema/plumbing';
 import { formerMemberName, regretBeganAt } from '@pontiva/domain/accounts';
@@ -19,7 +19,7 @@ async function vacate(write: AccountWrite, seat: Seat): Promise<void> {
   const [{ db, now, announce }, { member }] = [write, seat];
   await endLogins(write, eq(logins.memberId, member.id));
   await revokeGrantsOf(db, member.id, now);
-  for (const table of [memberNotifications, rememberedReplies])
+  for (const table of [memberNotifications, hearingChoices, rememberedReplies])
     await db.delete(table).where(eq(table.memberId, member.id));
   await eraseTypedName(db, member);
   await eraseFromReplies(write, seat);

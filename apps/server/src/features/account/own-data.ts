@@ -1,7 +1,7 @@
 import type { Db } from '@pontiva/database/connection';
 import { attachments } from '@pontiva/database/schema/attachments';
 import { orderComments } from '@pontiva/database/schema/comments';
-import { memberNotifications } from '@pontiva/database/schema/notifications';
+import { hearingChoices, memberNotifications } from '@pontiva/database/schema/notifications';
 import { orderHistory, orders, stageEvents } from '@pontiva/database/schema/orders';
 import { logins } from '@pontiva/database/schema/people';
 import { and, eq } from 'drizzle-orm';
@@ -45,6 +45,10 @@ const traces: Record<string, Trace> = {
 async function storyOf(db: Db, { member, lab }: Seat): Promise<object> {
   const { displayName, role, active } = member;
   const story: Record<string, unknown> = { lab: lab.name, displayName, role, active };
+  [story.notificationChoices] = await db
+    .select()
+    .from(hearingChoices)
+    .where(eq(hearingChoices.memberId, member.id));
   for (const [name, { table, by, fields }] of Object.entries(traces))
     story[name] = await db
       .select({ orderNumber: orders.number, ...fields })
