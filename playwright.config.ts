@@ -1,5 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from './dev/chromium';
+import { labNetworkHost } from './e2e/support/hosts';
+
+const chromium = chromiumLaunchOptions();
+const labNetwork = [`--host-resolver-rules=MAP ${labNetworkHost} 127.0.0.1`, '--no-proxy-server'];
 
 export default defineConfig({
   testDir: 'e2e',
@@ -10,7 +14,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: chromiumLaunchOptions(),
+    launchOptions: { ...chromium, args: [...chromium.args, ...labNetwork] },
     locale: 'en-GB',
     actionTimeout: 20_000,
     serviceWorkers: 'block',

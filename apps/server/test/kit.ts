@@ -98,6 +98,11 @@ export function withTestKit(server) {
       await sql("delete from attempt_counts where key like 'sign-up:%'");
       return newLabAt(server.url, fields);
     },
+    /** The same person on another device. */
+    async signInAgain({ email, password }, more = {}) {
+      const login = await actorAt(server.url).post('/auth/sign-in', { email, password, ...more });
+      return actorAt(server.url, { ...login, email, password });
+    },
     /** Waits until every job that is due has been tried. */
     async jobsSettled() {
       while (

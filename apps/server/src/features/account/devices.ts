@@ -13,7 +13,8 @@ import { ownAccountId } from '../auth/seats';
 /** Such as "Chrome on Windows". */
 function deviceInWords(userAgent: string): string {
   const parsed = userAgent ? Bowser.parse(userAgent) : undefined;
-  return [parsed?.browser.name, parsed?.os.name].filter(Boolean).join(' on ') || 'Unknown device';
+  const program = userAgent.startsWith('Pontiva/') ? 'Pontiva' : parsed?.browser.name;
+  return [program, parsed?.os.name].filter(Boolean).join(' on ') || 'Unknown device';
 }
 
 export async function devicesPage(

@@ -86,12 +86,12 @@ export async function eraseFromReplies(
   { db, runtime: { secrets } }: AccountWrite,
   { account, member, lab }: Seat,
 ): Promise<void> {
-  const asValue = (text: string | null): string => `:${JSON.stringify(text)}`;
+  const personal = [member.displayName.toLowerCase(), account.email];
+  const anonymous = (_key: string, value: unknown): unknown =>
+    typeof value === 'string' && personal.includes(value.toLowerCase()) ? formerMemberName : value;
   for await (const reply of repliesInLab(db, lab.id)) {
     const body = readable(secrets, reply);
-    const cleaned = body
-      .replaceAll(asValue(member.displayName), asValue(formerMemberName))
-      .replaceAll(asValue(account.email), asValue(null));
+    const cleaned = body && JSON.stringify(JSON.parse(body), anonymous);
     if (cleaned !== body)
       await db
         .update(rememberedReplies)

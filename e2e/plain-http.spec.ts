@@ -1,0 +1,20 @@
+import { expect, test } from './support/fixtures';
+import { button, shown } from './support/gestures';
+import { labNetworkHost } from './support/hosts';
+
+test("sign-in and writes work at a plain-HTTP address on the lab's network @phone", async ({
+  server,
+  lab,
+  openAs,
+}) => {
+  const page = await openAs(lab.admin, `http://${labNetworkHost}:${server.port}/team`);
+  expect(await page.evaluate(() => isSecureContext)).toBe(false);
+  await page.reload();
+
+  await button(page, 'Invite someone').click();
+  await button(page, 'Make a code').click();
+  await button(page, 'Copy code').click();
+  await expect(shown(page, 'Copied')).toBeVisible();
+  const { items } = await lab.admin.get('/invites');
+  await expect(page.getByText(items[0].code, { exact: true })).toBeVisible();
+});
