@@ -33,7 +33,7 @@ interface MeshCanvasProps {
   view: StandardView | null;
   backdrop: string;
   readPiece: (id: string, offset: number) => Promise<ArrayBuffer | string>;
-  onShown: (id: string, faces: number) => void;
+  onShown: (id: string, faces: number, hasColours: boolean) => void;
   onUnreadable: (id: string) => void;
   onMoved: () => void;
   onPhoto: (base64: string) => void;
@@ -76,7 +76,7 @@ function MeshInScene({
         const surface = readSurface(name, bytes);
         scene.add(id, name, surface);
         setAdded(true);
-        app.current.onShown(id, surface.faces);
+        app.current.onShown(id, surface.faces, surface.exact.hasAttribute('color'));
       })
       .catch(() => app.current.onUnreadable(id));
     return () => void (wanted = false);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
 import { corner, gutter } from '@/constants/tokens';
 import { useSaveFile } from '@/lib/files/use-save-file';
 import { counted, sizeInWords } from '@/lib/format';
@@ -13,10 +14,10 @@ type MeshRowOptions = { mesh: OpenMesh } & Pick<OpenMeshes, 'change' | 'fetchAga
 
 const useStyles = themedStyles((palette) => ({
   row: { minHeight: 52, paddingLeft: gutter, paddingRight: 8, paddingVertical: 4 },
+  key: { width: 24 },
   swatch: {
     width: 16,
     height: 16,
-    marginRight: 8,
     borderRadius: corner.pill,
     borderWidth: 1,
     borderColor: palette.firmLine,
@@ -82,12 +83,21 @@ function MeshActions({ mesh, change, fetchAgain }: MeshRowOptions): ReactNode {
   );
 }
 
+function MeshColour({ mesh: { progress, colour } }: { mesh: OpenMesh }): ReactNode {
+  const styles = useStyles();
+  if (progress.step === 'shown' && progress.hasColours)
+    return <Icon name="color-palette-outline" size={18} paint="softInk" />;
+  return <View style={[styles.swatch, { backgroundColor: colour }]} />;
+}
+
 export function MeshRow(options: MeshRowOptions): ReactNode {
   const [styles, { mesh }] = [useStyles(), options];
   const failed = mesh.progress.step === 'unfetched' || mesh.progress.step === 'unreadable';
   return (
     <Row gap={4} style={styles.row}>
-      <View style={[styles.swatch, !failed && { backgroundColor: mesh.colour }]} />
+      <View style={styles.key}>
+        {failed ? <Icon name="alert-circle" size={18} paint="alarm" /> : <MeshColour mesh={mesh} />}
+      </View>
       <Column gap={0} grow>
         <AppText variant="medium" numberOfLines={1} ellipsizeMode="middle">
           {mesh.name}

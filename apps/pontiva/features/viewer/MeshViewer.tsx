@@ -7,6 +7,7 @@ import MeshCanvas, { type CanvasHandle } from './MeshCanvas';
 import type { StandardView } from './standard-views';
 import { photoFrom } from './transfer';
 import { useMeshes } from './use-meshes';
+import { ViewCommentSheet } from './ViewCommentSheet';
 import { ViewerFrame } from './ViewerFrame';
 import { ViewerPanel } from './ViewerPanel';
 
@@ -29,7 +30,7 @@ export default function MeshViewer({ files, orderId, onClose }: MeshViewerOption
   const canvas = useRef<CanvasHandle>(null);
   const [view, setView] = useState<StandardView | null>('Front');
   const [hasGraphics, setHasGraphics] = useState(true);
-  const [, setPhoto] = useState<LocalFile>();
+  const [photo, setPhoto] = useState<LocalFile>();
   const takePhoto = (): void => canvas.current?.takePhoto();
 
   return (
@@ -53,13 +54,18 @@ export default function MeshViewer({ files, orderId, onClose }: MeshViewerOption
         view={view}
         backdrop={usePalette().backdrop}
         readPiece={open.readPiece}
-        onShown={(id, faces) => open.change(id, { progress: { step: 'shown', faces } })}
+        onShown={(id, faces, hasColours) =>
+          open.change(id, { progress: { step: 'shown', faces, hasColours } })
+        }
         onUnreadable={(id) => open.change(id, { progress: { step: 'unreadable' } })}
         onMoved={() => setView(null)}
         onPhoto={(base64) => setPhoto(photoFrom(base64, '3D view.jpg'))}
         onNoGraphics={() => setHasGraphics(false)}
       />
       <CanvasNews meshes={open.meshes} hasGraphics={hasGraphics} />
+      {orderId && photo && (
+        <ViewCommentSheet orderId={orderId} photo={photo} onClose={() => setPhoto(undefined)} />
+      )}
     </ViewerFrame>
   );
 }

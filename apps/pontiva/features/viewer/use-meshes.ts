@@ -10,7 +10,7 @@ export type MeshProgress =
   | { step: 'unfetched'; why: string }
   | { step: 'reading' }
   | { step: 'unreadable' }
-  | { step: 'shown'; faces: number };
+  | { step: 'shown'; faces: number; hasColours: boolean };
 
 export interface OpenMesh extends CanvasMesh {
   progress: MeshProgress;

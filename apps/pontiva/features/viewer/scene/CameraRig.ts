@@ -18,10 +18,9 @@ export class CameraRig {
   readonly controls: OrbitControls;
 
   constructor(canvas: HTMLCanvasElement) {
-    const [main, fill] = [new DirectionalLight('white', 2.1), new DirectionalLight('white', 0.5)];
-    main.position.set(-0.5, 0.7, 1);
-    fill.position.set(1, -0.4, 0.6);
-    this.camera.add(main, main.target, fill, fill.target, new AmbientLight('white', 0.45));
+    const lamp = new DirectionalLight('white', 2.7);
+    lamp.position.set(-0.3, 0.35, 1);
+    this.camera.add(lamp, lamp.target, new AmbientLight('white', 0.45));
 
     this.controls = new OrbitControls(this.camera, canvas);
     this.controls.zoomToCursor = true;

@@ -39,6 +39,7 @@ export class MeshScene {
   private readonly sizeWatch = new ResizeObserver(() => this.fitCanvas());
   /** Null once the person has moved the camera, which a mesh that arrives later then leaves alone. */
   private view: StandardView | null = 'Front';
+  private held = false;
   private nextFrame = 0;
   private restTimer = 0;
 
@@ -54,6 +55,11 @@ export class MeshScene {
     this.rig.controls.addEventListener('start', () => {
       if (this.view) onMoved();
       this.view = null;
+      this.held = true;
+    });
+    this.rig.controls.addEventListener('end', () => {
+      this.held = false;
+      this.drawAtRest();
     });
     canvas.addEventListener('webglcontextrestored', () => this.drawSoon());
     this.sizeWatch.observe(canvas);
@@ -125,8 +131,12 @@ export class MeshScene {
 
   private drawInMotion(): void {
     this.drawSoon('light');
+    this.drawAtRest();
+  }
+
+  private drawAtRest(): void {
     clearTimeout(this.restTimer);
-    this.restTimer = window.setTimeout(() => this.drawSoon(), restsAfterMs);
+    if (!this.held) this.restTimer = window.setTimeout(() => this.drawSoon(), restsAfterMs);
   }
 
   private drawSoon(detail: 'exact' | 'light' = 'exact'): void {

@@ -22,8 +22,8 @@ export interface Surface {
 // Under a micrometre across an arch, and the most whose cube a number still counts exactly.
 const finestGrid = 200_000;
 const longestPlyHeader = 8192;
-const lightGrid = 160;
-const mostFacesInMotion = 250_000;
+const lightGrid = 100;
+const mostFacesInMotion = 120_000;
 
 function objGeometry(bytes: ArrayBuffer): BufferGeometry {
   const parts = new OBJLoader()
@@ -60,10 +60,7 @@ function pointsOnGrid(
   source: BufferGeometry,
   cells: number,
 ): { points: BufferGeometry; replacing: Uint32Array } {
-  const { position, color } = {
-    color: source.attributes.color,
-    position: source.getAttribute('position'),
-  };
+  const [position, color] = [source.getAttribute('position'), source.attributes.color];
   const bounds = boundsOf(source);
   const cellsPerUnit = (cells - 1) / Math.max(...bounds.getSize(new Vector3()));
   const [positions, colours]: [number[], number[]] = [[], []];
