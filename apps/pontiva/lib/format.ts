@@ -86,6 +86,11 @@ export function useFormats(): Formats {
   return formats;
 }
 
+/** "14 Jan · Transfer", without the parts that are missing */
+export function dotted(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 /** "1 order", "2 orders" */
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString()} ${count === 1 ? one : many}`;

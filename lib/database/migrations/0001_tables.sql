@@ -546,7 +546,8 @@ CREATE INDEX "order_comments_by_order" ON "order_comments" USING btree ("order_i
 CREATE INDEX "entry_edits_by_entry" ON "entry_edits" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "finance_entries_unpaid" ON "finance_entries" USING btree ("lab_id","kind","due_date","id") WHERE "finance_entries"."status" in ('open', 'partial');--> statement-breakpoint
 CREATE INDEX "finance_entries_unpaid_by_client" ON "finance_entries" USING btree ("client_id","due_date") WHERE "finance_entries"."status" in ('open', 'partial');--> statement-breakpoint
-CREATE INDEX "finance_entries_by_issue" ON "finance_entries" USING btree ("lab_id","kind","issue_date","id");--> statement-breakpoint
+CREATE INDEX "finance_entries_by_issue" ON "finance_entries" USING btree ("lab_id","issue_date","id");--> statement-breakpoint
+CREATE INDEX "finance_entries_by_amount" ON "finance_entries" USING btree ("lab_id","kind","amount","id");--> statement-breakpoint
 CREATE INDEX "finance_entries_by_due" ON "finance_entries" USING btree ("lab_id","kind","due_date","id");--> statement-breakpoint
 CREATE INDEX "finance_entries_by_last_paid" ON "finance_entries" USING btree ("lab_id","last_paid_on","issue_date");--> statement-breakpoint
 CREATE INDEX "finance_entries_by_client" ON "finance_entries" USING btree ("client_id","issue_date");--> statement-breakpoint

@@ -33,6 +33,7 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 3,
     borderColor: palette.well,
   },
+  narrowSegment: { paddingHorizontal: 4 },
   chosen: { backgroundColor: palette.card },
 }));
 
@@ -43,9 +44,9 @@ export function Segments<Value extends string>({
   value,
   onChange,
 }: SegmentsOptions<Value>): ReactNode {
-  const styles = useStyles();
+  const [styles, wide] = [useStyles(), useIsWide()];
   return (
-    <View role="group" aria-label={label} style={[styles.track, useIsWide() && styles.hugging]}>
+    <View role="group" aria-label={label} style={[styles.track, wide && styles.hugging]}>
       {choices.map((choice) => {
         const chosen = choice.value === value;
         return (
@@ -53,7 +54,7 @@ export function Segments<Value extends string>({
             key={choice.value}
             aria-pressed={chosen}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, !wide && styles.narrowSegment, chosen && styles.chosen]}
           >
             <AppText
               variant={chosen ? 'strong' : 'medium'}

@@ -9,6 +9,7 @@ import { Segments } from '@/components/ui/Segments';
 import { useIsOnline } from '@/lib/connection';
 import { useUrlValues } from '@/lib/navigation';
 import { useIsWide } from '@/lib/theme';
+import { WithinGutters } from './WithinGutters';
 import { BalancesTab } from './lists/BalancesTab';
 import { EntriesTab } from './lists/EntriesTab';
 import { entryUrlNames } from './lists/use-entry-list';
@@ -74,7 +75,7 @@ export function BooksPage(): ReactNode {
     />
   );
   const tabs = (
-    <>
+    <WithinGutters>
       {wide ? (
         <Row wrap justify="space-between">
           {segments}
@@ -88,7 +89,7 @@ export function BooksPage(): ReactNode {
         segments
       )}
       <OfflineNote />
-    </>
+    </WithinGutters>
   );
 
   return (
@@ -103,11 +104,8 @@ export function BooksPage(): ReactNode {
         </>
       }
     >
-      {tab === 'balances' ? (
-        <BalancesTab tabs={tabs} />
-      ) : (
-        <EntriesTab key={kind} kind={kind} tabs={tabs} />
-      )}
+      {tabs}
+      {tab === 'balances' ? <BalancesTab /> : <EntriesTab key={kind} kind={kind} />}
       {sheet === 'entry' && <EntrySheet kind={kind} onClose={close} />}
       {sheet === 'receipt' && <ReceiptSheet clientId={url.clientId} onClose={close} />}
       {sheet === 'monthly' && <MonthlySheet onClose={close} />}

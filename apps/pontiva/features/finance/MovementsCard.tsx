@@ -3,20 +3,21 @@ import { isAboveZero } from '@pontiva/domain/money';
 import type { Movement } from '@pontiva/queries/models';
 import { useListMovementsInfinite } from '@pontiva/queries/payments';
 import { useState, type ReactNode } from 'react';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, Heading } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Flex';
+import { Column, Row } from '@/components/ui/Flex';
 import { Placeholder, Unloaded } from '@/components/ui/Placeholder';
 import { itemsOf } from '@/components/ui/RecordList';
 import { ItemRow } from '@/components/ui/Rows';
+import { gutter } from '@/constants/tokens';
 import { StatementButton } from '@/features/statements/StatementButton';
 import { paged } from '@/lib/cache/paging';
-import { useFormats } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 import { Amount } from './Amount';
 import { SettlementSheet } from './sheets/SettlementSheet';
 import { useOpenEntry } from './use-open-entry';
-import { dotted, entryTitle, howItWasPaid } from './words';
+import { entryTitle, howItWasPaid } from './words';
 
 const linesAtOnce = 12;
 
@@ -56,7 +57,11 @@ export function MovementsCard({ clientId }: { clientId: string }): ReactNode {
   const query = useListMovementsInfinite(clientId, { limit: linesAtOnce }, paged);
   const movements = itemsOf(query.data);
   return (
-    <Card flush title="Ledger" action={<StatementButton clientId={clientId} />}>
+    <Card flush>
+      <Row style={{ paddingHorizontal: gutter, paddingVertical: 12 }}>
+        <Heading grow>Ledger</Heading>
+        <StatementButton clientId={clientId} />
+      </Row>
       {!query.data && <Unloaded query={query} />}
       {query.data && movements.length === 0 && (
         <Placeholder

@@ -1,8 +1,6 @@
 import { settlementNames, wayToPayNames } from '@pontiva/domain/ledger';
 import type { EntrySummary, SettlementSummary } from '@pontiva/queries/models';
-
-export const dotted = (...parts: (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(' · ');
+import { dotted } from '@/lib/format';
 
 export function entryTitle({ number }: Pick<EntrySummary, 'number'>): string {
   return number === null ? 'Payable' : `Invoice #${number}`;

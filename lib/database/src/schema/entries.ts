@@ -92,7 +92,8 @@ export const financeEntries = pgTable(
     index('finance_entries_unpaid_by_client')
       .on(entry.clientId, entry.dueDate)
       .where(sql`${entry.status} in ('open', 'partial')`),
-    index('finance_entries_by_issue').on(entry.labId, entry.kind, entry.issueDate, entry.id),
+    index('finance_entries_by_issue').on(entry.labId, entry.issueDate, entry.id),
+    index('finance_entries_by_amount').on(entry.labId, entry.kind, entry.amount, entry.id),
     index('finance_entries_by_due').on(entry.labId, entry.kind, entry.dueDate, entry.id),
     index('finance_entries_by_last_paid').on(entry.labId, entry.lastPaidOn, entry.issueDate),
     index('finance_entries_by_client').on(entry.clientId, entry.issueDate),

@@ -4,10 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ItemRow } from '@/components/ui/Rows';
-import { useFormats } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 import { Amount } from '../Amount';
 import { SettlementSheet } from '../sheets/SettlementSheet';
-import { dotted, howItWasPaid, settlementTitle } from '../words';
+import { howItWasPaid, settlementTitle } from '../words';
 
 export function EntrySettlements({ entry: { payments } }: { entry: Entry }): ReactNode {
   const { day, money } = useFormats();

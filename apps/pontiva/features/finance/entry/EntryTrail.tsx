@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
-import { useFormats, type Formats } from '@/lib/format';
-import { dotted } from '../words';
+import { dotted, useFormats, type Formats } from '@/lib/format';
 
 function changeInWords(
   { field, from, to }: EntryHappeningChangesItem,

@@ -32,7 +32,7 @@ const noClients: PlaceholderOptions = {
 
 const openClient = ({ clientId }: ClientBalance): void => router.push(`/clients/${clientId}`);
 
-export function BalancesTab({ tabs }: { tabs: ReactNode }): ReactNode {
+export function BalancesTab(): ReactNode {
   const [url, setUrl] = useUrlValues<'q' | 'show' | 'sort'>();
   const filters = { q: url.q, show: balanceFilters.shape.show.safeParse(url.show).data ?? 'all' };
   const sort = balanceSort.safeParse(url.sort).data ?? '-balance';
@@ -54,7 +54,6 @@ export function BalancesTab({ tabs }: { tabs: ReactNode }): ReactNode {
         empty={filters.q || filters.show !== 'all' ? nothingMatches : noClients}
         header={
           <>
-            {tabs}
             <Card>
               <Sums sums={sumsOfAccount(totals)} />
             </Card>

@@ -5,12 +5,11 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
-import { useFormats } from '@/lib/format';
 import { useIsWide } from '@/lib/theme';
+import { dotted } from '@/lib/format';
 import { Sums, type Sum } from '../Sums';
 import { useOpenEntry } from '../use-open-entry';
-import { dotted } from '../words';
-import { EntryCard, entryColumnsOf } from './entry-rows';
+import { EntryCard, useEntryColumns } from './entry-rows';
 import { EntryChips } from './EntryChips';
 import { ListTools, nothingMatches } from './ListTools';
 import { useEntryList } from './use-entry-list';
@@ -28,8 +27,8 @@ const nothingUnpaid: Record<EntryKind, PlaceholderOptions> = {
   },
 };
 
-export function EntriesTab({ kind, tabs }: { kind: EntryKind; tabs: ReactNode }): ReactNode {
-  const [formats, wide, openEntry] = [useFormats(), useIsWide(), useOpenEntry()];
+export function EntriesTab({ kind }: { kind: EntryKind }): ReactNode {
+  const [columns, wide, openEntry] = [useEntryColumns(kind), useIsWide(), useOpenEntry()];
   const { filters, status, narrowed, sorting, query } = useEntryList(kind);
   const totals = useTotalEntries(filters, { query: { placeholderData: keepPreviousData } }).data;
   const receivable = kind === 'receivable';
@@ -45,24 +44,7 @@ export function EntriesTab({ kind, tabs }: { kind: EntryKind; tabs: ReactNode })
       keyOf={(entry) => entry.id}
       onOpen={openEntry}
       sorting={sorting}
-      columns={
-        receivable
-          ? entryColumnsOf(formats, [
-              'number',
-              'who',
-              'what',
-              'issued',
-              'due',
-              'status',
-              'amount',
-              'left',
-            ])
-          : entryColumnsOf(
-              formats,
-              ['who', 'what', 'category', 'due', 'status', 'amount', 'left'],
-              'Pay to',
-            )
-      }
+      columns={columns}
       card={(entry) => (
         <EntryCard
           entry={entry}
@@ -72,7 +54,6 @@ export function EntriesTab({ kind, tabs }: { kind: EntryKind; tabs: ReactNode })
       empty={narrowed || status !== 'unpaid' ? nothingMatches : nothingUnpaid[kind]}
       header={
         <>
-          {tabs}
           <Card>
             <Sums sums={sums} />
           </Card>

@@ -6,6 +6,7 @@ import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { useFormats } from '@/lib/format';
 import { useUrlValues } from '@/lib/navigation';
+import { useIsWide } from '@/lib/theme';
 import { ClientChip } from './ClientChip';
 import { OneOfChips } from './ListTools';
 import { MonthsChip } from './MonthsChip';
@@ -15,6 +16,57 @@ export function EntryChips({ kind, status }: { kind: EntryKind; status: string }
   const [url, setUrl] = useUrlValues<EntryUrlName>();
   const { day } = useFormats();
   const categories = useSuggestForEntry({ kind }).data?.categories ?? [];
+  const chips = [
+    {
+      chip: (
+        <OneOfChips
+          key="status"
+          choices={entryStatusChoices}
+          value={status}
+          onChange={(chosen) => setUrl({ status: chosen })}
+        />
+      ),
+    },
+    { set: url.clientId, chip: kind === 'receivable' && <ClientChip key="client" /> },
+    {
+      set: url.dueFrom ?? url.dueTo,
+      chip: (
+        <MonthsChip
+          key="due"
+          label="Due"
+          from={url.dueFrom}
+          to={url.dueTo}
+          onChange={({ from, to }) => setUrl({ dueFrom: from, dueTo: to })}
+        />
+      ),
+    },
+    {
+      set: url.issuedFrom ?? url.issuedTo,
+      chip: (
+        <MonthsChip
+          key="issued"
+          label="Issued"
+          from={url.issuedFrom}
+          to={url.issuedTo}
+          onChange={({ from, to }) => setUrl({ issuedFrom: from, issuedTo: to })}
+        />
+      ),
+    },
+    {
+      set: url.category,
+      chip: (
+        <ChoiceChip
+          key="category"
+          label="Category"
+          choices={categories.map((category) => ({ value: category, label: category }))}
+          value={url.category}
+          onChange={(category) => setUrl({ category })}
+        />
+      ),
+    },
+  ];
+  // On a phone the strip runs off the screen, so the filters in force come first.
+  if (!useIsWide()) chips.sort((first, second) => Number(!first.set) - Number(!second.set));
   return (
     <ChipStrip>
       {url.owedOn && calendarDay.safeParse(url.owedOn).success ? (
@@ -33,30 +85,7 @@ export function EntryChips({ kind, status }: { kind: EntryKind; status: string }
           onPress={() => setUrl({ orderId: undefined })}
         />
       ) : null}
-      <OneOfChips
-        choices={entryStatusChoices}
-        value={status}
-        onChange={(chosen) => setUrl({ status: chosen })}
-      />
-      {kind === 'receivable' && <ClientChip />}
-      <MonthsChip
-        label="Due"
-        from={url.dueFrom}
-        to={url.dueTo}
-        onChange={({ from, to }) => setUrl({ dueFrom: from, dueTo: to })}
-      />
-      <MonthsChip
-        label="Issued"
-        from={url.issuedFrom}
-        to={url.issuedTo}
-        onChange={({ from, to }) => setUrl({ issuedFrom: from, issuedTo: to })}
-      />
-      <ChoiceChip
-        label="Category"
-        choices={categories.map((category) => ({ value: category, label: category }))}
-        value={url.category}
-        onChange={(category) => setUrl({ category })}
-      />
+      {chips.map(({ chip }) => chip)}
     </ChipStrip>
   );
 }

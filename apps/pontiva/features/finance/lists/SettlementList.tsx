@@ -8,11 +8,11 @@ import { RecordList } from '@/components/ui/RecordList';
 import { ItemRow } from '@/components/ui/Rows';
 import type { TableColumn } from '@/components/ui/Table';
 import { paged } from '@/lib/cache/paging';
-import { useFormats } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { Amount } from '../Amount';
 import { SettlementSheet } from '../sheets/SettlementSheet';
-import { dotted, howItWasPaid, settlementTitle } from '../words';
+import { howItWasPaid, settlementTitle } from '../words';
 
 interface SettlementListOptions {
   filters: ListSettlementsParams;

@@ -2,6 +2,7 @@ import { daysFromTo } from '@pontiva/domain/calendar';
 import { isAboveZero } from '@pontiva/domain/money';
 import type { EntrySummary } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -18,14 +19,21 @@ export function LateBadge({ dueDate }: { dueDate: string }): ReactNode {
   return <Badge tone="alarm" icon="alert-circle" label={`${counted(days, 'day')} late`} />;
 }
 
-type ColumnName =
-  'number' | 'who' | 'what' | 'category' | 'issued' | 'due' | 'status' | 'amount' | 'left';
+const columnsFor = {
+  receivable: ['number', 'who', 'what', 'issued', 'due', 'status', 'amount', 'left'],
+  payable: ['who', 'what', 'category', 'due', 'status', 'amount', 'left'],
+  own: ['number', 'what', 'issued', 'due', 'status', 'amount', 'left'],
+} as const;
 
-export function entryColumnsOf(
-  { day }: Formats,
-  names: ColumnName[],
-  whoTitle = 'Client',
-): TableColumn<EntrySummary>[] {
+type TableKind = keyof typeof columnsFor;
+type ColumnName = (typeof columnsFor)[TableKind][number];
+
+const roomyFrom = 1280;
+const needRoom: ColumnName[] = ['issued', 'category', 'status'];
+
+export function useEntryColumns(kind: TableKind): TableColumn<EntrySummary>[] {
+  const { day } = useFormats();
+  const roomy = useWindowDimensions().width >= roomyFrom;
   const columns: Record<ColumnName, TableColumn<EntrySummary>> = {
     number: {
       title: 'Invoice',
@@ -33,7 +41,7 @@ export function entryColumnsOf(
       cell: (entry) => <AppText variant="strong">#{entry.number}</AppText>,
     },
     who: {
-      title: whoTitle,
+      title: kind === 'payable' ? 'Pay to' : 'Client',
       share: 3,
       cell: (entry) => (
         <AppText variant="medium" numberOfLines={1}>
@@ -53,7 +61,7 @@ export function entryColumnsOf(
     category: { title: 'Category', share: 2, cell: (entry) => entry.category },
     issued: {
       title: 'Issued',
-      share: 1.5,
+      width: 92,
       sortBy: 'issueDate',
       cell: (entry) => day(entry.issueDate),
     },
@@ -84,7 +92,9 @@ export function entryColumnsOf(
       cell: (entry) => <Amount value={entry.left} />,
     },
   };
-  return names.map((name) => columns[name]);
+  return columnsFor[kind]
+    .filter((name) => roomy || !needRoom.includes(name))
+    .map((name) => columns[name]);
 }
 
 export function EntryCard({ entry, title }: { entry: EntrySummary; title: string }): ReactNode {

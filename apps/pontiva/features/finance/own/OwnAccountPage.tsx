@@ -1,15 +1,16 @@
 import { useReadBalance } from '@pontiva/queries/payments';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { Page } from '@/components/page/Page';
 import { Card } from '@/components/ui/Card';
 import { ChipStrip } from '@/components/ui/Chip';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
 import { Segments } from '@/components/ui/Segments';
-import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { useUrlValues } from '@/lib/navigation';
-import { EntryCard, entryColumnsOf } from '../lists/entry-rows';
+import { WithinGutters } from '../WithinGutters';
+import { EntryCard, useEntryColumns } from '../lists/entry-rows';
 import { ListTools, nothingMatches, OneOfChips } from '../lists/ListTools';
 import { SettlementList } from '../lists/SettlementList';
 import { entryStatusChoices, useEntryList } from '../lists/use-entry-list';
@@ -38,7 +39,11 @@ const noPayments: PlaceholderOptions = {
 };
 
 function OwnInvoices({ head }: { head: ReactNode }): ReactNode {
-  const [formats, openEntry, [, setUrl]] = [useFormats(), useOpenEntry(), useUrlValues<'status'>()];
+  const [columns, openEntry, [, setUrl]] = [
+    useEntryColumns('own'),
+    useOpenEntry(),
+    useUrlValues<'status'>(),
+  ];
   const { filters, status, narrowed, sorting, query } = useEntryList('receivable');
   return (
     <RecordList
@@ -46,15 +51,7 @@ function OwnInvoices({ head }: { head: ReactNode }): ReactNode {
       keyOf={(entry) => entry.id}
       onOpen={openEntry}
       sorting={sorting}
-      columns={entryColumnsOf(formats, [
-        'number',
-        'what',
-        'issued',
-        'due',
-        'status',
-        'amount',
-        'left',
-      ])}
+      columns={columns}
       card={(entry) => <EntryCard entry={entry} title={entryTitle(entry)} />}
       empty={narrowed || status !== 'unpaid' ? nothingMatches : nothingToPay}
       header={
@@ -85,30 +82,32 @@ export function OwnAccountPage(): ReactNode {
   const tab = tabChoices.find(({ value }) => value === url.tab)?.value ?? 'invoices';
   const account = useReadBalance(clientId).data;
   const head = (
-    <>
-      <Segments
-        label="Your account"
-        choices={tabChoices}
-        value={tab}
-        onChange={(chosen) => setUrl({ tab: chosen })}
-      />
-      <Card>
-        <Sums sums={sumsOfAccount(account)} />
-      </Card>
-    </>
+    <Card>
+      <Sums sums={sumsOfAccount(account)} />
+    </Card>
   );
   return (
-    <Page title="Invoices" subtitle={`Your account at ${lab.name}`} scrolls={tab === 'statements'}>
+    <Page title="Invoices" subtitle={`Your account at ${lab.name}`} scrolls={false}>
+      <WithinGutters>
+        <Segments
+          label="Your account"
+          choices={tabChoices}
+          value={tab}
+          onChange={(chosen) => setUrl({ tab: chosen })}
+        />
+      </WithinGutters>
       {tab === 'invoices' && <OwnInvoices head={head} />}
       {tab === 'payments' && (
         <SettlementList filters={{ clientId }} header={head} empty={noPayments} />
       )}
       {tab === 'statements' && (
-        <>
-          {head}
-          <HowToPay />
-          <MovementsCard clientId={clientId} />
-        </>
+        <ScrollView>
+          <WithinGutters>
+            {head}
+            <HowToPay />
+            <MovementsCard clientId={clientId} />
+          </WithinGutters>
+        </ScrollView>
       )}
     </Page>
   );

@@ -19,7 +19,11 @@ import { useFormats } from '@/lib/format';
 import { useOpenEntry } from '../use-open-entry';
 import { entryTitle } from '../words';
 
-const entryForm = entryDraft.extend({ laterMonthsToo: entryChanges.shape.laterMonthsToo });
+const entryForm = entryDraft.extend({
+  // The form fills it in for a client too.
+  counterparty: entryDraft.shape.counterparty.unwrap().min(1, 'Choose a name, or type a new one.'),
+  laterMonthsToo: entryChanges.shape.laterMonthsToo,
+});
 
 interface CounterpartyOptions {
   form: ApiForm<z.input<typeof entryForm>, z.output<typeof entryForm>>;

@@ -4,8 +4,8 @@ import { Card } from '@/components/ui/Card';
 import { Loaded, Placeholder } from '@/components/ui/Placeholder';
 import { Sheet } from '@/components/ui/Sheet';
 import { useEveryPage } from '@/lib/cache/paging';
+import { dotted } from '@/lib/format';
 import { MonthlyRow } from '../MonthlyRow';
-import { dotted } from '../words';
 
 export function MonthlySheet({ onClose }: { onClose: () => void }): ReactNode {
   const query = useEveryPage(['/finance/monthly-payables'], (paging) =>

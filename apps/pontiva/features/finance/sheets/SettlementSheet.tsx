@@ -10,12 +10,12 @@ import { Loaded } from '@/components/ui/Placeholder';
 import { Fact, ItemRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { useIsOnline } from '@/lib/connection';
-import { useFormats } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { Amount } from '../Amount';
 import { OfflineNote } from '../OfflineNote';
 import { useOpenEntry } from '../use-open-entry';
-import { dotted, entryTitle, howItWasPaid, settlementTitle } from '../words';
+import { entryTitle, howItWasPaid, settlementTitle } from '../words';
 import { CashSheet } from './CashSheet';
 import { ReversalSheet } from './ReversalSheet';
 

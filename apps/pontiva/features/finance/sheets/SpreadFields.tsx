@@ -13,9 +13,9 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { ItemRow } from '@/components/ui/Rows';
-import { useFormats } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 import { Amount } from '../Amount';
-import { dotted, entryTitle } from '../words';
+import { entryTitle } from '../words';
 
 export type ReceiptForm = ApiForm<z.input<typeof receiptDraft>, z.output<typeof receiptDraft>>;
 

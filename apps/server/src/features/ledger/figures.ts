@@ -157,7 +157,10 @@ export const movementRows = ({ db, scope }: Reader) => {
       reference: sql<string | null>`${settlements.reference}`.as('movement_reference'),
     })
     .from(settlements)
-    .leftJoin(entries, eq(entries.id, settlements.entryId))
+    .leftJoin(
+      entries,
+      and(eq(entries.id, settlements.entryId), eq(entries.clientId, settlements.clientId)),
+    )
     .where(and(inScope(settlements, scope), eq(settlements.side, 'receivable'), stands));
   return invoiced.unionAll(settled).as('movements');
 };

@@ -5,12 +5,23 @@ import { clients } from '@pontiva/database/schema/clients';
 import { financeEntries } from '@pontiva/database/schema/entries';
 import { allocations, settlements } from '@pontiva/database/schema/settlements';
 import { noMoney } from '@pontiva/domain/money';
-import { and, eq, getTableColumns, isNotNull, isNull, not, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  ilike,
+  isNotNull,
+  isNull,
+  not,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { keyset, type Page } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { inScope } from '../../core/scope';
-import { mentions } from '../../core/sql-parts';
+import { containingPattern, mentions } from '../../core/sql-parts';
 import { moneySum } from './balance-sql';
 import { ofClientCalled, withinDays } from './entry-filters';
 import { comesIn, isCash, isReduction } from './figures';
@@ -60,7 +71,7 @@ function matching(
     or(
       ofClientCalled(context, settlements.clientId, words),
       and(isNull(settlements.clientId), mentions(settlements.counterparty, words)),
-      mentions(settlements.reference, words),
+      ilike(settlements.reference, containingPattern(words)),
     );
   return and(
     shownBy[show],
