@@ -1,12 +1,19 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { textStyles, touchTarget } from '@/constants/tokens';
+import { useFormats } from '@/lib/format';
 import { usePalette } from '@/lib/theme';
+import { AppText } from './AppText';
 import type { DayPickerOptions } from './DayPicker';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
+import { Icon } from './Icon';
+
+const resting = StyleSheet.create({
+  cover: { ...StyleSheet.absoluteFill, minHeight: 0, borderWidth: 0, pointerEvents: 'none' },
+});
 
 export function DayPicker({ value, onChange, earliest, ...field }: DayPickerOptions): ReactNode {
-  const [styles, palette] = [useFieldStyles(), usePalette()];
+  const [styles, palette, { weekday }] = [useFieldStyles(), usePalette(), useFormats()];
   // While a date is half typed the input reports none, and must not be overwritten.
   const [typed, setTyped] = useState<string>();
   const { fontFamily, fontSize } = textStyles.body;
@@ -47,6 +54,15 @@ export function DayPicker({ value, onChange, earliest, ...field }: DayPickerOpti
             fontSize,
           }}
         />
+        {typed === undefined && value && !field.disabled ? (
+          // At rest it names the weekday, which a browser's own field leaves out.
+          <View aria-hidden style={[styles.box, resting.cover]}>
+            <AppText grow numberOfLines={1}>
+              {weekday(value)}
+            </AppText>
+            <Icon name="calendar-outline" size={18} paint="softInk" />
+          </View>
+        ) : null}
       </View>
     </FieldFrame>
   );

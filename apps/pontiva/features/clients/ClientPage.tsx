@@ -9,8 +9,9 @@ import { Loaded } from '@/components/ui/Placeholder';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { useIdentity } from '@/lib/login/state';
 import { useIsWide } from '@/lib/theme';
+import { ClientLedger } from '../finance/ClientLedger';
 import { ClientOpenWork } from '../orders/ClientOpenWork';
-import { AccountStanding } from './AccountStanding';
+import { ClientUsers } from '../team/ClientUsers';
 import { ClientActions } from './ClientActions';
 import { ClinicDetails } from './ClinicDetails';
 import { OwnPrices } from './OwnPrices';
@@ -47,6 +48,8 @@ export function ClientPage(): ReactNode {
 }
 
 function ClientCards({ client, isAdmin }: { client: Client; isAdmin: boolean }): ReactNode {
+  const details = <ClinicDetails client={client} />;
+  const work = <ClientOpenWork clientId={client.id} />;
   return (
     <>
       {client.archived && (
@@ -55,16 +58,22 @@ function ClientCards({ client, isAdmin }: { client: Client; isAdmin: boolean }):
           text="This client is archived. Its records stay, and it can have no new orders."
         />
       )}
-      <TwoColumns>
-        <>
-          {isAdmin && <AccountStanding client={client} />}
-          <ClinicDetails client={client} />
-          {isAdmin && <OwnPrices client={client} />}
-        </>
-        <>
-          <ClientOpenWork clientId={client.id} />
-        </>
-      </TwoColumns>
+      {isAdmin ? (
+        <TwoColumns>
+          <>
+            {details}
+            {work}
+            <OwnPrices client={client} />
+            <ClientUsers client={client} />
+          </>
+          <ClientLedger client={client} />
+        </TwoColumns>
+      ) : (
+        <TwoColumns>
+          {details}
+          {work}
+        </TwoColumns>
+      )}
     </>
   );
 }

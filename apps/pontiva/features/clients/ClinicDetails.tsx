@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Rule } from '@/components/ui/Flex';
 import { Fact } from '@/components/ui/Rows';
 import { flashToast } from '@/lib/feedback';
+import { counted } from '@/lib/format';
 
 function reach(address: string): void {
   Linking.openURL(address).catch(() =>
@@ -15,7 +16,7 @@ function reach(address: string): void {
 }
 
 export function ClinicDetails({ client }: { client: Client }): ReactNode {
-  const { contactName, phone, email, address, taxId, preferences } = client;
+  const { contactName, phone, email, address, taxId, termsDays, preferences } = client;
   const ways = (
     <>
       {phone !== null && (
@@ -45,6 +46,7 @@ export function ClinicDetails({ client }: { client: Client }): ReactNode {
       <Fact label="E-mail" value={email} />
       <Fact label="Address" value={address} />
       <Fact label="Tax ID" value={taxId} />
+      {termsDays !== undefined && <Fact label="Payment terms" value={counted(termsDays, 'day')} />}
       <Rule />
       <Column gap={4}>
         <AppText paint="softInk">Standing preferences</AppText>

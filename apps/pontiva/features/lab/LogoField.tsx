@@ -54,7 +54,7 @@ export function LogoField({ logoKey }: { logoKey: string | null }): ReactNode {
   return (
     <FieldFrame
       label="Logo"
-      hint="PNG, JPEG or WebP. It is saved as soon as you choose it."
+      hint="PNG, JPEG or WebP. It is saved at once."
       error={sending.error ? explain(sending.error) : undefined}
     >
       <Row wrap>

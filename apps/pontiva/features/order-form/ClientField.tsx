@@ -4,6 +4,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { textStyles } from '@/constants/tokens';
 import { useIdentity } from '@/lib/login/state';
+import { useIsWide } from '@/lib/theme';
 import { ClientSheet } from '../clients/ClientSheet';
 import { useClientChoices } from '../clients/use-client-choices';
 import type { OrderFormState } from './order-values';
@@ -16,13 +17,13 @@ export function ClientField({
   clientId,
   edited,
 }: PricingBasis & { form: OrderFormState }): ReactNode {
-  const isAdmin = useIdentity().member.role === 'admin';
+  const [wide, isAdmin] = [useIsWide(), useIdentity().member.role === 'admin'];
   const [adding, setAdding] = useState(false);
   const [active, every] = [useClientChoices(), useClientChoices({ archivedToo: true })];
   const chosenIsArchived = Boolean(clientId) && !active.some(({ value }) => value === clientId);
   const changed = edited !== undefined && edited.clientId !== clientId;
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" style={wide && { flex: 2 }}>
       <FormPicker
         grow
         form={form}

@@ -9,7 +9,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { corner } from '@/constants/tokens';
 import { counted, useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
-import { themedStyles } from '@/lib/theme';
+import { themedStyles, useIsWide } from '@/lib/theme';
 
 const daysAhead = 28;
 const [dayWidth, gap] = [68, 4];
@@ -39,21 +39,21 @@ export function ComingDays({
   onChange: (day: Day) => void;
 }): ReactNode {
   const [styles, { today, fullDay }, { lab }] = [useStyles(), useFormats(), useIdentity()];
-  const { data } = useReadUnitsDue();
+  const { data } = useReadUnitsDue({ query: { refetchOnMount: 'always' } });
   const unitsOn = new Map(data?.days.map(({ date, units }) => [date, units]));
   const days = Array.from({ length: daysAhead }, (_, count) => daysAfter(today, count)).filter(
     (day) => isWorkingDay(day, lab) || unitsOn.has(day),
   );
   if (value >= today && !days.includes(value)) days.push(value);
-  const place = days.sort().indexOf(value);
+  const firstInView = days.sort().indexOf(value) - (useIsWide() ? 7 : 2);
   const busiest = Math.max(1, ...days.map((day) => unitsOn.get(day) ?? 0));
 
   const strip = useRef<ScrollView>(null);
   const pressed = useRef<Day>(undefined);
   useEffect(() => {
     if (pressed.current !== value)
-      strip.current?.scrollTo({ x: (place - 3) * (dayWidth + gap), animated: false });
-  }, [place, value]);
+      strip.current?.scrollTo({ x: Math.max(0, firstInView) * (dayWidth + gap), animated: false });
+  }, [firstInView, value]);
 
   return (
     <FieldFrame label="Units already due">

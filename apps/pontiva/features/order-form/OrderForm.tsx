@@ -10,17 +10,15 @@ import { DrawerPage } from '@/components/page/DrawerPage';
 import { IconButton } from '@/components/ui/Button';
 import type { LocalFile } from '@/lib/files/local-file';
 import { useAskBeforeLeaving } from '@/lib/leaving';
-import { useIdentity } from '@/lib/login/state';
 import { goBackOr } from '@/lib/navigation';
 import { useEveryClient } from '../clients/use-client-choices';
 import { DraftFiles } from '../files/DraftFiles';
 import { attachToOrder } from '../files/transfers';
-import { ClientField } from './ClientField';
 import { FurtherDetails } from './FurtherDetails';
 import { LinesEditor } from './LinesEditor';
 import type { CheckedOrder, OrderValues } from './order-values';
 import { OrderFormFooter } from './OrderFormFooter';
-import { ReferenceAndDueDate } from './ReferenceAndDueDate';
+import { WhoAndWhen } from './WhoAndWhen';
 
 interface OrderFormOptions {
   title: string;
@@ -45,7 +43,6 @@ export function OrderForm({
   send,
   onSaved,
 }: OrderFormOptions): ReactNode {
-  const isStaff = useIdentity().member.role !== 'client';
   const [files, setFiles] = useState<LocalFile[]>([]);
   const [saved, setSaved] = useState<Order>();
   const form = useApiForm({
@@ -88,8 +85,7 @@ export function OrderForm({
           <OrderFormFooter {...basis} form={form} submitLabel={submitLabel} notice={notice} />
         }
       >
-        {isStaff && <ClientField {...basis} form={form} />}
-        <ReferenceAndDueDate {...basis} form={form} />
+        <WhoAndWhen {...basis} form={form} />
         <LinesEditor {...basis} />
         <FormText
           multiline

@@ -19,20 +19,25 @@ interface OrderFormFooterOptions extends PricingBasis {
   notice: ReactNode;
 }
 
+/** The field at fault may have scrolled out of sight. */
+function whereToLook(errors: OrderFormState['formState']['errors']): string | undefined {
+  const line = errors.lines?.findIndex?.(Boolean) ?? -1;
+  if (line > 0) return `Check line ${line + 1}, and any other field marked in red.`;
+  return Object.keys(errors).length > 0 ? 'Check the fields marked in red.' : undefined;
+}
+
 export function OrderFormFooter({
   form,
   submitLabel,
   notice,
   ...basis
 }: OrderFormFooterOptions): ReactNode {
-  const online = useIsOnline();
+  const [online, complaint] = [useIsOnline(), whereToLook(form.formState.errors)];
   return (
     <Column grow gap={8}>
       {notice}
       <Warnings orderId={basis.edited?.id} />
-      {Object.keys(form.formState.errors).length > 0 && (
-        <Notice tone="alarm" text="Check the fields marked in red." />
-      )}
+      {complaint ? <Notice tone="alarm" text={complaint} /> : null}
       <SavingNotice form={form} />
       <Row justify="space-between" gap={12}>
         <RunningTotal {...basis} />

@@ -8,16 +8,15 @@ import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
+import { useIsWide } from '@/lib/theme';
+import { ClientField } from './ClientField';
 import { ComingDays } from './ComingDays';
 import type { OrderFormState } from './order-values';
 import { usePricedLines, type PricingBasis } from './use-priced-lines';
 
-export function ReferenceAndDueDate({
-  form,
-  ...basis
-}: PricingBasis & { form: OrderFormState }): ReactNode {
+export function WhoAndWhen({ form, ...basis }: PricingBasis & { form: OrderFormState }): ReactNode {
   const [{ today, weekday }, { lab, member }] = [useFormats(), useIdentity()];
-  const isClient = member.role === 'client';
+  const [wide, isClient] = [useIsWide(), member.role === 'client'];
   const { field, fieldState } = useController({ control: form.control, name: 'dueDate' });
   const appointment = useWatch({ control: form.control, name: 'appointmentDate' });
   const leadDays = usePricedLines(basis).flatMap(({ service }) => service?.leadDays ?? []);
@@ -30,9 +29,12 @@ export function ReferenceAndDueDate({
     return isWorkingDay(dueDate, lab) ? undefined : 'The lab is closed that day.';
   }
 
+  const clientField = !isClient && <ClientField {...basis} form={form} />;
   return (
     <>
+      {!wide && clientField}
       <Row align="flex-start">
+        {wide && clientField}
         <FormText
           grow
           form={form}
