@@ -9,7 +9,7 @@ export interface AgeBand {
   amount: Money;
 }
 
-const daysPastDue = [
+const bandsInDaysLate = [
   { name: 'Not yet due', least: null, most: -1 },
   { name: '0–30 days', least: 0, most: 30 },
   { name: '31–60 days', least: 31, most: 60 },
@@ -21,7 +21,7 @@ const daysPastDue = [
 export const ageingDay = (lastDay: Day, today: Day): Day => (lastDay < today ? lastDay : today);
 
 export function byAge(debts: readonly { dueDate: Day; amount: Money }[], day: Day): AgeBand[] {
-  return daysPastDue.map(({ name, least, most }) => {
+  return bandsInDaysLate.map(({ name, least, most }) => {
     const dueFrom = most === null ? null : daysAfter(day, -most);
     const dueTo = least === null ? null : daysAfter(day, -least);
     const within = debts.filter(

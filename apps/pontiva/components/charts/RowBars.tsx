@@ -12,23 +12,39 @@ const { body, label: figure, overline } = textStyles;
 const letterWidth = 0.56;
 /** The chart keeps this room for a value axis even when that is hidden. The frame crops it. */
 const axisHeight = 34;
+const longestName = 30;
 
 function shortened(name: string, letters: number): string {
   const all = [...name];
   return all.length <= letters ? name : all.slice(0, letters).join('').replace(/\s*.$/u, '…');
 }
 
+function ColumnHeading({ x, text }: { x: number; text: string | undefined }): ReactNode {
+  const { fontFamily, fontSize, letterSpacing } = overline;
+  return (
+    <Text
+      x={x}
+      y={fontSize}
+      fill={usePalette().softInk}
+      {...{ fontFamily, fontSize, letterSpacing }}
+    >
+      {text?.toUpperCase()}
+    </Text>
+  );
+}
+
 export function RowBars({
   label,
   bars,
   heading,
+  namesHeading,
   namesShare,
   width,
   height,
 }: RowsPlot & PlotSize): ReactNode {
   const palette = usePalette();
   const nameLetters = Math.floor((width * namesShare) / (body.fontSize * letterWidth));
-  const names = bars.map(({ name }) => shortened(name, nameLetters));
+  const names = bars.map(({ name }) => shortened(name, Math.min(nameLetters, longestName)));
   const widthOf = (texts: string[], size: number): number =>
     Math.max(...texts.map(({ length }) => length)) * size * letterWidth;
 
@@ -52,17 +68,11 @@ export function RowBars({
     const length = Math.max(bar.width, 2);
     return (
       <G fill={palette.ink}>
-        {heading && bar.dataIndex === 0 && (
-          <Text
-            x={bar.x}
-            y={overline.fontSize}
-            fill={palette.softInk}
-            fontFamily={overline.fontFamily}
-            fontSize={overline.fontSize}
-            letterSpacing={overline.letterSpacing}
-          >
-            {heading.toUpperCase()}
-          </Text>
+        {bar.dataIndex === 0 && (
+          <>
+            <ColumnHeading x={0} text={namesHeading} />
+            <ColumnHeading x={bar.x} text={heading} />
+          </>
         )}
         <Text
           x={0}

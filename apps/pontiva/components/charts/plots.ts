@@ -21,6 +21,7 @@ export interface RowsPlot {
   label: string;
   bars: RowBar[];
   heading?: string;
+  namesHeading?: string;
   /** The share of the width that names may take. Zero leaves them out. */
   namesShare: number;
 }

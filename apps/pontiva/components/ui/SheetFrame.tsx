@@ -17,6 +17,8 @@ export interface SheetOptions {
   width?: number;
   /** False when the content scrolls by itself. */
   scrolls?: boolean;
+  /** Takes the full height, so that its controls stay put when the content changes. */
+  tall?: boolean;
   children: ReactNode;
 }
 
@@ -31,6 +33,7 @@ const useStyles = themedStyles((palette) => ({
     borderTopLeftRadius: corner.sheet,
     borderTopRightRadius: corner.sheet,
   },
+  tall: { flexGrow: 1 },
   dialog: { borderRadius: corner.sheet, padding: 4, boxShadow: `0 16px 48px ${palette.shadow}` },
   head: { paddingLeft: gutter, paddingRight: 4, paddingTop: 8 },
   content: { padding: gutter, paddingTop: 8, gap: 12 },
@@ -43,6 +46,7 @@ export function SheetFrame({
   footer,
   width = 480,
   scrolls = true,
+  tall,
   children,
   above,
 }: SheetOptions & { above?: ReactNode }): ReactNode {
@@ -57,6 +61,7 @@ export function SheetFrame({
       <View
         style={[
           styles.sheet,
+          tall && styles.tall,
           wide ? [styles.dialog, { maxWidth: width }] : { paddingBottom: insets.bottom },
         ]}
       >

@@ -1,3 +1,4 @@
+import { minuteMs } from '@pontiva/domain/calendar';
 import { useReadDashboard } from '@pontiva/queries/dashboard';
 import type { LabOverview } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
@@ -68,7 +69,10 @@ function OnPhone({ overview }: { overview: LabOverview }): ReactNode {
 
 export function OverviewPage(): ReactNode {
   const { today, fullDay } = useFormats();
-  const query = useReadDashboard();
+  // A screen that is left on overnight moves on to the new day.
+  const query = useReadDashboard({
+    query: { refetchInterval: ({ state }) => state.data?.today !== today && minuteMs },
+  });
   const Arranged = useIsWide() ? OnWideScreen : OnPhone;
   return (
     <Page title="Dashboard" subtitle={fullDay(query.data?.today ?? today)}>

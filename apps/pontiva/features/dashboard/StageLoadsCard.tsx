@@ -67,7 +67,8 @@ export function StageLoadsCard({
     kind: 'rows',
     label: 'Orders in each stage',
     heading: wide ? 'Orders now' : 'Orders',
-    namesShare: wide ? 0.4 : 0.53,
+    namesHeading: 'Stage',
+    namesShare: 0.53,
     bars: stages.map((stage) => barOf(stage, stage.orders, stage.orders.toLocaleString(), 'brand')),
   };
   const hours: RowsPlot = {

@@ -8,7 +8,7 @@ import { useIsWide } from '@/lib/theme';
 import { Sums } from '../finance/Sums';
 import { MailAllButton } from './MailButtons';
 import { MailProgress } from './MailProgress';
-import { ClientStatementCard, figureColumns, mailColumn, sumLabels } from './month-end-rows';
+import { ClientStatementCard, sumLabels, useMonthEndColumns } from './month-end-rows';
 import { MonthStatementSheet } from './MonthStatementSheet';
 import { MonthStepper, useUrlMonth } from './MonthStepper';
 import { awaitsMailing, useMonthEnd } from './use-month-end';
@@ -23,6 +23,7 @@ export function MonthEndPage(): ReactNode {
   const { figures, statements } = useMonthEnd(month);
   const rows = statements.data ?? [];
   const showsMail = figures?.mailIsSetUp ?? true;
+  const columns = useMonthEndColumns(rows, showsMail);
 
   const buttons = (
     <>
@@ -58,7 +59,9 @@ export function MonthEndPage(): ReactNode {
           <Card>
             <MonthStepper month={month} onChange={setMonth} />
             <Sums
-              sums={sumLabels.map(([sum, label]) => ({ label, amount: figures?.totals[sum] }))}
+              sums={sumLabels
+                .slice(wide ? 0 : 1)
+                .map(([sum, label]) => ({ label, amount: figures?.totals[sum] }))}
             />
             {showsMail ? (
               rows.length > 0 && <MailProgress statements={rows} />
@@ -67,7 +70,7 @@ export function MonthEndPage(): ReactNode {
             )}
           </Card>
         }
-        columns={showsMail ? [...figureColumns, mailColumn] : figureColumns}
+        columns={columns}
         card={(row) => (
           <ClientStatementCard
             statement={row}

@@ -15,7 +15,7 @@ const mostLinesShown = 100;
 
 const useStyles = themedStyles((palette) => ({
   balance: { backgroundColor: palette.inset, paddingHorizontal: gutter, paddingVertical: 12 },
-  band: { flexGrow: 1, minWidth: 96 },
+  band: { minWidth: 100 },
 }));
 
 function BalanceLine({ label, amount }: { label: string; amount: Money }): ReactNode {

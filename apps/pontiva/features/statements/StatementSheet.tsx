@@ -5,7 +5,6 @@ import { Loaded } from '@/components/ui/Placeholder';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useIsWide } from '@/lib/theme';
-import { steadily } from '../reports/report-figures';
 import { StatementFigures } from './StatementFigures';
 
 interface StatementSheetOptions {
@@ -28,7 +27,7 @@ export function StatementSheet({
   onClose,
   children,
 }: StatementSheetOptions): ReactNode {
-  const query = useReadStatement(clientId, period, steadily);
+  const query = useReadStatement(clientId, period);
   const name = fitForFileName(
     `statement ${query.data?.clientName.slice(0, 60) ?? ''} ${period.to}`,
   );
@@ -40,7 +39,7 @@ export function StatementSheet({
     </>
   );
   return (
-    <Sheet title="Statement" width={680} footer={footer} onClose={onClose}>
+    <Sheet tall title="Statement" width={680} footer={footer} onClose={onClose}>
       {children}
       <Loaded query={query}>{(statement) => <StatementFigures statement={statement} />}</Loaded>
     </Sheet>

@@ -1,9 +1,11 @@
 import type { AccountSums } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import type { TableColumn } from '@/components/ui/Table';
+import { sidebarWidth } from '@/constants/tokens';
 import { useFormats } from '@/lib/format';
 import { Amount } from '../finance/Amount';
 import { MailStandingBadge } from './MailStandingBadge';
@@ -16,31 +18,46 @@ export const sumLabels: [keyof AccountSums, string][] = [
   ['closing', 'Closing'],
 ];
 
-export const figureColumns: TableColumn<ClientStatement>[] = [
-  {
-    title: 'Client',
-    share: 2,
-    cell: ({ clientName }) => (
-      <AppText variant="strong" numberOfLines={1}>
-        {clientName}
-      </AppText>
-    ),
-  },
-  ...sumLabels.map(([sum, title]): TableColumn<ClientStatement> => ({
-    title,
-    numeric: true,
-    cell: (statement) => (
-      <Amount value={statement[sum]} variant={sum === 'closing' ? 'strong' : 'body'} />
-    ),
-  })),
-];
+const clientColumn: TableColumn<ClientStatement> = {
+  title: 'Client',
+  cell: ({ clientName }) => (
+    <AppText variant="strong" numberOfLines={1}>
+      {clientName}
+    </AppText>
+  ),
+};
 
-export const mailColumn: TableColumn<ClientStatement> = {
+const mailColumn: TableColumn<ClientStatement> = {
   title: 'Mail',
   width: 200,
   numeric: true,
   cell: (statement) => <MailStandingBadge statement={statement} />,
 };
+
+const digitWidth = 9;
+const narrowestSum = 108;
+/** The sidebar, the gutters, the client's name and the mail column. */
+const widthBesideSums = sidebarWidth + 480;
+
+/** As many of the sums as fit without cutting a digit. The closing balance always stays. */
+export function useMonthEndColumns(
+  rows: ClientStatement[],
+  showsMail: boolean,
+): TableColumn<ClientStatement>[] {
+  const { money } = useFormats();
+  const lengths = rows.flatMap((row) => sumLabels.map(([sum]) => money(row[sum]).length));
+  const width = Math.max(narrowestSum, digitWidth * Math.max(...lengths));
+  const fitting = Math.floor((useWindowDimensions().width - widthBesideSums) / width);
+  const sumColumns = sumLabels
+    .slice(-Math.max(1, fitting))
+    .map(([sum, title]): TableColumn<ClientStatement> => ({
+      title,
+      width,
+      numeric: true,
+      cell: (row) => <Amount value={row[sum]} variant={sum === 'closing' ? 'strong' : 'body'} />,
+    }));
+  return [clientColumn, ...sumColumns, ...(showsMail ? [mailColumn] : [])];
+}
 
 export function ClientStatementCard({
   statement,

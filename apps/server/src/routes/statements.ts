@@ -6,9 +6,9 @@ import { statementOf } from '../features/statements/statements';
 import { read, write, type Route } from '../http/route';
 
 export const routes: Route[] = [
-  read(api.printInvoicePdf, (context, { params }) => invoiceFile(context, params.id)),
+  read(api.printEntry, (context, { params }) => invoiceFile(context, params.id)),
   read(api.readStatement, (context, { params, query }) => statementOf(context, params.id, query)),
-  read(api.printStatementPdf, (context, { params, query }) =>
+  read(api.printClientStatement, (context, { params, query }) =>
     statementFile(context, params.id, query),
   ),
   read(api.readMonthEnd, (context, { query }) => monthEndOf(context, query.month)),

@@ -6,7 +6,7 @@ import { mailingsView, monthEndView, statementView } from '../schemas/statements
 
 const ofMonth = z.object({ month: calendarMonth });
 
-export const printInvoicePdf = operation({
+export const printEntry = operation({
   method: 'get',
   path: '/finance/entries/{id}/invoice.pdf',
   summary: "A receivable's invoice",
@@ -23,7 +23,7 @@ export const readStatement = operation({
   result: statementView,
 });
 
-export const printStatementPdf = operation({
+export const printClientStatement = operation({
   method: 'get',
   path: '/clients/{id}/statement.pdf',
   summary: "A client's statement",
