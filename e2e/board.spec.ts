@@ -72,7 +72,7 @@ test('a long press lifts a card, and the edge scrolls to a far column @phone', a
 
   await touch('touchStart', { x, y });
   await expect(region(page, 'Ready')).toHaveCSS('opacity', '0.4');
-  await touch('touchMove', { x: 385, y });
+  for (const next of [250, 320, 370, 385]) await touch('touchMove', { x: next, y });
   await expect(region(page, 'Ready')).toBeInViewport({ ratio: 1 });
   await touch('touchMove', { x: 60, y });
   await expect(page.getByText('Drop in Glaze')).toBeVisible();

@@ -114,7 +114,9 @@ const styles = StyleSheet.create({
   toast: {
     paddingLeft: gutter,
     borderRadius: corner.field,
-    backgroundColor: palettes.dark.inset,
+    borderWidth: 1,
+    borderColor: palettes.dark.firmLine,
+    backgroundColor: palettes.dark.card,
     boxShadow: `0 6px 20px ${palettes.light.shadow}`,
   },
   words: { paddingVertical: 12 },

@@ -9,6 +9,7 @@ import { TableHeadings, TableLine, type Sorting, type TableColumn } from './Tabl
 
 /** A generated infinite hook's result, or any read of a whole list. */
 export interface ListReading<Item> extends Reading<{ pages: { items: Item[] }[] } | Item[]> {
+  isPlaceholderData?: boolean;
   hasNextPage?: boolean;
   fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 }
@@ -125,6 +126,8 @@ export function RecordList<Item>({
           <ScrollView contentContainerStyle={{ padding: gutter }}>{nothing}</ScrollView>
         ) : (
           <FlashList
+            // Recycled rows would keep the old tab order and scroll position under a new sort or filter.
+            key={[sorting?.value, query.isPlaceholderData].join()}
             {...paged}
             renderItem={({ item }) => (
               <TableLine

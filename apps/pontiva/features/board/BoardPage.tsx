@@ -11,7 +11,7 @@ import { useIsOnline } from '@/lib/connection';
 import { useIsWide } from '@/lib/theme';
 import { noOrdersYet } from '../orders/no-orders';
 import { startNewOrder } from '../orders/open-order';
-import { OrderFilterChips } from '../orders/OrderFilterChips';
+import { OrderFilterBar } from '../orders/OrderFilterBar';
 import { OrderSearch } from '../orders/OrderSearch';
 import { useOrderCounts } from '../orders/use-order-counts';
 import { useOrderFilters } from '../orders/use-order-filters';
@@ -31,18 +31,22 @@ export function BoardPage(): ReactNode {
   const deepen = useCallback(() => {
     if (mayDeepen) setDepth(Math.min(depth * deepening, limits.boardDepth));
   }, [mayDeepen, depth]);
-  const search = <OrderSearch filtering={filtering} />;
   const unused = counts?.everOrdered === false && board.data?.items.length === 0;
 
   return (
     <Page
       title="Board"
       scrolls={false}
-      actions={wide ? search : <AddButton label="New order" onPress={startNewOrder} />}
+      actions={
+        wide ? (
+          <OrderSearch filtering={filtering} />
+        ) : (
+          <AddButton label="New order" onPress={startNewOrder} />
+        )
+      }
     >
       <Column gap={8} style={{ paddingHorizontal: wide ? wideGutter : gutter, paddingBottom: 8 }}>
-        {!wide && search}
-        <OrderFilterChips withoutStatuses filtering={filtering} counts={counts} />
+        <OrderFilterBar withoutStatuses filtering={filtering} counts={counts} />
         {!board.data && <Unloaded query={board} />}
         {unused && <Placeholder {...noOrdersYet} />}
       </Column>

@@ -6,10 +6,10 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Flex';
 import { corner } from '@/constants/tokens';
-import { useFormats } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 import { themedStyles } from '@/lib/theme';
 import { DueBadge, RushBadge } from '../orders/DueBadge';
-import { capitalised, dotted, teethOfWork, workInWords } from '../orders/order-words';
+import { capitalised, teethOfWork, workInWords } from '../orders/order-words';
 import { OrderStatusBadge } from '../orders/OrderStatusBadge';
 
 const useStyles = themedStyles((palette) => ({

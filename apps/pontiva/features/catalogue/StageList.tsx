@@ -10,8 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { Loaded, Placeholder } from '@/components/ui/Placeholder';
 import { askFirst } from '@/lib/feedback';
-import { counted } from '@/lib/format';
-import { dotted } from '../orders/order-words';
+import { counted, dotted } from '@/lib/format';
 import { useStaffChoices } from '../team/use-staff-choices';
 import { useServices, useStages } from './use-catalogue';
 

@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Loaded } from '@/components/ui/Placeholder';
 import { ItemRow } from '@/components/ui/Rows';
-import { useFormats } from '@/lib/format';
-import { dotted } from '../orders/order-words';
+import { dotted, useFormats } from '@/lib/format';
+import { entryTitle } from '../finance/words';
 
 /** The invoices that a clinic has to pay first. */
 export function UnpaidInvoicesCard(): ReactNode {
@@ -17,10 +17,10 @@ export function UnpaidInvoicesCard(): ReactNode {
       <Loaded query={unpaid}>
         {({ items, nextCursor }) => (
           <>
-            {items.map(({ id, number, patientRef, description, dueDate, overdue, left }) => (
+            {items.map(({ id, number, patientRef, dueDate, overdue, left }) => (
               <ItemRow
                 key={id}
-                title={number === null ? description : `Invoice ${number}`}
+                title={entryTitle({ number })}
                 caption={dotted(`${overdue ? 'Was due' : 'Due'} ${day(dueDate)}`, patientRef)}
                 trailing={
                   <AppText variant="strong" paint={overdue ? 'alarm' : 'ink'} numeric>

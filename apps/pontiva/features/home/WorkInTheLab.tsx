@@ -54,7 +54,7 @@ export function WorkInTheLab(): ReactNode {
         </Row>
       )}
       {work.data ? orders.length === 0 && <NoWork /> : <Unloaded query={work} />}
-      <Row wrap gap={0} align="flex-start" style={styles.grid}>
+      <Row wrap gap={0} align="stretch" style={styles.grid}>
         {orders.map((order) => (
           <View key={order.id} style={width >= twoAbreastFrom ? styles.half : styles.whole}>
             <OrderCard order={order} />

@@ -5,8 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
-import { useFormats } from '@/lib/format';
-import { dotted } from '../orders/order-words';
+import { dotted, useFormats } from '@/lib/format';
 
 const happenings: Record<OrderHistoryKind, string> = {
   created: 'Order placed',

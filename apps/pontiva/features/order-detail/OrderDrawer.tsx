@@ -4,14 +4,14 @@ import type { TextInput } from 'react-native';
 import { DrawerPage } from '@/components/page/DrawerPage';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
-import { useFormats } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { useIsWide } from '@/lib/theme';
 import { CommentsCard } from '../comments/CommentsCard';
 import { FilesCard } from '../files/FilesCard';
 import { useWithQueuedMoves } from '../offline/moves';
-import { dotted } from '../orders/order-words';
 import { HistoryCard } from './HistoryCard';
+import { InvoiceOfOrder } from './InvoiceOfOrder';
 import { OrderBadges } from './OrderBadges';
 import { OrderMenu } from './OrderMenu';
 import { OrderNotices } from './OrderNotices';
@@ -24,7 +24,7 @@ import { WorkCard } from './WorkCard';
 export function OrderDrawer({ stored, partial }: { stored: Order; partial: boolean }): ReactNode {
   const order = useWithQueuedMoves(stored);
   const [wide, { weekday }, nextStep] = [useIsWide(), useFormats(), useNextStep(order)];
-  const isStaff = useIdentity().member.role !== 'client';
+  const { role } = useIdentity().member;
   const commentBox = useRef<TextInput>(null);
 
   const toComments = {
@@ -48,15 +48,15 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
     <>
       <FilesCard order={order} />
       <ParticularsCard order={order} />
-      {order.history && <HistoryCard history={order.history} />}
     </>
   );
+  const history = order.history && <HistoryCard history={order.history} />;
 
   return (
     <DrawerPage
       title={`#${order.number}`}
       subtitle={dotted(
-        isStaff && order.clientName,
+        role !== 'client' && order.clientName,
         order.patientRef,
         `due ${weekday(order.dueDate)}`,
       )}
@@ -71,6 +71,9 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
       }
     >
       <OrderNotices order={order} partial={partial} />
+      {order.status === 'delivered' && role !== 'technician' && (
+        <InvoiceOfOrder orderId={order.id} />
+      )}
       {wide ? (
         <Row gap={16} align="flex-start">
           <Column grow>
@@ -80,6 +83,7 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
           <Column grow>
             {stages}
             {comments}
+            {history}
           </Column>
         </Row>
       ) : (
@@ -88,6 +92,7 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
           {stages}
           {comments}
           {records}
+          {history}
         </>
       )}
     </DrawerPage>

@@ -44,6 +44,11 @@ export function OrderMenu({ order }: { order: Order }): ReactNode {
               disabled,
               onPress: opening(HoldSheet),
             },
+          order.units > 0 && {
+            label: 'Repeat order',
+            icon: 'copy-outline',
+            onPress: () => router.push(`/orders/new?repeat=${order.id}`),
+          },
           isStaff && {
             label: 'Open client',
             icon: 'business-outline',

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { Fact } from '@/components/ui/Rows';
-import { useFormats } from '@/lib/format';
-import { dotted } from '../orders/order-words';
+import { dotted, useFormats } from '@/lib/format';
 
 export function ParticularsCard({ order }: { order: Order }): ReactNode {
   const { weekday, moment } = useFormats();

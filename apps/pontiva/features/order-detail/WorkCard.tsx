@@ -7,9 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row, Rule } from '@/components/ui/Flex';
 import type { Tone } from '@/constants/palette';
 import { corner } from '@/constants/tokens';
-import { useFormats } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 import { useIsWide, usePalette } from '@/lib/theme';
-import { dotted, lineInWords, lineParticulars } from '../orders/order-words';
+import { lineInWords, lineParticulars } from '../orders/order-words';
 import { FdiChart } from '../teeth/FdiChart';
 import { OrderBadges } from './OrderBadges';
 

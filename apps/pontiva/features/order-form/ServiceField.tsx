@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Flex';
 import { Picker } from '@/components/ui/Picker';
-import { counted, useFormats } from '@/lib/format';
-import { dotted } from '../orders/order-words';
+import { counted, dotted, useFormats } from '@/lib/format';
 import { useOfferedServices } from './use-priced-lines';
 
 interface ServiceFieldOptions {

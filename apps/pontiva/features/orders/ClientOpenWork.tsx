@@ -5,9 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Loaded } from '@/components/ui/Placeholder';
 import { ItemRow } from '@/components/ui/Rows';
+import { dotted } from '@/lib/format';
 import { DueBadge } from './DueBadge';
 import { openOrder } from './open-order';
-import { dotted, statusNames, workInWords } from './order-words';
+import { statusNames, workInWords } from './order-words';
 
 /** A client's most urgent open orders, for that client's page. */
 export function ClientOpenWork({ clientId }: { clientId: string }): ReactNode {

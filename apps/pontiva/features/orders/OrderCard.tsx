@@ -6,16 +6,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { useFormats } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { DueBadge, RushBadge } from './DueBadge';
 import { openOrder } from './open-order';
-import { dotted, progressInWords, teethOfWork, workInWords } from './order-words';
+import { progressInWords, teethOfWork, workInWords } from './order-words';
 import { OrderDashes } from './OrderDashes';
 import { OrderStatusBadge } from './OrderStatusBadge';
 
 const styles = StyleSheet.create({
-  card: { gap: 8, paddingVertical: 12 },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: 8, paddingVertical: 12 },
   standing: { minWidth: '34%', maxWidth: '64%', minHeight: 24 },
 });
 

@@ -5,10 +5,12 @@ import { useIsWide } from '@/lib/theme';
 import type { OrderFiltering } from './use-order-filters';
 
 export function OrderSearch({ filtering }: { filtering: OrderFiltering }): ReactNode {
+  const wide = useIsWide();
   return (
-    <View style={useIsWide() && { width: 320 }}>
+    <View style={wide ? { width: 300 } : { flex: 1 }}>
       <SearchBox
         label="Order number or patient reference"
+        placeholder={wide ? 'Filter by number or reference' : 'Number or patient reference'}
         maxLength={100}
         value={filtering.typedSearch}
         onSearch={(q) => filtering.change({ q, open: undefined })}

@@ -25,14 +25,14 @@ const noView: FilterChanges = {
 const views = {
   open: { label: 'Open', sets: { open: 'true' } },
   overdue: { label: 'Overdue', sets: { overdue: 'true' } },
-  dueSoon: { label: 'Due in 48 h', sets: { dueSoon: 'true' } },
+  dueSoon: { label: 'Due soon', sets: { dueSoon: 'true' } },
   needsDetails: { label: 'Needs details', sets: { needsDetails: 'true' } },
   ready: { label: 'Ready', sets: { status: 'ready' } },
   all: { label: 'All', sets: { all: 'true' } },
 } satisfies Record<string, { label: string; sets: FilterChanges }>;
 type OrdersView = keyof typeof views;
 
-function viewOf(filters: OrderFiltering['filters']): OrdersView | undefined {
+export function viewOf(filters: OrderFiltering['filters']): OrdersView | undefined {
   const flag = (['overdue', 'dueSoon', 'needsDetails'] as const).find((name) => filters[name]);
   if (flag) return flag;
   if (filters.status) return filters.status.join() === 'ready' ? 'ready' : undefined;

@@ -13,7 +13,7 @@ import { noOrdersFound, noOrdersYet } from './no-orders';
 import { openOrder, startNewOrder } from './open-order';
 import { orderColumns } from './order-columns';
 import { OrderCard } from './OrderCard';
-import { OrderFilterChips } from './OrderFilterChips';
+import { OrderFilterBar } from './OrderFilterBar';
 import { OrderSearch } from './OrderSearch';
 import { useOrderCounts } from './use-order-counts';
 import { useOrderFilters } from './use-order-filters';
@@ -25,23 +25,23 @@ export function OrdersPage(): ReactNode {
   const sort = filtering.sort ?? (filtering.filters.open ? 'dueDate' : '-number');
   const list = useListOrdersInfinite({ ...filtering.filters, sort }, paged);
   const orders = useAllWithQueuedMoves(useMemo(() => itemsOf(list.data), [list.data]));
-  const search = <OrderSearch filtering={filtering} />;
 
   return (
     <Page
       title="Orders"
       scrolls={false}
-      actions={wide ? search : <AddButton label="New order" onPress={startNewOrder} />}
+      actions={
+        wide ? (
+          <OrderSearch filtering={filtering} />
+        ) : (
+          <AddButton label="New order" onPress={startNewOrder} />
+        )
+      }
     >
       <RecordList
         query={{ ...list, data: list.data && orders }}
         keyOf={(order) => order.id}
-        header={
-          <>
-            {!wide && search}
-            <OrderFilterChips filtering={filtering} counts={counts} />
-          </>
-        }
+        header={<OrderFilterBar filtering={filtering} counts={counts} />}
         card={(order) => <OrderCard order={order} />}
         columns={orderColumns(member.role, formats)}
         sorting={{ value: sort, onChange: (next) => filtering.change({ sort: next }) }}

@@ -1,6 +1,7 @@
 import { teethInWords } from '@pontiva/domain/teeth';
 import type { OrderStatus } from '@pontiva/domain/vocabulary';
 import type { LineSummary, OrderSummary } from '@pontiva/queries/models';
+import { dotted } from '@/lib/format';
 
 export const statusNames: Record<OrderStatus, string> = {
   received: 'Received',
@@ -10,9 +11,6 @@ export const statusNames: Record<OrderStatus, string> = {
   delivered: 'Delivered',
   cancelled: 'Cancelled',
 };
-
-export const dotted = (...parts: (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 export const capitalised = (words: string): string =>
   words.charAt(0).toUpperCase() + words.slice(1);
