@@ -1,8 +1,15 @@
 import { expect, test } from './support/fixtures';
-import { button, choose, expectAccessible, field, goTo, shown } from './support/gestures';
+import { button, choose, expectAccessible, field, goTo, shown, signIn } from './support/gestures';
 
 const tooth = (page, number) => page.getByRole('checkbox', { name: `Tooth ${number}` });
 const total = (page) => page.getByRole('status', { name: 'Total' });
+
+/** Unlike `page.goBack`, it does not wait for a navigation that the form may stop. */
+async function pressBrowserBack(page) {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
 
 async function savedOrder(page, lab) {
   await expect(page).toHaveURL(/\/orders\/[\da-f-]{36}$/);
@@ -78,6 +85,8 @@ test('a technician takes a repeat crown in seven taps, and a new form starts bla
   await goTo(page, 'Clients');
   await button(page, 'Keep editing').click();
   await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await pressBrowserBack(page);
   await button(page, 'Discard').click();
   await expect(page).toHaveURL(/clients$/);
 
@@ -132,17 +141,19 @@ test('a clinic repeats an order in the room that a keyboard leaves on a small ph
 test('on a slow network, nothing of the order before shows @desktop', async ({ lab, openAs }) => {
   const first = await lab.addOrder({ notes: 'Light contacts' });
   const second = await lab.addOrder({ notes: 'Match the canine' });
-  const page = await openAs(lab.admin, '/orders');
+  const page = await openAs(null, '/orders');
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+  await page.route(`**/api/orders/${second.id}`, (route) => held.then(() => route.continue()));
+  await signIn(page, lab.admin);
   await page.getByText(first.patientRef).click();
   await expect(page.getByText(first.notes)).toBeVisible();
   await button(page, 'Close').click();
 
-  const held = [];
-  await page.route(`**/api/orders/${second.id}`, (route) => held.push(route));
   await page.getByText(second.patientRef).click();
   await expect(page).toHaveURL(new RegExp(second.id));
-  await expect.poll(() => held.length).toBeGreaterThan(0);
+  await expect(button(page, 'Close')).toBeVisible();
   await expect(page.getByText(first.notes)).toHaveCount(0);
-  await page.unrouteAll();
+  letThrough();
   await expect(page.getByText(second.notes)).toBeVisible();
 });

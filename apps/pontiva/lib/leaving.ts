@@ -7,6 +7,14 @@ import { warnBeforeClosing } from './files/warn-before-closing';
 let unsavedForms = 0;
 warnBeforeClosing(() => unsavedForms > 0);
 
+// The router follows a browser's Back button without consulting usePreventRemove.
+globalThis.navigation?.addEventListener('navigate', (event) => {
+  const byButton = event.navigationType === 'traverse' && event.userInitiated;
+  if (!byButton || !event.cancelable || unsavedForms === 0) return;
+  event.preventDefault();
+  leaveForms(() => globalThis.navigation.traverseTo(event.destination.key));
+});
+
 /** For a screen that is a form: going back, a menu choice and closing the tab all ask first. */
 export function useAskBeforeLeaving(unsaved: boolean): void {
   const navigation = useNavigation();

@@ -64,7 +64,15 @@ export function ClinicCard({
 }
 
 export const contactColumns: TableColumn<ListedClient>[] = [
-  { title: 'Clinic', share: 2, cell: (client) => <Clinic client={client} /> },
+  {
+    title: 'Clinic',
+    share: 2,
+    cell: (client) => (
+      <Row grow style={{ paddingVertical: 8 }}>
+        <Clinic client={client} />
+      </Row>
+    ),
+  },
   { title: 'Phone', cell: (client) => client.phone },
   { title: 'E-mail', share: 1.6, cell: (client) => client.email },
 ];

@@ -17,7 +17,7 @@ export function ShadeField(options: ShadeOptions): ReactNode {
   return <Picker {...options} grow acceptsTyped label="Shade" choices={choices} />;
 }
 
-const mostAskedFor = ['A1', 'A2', 'A3', 'A3.5', 'B1', 'B2'];
+const mostAskedFor = ['A1', 'A2', 'A3', 'A3.5', 'B1'];
 
 export function CommonShades({ value, onChange }: ShadeOptions): ReactNode {
   return (
