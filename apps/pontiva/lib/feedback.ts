@@ -31,6 +31,13 @@ export function dropToast(id: number): void {
   useFeedback.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
 }
 
+/** Takes back a toast that has stopped being true. */
+export function dropToastOn(topic: string): void {
+  useFeedback.setState(({ toasts }) => ({
+    toasts: toasts.filter((toast) => toast.topic !== topic),
+  }));
+}
+
 export function flashToast(note: ToastNote): void {
   const id = ++toastsShown;
   const topic = note.topic ?? note.text;

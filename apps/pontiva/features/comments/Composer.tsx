@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
   },
   camera: { marginLeft: -12, marginRight: -8, marginVertical: -1, alignSelf: 'flex-end' },
   send: { alignSelf: 'flex-end' },
+  audienceRow: { marginTop: -4, marginBottom: -8 },
   audience: { textAlign: 'right' },
 });
 
@@ -65,7 +66,7 @@ function AudienceChoice({
 }): ReactNode {
   if (useIdentity().member.role === 'client') return null;
   return (
-    <Row style={{ marginVertical: -8 }}>
+    <Row style={styles.audienceRow}>
       <TickBox label="Internal note" value={internal} onChange={onChange} />
       <AppText
         grow

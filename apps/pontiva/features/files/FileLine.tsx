@@ -10,6 +10,8 @@ import { isMesh } from '../viewer/mesh-files';
 
 interface FileLineOptions {
   file: FileFacts;
+  /** Follows its size. */
+  note?: string;
   /** In place of its size. */
   detail?: ReactNode;
   /** Icon buttons. */
@@ -27,7 +29,7 @@ function glyphFor(file: FileFacts): Glyph {
   return /\.zip$/i.test(file.name) ? 'archive-outline' : 'document-outline';
 }
 
-export function FileLine({ file, detail, children }: FileLineOptions): ReactNode {
+export function FileLine({ file, note, detail, children }: FileLineOptions): ReactNode {
   return (
     <Row gap={12} style={styles.line}>
       <Icon name={glyphFor(file)} paint="brand" size={22} />
@@ -35,7 +37,7 @@ export function FileLine({ file, detail, children }: FileLineOptions): ReactNode
         <AppText numberOfLines={2}>{file.name}</AppText>
         {detail ?? (
           <AppText variant="caption" paint="softInk">
-            {sizeInWords(file.sizeBytes)}
+            {[sizeInWords(file.sizeBytes), note].filter(Boolean).join(' · ')}
           </AppText>
         )}
       </Column>

@@ -3,7 +3,7 @@ import { getReadOrderQueryKey } from '@pontiva/queries/orders';
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { queryCache } from '@/lib/cache/client';
-import { flashToast } from '@/lib/feedback';
+import { dropToastOn, flashToast } from '@/lib/feedback';
 import type { LocalFile } from '@/lib/files/local-file';
 import { sendFiles } from '@/lib/files/send';
 import { warnBeforeClosing } from '@/lib/files/warn-before-closing';
@@ -37,6 +37,7 @@ function mark(key: string, state: Transfer['state']): void {
 
 export function dropTransfer({ key, stopper }: Transfer): void {
   stopper.abort();
+  dropToastOn(key);
   useTransfers.setState(({ all }) => ({ all: all.filter((transfer) => transfer.key !== key) }));
 }
 
@@ -64,6 +65,7 @@ async function carryOut(transfer: Transfer): Promise<void> {
     flashToast({
       text: `${file.name} was not attached.`,
       failed: true,
+      topic: key,
       action: { label: 'Retry', onPress: () => retryTransfer(transfer) },
     });
   }
@@ -76,7 +78,8 @@ function startWaiting(): void {
 }
 
 export function retryTransfer({ key }: Transfer): void {
-  if (inState('failed').some((other) => other.key === key)) mark(key, { name: 'waiting' });
+  dropToastOn(key);
+  mark(key, { name: 'waiting' });
   startWaiting();
 }
 

@@ -33,7 +33,7 @@ export function NoticeCard({
       <Column gap={2} grow>
         <AppText variant={notice.read ? 'body' : 'strong'}>{notice.text}</AppText>
         <AppText variant="caption" paint="softInk">
-          {formats.moment(notice.createdAt)}
+          {[notice.clientName, formats.moment(notice.createdAt)].filter(Boolean).join(' · ')}
         </AppText>
       </Column>
       {!notice.read && <View role="img" aria-label="Unread" style={styles.dot} />}

@@ -3,14 +3,12 @@ import { textUpTo } from '../inputs';
 import { id, instant } from '../outputs';
 import { attachmentView } from './attachments';
 
-export const longestComment = 2000;
-
 export const commentDraft = z.object({
   // A browser sends each line break of a multipart field as two characters.
   text: z
     .string('Enter text.')
     .overwrite((text) => text.replaceAll('\r\n', '\n'))
-    .pipe(textUpTo(longestComment))
+    .pipe(textUpTo(2000))
     .default(''),
   internal: z.union([z.boolean(), z.stringbool()], 'Send true or false.').default(false),
   draftId: textUpTo(100).optional().meta({

@@ -1,6 +1,6 @@
 import { notificationTypes } from '@pontiva/domain/vocabulary';
 import { z } from 'zod';
-import { admins } from '../operation';
+import { admins, staff } from '../operation';
 import { id, instant, onlyFor } from '../outputs';
 
 const type = z.enum(notificationTypes);
@@ -14,6 +14,7 @@ export const notificationView = z
     entryId: id.nullable(),
     type,
     text: z.string(),
+    clientName: onlyFor(staff, z.string().nullable()),
     read: z.boolean(),
     createdAt: instant,
   })

@@ -24,10 +24,13 @@ async function subjectsFor({ email }) {
     .sort();
 }
 
+const deliveries =
+  "select id from graphile_worker.jobs where task_identifier in ('mail_notices', 'push_notice')";
+
 /** The queue keeps PostgreSQL's time, which no test can set. */
 async function skipJobDelays() {
   await server.sql(
-    `select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now(), attempts => 0)`,
+    `select from graphile_worker.reschedule_jobs(array(${deliveries}), run_at => now(), attempts => 0)`,
   );
   await server.sql(`notify "jobs:insert", '{"count":4}'`);
 }
@@ -86,9 +89,7 @@ test('"ready" mail waits out the minute for undoing, and is not sent if the work
   const { stageId } = await act(technician, 'advance');
   await act(technician, 'advance');
   expect(await subjectsFor(dentist)).toEqual([]);
-  expect(
-    await server.sql("select from graphile_worker.jobs where run_at > created_at + '60 s'"),
-  ).toHaveLength(1);
+  expect(await server.sql(`${deliveries} and run_at > created_at + '60 s'`)).toHaveLength(1);
   await act(technician, 'undo');
   await act(technician, 'advance');
   await act(technician, 'move', { stageId });
@@ -128,12 +129,20 @@ test('people mark only their own notifications read', async () => {
 
   await lab.admin.post('/notifications/read', { ids: [newest.id] });
   const { items: unread } = await lab.admin.get('/notifications?unread=true');
-  expect(unread).toMatchObject([{ type: 'new_order', orderId: order.id, read: false }]);
+  expect(unread).toMatchObject([
+    { type: 'new_order', orderId: order.id, clientName: order.clientName, read: false },
+  ]);
   expect((await lab.admin.get(`/notifications?cursor=${nextCursor}`)).items).toEqual(unread);
 
   await lab.admin.post('/notifications/read');
   expect(await lab.admin.get('/notifications/unread')).toEqual({ count: 0 });
   expect(await technician.get('/notifications/unread')).toEqual({ count: 2 });
+});
+
+test('a member who moves to another client keeps no notice of the old one', async () => {
+  await comment(technician);
+  await lab.admin.patch(`/members/${dentist.member.id}`, { clientId: (await lab.addClient()).id });
+  expect(await kindsOf(dentist)).toEqual([]);
 });
 
 describe('push', () => {

@@ -1,12 +1,16 @@
+import type { notificationView } from '@pontiva/contract/schemas/notifications';
 import type { Db } from '@pontiva/database/connection';
+import { clients } from '@pontiva/database/schema/clients';
+import { financeEntries } from '@pontiva/database/schema/entries';
 import { memberNotifications } from '@pontiva/database/schema/notifications';
-import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
+import { orders } from '@pontiva/database/schema/orders';
+import { and, eq, getTableColumns, inArray, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ReadContext, WriteContext } from '../../core/context';
 import { keyset, type Page } from '../../core/paging';
 import { roomOf } from '../../realtime/rooms';
 
-const { id, memberId, read } = memberNotifications;
+const { id, memberId, orderId, entryId, read } = memberNotifications;
 
 const ownUnread = ({ member }: ReadContext): SQL | undefined =>
   and(eq(memberId, member.id), not(read));
@@ -14,7 +18,7 @@ const ownUnread = ({ member }: ReadContext): SQL | undefined =>
 export async function ownNoticesPage(
   context: ReadContext,
   query: { unread?: boolean; cursor?: string; limit: number },
-): Promise<Page<typeof memberNotifications.$inferSelect>> {
+): Promise<Page<z.input<typeof notificationView>>> {
   const page = keyset<{ id: string }>(
     query,
     [{ column: id, valueOf: (notice) => notice.id, schema: z.guid() }],
@@ -22,8 +26,14 @@ export async function ownNoticesPage(
   );
   return page.toPage(
     await context.db
-      .select()
+      .select({ ...getTableColumns(memberNotifications), clientName: clients.clinicName })
       .from(memberNotifications)
+      .leftJoin(orders, eq(orders.id, orderId))
+      .leftJoin(financeEntries, eq(financeEntries.id, entryId))
+      .leftJoin(
+        clients,
+        eq(clients.id, sql`coalesce(${orders.clientId}, ${financeEntries.clientId})`),
+      )
       .where(
         and(query.unread ? ownUnread(context) : eq(memberId, context.member.id), page.afterCursor),
       )
