@@ -9,7 +9,7 @@ import { Amount } from '../Amount';
 import { SettlementSheet } from '../sheets/SettlementSheet';
 import { howItWasPaid, settlementTitle } from '../words';
 
-export function EntrySettlements({ entry: { payments } }: { entry: Entry }): ReactNode {
+export function EntrySettlements({ entry: { payments, status } }: { entry: Entry }): ReactNode {
   const { day, money } = useFormats();
   const [openId, setOpenId] = useState<string>();
   return (
@@ -17,6 +17,7 @@ export function EntrySettlements({ entry: { payments } }: { entry: Entry }): Rea
       {payments.length === 0 && <AppText paint="softInk">Nothing has been paid on it.</AppText>}
       {payments.map((row) => {
         const isPart = isAboveZero(row.applied) && row.applied !== row.amount;
+        const setFree = status === 'void' && row.kind !== 'refund' && !row.reversedAt;
         return (
           <ItemRow
             key={row.id}
@@ -25,6 +26,7 @@ export function EntrySettlements({ entry: { payments } }: { entry: Entry }): Rea
               day(row.date),
               howItWasPaid(row),
               isPart && `part of ${money(row.amount)}`,
+              setFree && 'no longer applied here',
             )}
             trailing={
               <Amount value={isPart ? row.applied : row.amount} struck={Boolean(row.reversedAt)} />

@@ -8,7 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import type { TableColumn } from '@/components/ui/Table';
-import { counted, useFormats, type Formats } from '@/lib/format';
+import { counted, useFormats } from '@/lib/format';
 import { Amount } from '../Amount';
 import { EntryStatusBadge } from '../EntryStatusBadge';
 import { useOpenEntry } from '../use-open-entry';

@@ -7,7 +7,7 @@ export function announceMoney({ announce, lab }: LabWriteContext, clientId: stri
     [roomOf.admins(lab.id), ...(clientId ? [roomOf.client(clientId)] : [])],
     'records:changed',
     {
-      paths: ['/finance', '/dashboard', '/reports'],
+      paths: ['/finance', '/dashboard', '/reports', '/clients'],
     },
   );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { daysAfter, daysFromTo } from '@pontiva/domain/calendar';
+import { minus } from '@pontiva/domain/money';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
@@ -247,6 +248,10 @@ async function expectFiguresOver(admin, clients, figures, from, to) {
     expect(await admin.get(`/clients/${id}/statement?from=${from}&to=${to}`)).toMatchObject({
       opening: figures.account(index, daysAfter(from, -1)),
       closing: figures.account(index, to),
+      credit: minus(
+        figures.owed(to, ({ client }) => client === index),
+        figures.account(index, to),
+      ),
     });
 }
 
