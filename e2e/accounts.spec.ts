@@ -63,6 +63,7 @@ test('a dentist joins by mailed invite, adds a second lab, and is deactivated @d
   await button(page, 'Join the lab').click();
   await expect(shown(page, 'Your work at Hilltop Ceramics')).toBeVisible();
   await expect(page.getByText(patientRef)).toHaveCount(0);
+  await expect(page.getByRole('navigation', { name: 'Main', includeHidden: true })).toHaveCount(1);
 
   await goTo(page, 'Settings');
   await row(page, 'Your labs').click();

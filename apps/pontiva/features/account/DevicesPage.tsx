@@ -44,7 +44,7 @@ export function DevicesPage(): ReactNode {
       narrow
       parent="/settings"
       title="Signed-in devices"
-      subtitle="If you don't know one, sign it out and change your password."
+      subtitle="Sign out any that you don't know."
     >
       <Loaded query={devices}>
         {(all) => (

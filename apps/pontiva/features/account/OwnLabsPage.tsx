@@ -56,7 +56,7 @@ export function OwnLabsPage(): ReactNode {
       narrow
       parent="/settings"
       title="Your labs"
-      subtitle="One login for all of them. No lab sees anything of another."
+      subtitle="One login, with each lab kept apart."
     >
       <Loaded query={useOwnLabs()}>
         {(labs) => (

@@ -7,8 +7,8 @@ import { AppText, Heading } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Flex';
 import { AboveKeyboard } from '@/components/ui/Keyboard';
 import { palettes } from '@/constants/palette';
-import { wideGutter } from '@/constants/tokens';
-import { SchemeContext } from '@/lib/theme';
+import { corner, wideGutter } from '@/constants/tokens';
+import { SchemeContext, useIsWide } from '@/lib/theme';
 import { BrandMark } from '../shell/BrandMark';
 
 /** The dark navy frame of every screen before sign-in. */
@@ -21,6 +21,7 @@ export function EntryPage({
   text: string;
   children: ReactNode;
 }): ReactNode {
+  const wide = useIsWide();
   useWindowTitle(title);
   return (
     <SchemeContext value="dark">
@@ -28,7 +29,7 @@ export function EntryPage({
       <AboveKeyboard role="main" style={styles.page}>
         <SafeAreaView style={styles.page}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centred}>
-            <Column gap={16} style={styles.form}>
+            <Column gap={16} style={[styles.form, wide && styles.panel]}>
               <Column gap={8} align="center">
                 <BrandMark size={64} />
                 <Heading level={1} centred>
@@ -51,4 +52,12 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palettes.dark.page },
   centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: wideGutter },
   form: { width: '100%', maxWidth: 400 },
+  panel: {
+    maxWidth: 472,
+    padding: 36,
+    borderRadius: corner.sheet,
+    borderWidth: 1,
+    borderColor: palettes.dark.faintLine,
+    backgroundColor: palettes.dark.sidebar,
+  },
 });

@@ -1,6 +1,6 @@
 import { lookUpInvite } from '@pontiva/queries/auth';
 import { useQuery } from '@tanstack/react-query';
-import { Redirect, router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Unloaded } from '@/components/ui/Placeholder';
@@ -15,7 +15,13 @@ import { InviteCodeStep } from './InviteCodeStep';
 import { JoinAsMember, JoinAsNewcomer } from './JoinForms';
 import { ServerChoice } from './ServerChoice';
 
-const goHome = (): void => router.replace('/');
+// The lab's screens may be waiting underneath, and a redirect would mount a second set.
+const goHome = (): void => router.dismissTo('/');
+
+function Homewards(): null {
+  useFocusEffect(goHome);
+  return null;
+}
 
 function OtherServerWarning({ server }: { server: string }): ReactNode {
   return (
@@ -70,7 +76,7 @@ export function JoinPage(): ReactNode {
   const [memberAtFirst] = useState(identity?.member.id);
   const proposed = choosesServer ? serverAddress.safeParse(server).data : undefined;
 
-  if (identity && identity.member.id !== memberAtFirst) return <Redirect href="/" />;
+  if (identity && identity.member.id !== memberAtFirst) return <Homewards />;
   if (proposed && proposed !== serverUrl)
     return identity ? (
       <OtherServerWarning server={proposed} />

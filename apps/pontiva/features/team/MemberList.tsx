@@ -1,7 +1,7 @@
 import { staff } from '@pontiva/contract/operation';
 import { useListMembersInfinite } from '@pontiva/queries/members';
 import type { ListedMember, ListMembersParams } from '@pontiva/queries/models';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +12,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import type { TableColumn } from '@/components/ui/Table';
 import { paged } from '@/lib/cache/paging';
 import { useUrlValues } from '@/lib/navigation';
+import { useIsWide } from '@/lib/theme';
 import { MemberBadge, MemberLine } from './MemberLine';
 import { MemberSheet } from './MemberSheet';
 import { roleInWords } from './role-words';
@@ -43,15 +44,23 @@ const columns: TableColumn<ListedMember>[] = [
 
 export function MemberList({ tabs }: { tabs: ReactNode }): ReactNode {
   const [{ q, group }, setFilters] = useUrlValues<'q' | 'group'>();
+  const wide = useIsWide();
   const [opened, setOpened] = useState<ListedMember>();
   const members = useListMembersInfinite(
     { q, ...groups.find(({ name }) => name === group)?.filter },
     paged,
   );
+  const HeaderFrame = wide ? Row : Fragment;
   const header = (
-    <>
+    <HeaderFrame>
       {tabs}
-      <SearchBox label="Name or clinic" value={q} onSearch={(words) => setFilters({ q: words })} />
+      <SearchBox
+        grow={wide}
+        maxLength={100}
+        label="Name or clinic"
+        value={q}
+        onSearch={(words) => setFilters({ q: words })}
+      />
       <ChipStrip>
         {groups.map(({ name, label }) => (
           <Chip
@@ -62,7 +71,7 @@ export function MemberList({ tabs }: { tabs: ReactNode }): ReactNode {
           />
         ))}
       </ChipStrip>
-    </>
+    </HeaderFrame>
   );
   return (
     <>

@@ -8,7 +8,7 @@ export interface Visitor {
   runtime: Runtime;
   address: string;
   userAgent: string;
-  /** Honours the Idempotency-Key, as the account's. Lock the account first. */
+  /** Honours the Idempotency-Key, as the account's. Hold the account's row or turn first. */
   once: (db: Db, accountId: string, input: unknown, work: () => Promise<string>) => Promise<string>;
 }
 

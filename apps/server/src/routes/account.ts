@@ -16,7 +16,9 @@ export const routes: Route[] = [
   write(api.editOwnName, (context, { body }) => renameSelf(context, body.displayName)),
   preparedWrite(api.editOwnPassword, (context, { body }) => prepareNewPassword(context, body)),
   preparedWrite(api.editOwnEmail, (context, { body }) => prepareNewEmail(context, body)),
-  forAccount(api.sendTrialMail, mailOwnAddress),
+  forAccount(api.sendTrialMail, (context, _input, visit) =>
+    mailOwnAddress(context, visitorOf(visit)),
+  ),
   read(api.downloadOwnData, ownDataFile),
 
   read(api.listDevices, (context, { query }) => devicesPage(context, query)),

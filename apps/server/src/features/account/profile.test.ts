@@ -68,7 +68,11 @@ test('the test mail arrives, or the admin is told that it did not', async () => 
   const { admin } = await server.newLab();
   vi.spyOn(server.runtime.mailer, 'send').mockRejectedValueOnce(new Error('Invalid login'));
   expect((await admin.refused('post', '/me/test-mail')).code).toBe('mail_failed');
-  await admin.post('/me/test-mail');
+  await Promise.all(
+    [1, 2].map(() =>
+      admin.request('post', '/me/test-mail').set('Idempotency-Key', 'once').expect(204),
+    ),
+  );
   expect(server.mail.to(admin.email)).toMatchObject([{ subject: 'A test from Pontiva' }]);
 });
 

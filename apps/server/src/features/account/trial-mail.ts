@@ -1,7 +1,8 @@
 import { countAttempt, type AttemptLimit } from '../../core/attempts';
-import type { ReadContext } from '../../core/context';
+import type { ReadContext, Runtime } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import { mailNotSetUp } from '../../jobs/mail';
+import type { Visitor } from '../../middlewares/visitor';
 import { ownSeat } from '../auth/seats';
 
 const trialMails: AttemptLimit = {
@@ -11,15 +12,10 @@ const trialMails: AttemptLimit = {
   message: 'At most 5 test mails are sent in 15 minutes. Try again later.',
 };
 
-/** Goes around the queue, so that the admin hears of a failure. */
-export async function mailOwnAddress(context: ReadContext): Promise<void> {
-  const { mailer, log } = context.runtime;
-  if (!mailer) throw mailNotSetUp();
-  const { account } = await ownSeat(context);
-  await countAttempt(context.runtime, trialMails, account.id);
+async function sendNow({ mailer, log }: Runtime, to: string): Promise<void> {
   try {
-    await mailer.send({
-      to: account.email,
+    await mailer?.send({
+      to,
       subject: 'A test from Pontiva',
       text: 'Mail works. Invites, sign-in codes and statements go out the same way.',
     });
@@ -30,4 +26,17 @@ export async function mailOwnAddress(context: ReadContext): Promise<void> {
       "The mail server did not take the message. The server's log has the reason.",
     );
   }
+}
+
+/** Goes around the queue, so that the admin hears of a failure, and never holds up the lab's turn. */
+export async function mailOwnAddress(
+  context: ReadContext,
+  { runtime, once }: Visitor,
+): Promise<void> {
+  if (!runtime.mailer) throw mailNotSetUp();
+  const { id, email } = (await ownSeat(context)).account;
+  await countAttempt(runtime, trialMails, id);
+  await runtime.database.inTurn(id, (db) =>
+    once(db, id, null, () => sendNow(runtime, email).then(() => '')),
+  );
 }
