@@ -6,25 +6,34 @@ import { clients } from '@pontiva/database/schema/clients';
 import { financeEntries } from '@pontiva/database/schema/entries';
 import { orderLines } from '@pontiva/database/schema/orders';
 import type { Money } from '@pontiva/domain/money';
-import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { keyset } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { idInScope } from '../../core/scope';
 import { moneySum } from '../ledger/balance-sql';
 import { revenueRows } from '../ledger/figures';
-import { billedBy, lineAmount, otherRowName, type Revenue } from './revenue';
+import { billsOrderLines, lineAmount, otherRowName, type Revenue } from './revenue';
 
 type Asked = QueryOf<typeof api.listRevenueLines>;
 type RevenueLines = ResultOf<typeof api.listRevenueLines>;
 
-/** The part of a row that counts for the service, or null if none does. */
-function partFor(revenue: Revenue, serviceId: string | undefined): SQL<Money> {
-  if (!serviceId) return sql`${revenue.amount}`;
-  const ofItsLines = sql`from ${orderLines} where ${billedBy(revenue)}`;
-  return serviceId === 'none'
-    ? sql`case when not exists (select ${ofItsLines}) then ${revenue.amount} end`
-    : sql`(select sum(${lineAmount}) ${ofItsLines} and ${eq(orderLines.serviceId, serviceId)})`;
+/** The rows that count for the service, and how much of each does. */
+function partFor(
+  revenue: Revenue,
+  serviceId: string | undefined,
+): { counts?: SQL; amount: SQL<Money> } {
+  const whole = sql<Money>`${revenue.amount}`;
+  if (!serviceId) return { amount: whole };
+  if (serviceId === 'none') return { counts: not(billsOrderLines(revenue)), amount: whole };
+  const isItsLine = and(
+    eq(orderLines.orderId, revenue.orderId),
+    eq(orderLines.serviceId, serviceId),
+  );
+  return {
+    counts: sql`${billsOrderLines(revenue)} and exists (select from ${orderLines} where ${isItsLine})`,
+    amount: sql`(select sum(${lineAmount}) from ${orderLines} where ${isItsLine})`,
+  };
 }
 
 async function subjectOf(
@@ -46,9 +55,9 @@ export async function revenueLines(context: LabContext, query: Asked): Promise<R
   const { db } = context;
   const revenue = revenueRows(context, query);
   const { id, entryId, kind, date, clientId } = revenue;
-  const amount = partFor(revenue, query.serviceId);
+  const { counts, amount } = partFor(revenue, query.serviceId);
   const matching = and(
-    isNotNull(amount),
+    counts,
     query.clientId === 'none'
       ? isNull(clientId)
       : query.clientId

@@ -4,7 +4,7 @@ import { clients } from '@pontiva/database/schema/clients';
 import { orderLines } from '@pontiva/database/schema/orders';
 import { addUp, type Money } from '@pontiva/domain/money';
 import type { Period } from '@pontiva/domain/periods';
-import { desc, isNull, sql, type SQL } from 'drizzle-orm';
+import { desc, isNull, not, sql, sum, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import type { LabContext } from '../../core/context';
@@ -18,9 +18,9 @@ export const otherRowName = 'Other';
 
 export const lineAmount = sql<Money>`${orderLines.qty} * ${orderLines.unitPrice}`;
 
-/** The order lines that a row of revenue bills. A credit note or write-off has none. */
-export const billedBy = (revenue: Revenue): SQL =>
-  sql`${orderLines.orderId} = ${revenue.orderId} and ${revenue.kind} = 'invoice'`;
+/** Only a delivery's invoice has order lines. Its credit notes and write-offs have none. */
+export const billsOrderLines = (revenue: Revenue): SQL =>
+  sql`(${revenue.kind} = 'invoice' and ${revenue.orderId} is not null)`;
 
 function nameOrOther(name: AnyPgColumn, id: AnyPgColumn, wanted: AnyPgColumn): SQL<string> {
   return sql`coalesce((select ${name} from ${name.table} where ${sql`${id} = ${wanted}`}), ${otherRowName})`;
@@ -37,16 +37,34 @@ export async function revenuePerService(
 ): Promise<RevenueSplit> {
   const revenue = revenueRows(context, period);
   const id = orderLines.serviceId;
-  const amount = moneySum(sql`coalesce(${lineAmount}, ${revenue.amount})`);
-  const count = sql`coalesce(sum(${orderLines.qty}), 0)`.mapWith(Number);
-  return totalled(
-    await context.db
-      .select({ id, name: nameOrOther(services.name, services.id, id), amount, count })
-      .from(revenue)
-      .leftJoin(orderLines, billedBy(revenue))
+  const amount = moneySum(lineAmount);
+  const billedOrders = context.db
+    .select({ id: revenue.orderId })
+    .from(revenue)
+    .where(billsOrderLines(revenue));
+  const [billed, other] = await Promise.all([
+    context.db
+      .select({
+        id,
+        name: nameOrOther(services.name, services.id, id),
+        amount,
+        count: sum(orderLines.qty).mapWith(Number),
+      })
+      .from(orderLines)
+      // As an array it is one walk along the index. As a join, PostgreSQL hashes every lab's lines.
+      .where(sql`${orderLines.orderId} = any(array${billedOrders})`)
       .groupBy(id)
-      .orderBy(isNull(id), desc(amount), id),
-  );
+      .orderBy(desc(amount), id),
+    context.db
+      .select({ amount: moneySum(revenue.amount) })
+      .from(revenue)
+      .where(not(billsOrderLines(revenue)))
+      .having(sql`count(*) > 0`),
+  ]);
+  return totalled([
+    ...billed,
+    ...other.map((row) => ({ id: null, name: otherRowName, count: 0, ...row })),
+  ]);
 }
 
 export async function revenuePerClient(context: LabContext, period: Period): Promise<RevenueSplit> {

@@ -1,6 +1,6 @@
 import { exceeds, isAboveZero, minus, noMoney } from '@pontiva/domain/money';
 import { statedInWords } from '@pontiva/domain/statements';
-import { drawBooklet } from '../documents/booklet';
+import { drawBooklet, makeRoom } from '../documents/booklet';
 import { drawCaption, drawRemark, drawSums, type Sum } from '../documents/closing-blocks';
 import { drawAddressee, drawLetterhead } from '../documents/letterhead';
 import type { Pdf } from '../documents/lettering';
@@ -9,6 +9,9 @@ import { drawGrid } from '../documents/tables';
 import { printedAmount, printedDay, printedMoney, printedPeriod } from '../documents/wording';
 import type { StatementsToDraw } from './printing';
 import type { AddressedStatement } from './statements';
+
+/** They share a page, so that the total never stands alone on the last one. */
+const ageingAndOutcomeHeight = 112;
 
 function drawMovements(pdf: Pdf, { from, to, opening, closing, lines }: AddressedStatement): void {
   drawGrid(
@@ -22,7 +25,7 @@ function drawMovements(pdf: Pdf, { from, to, opening, closing, lines }: Addresse
     ],
     [
       {
-        strong: true,
+        lettering: 'strong',
         cells: [printedDay(from), 'Opening balance', '', '', printedAmount(opening)],
       },
       ...lines.map((line) => {
@@ -37,7 +40,10 @@ function drawMovements(pdf: Pdf, { from, to, opening, closing, lines }: Addresse
           ],
         };
       }),
-      { strong: true, cells: [printedDay(to), 'Closing balance', '', '', printedAmount(closing)] },
+      {
+        lettering: 'strong',
+        cells: [printedDay(to), 'Closing balance', '', '', printedAmount(closing)],
+      },
     ],
   );
 }
@@ -80,6 +86,7 @@ function drawStatementOn(pdf: Pdf, lab: Stationery, statement: AddressedStatemen
     ['Closing balance', printedMoney(closing, lab.currency)],
   ]);
   drawMovements(pdf, statement);
+  makeRoom(pdf, ageingAndOutcomeHeight);
   drawAgeing(pdf, statement);
   drawOutcome(pdf, lab, statement);
   if (isAboveZero(closing)) drawRemark(pdf, 'How to pay', lab.paymentInstructions);
