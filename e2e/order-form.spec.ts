@@ -82,6 +82,7 @@ test('a technician takes a repeat crown in seven taps, and a new form starts bla
   await tooth(page, 11).press('Space');
   await page.keyboard.press('Shift+ArrowRight');
   await expect(page.getByText('11, 21')).toBeVisible();
+  await expect(tooth(page, 21)).toBeFocused();
   await goTo(page, 'Clients');
   await button(page, 'Keep editing').click();
   await button(page, 'Close').click();

@@ -26,6 +26,9 @@
       }
       :focus-visible {
         outline: 2px solid var(--focus-ring);
+      }
+      /* Without specificity, so that a component's own offset wins. */
+      :where(:focus-visible) {
         outline-offset: 1px;
       }
       /* A field's frame shows its focus. */

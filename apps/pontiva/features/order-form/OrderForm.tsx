@@ -1,7 +1,7 @@
 import { orderDraft } from '@pontiva/contract/schemas/order-inputs';
 import type { Order } from '@pontiva/queries/models';
 import type { Href } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { FormText } from '@/components/form/fields';
@@ -44,14 +44,14 @@ export function OrderForm({
   onSaved,
 }: OrderFormOptions): ReactNode {
   const [files, setFiles] = useState<LocalFile[]>([]);
-  const [saved, setSaved] = useState<Order>();
+  const [saved, setSaved] = useState<{ leave: () => void }>();
   const form = useApiForm({
     schema: orderDraft,
     defaultValues: initial,
     send,
     onDone: (order) => {
       attachToOrder(order.id, files);
-      setSaved(order);
+      setSaved({ leave: () => onSaved(order) });
     },
   });
   const basis = { clientId: useWatch({ control: form.control, name: 'clientId' }), edited };
@@ -59,9 +59,8 @@ export function OrderForm({
 
   // It leaves a render after saving, when there is nothing left to ask about.
   useAskBeforeLeaving(!saved && (form.unsaved || files.length > 0));
-  const leave = useEffectEvent(onSaved);
   useEffect(() => {
-    if (saved) leave(saved);
+    saved?.leave();
   }, [saved]);
 
   // A picker takes no focus, so an error at one would stay out of sight.
