@@ -20,16 +20,16 @@ test('acceptance check 7: a comment reaches the staff by push, and shows live on
   const ofAdmin = (records) => records.filter(({ memberId }) => memberId === lab.admin.member.id);
   await expect.poll(() => ofAdmin(server.push.registered)).toHaveLength(1);
 
+  await shown(staff, 'Ask the clinic about this order').waitFor();
   await say(clinic, 'Could it be A3 instead?');
+  await expect(shown(staff, 'New comment on order #1.')).toBeVisible();
   await expect
     .poll(() => ofAdmin(server.push.sent), { timeout: 10_000 })
     .toMatchObject([{ body: 'New comment on order #1.', orderId: order.id }]);
-  await expect(shown(staff, 'New comment on order #1.')).toBeVisible();
   await expect(staff.getByRole('article')).toHaveText([/Robin Diaz.*Could it be A3 instead/]);
 
   await test.step('the clinic gets the answer, and not the internal note', async () => {
     const internal = staff.getByRole('checkbox', { name: 'Internal note' });
-    await button(staff, 'Dismiss').click();
     await internal.check();
     await say(staff, 'Second change this week.');
     await expect(staff.getByRole('article').last()).toHaveText(/Internal.*Second change/);
