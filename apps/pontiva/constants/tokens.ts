@@ -7,6 +7,8 @@ export const corner = { badge: 6, field: 12, card: 16, sheet: 20, pill: 999 } as
 
 /** From this window width on, the app has a sidebar, tables and dialogs. */
 export const wideFrom = 1000;
+/** And from this one on, room for a table's lesser columns or a second column of cards. */
+export const roomyFrom = 1280;
 export const sidebarWidth = 240;
 export const topBarHeight = 60;
 

@@ -4,7 +4,7 @@ import { Dimensions, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { palettes, type Palette } from '@/constants/palette';
-import { wideFrom } from '@/constants/tokens';
+import { roomyFrom, wideFrom } from '@/constants/tokens';
 
 export type Scheme = keyof typeof palettes;
 
@@ -39,4 +39,8 @@ function onResize(listener: () => void): () => void {
 
 export function useIsWide(): boolean {
   return useSyncExternalStore(onResize, () => Dimensions.get('window').width >= wideFrom);
+}
+
+export function useIsRoomy(): boolean {
+  return useSyncExternalStore(onResize, () => Dimensions.get('window').width >= roomyFrom);
 }

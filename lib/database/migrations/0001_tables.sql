@@ -564,6 +564,7 @@ CREATE INDEX "orders_by_client" ON "orders" USING btree ("client_id","number");-
 CREATE INDEX "orders_by_due_date" ON "orders" USING btree ("lab_id","due_date","number");--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("lab_id","due_date","number") WHERE "orders"."status" not in ('delivered', 'cancelled');--> statement-breakpoint
 CREATE INDEX "orders_patient_search" ON "orders" USING gin ("patient_ref" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "orders_by_tray" ON "orders" USING btree ("lab_id",lower("tray")) WHERE "orders"."status" not in ('delivered', 'cancelled');--> statement-breakpoint
 CREATE INDEX "orders_by_parent" ON "orders" USING btree ("parent_id") WHERE "orders"."parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "stage_events_by_order" ON "stage_events" USING btree ("order_id","at");--> statement-breakpoint
 CREATE INDEX "stage_events_by_end" ON "stage_events" USING btree ("lab_id","left_at");--> statement-breakpoint

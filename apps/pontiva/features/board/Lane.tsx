@@ -31,7 +31,7 @@ const useStyles = themedStyles((palette) => ({
   refuses: { opacity: 0.4 },
   accepts: { boxShadow: `inset 0 0 0 1px ${palette.brandSoft}` },
   takes: { backgroundColor: palette.brandWash },
-  head: { minHeight: 44, paddingHorizontal: 12 },
+  head: { minHeight: 40, paddingTop: 4, paddingHorizontal: 12 },
   count: {
     paddingHorizontal: 8,
     paddingVertical: 2,
@@ -50,7 +50,7 @@ const useStyles = themedStyles((palette) => ({
     borderStyle: 'dashed',
     borderColor: palette.brand,
   },
-  cards: { paddingHorizontal: lanePadding },
+  cards: { paddingHorizontal: lanePadding, paddingTop: 4 },
   empty: { paddingVertical: 24 },
 }));
 

@@ -1,6 +1,6 @@
 import { useCountOrders, useListOrdersInfinite } from '@pontiva/queries/orders';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Heading } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,12 +9,10 @@ import { Placeholder, Unloaded, type PlaceholderOptions } from '@/components/ui/
 import { itemsOf } from '@/components/ui/RecordList';
 import { corner } from '@/constants/tokens';
 import { paged } from '@/lib/cache/paging';
-import { useIsWide } from '@/lib/theme';
+import { useIsRoomy, useIsWide } from '@/lib/theme';
 import { noOrdersYet } from '../orders/no-orders';
 import { startNewOrder } from '../orders/open-order';
 import { OrderCard } from '../orders/OrderCard';
-
-const twoAbreastFrom = 1280;
 
 const styles = StyleSheet.create({
   grid: { margin: -4 },
@@ -40,7 +38,7 @@ function NoWork(): ReactNode {
 
 /** A clinic's open orders, the first due first. */
 export function WorkInTheLab(): ReactNode {
-  const [wide, { width }] = [useIsWide(), useWindowDimensions()];
+  const [wide, roomy] = [useIsWide(), useIsRoomy()];
   const work = useListOrdersInfinite({ open: true, sort: 'dueDate' }, paged);
   const orders = itemsOf(work.data);
   return (
@@ -56,7 +54,7 @@ export function WorkInTheLab(): ReactNode {
       {work.data ? orders.length === 0 && <NoWork /> : <Unloaded query={work} />}
       <Row wrap gap={0} align="stretch" style={styles.grid}>
         {orders.map((order) => (
-          <View key={order.id} style={width >= twoAbreastFrom ? styles.half : styles.whole}>
+          <View key={order.id} style={roomy ? styles.half : styles.whole}>
             <OrderCard order={order} />
           </View>
         ))}

@@ -7,7 +7,7 @@ import { itemsOf, RecordList } from '@/components/ui/RecordList';
 import { paged } from '@/lib/cache/paging';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
-import { useIsWide } from '@/lib/theme';
+import { useIsRoomy, useIsWide } from '@/lib/theme';
 import { useAllWithQueuedMoves } from '../offline/moves';
 import { noOrdersFound, noOrdersYet } from './no-orders';
 import { openOrder, startNewOrder } from './open-order';
@@ -20,7 +20,7 @@ import { useOrderFilters } from './use-order-filters';
 
 export function OrdersPage(): ReactNode {
   const [{ member }, formats, wide] = [useIdentity(), useFormats(), useIsWide()];
-  const [filtering, pathname] = [useOrderFilters(), usePathname()];
+  const [filtering, pathname, roomy] = [useOrderFilters(), usePathname(), useIsRoomy()];
   const counts = useOrderCounts(filtering);
   const sort = filtering.sort ?? (filtering.filters.open ? 'dueDate' : '-number');
   const list = useListOrdersInfinite({ ...filtering.filters, sort }, paged);
@@ -43,7 +43,7 @@ export function OrdersPage(): ReactNode {
         keyOf={(order) => order.id}
         header={<OrderFilterBar filtering={filtering} counts={counts} />}
         card={(order) => <OrderCard order={order} />}
-        columns={orderColumns(member.role, formats)}
+        columns={orderColumns(member.role, formats, roomy)}
         sorting={{ value: sort, onChange: (next) => filtering.change({ sort: next }) }}
         onOpen={openOrder}
         isMarked={(order) => pathname.includes(order.id)}

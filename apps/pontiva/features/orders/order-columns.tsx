@@ -10,8 +10,12 @@ import { DueBadge, RushBadge } from './DueBadge';
 import { workInWords } from './order-words';
 import { OrderStatusBadge } from './OrderStatusBadge';
 
-/** The columns of a table of orders, less those that the role is not sent. */
-export function orderColumns(role: Role, { today, money }: Formats): TableColumn<OrderSummary>[] {
+/** The columns of a table of orders, less those that the role is not sent or that lack room. */
+export function orderColumns(
+  role: Role,
+  { today, money }: Formats,
+  roomy = true,
+): TableColumn<OrderSummary>[] {
   const columns: (TableColumn<OrderSummary> | false)[] = [
     {
       title: 'Order',
@@ -33,7 +37,7 @@ export function orderColumns(role: Role, { today, money }: Formats): TableColumn
         </AppText>
       ),
     },
-    {
+    roomy && {
       title: 'Work',
       share: 6,
       cell: (order) => (
@@ -47,7 +51,7 @@ export function orderColumns(role: Role, { today, money }: Formats): TableColumn
     },
     {
       title: 'Stage',
-      share: 3,
+      width: roomy ? 132 : 104,
       cell: (order) =>
         order.status === 'in_production' && order.stageName ? (
           <Badge tone="working" label={order.stageName} />
@@ -63,7 +67,7 @@ export function orderColumns(role: Role, { today, money }: Formats): TableColumn
     },
     role !== 'technician' && {
       title: 'Total',
-      share: 3,
+      width: 100,
       numeric: true,
       cell: ({ total }) => total && money(total),
     },

@@ -87,6 +87,9 @@ export const orders = pgTable(
       .on(order.labId, order.dueDate, order.number)
       .where(sql`${order.status} not in ('delivered', 'cancelled')`),
     index('orders_patient_search').using('gin', order.patientRef.op('gin_trgm_ops')),
+    index('orders_by_tray')
+      .on(order.labId, sql`lower(${order.tray})`)
+      .where(sql`${order.status} not in ('delivered', 'cancelled')`),
     index('orders_by_parent')
       .on(order.parentId)
       .where(sql`${order.parentId} is not null`),
