@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Flex';
+import { TwoColumns } from '@/components/ui/TwoColumns';
 import { useIdentity } from '@/lib/login/state';
 import { useIsWide } from '@/lib/theme';
 import { signOutOfDevice } from '../offline/sign-out';
@@ -17,33 +17,24 @@ const signOutButton = (
 
 export function SettingsHome(): ReactNode {
   const [{ member, lab }, wide] = [useIdentity(), useIsWide()];
-  const adminGroup = member.role === 'admin' && <AdminGroup />;
+  const isAdmin = member.role === 'admin';
   return (
     <Page
       title="Settings"
       subtitle={`${roleInWords(member)} at ${lab.name}`}
       actions={wide && signOutButton}
     >
-      {wide ? (
-        <Row gap={16} align="flex-start">
-          <Column gap={16} grow>
-            <AccountGroup />
-            <OwnDataGroup />
-          </Column>
-          <Column gap={16} grow>
-            <PreferencesGroup />
-            {adminGroup}
-          </Column>
-        </Row>
-      ) : (
+      <TwoColumns>
         <>
           <AccountGroup />
-          <PreferencesGroup />
-          {adminGroup}
-          <OwnDataGroup />
-          {signOutButton}
+          {isAdmin && <PreferencesGroup />}
         </>
-      )}
+        <>
+          {isAdmin ? <AdminGroup /> : <PreferencesGroup />}
+          <OwnDataGroup />
+          {!wide && signOutButton}
+        </>
+      </TwoColumns>
     </Page>
   );
 }

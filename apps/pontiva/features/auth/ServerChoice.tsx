@@ -12,22 +12,18 @@ import { useLoginState } from '@/lib/login/state';
 import { boxFor } from './boxes';
 import { EntryPage } from './EntryPage';
 
-const runsPontiva = (origin: string): Promise<boolean> =>
-  describeServer({ baseURL: `${origin}/api` }).then(
-    ({ sendsMail }) => sendsMail !== undefined,
-    () => false,
-  );
+const serverDraft = z.object({ address: serverAddress });
+const noAnswer = {
+  message: 'No Pontiva server answers there. Check the address and your connection.',
+};
 
-const reachableServer = z.object({
-  address: serverAddress.pipe(
-    z
-      .string()
-      .refine(
-        runsPontiva,
-        'No Pontiva server answers there. Check the address and your connection.',
-      ),
-  ),
-});
+async function moveIfItAnswers(origin: string): Promise<boolean> {
+  const facts = await describeServer({ baseURL: `${origin}/api` }).catch(() => undefined);
+  // Any web server may answer 200, so the body decides.
+  if (facts?.sendsMail === undefined) return false;
+  await moveToServer(origin);
+  return true;
+}
 
 interface ServerChoiceOptions {
   /** From a link. It is only filled in: the person decides whether to trust it. */
@@ -40,15 +36,15 @@ interface ServerChoiceOptions {
 export function ServerChoice({ proposed, onCancel, onChosen }: ServerChoiceOptions): ReactNode {
   const known = useLoginState((login) => login.serverUrl);
   const form = useApiForm({
-    schema: reachableServer,
+    schema: serverDraft,
     defaultValues: { address: proposed ?? known ?? '' },
-    send: ({ address }) => moveToServer(address),
-    onDone: onChosen,
+    send: ({ address }) => moveIfItAnswers(address),
+    onDone: (moved): void => (moved ? onChosen?.() : form.setError('address', noAnswer)),
   });
   return (
     <EntryPage
       title="Connect to your lab"
-      text="Enter the address that you open Pontiva at in a browser, or paste your invite link."
+      text="Enter the address that you open Pontiva at in a browser. An invite link starts with it."
     >
       {proposed && known ? (
         <Notice
@@ -63,11 +59,7 @@ export function ServerChoice({ proposed, onCancel, onChosen }: ServerChoiceOptio
         hint="Start with http:// if the address has no HTTPS."
       />
       <FormFailure form={form} />
-      <Button
-        label="Connect"
-        busy={form.formState.isSubmitting || form.sending}
-        onPress={form.submit}
-      />
+      <Button label="Connect" busy={form.sending} onPress={form.submit} />
       {onCancel && <Button kind="plain" label="Cancel" onPress={onCancel} />}
     </EntryPage>
   );
