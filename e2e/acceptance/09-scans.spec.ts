@@ -7,6 +7,7 @@ test('acceptance checks 9, 10: a scan waits until its clinic is matched, and one
   openAs,
 }) => {
   await lab.addClient({ clinicName: 'Riverside Dental' });
+  await lab.addService({ name: 'Zirconia crown' });
   const scanner = server.scanner.account(`key-${lab.id}`);
   const scannedOrders = async () => (await lab.admin.get('/orders?source=scanner')).items;
   const page = await openAs(lab.admin, '/settings/scanner');
@@ -29,8 +30,10 @@ test('acceptance checks 9, 10: a scan waits until its clinic is matched, and one
   await test.step('once matched, it is confirmed as an order', async () => {
     await choose(page, 'Client', 'Riverside Dental');
     await button(page, 'Match to client').click();
+    await page.getByRole('switch', { name: 'Enter the work now' }).click();
+    await choose(page, 'Service', 'Zirconia crown');
     await button(page, 'Confirm order').click();
-    await expect(shown(page, 'This scan is order #1')).toBeVisible();
+    await expect(shown(page, 'This scan is on order #1')).toBeVisible();
   });
 
   await test.step("the clinic's next scan, sent twice, becomes one order by itself", async () => {

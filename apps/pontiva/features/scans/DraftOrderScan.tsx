@@ -4,19 +4,18 @@ import { confirmScan } from '@pontiva/queries/scans';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { FormText } from '@/components/form/fields';
-import { FormFailure } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Flex';
 import { Fact } from '@/components/ui/Rows';
 import { OnOff } from '@/components/ui/Toggles';
-import { useIsOnline } from '@/lib/connection';
+import { useAskBeforeLeaving } from '@/lib/leaving';
 import { LinesEditor } from '../order-form/LinesEditor';
 import { blankLine } from '../order-form/order-values';
 import { AttachInstead } from './AttachInstead';
 import { RematchSheet } from './matching';
 import { ScanFrame } from './ScanFrame';
+import { StepButton } from './StepButton';
 
 export function DraftOrderScan({
   scan,
@@ -26,28 +25,15 @@ export function DraftOrderScan({
   clientId: string;
 }): ReactNode {
   const [rematching, setRematching] = useState(false);
-  const online = useIsOnline();
   const form = useApiForm({
     schema: scanConfirmation,
     defaultValues: { patientRef: scan.patientRef, lines: [] },
     send: (values) => confirmScan(scan.id, values),
   });
+  useAskBeforeLeaving(form.unsaved);
   const withLines = Boolean(useWatch({ control: form.control, name: 'lines' })?.length);
   return (
-    <ScanFrame
-      scan={scan}
-      footer={
-        <Column grow>
-          <FormFailure form={form} />
-          <Button
-            label="Confirm order"
-            busy={form.sending}
-            disabled={!online}
-            onPress={form.submit}
-          />
-        </Column>
-      }
-    >
+    <ScanFrame scan={scan} footer={<StepButton form={form} label="Confirm order" />}>
       <Card
         title="Draft order"
         action={<Button kind="plain" label="Change client" onPress={() => setRematching(true)} />}

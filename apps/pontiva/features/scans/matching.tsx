@@ -2,15 +2,13 @@ import * as api from '@pontiva/contract/operations/scans';
 import type { IncomingScan } from '@pontiva/queries/models';
 import { matchScan } from '@pontiva/queries/scans';
 import type { ReactNode } from 'react';
-import { FormFailure, SheetForm } from '@/components/form/SheetForm';
+import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm, type ApiForm } from '@/components/form/use-api-form';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Flex';
-import { useIsOnline } from '@/lib/connection';
 import { ScanClientField } from './ScanClientField';
 import { ScanFrame } from './ScanFrame';
+import { StepButton } from './StepButton';
 
 type MatchForm = ApiForm<{ clientId: string }, { clientId: string }>;
 
@@ -37,22 +35,9 @@ function MatchFields({ scan, form }: { scan: IncomingScan; form: MatchForm }): R
 }
 
 export function UnmatchedScan({ scan }: { scan: IncomingScan }): ReactNode {
-  const [form, online] = [useMatchForm(scan), useIsOnline()];
+  const form = useMatchForm(scan);
   return (
-    <ScanFrame
-      scan={scan}
-      footer={
-        <Column grow>
-          <FormFailure form={form} />
-          <Button
-            label="Match to client"
-            busy={form.sending}
-            disabled={!online}
-            onPress={form.submit}
-          />
-        </Column>
-      }
-    >
+    <ScanFrame scan={scan} footer={<StepButton form={form} label="Match to client" />}>
       <Card title="Whose scan is this?">
         <MatchFields scan={scan} form={form} />
       </Card>

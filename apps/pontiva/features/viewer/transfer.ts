@@ -1,11 +1,10 @@
 // How bytes cross between the app and the canvas. On a phone the canvas is a WebView, which holds
 // no login and is sent only text: a file is downloaded here, and handed over in base64 pieces.
-import { getIdentity } from '@pontiva/queries/auth';
 import { File, Paths } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
+import { downloadFromApi } from '@/lib/files/download';
 import type { LocalFile } from '@/lib/files/local-file';
-import { usableAccessToken } from '@/lib/login/actions';
-import { apiRoot, randomKey } from '@/lib/requests';
+import { randomKey } from '@/lib/requests';
 
 /** The bytes from `offset` on, or some of them. A string is base64. */
 export type PieceReader = (offset: number) => Promise<ArrayBuffer | string>;
@@ -24,9 +23,7 @@ export async function fetchMesh(
 ): Promise<PieceReader> {
   const copy = new File(Paths.cache, `mesh-${randomKey()}`);
   signal.addEventListener('abort', () => copy.exists && copy.delete());
-  await getIdentity();
-  await File.downloadFileAsync(`${apiRoot()}/files/${fileId}`, copy, {
-    headers: { Authorization: `Bearer ${await usableAccessToken()}` },
+  await downloadFromApi(`/files/${fileId}`, copy, {
     onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
     signal,
   });

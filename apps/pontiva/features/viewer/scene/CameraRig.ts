@@ -12,7 +12,7 @@ import { standardViews, type StandardView } from '../standard-views';
 // A long lens, so that near teeth don't look larger than far ones.
 const lensDegrees = 24;
 
-/** The camera, the lamps that travel with it, and the mouse, touch and keys that move it. */
+/** The camera, the lamp that travels with it, and the mouse, touch and keys that move it. */
 export class CameraRig {
   readonly camera = new PerspectiveCamera(lensDegrees);
   readonly controls: OrbitControls;

@@ -26,6 +26,9 @@ interface Part {
   mesh: Mesh<BufferGeometry, MeshPhongMaterial>;
 }
 
+type Detail = 'exact' | 'light';
+
+const slowFrameMs = 25;
 const restsAfterMs = 250;
 const seeThroughOpacity = 0.35;
 
@@ -39,6 +42,7 @@ export class MeshScene {
   private readonly sizeWatch = new ResizeObserver(() => this.fitCanvas());
   /** Null once the person has moved the camera, which a mesh that arrives later then leaves alone. */
   private view: StandardView | null = 'Front';
+  private detailInMotion: Detail = 'exact';
   private held = false;
   private nextFrame = 0;
   private restTimer = 0;
@@ -77,6 +81,9 @@ export class MeshScene {
       .add(mesh)
       .quaternion.copy(uprightTurn([...this.parts.values()].map((part) => part.mesh)));
     if (this.view || this.parts.size === 1) this.turnTo(this.view ?? 'Front');
+    // The light copy is timed first, which spares a slow device the exact one.
+    if (surface.light !== surface.exact && (this.drawsSlowly('light') || this.drawsSlowly('exact')))
+      this.detailInMotion = 'light';
   }
 
   setLook(id: string, { hidden, seeThrough, colour }: MeshLook): void {
@@ -129,8 +136,21 @@ export class MeshScene {
     this.draw('exact');
   }
 
+  private drawsSlowly(detail: Detail): boolean {
+    const gl = this.renderer.getContext();
+    const timeOneDraw = (): number => {
+      const began = performance.now();
+      this.draw(detail);
+      // Reading a pixel waits until the drawing is done.
+      gl.readPixels(0, 0, 1, 1, gl.RGBA, gl.UNSIGNED_BYTE, new Uint8Array(4));
+      return performance.now() - began;
+    };
+    // The first draw also uploads the mesh.
+    return Math.min(timeOneDraw(), timeOneDraw()) > slowFrameMs;
+  }
+
   private drawInMotion(): void {
-    this.drawSoon('light');
+    this.drawSoon(this.detailInMotion);
     this.drawAtRest();
   }
 
@@ -139,12 +159,12 @@ export class MeshScene {
     if (!this.held) this.restTimer = window.setTimeout(() => this.drawSoon(), restsAfterMs);
   }
 
-  private drawSoon(detail: 'exact' | 'light' = 'exact'): void {
+  private drawSoon(detail: Detail = 'exact'): void {
     cancelAnimationFrame(this.nextFrame);
     this.nextFrame = requestAnimationFrame(() => this.draw(detail));
   }
 
-  private draw(detail: 'exact' | 'light'): void {
+  private draw(detail: Detail): void {
     for (const { surface, mesh } of this.parts.values()) mesh.geometry = surface[detail];
     this.renderer.render(this.scene, this.rig.camera);
   }

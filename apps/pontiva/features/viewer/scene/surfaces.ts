@@ -14,7 +14,7 @@ import { meshFormatOf, type MeshFormat } from '../mesh-files';
 
 export interface Surface {
   exact: BufferGeometry;
-  /** Drawn while the view moves. For a small mesh it is the exact one. */
+  /** For a slow device to draw while the view moves. For a small mesh it is the exact one. */
   light: BufferGeometry;
   faces: number;
 }

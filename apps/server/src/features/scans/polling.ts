@@ -72,7 +72,7 @@ async function pollAccount(runtime: Runtime, account: Account, patienceMs: numbe
     outcome = await collect(runtime, account, source, patienceMs);
   } catch (error) {
     const refused =
-      'The scanner service refused. If this goes on, link the account again with its present key.';
+      'The scanner service refused. If this goes on, link the account again with its current key.';
     outcome = { since: account.since, trouble: reasonFor(runtime, labId, error, refused) };
   }
   const { since, trouble } = outcome;
