@@ -17,7 +17,7 @@ test('acceptance check 8: an order due yesterday is flagged on the list and coun
   await signIn(page, lab.admin);
 
   await expect(orderEntry(page, late)).toContainText('1 day late');
-  await expect(orderEntry(page, onTime)).toContainText('Due today');
+  await expect(orderEntry(page, onTime)).toContainText('today');
 
   await goTo(page, 'Dashboard');
   await page.getByRole('button', { name: /^Overdue\D*1\b.*Oldest/ }).click();

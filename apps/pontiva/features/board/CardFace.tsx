@@ -8,8 +8,9 @@ import { Column, Row } from '@/components/ui/Flex';
 import { corner } from '@/constants/tokens';
 import { dotted, useFormats } from '@/lib/format';
 import { themedStyles } from '@/lib/theme';
+import { RiskReason } from '../forecast/RiskReason';
 import { DueBadge, RushBadge } from '../orders/DueBadge';
-import { capitalised, teethOfWork, workInWords } from '../orders/order-words';
+import { capitalised, shadesOfWork, teethOfWork, workInWords } from '../orders/order-words';
 import { OrderStatusBadge } from '../orders/OrderStatusBadge';
 
 const useStyles = themedStyles((palette) => ({
@@ -28,7 +29,7 @@ export function CardFace({
   cornerTaken?: boolean;
 }): ReactNode {
   const [styles, { today }] = [useStyles(), useFormats()];
-  const shades = [...new Set(order.lines.flatMap(({ shade }) => shade ?? []))].join(', ');
+  const shades = shadesOfWork(order);
   const teeth = capitalised(teethOfWork(order));
   return (
     <Column gap={4} style={[styles.face, runsLate(order, today) && styles.late]}>
@@ -49,6 +50,7 @@ export function CardFace({
       <AppText variant="caption" paint="softInk" numberOfLines={1}>
         {dotted(order.clientName, order.patientRef)}
       </AppText>
+      <RiskReason order={order} />
       <Row gap={4} align="flex-end" style={[styles.foot, cornerTaken && styles.clearOfCorner]}>
         <Row grow wrap gap={4} style={{ alignSelf: 'center' }}>
           {teeth ? <Badge label={teeth} /> : null}

@@ -3,19 +3,26 @@ import { fallsDueSoon, runsLate } from '@pontiva/domain/deadlines';
 import type { OrderSummary } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
-import { counted, useFormats } from '@/lib/format';
+import { counted, dotted, useFormats } from '@/lib/format';
+import { useRisk, type DatedOrder } from '../forecast/use-risk';
 
-/** "2 days late", "Due today", "Tomorrow", or the date. It stays right in a list cached yesterday. */
-export function DueBadge({
-  order,
-}: {
-  order: Pick<OrderSummary, 'status' | 'dueDate'>;
-}): ReactNode {
-  const { today, day } = useFormats();
+interface DueBadgeOptions {
+  order: DatedOrder;
+  /** Shows nothing for an order that has time in hand. */
+  ifPressing?: boolean;
+}
+
+/** "2 days late", "At risk", "Due today", or the date. It stays right in a list cached yesterday. */
+export function DueBadge({ order, ifPressing }: DueBadgeOptions): ReactNode {
+  const [{ today, day }, risk] = [useFormats(), useRisk(order)];
   const daysLeft = daysFromTo(today, order.dueDate);
   if (runsLate(order, today))
     return <Badge tone="alarm" icon="alert-circle" label={`${counted(-daysLeft, 'day')} late`} />;
-  if (!fallsDueSoon(order, today)) return <Badge label={day(order.dueDate)} />;
+  if (risk) {
+    const due = daysLeft === 0 ? 'today' : day(order.dueDate);
+    return <Badge tone="caution" icon="trending-up" label={dotted('At risk', due)} />;
+  }
+  if (!fallsDueSoon(order, today)) return !ifPressing && <Badge label={day(order.dueDate)} />;
   return (
     <Badge
       tone="caution"

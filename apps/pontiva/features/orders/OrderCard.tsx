@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { dotted, useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
+import { RiskReason } from '../forecast/RiskReason';
 import { DueBadge, RushBadge } from './DueBadge';
 import { openOrder } from './open-order';
 import { progressInWords, teethOfWork, workInWords } from './order-words';
@@ -32,6 +33,7 @@ function ForStaff({ order }: { order: OrderSummary }): ReactNode {
       <AppText paint="softInk" numberOfLines={2}>
         {dotted(workInWords(order), order.clientName)}
       </AppText>
+      <RiskReason order={order} />
       <Row>
         <Column grow>
           <OrderDashes order={order} />

@@ -4,8 +4,10 @@ import type { OrderSummary } from '@pontiva/queries/models';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/Flex';
 import type { TableColumn } from '@/components/ui/Table';
 import type { Formats } from '@/lib/format';
+import { RiskReason } from '../forecast/RiskReason';
 import { DueBadge, RushBadge } from './DueBadge';
 import { workInWords } from './order-words';
 import { OrderStatusBadge } from './OrderStatusBadge';
@@ -41,12 +43,15 @@ export function orderColumns(
       title: 'Work',
       share: 6,
       cell: (order) => (
-        <>
-          <AppText numberOfLines={1} paint={order.units === 0 ? 'caution' : 'ink'}>
-            {workInWords(order)}
-          </AppText>
-          <RushBadge order={order} />
-        </>
+        <Column grow gap={0} style={{ paddingVertical: 4 }}>
+          <Row gap={4}>
+            <AppText numberOfLines={1} paint={order.units === 0 ? 'caution' : 'ink'}>
+              {workInWords(order)}
+            </AppText>
+            <RushBadge order={order} />
+          </Row>
+          <RiskReason order={order} />
+        </Column>
       ),
     },
     {
@@ -59,7 +64,7 @@ export function orderColumns(
           <OrderStatusBadge order={order} />
         ),
     },
-    { title: 'Due', width: 112, sortBy: 'dueDate', cell: (order) => <DueBadge order={order} /> },
+    { title: 'Due', width: 128, sortBy: 'dueDate', cell: (order) => <DueBadge order={order} /> },
     role !== 'client' && {
       title: 'With',
       width: 36,
