@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Loaded } from '@/components/ui/Placeholder';
 import { Meter } from '@/components/ui/Progress';
 import { useFormats } from '@/lib/format';
+import { useIsWide } from '@/lib/theme';
 import { MovementsCard } from './MovementsCard';
 import { OfflineNote } from './OfflineNote';
 import { useAccountActions } from './sheets/use-account-actions';
@@ -44,6 +45,7 @@ function AgainstLimit({ account }: { account: ClientBalance }): ReactNode {
 
 /** The money half of a client's page, for admins. */
 export function ClientLedger({ client: { id } }: { client: { id: string } }): ReactNode {
+  const wide = useIsWide();
   const [query, { actionsFor, sheet }] = [useReadBalance(id), useAccountActions()];
   const invoices = (
     <Button
@@ -65,6 +67,7 @@ export function ClientLedger({ client: { id } }: { client: { id: string } }): Re
                 {actionsFor(account).map((action, index) => (
                   <Button
                     key={action.label}
+                    grow={!wide}
                     kind={index === 0 ? 'primary' : 'outlined'}
                     {...action}
                   />

@@ -39,10 +39,10 @@ const stands = isNull(settlements.reversedAt);
 
 export const isReduction = sql`(${settlements.kind} in ('credit_note', 'write_off') and ${stands})`;
 
-/** Invoices by issue date, and as negative rows their credit notes and write-offs by their own. */
-export const revenueRows = ({ db, scope }: Reader, { from, to }: Days) => {
-  const invoice = { entryId: entries.id, clientId: entries.clientId, orderId: entries.orderId };
-  const issued = db
+const invoice = { entryId: entries.id, clientId: entries.clientId, orderId: entries.orderId };
+
+const issued = ({ db, scope }: Reader, { from, to }: Days) =>
+  db
     .select({
       ...invoice,
       id: sql<string>`${entries.id}`.as('revenue_id'),
@@ -52,6 +52,12 @@ export const revenueRows = ({ db, scope }: Reader, { from, to }: Days) => {
     })
     .from(entries)
     .where(and(inScope(entries, scope), earns, between(entries.issueDate, from, to)));
+
+/** Only the invoices of `revenueRows`, for large joins: a union hides statistics from the planner. */
+export const invoicedRows = (reader: Reader, days: Days) => issued(reader, days).as('invoiced');
+
+/** Invoices by issue date, and as negative rows their credit notes and write-offs by their own. */
+export const revenueRows = ({ db, scope }: Reader, { from, to }: Days) => {
   const reduced = db
     .select({
       ...invoice,
@@ -63,7 +69,7 @@ export const revenueRows = ({ db, scope }: Reader, { from, to }: Days) => {
     .from(settlements)
     .innerJoin(entries, and(eq(entries.id, settlements.entryId), earns))
     .where(and(inScope(settlements, scope), isReduction, between(settlements.date, from, to)));
-  return issued.unionAll(reduced).as('revenue');
+  return issued({ db, scope }, { from, to }).unionAll(reduced).as('revenue');
 };
 
 export const isCash = sql`(${settlements.kind} in ('payment', 'refund') and ${stands})`;

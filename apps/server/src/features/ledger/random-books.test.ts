@@ -20,7 +20,15 @@ const firstDay = '2027-01-20';
 const money = (cents) => (cents / 100).toFixed(2);
 
 const anyStep = fc.record({
-  kind: fc.constantFrom(...Object.keys(rules), 'invoice', 'on_account', 'refund', 'reversal'),
+  kind: fc.constantFrom(
+    ...Object.keys(rules),
+    'invoice',
+    'on_account',
+    'credit_note',
+    'credit_note',
+    'refund',
+    'reversal',
+  ),
   client: fc.constantFrom(0, 0, 1),
   cents: fc.oneof(
     fc.constantFrom(2000, 5000),
