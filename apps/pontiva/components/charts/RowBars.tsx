@@ -50,7 +50,7 @@ export function RowBars({
 
   // The scale runs on past the longest bar, to leave room for the text at its end.
   const textShare = Math.min(
-    0.7,
+    0.9,
     widthOf(
       bars.map(({ text }) => `${text} `),
       figure.fontSize,

@@ -14,6 +14,9 @@ import type { Paint } from '@/constants/palette';
 import { corner, touchTarget } from '@/constants/tokens';
 import { spanInWords } from '@/lib/format';
 import { useIsWide } from '@/lib/theme';
+import { useMeasuredWidth } from '@/lib/use-width';
+
+const roomyFrom = 460;
 
 const styles = StyleSheet.create({
   flag: {
@@ -60,13 +63,14 @@ export function StageLoadsCard({
   stages: DashboardStage[];
   style?: ViewStyle;
 }): ReactNode {
-  const wide = useIsWide();
+  const [width, onLayout] = useMeasuredWidth();
+  const roomy = width >= roomyFrom;
   const bottleneck = stages.find((stage) => stage.bottleneck);
   const height = heightOfRows(stages.length);
   const orders: RowsPlot = {
     kind: 'rows',
     label: 'Orders in each stage',
-    heading: wide ? 'Orders now' : 'Orders',
+    heading: roomy ? 'Orders now' : 'Orders',
     namesHeading: 'Stage',
     namesShare: 0.53,
     bars: stages.map((stage) => barOf(stage, stage.orders, stage.orders.toLocaleString(), 'brand')),
@@ -74,7 +78,7 @@ export function StageLoadsCard({
   const hours: RowsPlot = {
     kind: 'rows',
     label: 'Average time in each stage over 30 days',
-    heading: wide ? 'Average time, 30 days' : 'Average',
+    heading: roomy ? 'Average time, 30 days' : 'Average',
     namesShare: 0,
     bars: stages.map((stage) =>
       barOf(
@@ -96,11 +100,11 @@ export function StageLoadsCard({
           Give your services stages, and this shows where orders spend their time.
         </AppText>
       ) : (
-        <Row gap={0}>
-          <View style={{ flex: wide ? 1.4 : 1.9 }}>
+        <Row gap={0} onLayout={onLayout}>
+          <View style={{ flex: roomy ? 1.4 : 1.9 }}>
             <LazyPlot plot={orders} height={height} />
           </View>
-          <View style={{ flex: 1, minWidth: wide ? 190 : 0 }}>
+          <View style={{ flex: 1 }}>
             <LazyPlot plot={hours} height={height} />
           </View>
         </Row>

@@ -1,4 +1,4 @@
-// The request's side of a document. The other files here are loaded only in a thread.
+// The request's side of a document. The files that draw are loaded only in a thread.
 import type { LabContext, LabRecord } from '../../core/context';
 import { Download } from '../../http/download';
 

@@ -4,12 +4,12 @@ import { clients } from '@pontiva/database/schema/clients';
 import { orderLines } from '@pontiva/database/schema/orders';
 import { addUp, type Money } from '@pontiva/domain/money';
 import type { Period } from '@pontiva/domain/periods';
-import { desc, isNull, not, sql, sum, type SQL } from 'drizzle-orm';
+import { desc, eq, isNull, not, sql, sum, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import type { LabContext } from '../../core/context';
 import { moneySum } from '../ledger/balance-sql';
-import { revenueRows } from '../ledger/figures';
+import { invoicedRows, revenueRows } from '../ledger/figures';
 
 export type RevenueSplit = z.input<typeof revenueReport>;
 export type Revenue = ReturnType<typeof revenueRows>;
@@ -38,10 +38,7 @@ export async function revenuePerService(
   const revenue = revenueRows(context, period);
   const id = orderLines.serviceId;
   const amount = moneySum(lineAmount);
-  const billedOrders = context.db
-    .select({ id: revenue.orderId })
-    .from(revenue)
-    .where(billsOrderLines(revenue));
+  const invoiced = invoicedRows(context, period);
   const [billed, other] = await Promise.all([
     context.db
       .select({
@@ -50,9 +47,8 @@ export async function revenuePerService(
         amount,
         count: sum(orderLines.qty).mapWith(Number),
       })
-      .from(orderLines)
-      // As an array it is one walk along the index. As a join, PostgreSQL hashes every lab's lines.
-      .where(sql`${orderLines.orderId} = any(array${billedOrders})`)
+      .from(invoiced)
+      .innerJoin(orderLines, eq(orderLines.orderId, invoiced.orderId))
       .groupBy(id)
       .orderBy(desc(amount), id),
     context.db
