@@ -1,7 +1,12 @@
 import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { generateSW, getManifest, type RuntimeCaching } from 'workbox-build';
+import {
+  generateSW,
+  getManifest,
+  type ManifestTransform,
+  type RuntimeCaching,
+} from 'workbox-build';
 
 /**
  * Asking the server first means that a reload never shows an old release. Workbox's strategies have
@@ -17,9 +22,26 @@ const pageFromServerOrDevice: RuntimeCaching = {
       new Promise<undefined>((resolve) => setTimeout(() => resolve(undefined), 3000)),
     ]);
     if (answer && answer.status < 500) return answer;
-    return (await caches.match('/index.html', { ignoreSearch: true, ignoreVary: true })) ?? asking;
+    const [precache = ''] = await caches.keys();
+    const pages = await (
+      await caches.open(precache)
+    ).matchAll('/index.html', { ignoreSearch: true });
+    return pages.at(-1) ?? asking;
   },
 };
+
+/** A browser may take minutes to change workers, so the old one serves the next release too. */
+const fileOfNextRelease: RuntimeCaching = {
+  urlPattern: /\/(_expo|assets)\//,
+  handler: async ({ request }) => (await caches.match(request)) ?? fetch(request),
+};
+
+/** Files are stored in this order, so a page on the device always has its whole release there. */
+const pageLast: ManifestTransform = (entries) => ({
+  manifest: entries.toSorted(
+    (one, other) => Number(one.url === 'index.html') - Number(other.url === 'index.html'),
+  ),
+});
 
 /** Names the exported release in its page, and adds the service worker that keeps it on a device. */
 export async function makeInstallable(folder: string): Promise<void> {
@@ -44,7 +66,8 @@ export async function makeInstallable(folder: string): Promise<void> {
     swDest: path.join(folder, 'sw.js'),
     dontCacheBustURLsMatching: /[\da-f]{32}\./,
     directoryIndex: null,
-    runtimeCaching: [pageFromServerOrDevice],
+    manifestTransforms: [pageLast],
+    runtimeCaching: [pageFromServerOrDevice, fileOfNextRelease],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     sourcemap: false,

@@ -8,7 +8,12 @@ const releaseOf = (page: Document): string =>
 /** Empty unless the page comes from an export. */
 export const runningRelease: string = releaseOf(document);
 
-export const useNewRelease = create<{ switchOver?: () => void }>(() => ({}));
+function loadAfresh(address?: string): void {
+  if (address) window.location.assign(address);
+  else window.location.reload();
+}
+
+export const useNewRelease = create<{ switchOver?: typeof loadAfresh }>(() => ({}));
 
 let registration: ServiceWorkerRegistration | undefined;
 
@@ -30,7 +35,7 @@ export async function lookForRelease(): Promise<void> {
     const served = releaseOf(new DOMParser().parseFromString(await response.text(), 'text/html'));
     if (!served) return;
     const outdated = served !== runningRelease;
-    useNewRelease.setState({ switchOver: outdated ? () => window.location.reload() : undefined });
+    useNewRelease.setState({ switchOver: outdated ? loadAfresh : undefined });
     if (!outdated) registration?.waiting?.postMessage({ type: 'SKIP_WAITING' });
     await registration?.update();
   } catch {

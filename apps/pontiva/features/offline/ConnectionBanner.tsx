@@ -37,7 +37,7 @@ function ConnectionNews(): ReactNode {
       tone="open"
       icon="arrow-up-circle-outline"
       text="A new version of Pontiva is ready."
-      action={{ label: 'Reload', onPress: switchOver }}
+      action={{ label: 'Reload', onPress: () => switchOver() }}
     />
   );
 }

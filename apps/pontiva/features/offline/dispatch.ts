@@ -1,4 +1,3 @@
-import { transport } from '@pontiva/queries/transport';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { probeServer } from '@/lib/connection';
 import { flashToast } from '@/lib/feedback';
@@ -25,18 +24,6 @@ function tellOfRefusedMoves(outbox: Outbox): void {
   void outbox.discard(({ id }) => refused.some((move) => move.id === id));
 }
 
-/** Delivering or editing an order just after moving it must not overtake the move. */
-function holdWritesBehindMoves(outbox: Outbox): () => void {
-  const interceptor = transport.interceptors.request.use(async (request) => {
-    // This runs before requests get their keys, so one that has a key is the outbox's own.
-    if (request.method === 'get' || request.headers.has('Idempotency-Key')) return request;
-    const moves = waitingMoves(outbox.store.getState().changes);
-    if (moves.some(({ orderId }) => request.url?.includes(orderId))) await outbox.send();
-    return request;
-  });
-  return () => transport.interceptors.request.eject(interceptor);
-}
-
 /** Sends whatever enters the outbox as soon as it can, until the returned function is called. */
 export function keepDispatching(outbox: Outbox): () => void {
   let nextRound: ReturnType<typeof setTimeout> | undefined;
@@ -61,7 +48,6 @@ export function keepDispatching(outbox: Outbox): () => void {
   }
 
   const stops = [
-    holdWritesBehindMoves(outbox),
     outbox.store.subscribe(({ changes }, before) => {
       if (changes === before.changes) return;
       if (changes.filter(isWaiting).length > before.changes.filter(isWaiting).length) sendIn(0);

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
 import { Placeholder, type PlaceholderOptions } from '@/components/ui/Placeholder';
 import { usePalette } from '@/lib/theme';
-import { useSwitchToNewRelease } from '../offline/use-release';
+import { useNewReleaseAtOnce } from '../offline/use-release';
 
 function DeadEnd(options: PlaceholderOptions): ReactNode {
   return (
@@ -29,7 +29,7 @@ export function UnknownAddress(): ReactNode {
 }
 
 export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
-  useSwitchToNewRelease();
+  useNewReleaseAtOnce();
   // A browser asks again for a script that failed to load only after a reload.
   const again = (): void => (Platform.OS === 'web' ? window.location.reload() : void retry());
   return (

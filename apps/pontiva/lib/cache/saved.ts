@@ -1,4 +1,5 @@
 import type { Identity } from '@pontiva/queries/models';
+import { checkHealth } from '@pontiva/queries/system';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
@@ -18,10 +19,10 @@ import { roomForReads, trimmedJson } from './trimming';
 // One key for whoever is signed in, so that a shared device stays within the cap too.
 const savedReadsName = 'pontiva.reads';
 
-/** Whose view of the lab a cache is. Another release may expect other fields. */
+/** Whose view of the lab a cache is. */
 const viewOf = (identity: Identity | null): string | undefined =>
   identity
-    ? [identity.member.id, identity.member.role, identity.member.clientId, runningRelease].join()
+    ? [identity.member.id, identity.member.role, identity.member.clientId].join()
     : undefined;
 
 export const forgetSavedReads = (): Promise<void> => AsyncStorage.removeItem(savedReadsName);
@@ -38,17 +39,36 @@ function worthSaving({ state, meta }: Query): boolean {
   return state.data !== undefined && !withdrawn && !meta?.fleeting;
 }
 
+type SavedReads = PersistedClient & { release: string };
+
+function toSaved(client: PersistedClient): string {
+  const saved: SavedReads = { ...client, release: runningRelease };
+  return trimmedJson(saved, roomForReads);
+}
+
+/** What another release read may lack fields, so it is used only when the server is out of reach. */
+async function fromSaved(json: string): Promise<PersistedClient> {
+  const saved = JSON.parse(json) as SavedReads;
+  if (saved.release === runningRelease) return saved;
+  return checkHealth({ timeout: 2000 }).then(
+    () => ({ ...saved, clientState: { queries: [], mutations: [] } }),
+    () => saved,
+  );
+}
+
 function persisterFor(view: string | undefined): Persister {
   const isCurrent = (): boolean => view === viewOf(useLoginState.getState().identity);
   return createAsyncStoragePersister({
     key: savedReadsName,
-    serialize: (client: PersistedClient) => trimmedJson(client, roomForReads),
+    serialize: toSaved,
     // Saving and restoring take a while, and the member may have left by then.
+    deserialize: async (json) => {
+      const saved = await fromSaved(json);
+      if (!isCurrent()) throw new Error('The member left while their cache was being restored.');
+      return saved;
+    },
     storage: {
-      getItem: async (key) => {
-        const saved = await AsyncStorage.getItem(key);
-        return isCurrent() ? saved : null;
-      },
+      getItem: (key) => AsyncStorage.getItem(key),
       setItem: (key, json) => isCurrent() && AsyncStorage.setItem(key, json),
       removeItem: forgetSavedReads,
     },

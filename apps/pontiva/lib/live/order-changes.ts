@@ -7,7 +7,8 @@ import type { CachedRead } from '../cache/reads';
 import { markStale, patience } from '../cache/staleness';
 
 // These name what is sure to be unaffected, so that a read nobody thought of is never left stale.
-const apartFromOrders = /^\/(me|lab|server|invites|notifications|scanner|files)(\/|$)/;
+const apartFromOrders =
+  /^\/(me|lab|server|regions|stages|invites|notification[\w-]+|scanner|files)(\/|$)/;
 const apartFromMoves = /^\/(finance|clients|services|members|scans)(\/|$)|\/comments$/;
 /** One move hardly shifts the averages in these, and they are costly to read. */
 const averaged = /^\/(board|forecast)(\/|$)/;
