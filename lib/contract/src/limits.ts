@@ -4,6 +4,7 @@ export const limits = {
   jsonBytes: megabyte,
   orderLines: 50,
   pageSize: 200,
+  ordersAtOnce: 200,
   fileBytes: 1024 * megabyte,
   photoBytes: 50 * megabyte,
   photoPixels: 200_000_000,

@@ -8,6 +8,15 @@ export function columnOf(order: Position & { statusBeforeHold?: OrderStatus | nu
   return order.stageId ?? (status === 'ready' ? 'ready' : 'received');
 }
 
+/** How many stages of its route an order has passed. */
+export function stagesBehind(order: FlowingOrder): number {
+  if (order.stageId) return order.route.indexOf(order.stageId);
+  return isMade(order) ? order.route.length : 0;
+}
+
+export const isMade = (order: FlowingOrder): boolean =>
+  order.status === 'delivered' || columnOf(order) === 'ready';
+
 /** The move that takes an order to a column, if there is one. */
 export function stepInto(order: FlowingOrder, column: string): MoveStep | undefined {
   const step: MoveStep =

@@ -16,6 +16,15 @@ export const chartSize = { width: 288, height: 436 };
 const centre = { x: chartSize.width / 2, y: chartSize.height / 2 };
 const arch = { halfWidth: 123, depth: 192, fromMiddle: 9 };
 
+export const sideCaptions = [
+  { words: 'R', x: 54, y: centre.y },
+  { words: 'L', x: chartSize.width - 54, y: centre.y },
+];
+export const archCaptions = [
+  { words: 'UPPER', x: centre.x, y: centre.y - 96 },
+  { words: 'LOWER', x: centre.x, y: centre.y + 96 },
+];
+
 // Half a crown seen from above, in a unit box: x runs along the arch, and y towards the tongue.
 // prettier-ignore
 const halfCrowns = {

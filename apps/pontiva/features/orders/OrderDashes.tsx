@@ -1,12 +1,10 @@
-import { columnOf } from '@pontiva/domain/board';
+import { isMade, stagesBehind } from '@pontiva/domain/board';
 import type { OrderSummary } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { StepDashes } from '@/components/ui/Progress';
 
 export function OrderDashes({ order }: { order: OrderSummary }): ReactNode {
-  const { route, stageId, status } = order;
-  const steps = Math.max(1, route.length);
-  if (stageId) return <StepDashes steps={steps} passed={route.indexOf(stageId)} underWay />;
-  const made = status === 'delivered' || columnOf(order) === 'ready';
-  return <StepDashes steps={steps} passed={made ? steps : 0} />;
+  const steps = Math.max(1, order.route.length);
+  const passed = isMade(order) ? steps : stagesBehind(order);
+  return <StepDashes steps={steps} passed={passed} underWay={order.stageId !== null} />;
 }

@@ -1,4 +1,4 @@
-import { chartedTeeth, chartSize } from '@pontiva/domain/chart-layout';
+import { archCaptions, chartedTeeth, chartSize, sideCaptions } from '@pontiva/domain/chart-layout';
 import { teethInWords } from '@pontiva/domain/teeth';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,15 +11,6 @@ interface FdiChartOptions {
   width?: number;
 }
 
-const middle = { x: chartSize.width / 2, y: chartSize.height / 2 };
-const sideCaptions = [
-  { words: 'R', x: 54, y: middle.y },
-  { words: 'L', x: chartSize.width - 54, y: middle.y },
-];
-const archCaptions = [
-  { words: 'UPPER', x: middle.x, y: middle.y - 96 },
-  { words: 'LOWER', x: middle.x, y: middle.y + 96 },
-];
 const lettering = { fontFamily: typeface.semibold, fontSize: 12, textAnchor: 'middle' } as const;
 const toBaseline = 4.3;
 

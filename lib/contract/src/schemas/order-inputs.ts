@@ -71,6 +71,8 @@ export const orderFilters = z.object({
   source: z.enum(orderSources).optional(),
   overdue: queryFlag.optional(),
   dueSoon: queryFlag.optional(),
+  atRisk: queryFlag.optional().meta({ description: 'As GET /forecast has it, so for staff only.' }),
+  needsAttention: queryFlag.optional().meta({ description: 'Overdue, due soon or at risk.' }),
   needsDetails: queryFlag.optional(),
   dueFrom: calendarDay.optional(),
   dueTo: calendarDay.optional(),

@@ -6,6 +6,7 @@ import { and, asc, count, desc, sql, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
 import { presentStages } from '../catalogue/stages';
+import { matchingForecast } from '../forecast/filters';
 import { isOpen, ordersMatching } from '../orders/filters';
 import { orderSummaries } from '../orders/views';
 import { averageHoursByStage } from './stage-hours';
@@ -26,7 +27,12 @@ export async function boardOf(
   { depth, ...filters }: QueryOf<typeof api.readBoard>,
 ): Promise<ResultOf<typeof api.readBoard>> {
   const { db, scope } = context;
-  const onBoard = and(inScope(orders, scope), isOpen, ordersMatching(context, filters));
+  const onBoard = and(
+    inScope(orders, scope),
+    isOpen,
+    ordersMatching(context, filters),
+    await matchingForecast(context, filters),
+  );
   const [labStages, tallies, hours, items] = await Promise.all([
     db
       .select({ id: stages.id, stageId: stages.id, name: stages.name })

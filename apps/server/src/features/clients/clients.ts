@@ -6,7 +6,7 @@ import { clients } from '@pontiva/database/schema/clients';
 import type { Money } from '@pontiva/domain/money';
 import { and, eq, getTableColumns, or } from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
-import { keyset, type Page } from '../../core/paging';
+import { keyset, type Page, type SortPart } from '../../core/paging';
 import { found, refuse } from '../../core/refusal';
 import { idInScope, inScope } from '../../core/scope';
 import { mentions, postgresErrorOf, whenBreaking } from '../../core/sql-parts';
@@ -14,6 +14,13 @@ import { roomOf } from '../../realtime/rooms';
 import { balanceOf } from '../ledger/balance-sql';
 
 export type ClientRecord = typeof clients.$inferSelect;
+
+export const byClinicName: SortPart<Pick<ClientRecord, 'clinicName'>> = {
+  column: clients.clinicName,
+  folded: true,
+  valueOf: (client) => client.clinicName,
+  schema: textUpTo(120),
+};
 
 const nameTaken = whenBreaking('clients_name', () =>
   refuse.conflict(
@@ -38,14 +45,7 @@ export async function clientsPage(
   query: QueryOf<typeof api.listClients>,
 ): Promise<Page<ClientRecord & { balance: Money }>> {
   const { q, archived } = query;
-  const page = keyset<ClientRecord>(query, [
-    {
-      column: clients.clinicName,
-      folded: true,
-      valueOf: (client) => client.clinicName,
-      schema: textUpTo(120),
-    },
-  ]);
+  const page = keyset<ClientRecord>(query, [byClinicName]);
   const matching = and(
     inScope(clients, scope),
     q ? or(mentions(clients.clinicName, q), mentions(clients.contactName, q)) : undefined,

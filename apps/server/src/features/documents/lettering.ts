@@ -17,8 +17,11 @@ const interFile = (cut: string): string =>
 export const fontFiles = { regular: interFile('400Regular'), semibold: interFile('600SemiBold') };
 
 export const letterings = {
+  placard: { font: 'semibold', size: 64, ink: inks.text },
+  urgent: { font: 'semibold', size: 22, ink: inks.alarm },
   title: { font: 'semibold', size: 22, ink: inks.brand },
   name: { font: 'semibold', size: 12, ink: inks.text },
+  instruction: { font: 'regular', size: 11, ink: inks.text },
   strong: { font: 'semibold', size: 9, ink: inks.text },
   body: { font: 'regular', size: 9, ink: inks.text },
   soft: { font: 'regular', size: 9, ink: inks.soft },

@@ -4,6 +4,7 @@ import type { Money } from '@pontiva/domain/money';
 import type { Period } from '@pontiva/domain/periods';
 
 const days = new Intl.DateTimeFormat('en-GB', { timeZone: 'UTC', dateStyle: 'medium' });
+const weekdays = new Intl.DateTimeFormat('en-GB', { timeZone: 'UTC', weekday: 'short' });
 const months = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'UTC',
   month: 'long',
@@ -13,6 +14,10 @@ const amounts = new Intl.NumberFormat('en', { minimumFractionDigits: 2 });
 
 /** 14 Jan 2027 */
 export const printedDay = (day: Day): string => days.format(new Date(day));
+
+/** Thu 14 Jan 2027 */
+export const printedWeekday = (day: Day): string =>
+  `${weekdays.format(new Date(day))} ${printedDay(day)}`;
 
 export const printedPeriod = ({ from, to }: Period): string =>
   `${printedDay(from)} to ${printedDay(to)}`;

@@ -7,6 +7,7 @@ import type { LabContext } from '../../core/context';
 import { keyset, type Page, type SortPart } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { inScope } from '../../core/scope';
+import { matchingForecast } from '../forecast/filters';
 import { dueSoonOn, isOpen, ordersMatching, overdueOn } from './filters';
 import { orderSummaries, type OrderSummaryView } from './views';
 
@@ -33,7 +34,7 @@ export async function ordersPage(
   return page.toPage(
     await orderSummaries(
       context,
-      and(ordersMatching(context, query), page.afterCursor),
+      and(ordersMatching(context, query), await matchingForecast(context, query), page.afterCursor),
       page.orderBy,
       page.rowsToFetch,
     ),
@@ -58,6 +59,8 @@ export async function openOrderCounts(
       everOrdered: exists(db.select({ id: orders.id }).from(orders).where(own)).mapWith(Boolean),
     })
     .from(orders)
-    .where(and(own, isOpen, ordersMatching(context, filters)));
+    .where(
+      and(own, isOpen, ordersMatching(context, filters), await matchingForecast(context, filters)),
+    );
   return found(counts, 'lab');
 }
