@@ -5,7 +5,7 @@ import { launchLocalServer } from '../dev/local-server';
 import { appFolder } from '../scripts/expo';
 import { makeInstallable } from '../scripts/installable';
 import { expect, test as base } from './support/fixtures';
-import { button, goTo, shown } from './support/gestures';
+import { goTo, shown } from './support/gestures';
 import { installed, loseSignal } from './support/offline';
 import { orderEntry, region } from './support/orders';
 
@@ -75,8 +75,8 @@ test('a new release reaches the installed web app with no stale or blank page @d
   await runsNextRelease(page);
   await expect(orderEntry(region(page, 'Received'), order)).toBeVisible();
 
-  await loseSignal(page);
   await site.stop();
+  await loseSignal(page);
   await page.reload();
   await runsNextRelease(page);
   await orderEntry(region(page, 'Received'), order).click();

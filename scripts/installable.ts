@@ -30,7 +30,7 @@ const pageFromServerOrDevice: RuntimeCaching = {
   },
 };
 
-/** A browser may take minutes to change workers, so the old one serves the next release too. */
+/** A browser changes workers only once every tab is closed. Until then the old one serves both. */
 const fileOfNextRelease: RuntimeCaching = {
   urlPattern: /\/(_expo|assets)\//,
   handler: async ({ request }) => (await caches.match(request)) ?? fetch(request),

@@ -1,5 +1,5 @@
-// A page is always asked of the server first. The service worker holds one whole release for when
-// that fails, and gives it up only once a page of the next release is running.
+// A page is always asked of the server first, and the service worker stands in when that fails. It
+// keeps an old release until every tab is closed, so an open page never loses its scripts.
 import { create } from 'zustand';
 
 const releaseOf = (page: Document): string =>
@@ -21,11 +21,6 @@ export async function installRelease(): Promise<void> {
   if (!runningRelease || !('serviceWorker' in navigator)) return;
   // Where the browser refuses, the app works as it does on plain HTTP.
   registration = await navigator.serviceWorker.register('/sw.js').catch(() => undefined);
-  const awaitInstall = (): void =>
-    registration?.installing?.addEventListener('statechange', lookForRelease, { once: true });
-  registration?.addEventListener('updatefound', awaitInstall);
-  awaitInstall();
-  await lookForRelease();
 }
 
 export async function lookForRelease(): Promise<void> {
@@ -36,7 +31,6 @@ export async function lookForRelease(): Promise<void> {
     if (!served) return;
     const outdated = served !== runningRelease;
     useNewRelease.setState({ switchOver: outdated ? loadAfresh : undefined });
-    if (!outdated) registration?.waiting?.postMessage({ type: 'SKIP_WAITING' });
     await registration?.update();
   } catch {
     // The server is out of reach. The next connection looks again.
