@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 export const admins: readonly Role[] = ['admin'];
 export const staff: readonly Role[] = ['admin', 'technician'];
+export const clientUsers: readonly Role[] = ['client'];
 export const adminsAndClients: readonly Role[] = ['admin', 'client'];
 export const everyRole: readonly Role[] = ['admin', 'technician', 'client'];
 

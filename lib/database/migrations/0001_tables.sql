@@ -85,6 +85,7 @@ CREATE TABLE "order_comments" (
 	"author_id" uuid NOT NULL,
 	"text" text NOT NULL,
 	"internal" boolean NOT NULL,
+	"topic" text,
 	"draft_id" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "order_comments_in_lab" UNIQUE("lab_id","id")
@@ -185,6 +186,16 @@ CREATE TABLE "labs" (
 	CONSTRAINT "labs_work_some_day" CHECK (cardinality("labs"."working_days") > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "order_materials" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"material" text NOT NULL,
+	"lot" text NOT NULL,
+	"by_member_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "hearing_choices" (
 	"member_id" uuid PRIMARY KEY NOT NULL,
 	"every_move" boolean NOT NULL,
@@ -266,6 +277,7 @@ CREATE TABLE "orders" (
 	"parent_link" text,
 	"remake_reason" text,
 	"remake_fault" text,
+	"charge_percent" numeric(5, 2),
 	"before_move" jsonb,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_by" uuid,
@@ -288,7 +300,8 @@ CREATE TABLE "stage_events" (
 	"by_member_id" uuid NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	"left_at" timestamp (3) with time zone,
-	"finished_by" uuid
+	"finished_by" uuid,
+	"units_before_split" integer
 );
 --> statement-breakpoint
 CREATE TABLE "accounts" (
@@ -485,6 +498,9 @@ ALTER TABLE "monthly_payables" ADD CONSTRAINT "monthly_payables_lab_id_labs_id_f
 ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lab_counters" ADD CONSTRAINT "lab_counters_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_materials" ADD CONSTRAINT "order_materials_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_materials" ADD CONSTRAINT "order_materials_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_materials" ADD CONSTRAINT "order_materials_recorder" FOREIGN KEY ("lab_id","by_member_id") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hearing_choices" ADD CONSTRAINT "hearing_choices_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_notifications" ADD CONSTRAINT "member_notifications_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_notifications" ADD CONSTRAINT "member_notifications_entry" FOREIGN KEY ("lab_id","entry_id") REFERENCES "public"."finance_entries"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -553,6 +569,9 @@ CREATE INDEX "finance_entries_by_last_paid" ON "finance_entries" USING btree ("l
 CREATE INDEX "finance_entries_by_client" ON "finance_entries" USING btree ("client_id","issue_date");--> statement-breakpoint
 CREATE INDEX "finance_entries_search" ON "finance_entries" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "finance_entries_by_hand" ON "finance_entries" USING btree ("lab_id","kind","id") WHERE "finance_entries"."order_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "order_materials_once" ON "order_materials" USING btree ("order_id",lower("material"),lower("lot"));--> statement-breakpoint
+CREATE INDEX "order_materials_by_age" ON "order_materials" USING btree ("lab_id","id");--> statement-breakpoint
+CREATE INDEX "order_materials_search" ON "order_materials" USING gin ("lot" gin_trgm_ops,"material" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "member_notifications_by_order" ON "member_notifications" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "member_notifications_by_member" ON "member_notifications" USING btree ("member_id","id");--> statement-breakpoint
 CREATE INDEX "member_notifications_unread" ON "member_notifications" USING btree ("member_id","id") WHERE not "member_notifications"."read";--> statement-breakpoint
@@ -565,6 +584,8 @@ CREATE INDEX "orders_by_due_date" ON "orders" USING btree ("lab_id","due_date","
 CREATE INDEX "orders_open" ON "orders" USING btree ("lab_id","due_date","number") WHERE "orders"."status" not in ('delivered', 'cancelled');--> statement-breakpoint
 CREATE INDEX "orders_patient_search" ON "orders" USING gin ("patient_ref" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "orders_by_tray" ON "orders" USING btree ("lab_id",lower("tray")) WHERE "orders"."status" not in ('delivered', 'cancelled');--> statement-breakpoint
+CREATE INDEX "orders_by_finish" ON "orders" USING btree ("lab_id","ready_at");--> statement-breakpoint
+CREATE INDEX "orders_remakes" ON "orders" USING btree ("lab_id","created_at") WHERE "orders"."parent_link" = 'remake';--> statement-breakpoint
 CREATE INDEX "orders_by_parent" ON "orders" USING btree ("parent_id") WHERE "orders"."parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "stage_events_by_order" ON "stage_events" USING btree ("order_id","at");--> statement-breakpoint
 CREATE INDEX "stage_events_by_end" ON "stage_events" USING btree ("lab_id","left_at");--> statement-breakpoint

@@ -77,3 +77,11 @@ export function workingDaysAfter(day: Day, count: number, calendar: WorkingCalen
   }
   return reached;
 }
+
+/** How many working days come after `from`, up to and including `to`. */
+export function workingDaysFromTo(from: Day, to: Day, calendar: WorkingCalendar): number {
+  let count = 0;
+  for (let day = daysAfter(from, 1); day <= to; day = daysAfter(day, 1))
+    if (isWorkingDay(day, calendar)) count += 1;
+  return count;
+}

@@ -31,8 +31,20 @@ export const orderHistoryKinds = [
   'try_in_answered',
   'split',
   'remade',
+  'material_removed',
 ] as const;
 export type OrderHistoryKind = (typeof orderHistoryKinds)[number];
+
+export const tryInAnswers = ['approved', 'needs_changes'] as const;
+export type TryInAnswer = (typeof tryInAnswers)[number];
+
+export const orderLinks = ['split', 'remake'] as const;
+
+export const remakeFaults = ['lab', 'clinic', 'other'] as const;
+export type RemakeFault = (typeof remakeFaults)[number];
+
+export const commentTopics = ['try_in_approved', 'try_in_needs_changes', 'remake_request'] as const;
+export type CommentTopic = (typeof commentTopics)[number];
 
 export const pricingUnits = ['tooth', 'arch', 'item'] as const;
 export type PricingUnit = (typeof pricingUnits)[number];

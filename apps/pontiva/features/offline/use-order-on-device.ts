@@ -23,6 +23,9 @@ function fromRow(row: OrderSummary): Order {
     deliveredAt: null,
     stageEvents: [],
     attachments: [],
+    materials: [],
+    linkedOrders: [],
+    remakeRequest: null,
   };
 }
 

@@ -17,8 +17,9 @@ const happenings: Record<OrderHistoryKind, string> = {
   delivered: 'Marked delivered',
   cancelled: 'Order cancelled',
   try_in_answered: 'Try-in answered',
-  split: 'Split',
-  remade: 'Remade',
+  split: 'Split off',
+  remade: 'Remake opened',
+  material_removed: 'Material removed',
 };
 
 function happeningInWords({ kind, note, aboutName }: OrderHappening): string {

@@ -10,6 +10,9 @@ export function mentions(column: SQLWrapper, words: string): SQL {
   return sql`folded(${column}) like folded(${containingPattern(words)})`;
 }
 
+export const countWhere = (condition: SQL): SQL<number> =>
+  sql`count(*) filter (where ${condition})::int`;
+
 /** PostgreSQL's own error, which Drizzle wraps in one that quotes the query's parameters. */
 export function postgresErrorOf(error: unknown): pg.DatabaseError | undefined {
   if (error instanceof pg.DatabaseError) return error;

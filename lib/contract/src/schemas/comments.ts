@@ -1,3 +1,4 @@
+import { commentTopics } from '@pontiva/domain/vocabulary';
 import { z } from 'zod';
 import { textUpTo } from '../inputs';
 import { id, instant } from '../outputs';
@@ -25,6 +26,7 @@ export const commentView = z
     fromClinic: z.boolean(),
     text: z.string(),
     internal: z.boolean(),
+    topic: z.enum(commentTopics).nullable(),
     draftId: z.string().nullable(),
     photoUrls: z.array(z.string()),
     photos: z.array(attachmentView),

@@ -1,13 +1,17 @@
 import {
   orderHistoryKinds,
+  orderLinks,
   orderSources,
   orderStatuses,
   pricingUnits,
+  remakeFaults,
+  tryInAnswers,
 } from '@pontiva/domain/vocabulary';
 import { z } from 'zod';
 import { adminsAndClients, staff } from '../operation';
 import { day, id, instant, money, onlyFor } from '../outputs';
 import { attachmentView } from './attachments';
+import { usedMaterial } from './materials';
 
 const maybeText = z.string().nullable();
 
@@ -44,6 +48,8 @@ export const orderSummary = z
     source: z.enum(orderSources),
     tray: onlyFor(staff, maybeText),
     tryInReturnDate: day.nullable(),
+    tryInAnswer: z.enum(tryInAnswers).nullable(),
+    parentLink: z.enum(orderLinks).nullable(),
     version: z.int(),
     createdAt: instant,
     updatedAt: instant,
@@ -86,6 +92,16 @@ const historyView = z
   })
   .meta({ id: 'OrderHappening' });
 
+const linkedOrder = z
+  .object({
+    id,
+    number: z.int(),
+    status: z.enum(orderStatuses),
+    link: z.enum(orderLinks),
+    isOriginal: z.boolean().meta({ description: 'Whether the order that lists it came from it.' }),
+  })
+  .meta({ id: 'LinkedOrder' });
+
 export const orderView = z
   .object({
     ...orderSummary.shape,
@@ -101,5 +117,14 @@ export const orderView = z
     stageEvents: z.array(stageEventView),
     history: onlyFor(staff, z.array(historyView)),
     attachments: z.array(attachmentView),
+    materials: z.array(usedMaterial),
+    linkedOrders: z.array(linkedOrder),
+    remakeReason: onlyFor(staff, maybeText),
+    remakeFault: onlyFor(staff, z.enum(remakeFaults).nullable()),
+    chargePercent: onlyFor(adminsAndClients, z.number().nullable()),
+    remakeRequest: z
+      .object({ text: z.string(), at: instant })
+      .nullable()
+      .meta({ description: "The clinic's latest request, until a remake follows it." }),
   })
   .meta({ id: 'Order' });

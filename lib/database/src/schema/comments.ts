@@ -1,3 +1,4 @@
+import { commentTopics } from '@pontiva/domain/vocabulary';
 import { boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, withinLab } from '../columns';
 import { labColumn } from './labs';
@@ -14,6 +15,8 @@ export const orderComments = pgTable(
     text: text().notNull(),
     /** For staff only, with its photos. */
     internal: boolean().notNull(),
+    /** Set when it is the clinic's answer to a try-in, or its request for a remake. */
+    topic: text({ enum: commentTopics }),
     /** What the sending device called it while it waited there. */
     draftId: text(),
     createdAt: instantColumn().notNull(),

@@ -1,7 +1,10 @@
 import {
   orderHistoryKinds,
+  orderLinks,
   orderSources,
   orderStatuses,
+  remakeFaults,
+  tryInAnswers,
   type OrderStatus,
 } from '@pontiva/domain/vocabulary';
 import { sql } from 'drizzle-orm';
@@ -11,6 +14,7 @@ import {
   index,
   integer,
   jsonb,
+  numeric,
   pgEnum,
   pgTable,
   text,
@@ -64,12 +68,14 @@ export const orders = pgTable(
     statusBeforeHold: orderStatus(),
     /** Set while it is held for a try-in at the clinic. */
     tryInReturnDate: dayColumn(),
-    tryInAnswer: text({ enum: ['approved', 'needs_changes'] }),
+    tryInAnswer: text({ enum: tryInAnswers }),
     /** The order that it was split from, or remakes. */
     parentId: uuid(),
-    parentLink: text({ enum: ['split', 'remake'] }),
+    parentLink: text({ enum: orderLinks }),
     remakeReason: text(),
-    remakeFault: text({ enum: ['lab', 'clinic', 'other'] }),
+    remakeFault: text({ enum: remakeFaults }),
+    /** A remake's share of the original's prices. Null until an admin sets it. */
+    chargePercent: numeric({ precision: 5, scale: 2, mode: 'number' }),
     beforeMove: jsonb().$type<BeforeMove>(),
     version: integer().notNull().default(1),
     createdBy: uuid(),
@@ -90,6 +96,10 @@ export const orders = pgTable(
     index('orders_by_tray')
       .on(order.labId, sql`lower(${order.tray})`)
       .where(sql`${order.status} not in ('delivered', 'cancelled')`),
+    index('orders_by_finish').on(order.labId, order.readyAt),
+    index('orders_remakes')
+      .on(order.labId, order.createdAt)
+      .where(sql`${order.parentLink} = 'remake'`),
     index('orders_by_parent')
       .on(order.parentId)
       .where(sql`${order.parentId} is not null`),
@@ -142,6 +152,8 @@ export const stageEvents = pgTable(
     leftAt: instantColumn(),
     /** Who is credited with the work: the assignee when it left, else whoever moved it on. */
     finishedBy: uuid(),
+    /** The units that were worked on, where a later split has left the order with fewer. */
+    unitsBeforeSplit: integer(),
   },
   (event) => [
     index('stage_events_by_order').on(event.orderId, event.at),

@@ -3,6 +3,7 @@ import type { QueryOf } from '@pontiva/contract/operation';
 import type { commentDraft, commentView } from '@pontiva/contract/schemas/comments';
 import { orderComments } from '@pontiva/database/schema/comments';
 import { members } from '@pontiva/database/schema/people';
+import type { CommentTopic } from '@pontiva/domain/vocabulary';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ReadContext, WriteContext } from '../../core/context';
@@ -17,7 +18,16 @@ import { tell } from '../notifications/tell';
 import { orderById } from '../orders/changes';
 
 type CommentView = z.input<typeof commentView>;
-type CommentDraft = z.output<typeof commentDraft>;
+type CommentDraft = z.output<typeof commentDraft> & { topic?: CommentTopic };
+
+const topicNews: Record<CommentTopic, string> = {
+  try_in_approved: 'The clinic approved the try-in of',
+  try_in_needs_changes: 'The clinic asks for changes after the try-in of',
+  remake_request: 'The clinic asks for a remake of',
+};
+
+const newsOf = ({ topic, internal }: CommentDraft): string =>
+  topic ? topicNews[topic] : `New ${internal ? 'internal note' : 'comment'} on`;
 
 function withPhotoUrls(comment: Omit<CommentView, 'photoUrls'>): CommentView {
   return { ...comment, photoUrls: comment.photos.map((photo) => photo.url) };
@@ -101,7 +111,7 @@ export async function storeComment(
   await tell(context, {
     type: 'comment',
     orderId,
-    text: `New ${draft.internal ? 'internal note' : 'comment'} on order #${order.number}.`,
+    text: `${newsOf(draft)} order #${order.number}.`,
     to: { admins: true, assigneeId: order.assigneeId, clientId },
   });
   return withPhotoUrls({

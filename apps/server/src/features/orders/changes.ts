@@ -74,6 +74,13 @@ export function announceOrder(
   announce([roomOf.client(order.clientId)], 'order:stage', forClinic);
 }
 
+/** Tells open apps of a change to what an order shows, where its version stays the same. */
+export function announceAround({ announce }: LabWriteContext, order: OrderRecord): void {
+  announce([roomOf.staff(order.labId), roomOf.client(order.clientId)], 'records:changed', {
+    paths: [`/orders/${order.id}`],
+  });
+}
+
 /** Stores the changes as the order's next version, and announces it. */
 export async function saveOrder(
   context: LabWriteContext,

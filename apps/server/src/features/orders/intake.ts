@@ -9,7 +9,7 @@ import { clientById, type ClientRecord } from '../clients/clients';
 import { addToHistory, announceOrder, tellOfOrder, type OrderRecord } from './changes';
 import { ensureMaySetPrices, insertLines, workOut, type Work } from './lines';
 
-type OrderParticulars = Partial<OrderRecord> & Pick<OrderRecord, 'clientId' | 'patientRef'>;
+export type OrderParticulars = Partial<OrderRecord> & Pick<OrderRecord, 'clientId' | 'patientRef'>;
 
 export const noWorkYet: Work = {
   lines: [],
@@ -22,6 +22,7 @@ export async function receiveOrder(
   context: LabWriteContext,
   particulars: OrderParticulars,
   work: Work,
+  happened = 'was received',
 ): Promise<OrderRecord> {
   const { db, lab, member, now, today } = context;
   const number = await takeNumbers(context, 'order');
@@ -50,7 +51,7 @@ export async function receiveOrder(
   await addToHistory(context, order, 'created');
   await (order.source === 'scanner' && order.units === 0
     ? tellOfOrder(context, order, 'scan_received', 'came in as a scan')
-    : tellOfOrder(context, order, 'new_order', 'was received'));
+    : tellOfOrder(context, order, 'new_order', happened));
   announceOrder(context, order, 'created');
   return order;
 }

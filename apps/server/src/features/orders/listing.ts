@@ -2,11 +2,12 @@ import { calendarDay, wholeNumber } from '@pontiva/contract/inputs';
 import type { QueryOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/orders';
 import { orders } from '@pontiva/database/schema/orders';
-import { and, count, exists, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, exists, eq } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { keyset, type Page, type SortPart } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { inScope } from '../../core/scope';
+import { countWhere } from '../../core/sql-parts';
 import { matchingForecast } from '../forecast/filters';
 import { dueSoonOn, isOpen, ordersMatching, overdueOn } from './filters';
 import { orderSummaries, type OrderSummaryView } from './views';
@@ -40,8 +41,6 @@ export async function ordersPage(
     ),
   );
 }
-
-const countWhere = (condition: SQL): SQL<number> => sql`count(*) filter (where ${condition})::int`;
 
 export async function openOrderCounts(
   context: LabContext,

@@ -43,6 +43,22 @@ export async function leaveStage(
   return stay?.id ?? null;
 }
 
+/** Starts a stay. `from` is the order as it stood before. */
+export async function enterStage(
+  { db, member, now }: WriteContext,
+  from: OrderRecord,
+  toStageId: string,
+): Promise<void> {
+  await db.insert(stageEvents).values({
+    labId: from.labId,
+    orderId: from.id,
+    fromStageId: from.stageId,
+    toStageId,
+    byMemberId: member.id,
+    at: now,
+  });
+}
+
 export async function move(
   context: WriteContext,
   order: OrderRecord,
@@ -80,14 +96,7 @@ export async function move(
     await tellOfOrder(context, moved, 'ready', 'is ready');
     return moved;
   }
-  await db.insert(stageEvents).values({
-    labId: order.labId,
-    orderId: order.id,
-    fromStageId: stageId,
-    toStageId: stage.id,
-    byMemberId: member.id,
-    at: now,
-  });
+  await enterStage(context, order, stage.id);
   const handedOver = moved.assigneeId !== assigneeId;
   if (handedOver) await noteAssignment(context, moved);
   // Whoever has just been told that it is theirs needs no second notice.

@@ -8,6 +8,7 @@ import type { LabContext } from '../../core/context';
 import { found } from '../../core/refusal';
 import { idInScope, inScope, scopePlaceholders } from '../../core/scope';
 import { attachmentsWhere } from '../files/attachment-views';
+import { reworkOfOrder } from '../rework/view-parts';
 
 export type OrderSummaryView = z.input<typeof orderSummary>;
 export type OrderView = z.input<typeof orderView>;
@@ -46,6 +47,8 @@ const {
   source,
   tray,
   tryInReturnDate,
+  tryInAnswer,
+  parentLink,
   version,
   createdAt,
   updatedAt,
@@ -53,8 +56,8 @@ const {
 const summaryColumns = {
   ...{ id, labId, number, clientId, patientRef, status, stageId, route, assigneeId, dueDate },
   ...{ rush, total, units, source, tray, tryInReturnDate, version, createdAt, updatedAt },
+  ...{ statusBeforeHold, tryInAnswer, parentLink },
   ...orderNames,
-  statusBeforeHold,
   lines: linesWith<OrderSummaryView['lines'][number]>(lineFields),
 };
 
@@ -96,6 +99,10 @@ const selectWholeOrder = statement('whole_order', (db) =>
           'byName', (select display_name from members where members.id = past.by_member_id)
         ) order by past.at, past.id), '[]') from order_history past where past.order_id = orders.id)`,
       attachments: attachmentsWhere(sql`file.order_id = orders.id and file.comment_id is null`),
+      materials: sql<OrderView['materials']>`(select coalesce(json_agg(json_build_object(
+          'id', used.id, 'material', used.material, 'lot', used.lot
+        ) order by used.id), '[]') from order_materials used where used.order_id = orders.id)`,
+      ...reworkOfOrder,
     })
     .from(orders)
     .where(idInScope(orders, scopePlaceholders, sql.placeholder('id'))),
