@@ -23,6 +23,8 @@ export interface LiveEvents {
   'order:stage': OrderChange;
   'comment:new': { id: string; orderId: string };
   'notification:new': { id: string; type: NotificationKind; orderId: string | null; text: string };
+  /** How much of an import is written, from 0 to 1. It alone comes before its commit. */
+  'import:progress': { share: number };
   /** Reads whose API path starts with one of these are out of date. */
   'records:changed': { paths: string[] };
 }

@@ -23,6 +23,8 @@ export interface Operation {
   roles: readonly Role[] | 'public';
   /** A program may call it with an intake key in place of a login. */
   acceptsIntakeKey?: true;
+  /** A browser may fetch it with a short-lived cookie, since a link can carry no header. */
+  acceptsPass?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodObject;

@@ -149,6 +149,13 @@ CREATE TABLE "monthly_payables" (
 	CONSTRAINT "monthly_payables_amount" CHECK ("monthly_payables"."amount" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "import_marks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"lab_id" uuid NOT NULL,
+	"series" text NOT NULL,
+	"marks" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "intake_keys" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"lab_id" uuid NOT NULL,
@@ -495,6 +502,7 @@ ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_client" FOREIGN KE
 ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_order" FOREIGN KEY ("lab_id","order_id") REFERENCES "public"."orders"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "finance_entries" ADD CONSTRAINT "finance_entries_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_payables" ADD CONSTRAINT "monthly_payables_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_marks" ADD CONSTRAINT "import_marks_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intake_keys" ADD CONSTRAINT "intake_keys_maker" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."members"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lab_counters" ADD CONSTRAINT "lab_counters_lab_id_labs_id_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -569,6 +577,7 @@ CREATE INDEX "finance_entries_by_last_paid" ON "finance_entries" USING btree ("l
 CREATE INDEX "finance_entries_by_client" ON "finance_entries" USING btree ("client_id","issue_date");--> statement-breakpoint
 CREATE INDEX "finance_entries_search" ON "finance_entries" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "finance_entries_by_hand" ON "finance_entries" USING btree ("lab_id","kind","id") WHERE "finance_entries"."order_id" is null;--> statement-breakpoint
+CREATE INDEX "import_marks_by_lab" ON "import_marks" USING btree ("lab_id","series");--> statement-breakpoint
 CREATE UNIQUE INDEX "order_materials_once" ON "order_materials" USING btree ("order_id",lower("material"),lower("lot"));--> statement-breakpoint
 CREATE INDEX "order_materials_by_age" ON "order_materials" USING btree ("lab_id","id");--> statement-breakpoint
 CREATE INDEX "order_materials_search" ON "order_materials" USING gin ("lot" gin_trgm_ops,"material" gin_trgm_ops);--> statement-breakpoint

@@ -85,3 +85,21 @@ export const notificationTypes = [
 export type NotificationKind = (typeof notificationTypes)[number];
 
 export const paperSizes = ['A4', 'LETTER'] as const;
+
+export const importKinds = [
+  'clients',
+  'services',
+  'client-prices',
+  'open-invoices',
+  'open-orders',
+] as const;
+export type ImportKind = (typeof importKinds)[number];
+
+export const dateOrders = ['day_first', 'month_first', 'year_first'] as const;
+export type DateOrder = (typeof dateOrders)[number];
+
+export const decimalMarks = ['point', 'comma'] as const;
+export type DecimalMark = (typeof decimalMarks)[number];
+
+/** A workbook holds 10% as 0.1. */
+export const percentScales = ['percent', 'fraction'] as const;

@@ -6,6 +6,7 @@ import { AddButton } from '@/components/ui/AddButton';
 import { Segments } from '@/components/ui/Segments';
 import { useUrlValues } from '@/lib/navigation';
 import { useIsWide } from '@/lib/theme';
+import { importAction } from '../imports/ImportButton';
 import { PriceRiseSheet } from './PriceRiseSheet';
 import { ServiceList } from './ServiceList';
 import { ServiceSheet } from './ServiceSheet';
@@ -49,6 +50,7 @@ export function ServicesPage(): ReactNode {
             onPress: () => setSheet({ about: 'prices' }),
           },
           { label: 'Add common services', icon: 'albums-outline', onPress: starter.add },
+          importAction('services', 'Import services'),
         ]}
       />
       <AddButton label="Add service" onPress={() => setSheet({ about: 'service' })} />

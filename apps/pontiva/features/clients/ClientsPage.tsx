@@ -13,6 +13,7 @@ import { paged } from '@/lib/cache/paging';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { useUrlValues } from '@/lib/navigation';
+import { ImportButton } from '../imports/ImportButton';
 import { ClinicCard, contactColumns, moneyColumns } from './client-rows';
 import { ClientSheet } from './ClientSheet';
 
@@ -39,7 +40,14 @@ export function ClientsPage(): ReactNode {
     <Page
       title="Clients"
       scrolls={false}
-      actions={isAdmin && <AddButton label="Add client" onPress={() => setAdding(true)} />}
+      actions={
+        isAdmin && (
+          <>
+            <ImportButton kind="clients" />
+            <AddButton label="Add client" onPress={() => setAdding(true)} />
+          </>
+        )
+      }
     >
       <RecordList
         query={clients}

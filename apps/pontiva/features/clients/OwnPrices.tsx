@@ -8,6 +8,7 @@ import { Loaded } from '@/components/ui/Placeholder';
 import { ItemRow } from '@/components/ui/Rows';
 import { useFormats } from '@/lib/format';
 import { useServices } from '../catalogue/use-catalogue';
+import { openImport } from '../imports/ImportButton';
 import { DiscountSheet, OwnPriceSheet } from './price-sheets';
 
 export function OwnPrices({ client }: { client: Client }): ReactNode {
@@ -57,6 +58,11 @@ export function OwnPrices({ client }: { client: Client }): ReactNode {
             ))
         }
       </Loaded>
+      <ItemRow
+        title="Import prices"
+        caption="From a CSV or Excel file"
+        onPress={() => openImport('client-prices')}
+      />
       {editing === 'discount' && <DiscountSheet client={client} onClose={close} />}
       {typeof editing === 'object' && (
         <OwnPriceSheet client={client} service={editing} onClose={close} />

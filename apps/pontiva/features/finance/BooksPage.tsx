@@ -9,6 +9,7 @@ import { Segments } from '@/components/ui/Segments';
 import { useIsOnline } from '@/lib/connection';
 import { useUrlValues } from '@/lib/navigation';
 import { useIsWide } from '@/lib/theme';
+import { importAction } from '../imports/ImportButton';
 import { WithinGutters } from './WithinGutters';
 import { BalancesTab } from './lists/BalancesTab';
 import { EntriesTab } from './lists/EntriesTab';
@@ -52,7 +53,10 @@ export function BooksPage(): ReactNode {
     icon: 'repeat-outline',
     onPress: () => setSheet('monthly'),
   };
-  const links = kind === 'payable' ? [monthly, ...otherPages] : otherPages;
+  const links =
+    kind === 'payable'
+      ? [monthly, ...otherPages]
+      : [...otherPages, importAction('open-invoices', 'Import')];
   const adding = { label: `Add ${kind}`, disabled: !online, onPress: () => setSheet('entry') };
   const mainAction =
     kind === 'payable' ? (

@@ -7,6 +7,7 @@ const listeners: { [Name in keyof LiveEvents]: Set<LiveListeners[Name]> } = {
   'order:stage': new Set(),
   'comment:new': new Set(),
   'notification:new': new Set(),
+  'import:progress': new Set(),
   'records:changed': new Set(),
 };
 

@@ -9,7 +9,12 @@ export const csvMediaType = 'text/csv; charset=utf-8';
 export const byteOrderMark = '\uFEFF';
 
 // Text that a spreadsheet would run as a formula. A negative number is not such text.
-const formulaStart = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
+// Text that merely looks escaped is escaped too, so that reading it back is exact.
+const formulaStart = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r]/;
+
+export function withoutFormulaEscape(text: string): string {
+  return text.startsWith("'") && formulaStart.test(text) ? text.slice(1) : text;
+}
 
 export function csvLines(rows: CsvCell[][]): string {
   return `${Papa.unparse(rows, { escapeFormulae: formulaStart })}\r\n`;

@@ -14,7 +14,7 @@ const placeholderCount = (path: string): number => path.split('{').length;
 export function apiRouter(runtime: Runtime): Router {
   const router = express.Router();
   router.use(express.json({ limit: limits.jsonBytes }));
-  router.use('/auth', cookieParser());
+  router.use(['/auth', '/export'], cookieParser());
 
   // Fixed paths come first, so that /orders/counts is not taken for /orders/{id}.
   for (const { name, stated } of listedOperations.toSorted(

@@ -10,6 +10,7 @@ import type { ReadContext, Runtime } from '../core/context';
 import { contextOf } from '../core/lab-write';
 import { refuse } from '../core/refusal';
 import { digestOf, type AccessClaims } from '../core/secrets';
+import { tokenInPass } from './download-pass';
 
 export type Credential = AccessClaims | { labId: string; intakeKeyId: string };
 
@@ -47,7 +48,7 @@ export async function credentialOf(
   request: Request,
   stated: Operation,
 ): Promise<Credential> {
-  const bearer = bearerOf(request);
+  const bearer = bearerOf(request) || (stated.acceptsPass ? tokenInPass(request) : '');
   const claims = secrets.claimsOf(bearer);
   if (claims) return claims;
   const [key] = stated.acceptsIntakeKey

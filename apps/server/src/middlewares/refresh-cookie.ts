@@ -7,7 +7,7 @@ const cookieName = 'pontiva_refresh';
 /** The longest that browsers allow. The login's row decides when it really ends. */
 const cookieLifeMs = 400 * dayMs;
 
-function cookieRules({ runtime }: Visit): CookieOptions {
+export function cookieRules({ runtime }: Visit): CookieOptions {
   // Browsers drop a Secure cookie on plain HTTP, which a lab's own network may use.
   return {
     httpOnly: true,

@@ -1,6 +1,7 @@
 import { attachments } from '@pontiva/database/schema/attachments';
 import { clients } from '@pontiva/database/schema/clients';
 import { orderComments } from '@pontiva/database/schema/comments';
+import { importMarks } from '@pontiva/database/schema/import-marks';
 import { orderHistory, orders } from '@pontiva/database/schema/orders';
 import { invites } from '@pontiva/database/schema/people';
 import { incomingScans, scannerAccounts } from '@pontiva/database/schema/scans';
@@ -30,7 +31,14 @@ async function removeFiles(
 export async function anonymiseLab(write: AccountWrite, labId: string): Promise<void> {
   const { db } = write;
   await removeFiles(write, labId);
-  for (const table of [orderComments, orderHistory, incomingScans, scannerAccounts, invites])
+  for (const table of [
+    orderComments,
+    orderHistory,
+    incomingScans,
+    scannerAccounts,
+    invites,
+    importMarks,
+  ])
     await db.delete(table).where(eq(table.labId, labId));
   await db
     .update(orders)

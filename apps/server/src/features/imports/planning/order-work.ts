@@ -1,0 +1,73 @@
+import { limits } from '@pontiva/contract/limits';
+import type { Day } from '@pontiva/domain/calendar';
+import { usualDueDate } from '@pontiva/domain/deadlines';
+import { exceeds, largestAmount, type Money } from '@pontiva/domain/money';
+import { priceForClient, totalOfLines } from '@pontiva/domain/pricing';
+import { mergeRoutes } from '@pontiva/domain/route';
+import { proposedQuantity } from '@pontiva/domain/teeth';
+import type { NewRow } from '../storing';
+import type { ListedOrder, OrderRow } from './order-rows';
+import type { Planning } from './planning';
+
+type PricedLine = Omit<NewRow<'orderLines'>, 'orderId'>;
+
+interface Course {
+  route: string[];
+  usualDue: Day;
+}
+
+export interface OrderWork extends Course {
+  lines: PricedLine[];
+  total: Money;
+}
+
+/** Prices and routes orders by the rules of a typed one, and refuses what the form would. */
+export function workPlanner({
+  held,
+  lab,
+  today,
+  findings,
+}: Planning): (order: ListedOrder) => OrderWork {
+  const ownPrices = new Map(held.prices.map((own) => [own.clientId + own.serviceId, own.price]));
+  const labOrder = held.stages.map(({ id }) => id);
+  const courses = new Map<string, Course>();
+
+  function priced(row: OrderRow, position: number): PricedLine {
+    const { client, service } = row;
+    const { teeth, shade, qty = proposedQuantity(teeth, service.pricedPer) } = row.values;
+    if (service.archived) findings.refuse(row, 'service', 'That service is no longer offered.');
+    if (position >= limits.orderLines)
+      findings.refuse(row, 'number', `An order has at most ${limits.orderLines} lines.`);
+    const offer = { price: service.price, ownPrice: ownPrices.get(client.id + service.id) ?? null };
+    const unitPrice = row.values.unitPrice ?? priceForClient(offer, client.discountPercent);
+    return { position, serviceId: service.id, qty, teeth, shade, unitPrice };
+  }
+
+  function courseOf(rows: OrderRow[]): Course {
+    const services = rows.map(({ service }) => service);
+    const key = services.map(({ id }) => id).join();
+    const course = courses.get(key) ?? {
+      route: mergeRoutes(
+        services.map(({ stageIds }) => stageIds),
+        labOrder,
+      ),
+      usualDue: usualDueDate(
+        today,
+        services.map(({ leadDays }) => leadDays),
+        lab,
+      ),
+    };
+    courses.set(key, course);
+    return course;
+  }
+
+  return ({ line, rows }) => {
+    if (line.client.archived)
+      findings.refuse(line, 'client', 'This client is archived, so it can have no new orders.');
+    const lines = rows.map(priced);
+    const total = totalOfLines(lines);
+    if (exceeds(total, largestAmount))
+      findings.refuse(line, 'unitPrice', "An order's total can be at most 9,999,999,999.99.");
+    return { ...courseOf(rows), lines, total };
+  };
+}

@@ -1,0 +1,35 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { rowsSearched, type HeadingMatcher } from './headings';
+import { FileFault, tidyText, type Sheet } from './sheet';
+
+/** The one that parts known headings, else the one on most lines. Papa's own guess trips on a title. */
+function separatorOf(text: string, match: HeadingMatcher): string | undefined {
+  const lines = text.slice(0, 20_000).split('\n', rowsSearched);
+  const linesWith = (separator: string): number =>
+    lines.filter((line) => line.includes(separator)).length;
+  const likeliest = ['\t', ';', '|', ','].sort((a, b) => linesWith(b) - linesWith(a));
+  return (
+    likeliest.find((separator) => lines.some((line) => match(line.split(separator)).size > 1)) ??
+    likeliest[0]
+  );
+}
+
+export function readTextFile(bytes: Buffer, match: HeadingMatcher): Sheet {
+  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n');
+  if (/^%PDF|^[^]{0,30}\0/.test(text))
+    throw new FileFault(
+      'This kind of file cannot be read. Save it as CSV or xlsx, with no password.',
+    );
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: separatorOf(text, match),
+    transform: tidyText,
+  });
+  const stray = errors.find(({ type }) => type === 'Quotes');
+  if (stray)
+    throw new FileFault(
+      `Row ${(stray.row ?? 0) + 1} has a quotation mark that is not closed at the end of its cell.`,
+    );
+  return { name: '', rows: data };
+}
