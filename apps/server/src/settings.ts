@@ -11,6 +11,8 @@ export interface ServerSettings {
   recurringJobs: boolean;
   /** Only people with an invite can sign up. */
   closedToNewLabs?: boolean;
+  /** The addresses and networks whose X-Forwarded-For is believed. */
+  trustedProxies?: string[];
 }
 
 const needed = z.string('is not set').min(1, 'is not set');
