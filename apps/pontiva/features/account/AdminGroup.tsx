@@ -7,6 +7,8 @@ import { ItemRow } from '@/components/ui/Rows';
 import { flashToast } from '@/lib/feedback';
 import { useIdentity } from '@/lib/login/state';
 import { useServerFacts } from '../auth/use-server-facts';
+import { openImport } from '../imports/ImportButton';
+import { LabExportRow } from './LabExportRow';
 
 function MailRow(): ReactNode {
   const [{ account }, { sendsMail }] = [useIdentity(), useServerFacts()];
@@ -54,6 +56,13 @@ export function AdminGroup(): ReactNode {
         onPress={() => router.push('/settings/scanner')}
       />
       <MailRow />
+      <ItemRow
+        icon="cloud-upload-outline"
+        title="Import"
+        caption="Clients, prices, debts, open orders and your own numbers"
+        onPress={() => openImport()}
+      />
+      <LabExportRow />
       <ItemRow
         icon="lock-closed-outline"
         title="Close the lab"

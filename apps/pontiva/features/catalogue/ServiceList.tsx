@@ -1,6 +1,7 @@
 import { noMoney } from '@pontiva/domain/money';
 import type { Service } from '@pontiva/queries/models';
 import { useState, type ReactNode } from 'react';
+import { ImportButton } from '../imports/ImportButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -54,6 +55,7 @@ export function ServiceList({ header, onEdit }: ServiceListOptions): ReactNode {
       <>
         <Button label="Start with common services" busy={starter.adding} onPress={starter.add} />
         <Button kind="outlined" label="Add a service" onPress={() => onEdit()} />
+        <ImportButton kind="services" label="Import your price list" />
       </>
     ),
   };

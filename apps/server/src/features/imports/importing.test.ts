@@ -150,7 +150,7 @@ test('open orders are priced and routed like typed ones, and stay imported once 
   const file = csv(
     headings,
     '1041,Elm,007,Crown,12-21,,,',
-    '1041,Elm,007,Guard,upper and lower,,design,',
+    '"1,041",Elm,007,Guard,upper and lower,,design,',
     ',Elm,008,Crown,36,99.50,Ready,',
     '900,Elm,009,Crown,,,Glaze,On hold',
     '800,Elm,010,Crown,,,,Delivered',

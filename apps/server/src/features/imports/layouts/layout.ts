@@ -1,4 +1,4 @@
-import { requiredText } from '@pontiva/contract/inputs';
+import { requiredText, textUpTo } from '@pontiva/contract/inputs';
 import type { z } from 'zod';
 
 export type Holds =
@@ -33,6 +33,14 @@ export function layoutOf<Schema extends z.ZodObject>(layout: {
 
 export const clientName = requiredText(120, "Enter the client's name.");
 export const serviceName = requiredText(120, "Enter the service's name.");
+
+/** An order's or invoice's number. A spreadsheet may have turned 1041 into "1,041" or "1041.0". */
+export const ownLabel = textUpTo(40)
+  .transform(
+    (label) =>
+      /^(\d+|\d{1,3}([., ']\d{3})+)([.,]00?)?$/.exec(label)?.[1]?.replace(/\D/g, '') ?? label,
+  )
+  .optional();
 
 export const clientField: Field = {
   label: 'Client',

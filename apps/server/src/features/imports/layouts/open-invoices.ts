@@ -1,8 +1,8 @@
-import { calendarDay, priceInput, textUpTo } from '@pontiva/contract/inputs';
+import { calendarDay, priceInput } from '@pontiva/contract/inputs';
 import { entryDraft } from '@pontiva/contract/schemas/ledger-inputs';
 import { minus, noMoney } from '@pontiva/domain/money';
 import { z } from 'zod';
-import { clientField, clientName, dueField, layoutOf } from './layout';
+import { clientField, clientName, dueField, layoutOf, ownLabel } from './layout';
 
 /** Below zero it is the client's credit. */
 const signedAmount = z
@@ -13,7 +13,7 @@ const signedAmount = z
 
 export const openInvoicesLayout = layoutOf({
   schema: z.object({
-    number: textUpTo(40).optional(),
+    number: ownLabel,
     client: clientName,
     description: entryDraft.shape.description.optional(),
     issueDate: calendarDay.optional(),

@@ -1,4 +1,4 @@
-import { calendarDay, textUpTo } from '@pontiva/contract/inputs';
+import { calendarDay } from '@pontiva/contract/inputs';
 import { stageDraft } from '@pontiva/contract/schemas/catalogue';
 import { lineDraft, orderDraft } from '@pontiva/contract/schemas/order-inputs';
 import { orderStatuses } from '@pontiva/domain/vocabulary';
@@ -8,6 +8,7 @@ import {
   clientName,
   dueField,
   layoutOf,
+  ownLabel,
   priceField,
   serviceField,
   serviceName,
@@ -26,7 +27,7 @@ export const openOrdersLayout = layoutOf({
     ...lineDraft
       .pick({ qty: true, teeth: true, shade: true, unitPrice: true })
       .partial({ qty: true }).shape,
-    number: textUpTo(40).optional(),
+    number: ownLabel,
     client: clientName,
     service: serviceName,
     receivedDate: calendarDay.optional(),

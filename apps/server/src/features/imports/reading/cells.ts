@@ -12,7 +12,10 @@ interface CellReader {
 
 function oneOf<Value extends string>(words: Record<Value, RegExp>): (text: string) => Value | null {
   const values = Object.keys(words) as Value[];
-  return (text) => values.find((value) => words[value].test(folded(text))) ?? null;
+  return (text) => {
+    const word = folded(text.normalize('NFKC')).replace(/\.$/, '');
+    return values.find((value) => words[value].test(word)) ?? null;
+  };
 }
 
 const readYesOrNo = oneOf({

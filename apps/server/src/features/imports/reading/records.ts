@@ -4,7 +4,7 @@ import type { Findings } from '../findings';
 import type { Field } from '../layouts/layout';
 import type { Choices } from '../preview';
 import { cellReaders, saysNothing } from './cells';
-import { conventionOf, conventions, type Convention } from './conventions';
+import { conventionOf, conventions, isOnlyUnit, type Convention } from './conventions';
 import { settle, type Settled } from './settling';
 import { excerpt, isFilled, type Cell } from './sheet';
 import { cellAt, type Line, type Table } from './table';
@@ -30,9 +30,12 @@ function readCell(cell: Cell, field: Field, settled: Map<Convention, Settled>): 
 
 function whyNoRecord({ headings, lines }: Table, line: Line): string | undefined {
   if (line.cells.every((cell, column) => cell === headings[column])) return 'Repeats the headings';
+  if (line === lines[0] && line.cells.every(isOnlyUnit)) return 'A row of units';
   if (line !== lines.at(-1)) return undefined;
-  const words = line.cells.filter((cell) => isFilled(cell) && !/\d/.test(String(cell)));
-  return totalWord.test(words.join()) ? 'A row of totals' : undefined;
+  const [first = '', ...rest] = line.cells.filter(isFilled).map(String);
+  return totalWord.test(first) && rest.every((cell) => /\d/.test(cell))
+    ? 'A row of totals'
+    : undefined;
 }
 
 /** A separator inside a value that has no quotes around it shifts every cell after it. */

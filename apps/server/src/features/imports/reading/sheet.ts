@@ -21,7 +21,12 @@ export class FileFault extends Error {
 }
 
 export function tidyText(text: string): string {
-  return withoutFormulaEscape(text.normalize().replaceAll('\u00a0', ' ').trim());
+  return withoutFormulaEscape(
+    text
+      .normalize()
+      .replace(/[\u00a0\u202f]/g, ' ')
+      .trim(),
+  );
 }
 
 export const isFilled = (cell: Cell | undefined): cell is Cell => cell !== undefined && cell !== '';
