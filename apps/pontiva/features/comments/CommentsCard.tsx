@@ -11,6 +11,7 @@ import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { useQueuedComments } from '../offline/comments';
 import { Thumbnails } from '../photos/Thumbnails';
+import { TopicBadge } from '../rework/TopicBadge';
 import { Composer, type ComposerOptions } from './Composer';
 import { Remark } from './Remark';
 import { UnsentRemark } from './UnsentRemark';
@@ -26,6 +27,7 @@ function SentRemark({ comment }: { comment: OrderComment }): ReactNode {
     <Remark
       authorName={authorName}
       byline={`${who} · ${formats.moment(createdAt)}`}
+      badge={<TopicBadge topic={comment.topic} />}
       text={text}
       internal={internal}
     >

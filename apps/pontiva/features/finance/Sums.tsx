@@ -10,7 +10,9 @@ import { useIsWide } from '@/lib/theme';
 export interface Sum {
   label: string;
   /** Undefined while it loads. */
-  amount: Money | undefined;
+  amount?: Money;
+  /** In place of an amount, for what is not money. */
+  figure?: string;
   /** Its colour when it is above zero. */
   paint?: Paint;
 }
@@ -22,7 +24,7 @@ export function Sums({ sums }: { sums: Sum[] }): ReactNode {
   const [{ money }, wide] = [useFormats(), useIsWide()];
   return (
     <Row wrap gap={12} align="flex-start">
-      {sums.map(({ label, amount, paint }) => (
+      {sums.map(({ label, amount, figure = '–', paint }) => (
         <Column key={label} role="group" aria-label={label} gap={2} style={styles.sum}>
           <AppText variant="label" paint="softInk">
             {label}
@@ -31,7 +33,7 @@ export function Sums({ sums }: { sums: Sum[] }): ReactNode {
             variant={wide ? 'figure' : 'heading'}
             paint={amount && isAboveZero(amount) ? paint : undefined}
           >
-            {amount ? money(amount) : '–'}
+            {amount ? money(amount) : figure}
           </AppText>
         </Column>
       ))}

@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { useIdentity } from '@/lib/login/state';
 import { useIsWide } from '@/lib/theme';
 import { OwnBalanceCard } from '../finance/OwnBalanceCard';
+import { UnansweredTryIns } from '../rework/try-in-callouts';
 import { UnpaidInvoicesCard } from './UnpaidInvoicesCard';
 import { WorkInTheLab } from './WorkInTheLab';
 
@@ -16,6 +17,7 @@ export function ClinicHomePage(): ReactNode {
       {wide ? (
         <Row gap={24} align="flex-start">
           <Column grow>
+            <UnansweredTryIns />
             <WorkInTheLab />
           </Column>
           <Column style={{ width: 340 }}>
@@ -26,6 +28,7 @@ export function ClinicHomePage(): ReactNode {
       ) : (
         <>
           <OwnBalanceCard />
+          <UnansweredTryIns />
           <WorkInTheLab />
           <UnpaidInvoicesCard />
         </>

@@ -9,9 +9,13 @@ import { useIdentity } from '@/lib/login/state';
 import { useIsWide } from '@/lib/theme';
 import { CommentsCard } from '../comments/CommentsCard';
 import { FilesCard } from '../files/FilesCard';
+import { MaterialsCard } from '../materials/MaterialsCard';
 import { useWithQueuedMoves } from '../offline/moves';
+import { LinkedOrders } from '../rework/LinkedOrders';
+import { RemakeCallout } from '../rework/RemakeCallout';
 import { HistoryCard } from './HistoryCard';
 import { InvoiceOfOrder } from './InvoiceOfOrder';
+import { useOrderSheet } from './order-sheet';
 import { OrderBadges } from './OrderBadges';
 import { OrderMenu } from './OrderMenu';
 import { OrderNotices } from './OrderNotices';
@@ -23,7 +27,8 @@ import { WorkCard } from './WorkCard';
 /** One order: its cards in two columns on wide screens, and in one on phones. */
 export function OrderDrawer({ stored, partial }: { stored: Order; partial: boolean }): ReactNode {
   const order = useWithQueuedMoves(stored);
-  const [wide, { weekday }, nextStep] = [useIsWide(), useFormats(), useNextStep(order)];
+  const [sheet, opening] = useOrderSheet(order);
+  const [wide, { weekday }, nextStep] = [useIsWide(), useFormats(), useNextStep(order, opening)];
   const { role } = useIdentity().member;
   const commentBox = useRef<TextInput>(null);
 
@@ -48,6 +53,7 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
     <>
       <FilesCard order={order} />
       <ParticularsCard order={order} />
+      <MaterialsCard order={order} opening={opening} />
     </>
   );
   const history = order.history && <HistoryCard history={order.history} />;
@@ -65,12 +71,14 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
       footer={!wide && footer}
       actions={
         <>
-          <OrderMenu order={order} />
+          <OrderMenu order={order} opening={opening} />
           {wide && nextStep && <Button {...nextStep} style={{ maxWidth: 280 }} />}
         </>
       }
     >
       <OrderNotices order={order} partial={partial} />
+      <RemakeCallout order={order} opening={opening} />
+      <LinkedOrders order={order} />
       {order.status === 'delivered' && role !== 'technician' && (
         <InvoiceOfOrder orderId={order.id} />
       )}
@@ -95,6 +103,7 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
           {history}
         </>
       )}
+      {sheet}
     </DrawerPage>
   );
 }

@@ -3,6 +3,7 @@ import type { Order } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useIdentity } from '@/lib/login/state';
+import { TryInCallout } from '../rework/try-in-callouts';
 
 /** What stands in the order's way, above everything else. */
 export function OrderNotices({ order, partial }: { order: Order; partial: boolean }): ReactNode {
@@ -18,7 +19,8 @@ export function OrderNotices({ order, partial }: { order: Order; partial: boolea
           }
         />
       )}
-      {order.holdReason !== null && (
+      <TryInCallout order={order} />
+      {order.holdReason !== null && !order.tryInReturnDate && (
         <Notice icon="pause-circle" text={`On hold: ${order.holdReason}`} />
       )}
       {partial && (

@@ -9,10 +9,12 @@ import { useIdentity } from '@/lib/login/state';
 import { useMoveOrder } from '../offline/moves';
 import { openOrderForm } from '../orders/open-order';
 import { useStageName } from '../orders/use-stage-name';
+import { BackFromTryInSheet } from '../rework/try-in-sheets';
+import type { SheetOpener } from './order-sheet';
 import { showingResult, useIsInStep } from './order-writes';
 
 /** The one button that takes the order onward, for those who may press it. */
-export function useNextStep(order: Order): ButtonOptions | undefined {
+export function useNextStep(order: Order, opening: SheetOpener): ButtonOptions | undefined {
   const [{ member }, { money }, nameOf] = [useIdentity(), useFormats(), useStageName()];
   const [move, inStep] = [useMoveOrder(), useIsInStep(order)];
   const [resume, deliver] = [useResumeOrder(showingResult), useDeliverOrder(showingResult)];
@@ -51,7 +53,7 @@ export function useNextStep(order: Order): ButtonOptions | undefined {
       label: 'Resume',
       icon: 'play',
       busy: resume.isPending,
-      onPress: () => resume.mutate(asSeen),
+      onPress: order.tryInReturnDate ? opening(BackFromTryInSheet) : () => resume.mutate(asSeen),
     },
     order_already_ready: {
       label: 'Mark delivered',

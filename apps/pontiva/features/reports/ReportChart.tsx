@@ -4,22 +4,38 @@ import type { Plot } from '@/components/charts/plots';
 import { SeriesKey } from '@/components/charts/SeriesKey';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { useIsWide } from '@/lib/theme';
 import { Sums, type Sum } from '../finance/Sums';
 
 /** The upper half of a report: its totals and its chart. */
 export function ReportChart({
   sums,
   plot,
+  secondPlot,
   note,
 }: {
   sums: Sum[];
   plot: Plot;
+  /** The same figures, grouped another way. */
+  secondPlot?: Plot;
   note?: string | false;
 }): ReactNode {
+  const [wide, plots] = [useIsWide(), secondPlot ? [plot, secondPlot] : [plot]];
+  const Plots = wide ? Row : Column;
   return (
     <Card style={{ gap: 4 }}>
       <Sums sums={sums} />
-      <LazyPlot plot={plot} height={plot.kind === 'rows' ? heightOfRows(plot.bars.length) : 240} />
+      <Plots gap={16} align="stretch" style={{ marginTop: 8 }}>
+        {plots.map((shown) => (
+          <Column key={shown.label} grow={wide}>
+            <LazyPlot
+              plot={shown}
+              height={shown.kind === 'rows' ? heightOfRows(shown.bars.length) : 240}
+            />
+          </Column>
+        ))}
+      </Plots>
       {plot.kind !== 'rows' && <SeriesKey plot={plot} />}
       {note ? (
         <AppText variant="caption" paint="softInk">

@@ -19,7 +19,7 @@ interface ReportRowsOptions<Item> {
   /** The row on a phone. */
   inBrief: (row: Item) => { title: string; caption: string; figure: string };
   /** The list behind the row. */
-  opens: (row: Item) => Href;
+  opens?: (row: Item) => Href;
 }
 
 const rowsAtFirst = 40;
@@ -51,11 +51,11 @@ export function ReportRows<Item>({
 }: ReportRowsOptions<Item>): ReactNode {
   const wide = useIsWide();
   const [shownCount, setShownCount] = useState(rowsAtFirst);
-  const withArrow = [...columns, arrowColumn];
+  const shownColumns = opens ? [...columns, arrowColumn] : columns;
 
   function lineOf(row: Item, index: number): ReactNode {
-    const open = (): void => router.push(opens(row));
-    if (wide) return <TableLine key={index} columns={withArrow} item={row} onPress={open} />;
+    const open = opens && ((): void => router.push(opens(row)));
+    if (wide) return <TableLine key={index} columns={shownColumns} item={row} onPress={open} />;
     const { figure, ...words } = inBrief(row);
     return (
       <ItemRow
@@ -74,7 +74,7 @@ export function ReportRows<Item>({
   if (rows.length === 0 && !wide) return null;
   return (
     <Card flush>
-      {wide && <TableHeadings columns={withArrow} />}
+      {wide && <TableHeadings columns={shownColumns} />}
       {rows.slice(0, shownCount).map(lineOf)}
       {rows.length > shownCount && (
         <Button
@@ -83,7 +83,7 @@ export function ReportRows<Item>({
           onPress={() => setShownCount(Infinity)}
         />
       )}
-      {wide && <TotalsLine columns={withArrow} />}
+      {wide && <TotalsLine columns={shownColumns} />}
     </Card>
   );
 }

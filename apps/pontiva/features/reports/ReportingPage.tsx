@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Page } from '@/components/page/Page';
-import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
-import { Segments } from '@/components/ui/Segments';
 import { useUrlValues } from '@/lib/navigation';
 import { useIsWide } from '@/lib/theme';
 import { PeriodChooser } from './PeriodChooser';
 import { reportChoices } from './report-choices';
+import { ReportChooser } from './ReportChooser';
 import { useUrlPeriod } from './use-url-period';
 
 export function ReportingPage(): ReactNode {
@@ -19,7 +18,6 @@ export function ReportingPage(): ReactNode {
     Figures,
   } = reportChoices.find(({ value }) => value === report) ?? reportChoices[0];
   const [period, setPeriod] = useUrlPeriod(usualPeriod);
-  const choose = (chosen: string): void => setUrl({ report: chosen });
   const csv = {
     path: `/reports/${name}`,
     params: { ...period, format: 'csv' },
@@ -30,15 +28,7 @@ export function ReportingPage(): ReactNode {
       title="Reports"
       actions={<SaveFileButton kind={wide ? 'outlined' : 'plain'} label="Export CSV" file={csv} />}
     >
-      {wide ? (
-        <Segments label="Report" choices={reportChoices} value={name} onChange={choose} />
-      ) : (
-        <ChipStrip>
-          {reportChoices.map(({ value, label }) => (
-            <Chip key={value} label={label} chosen={value === name} onPress={() => choose(value)} />
-          ))}
-        </ChipStrip>
-      )}
+      <ReportChooser name={name} onChoose={(chosen) => setUrl({ report: chosen })} />
       <View style={{ maxWidth: 610 }}>
         <PeriodChooser period={period} onChange={setPeriod} />
       </View>

@@ -1,5 +1,7 @@
 import type { Period } from '@pontiva/domain/periods';
 import type { ComponentType } from 'react';
+import { RemakesReport, UnitsReport } from '../production/OutputReports';
+import { OnTimeReport, TurnaroundReport } from '../production/TimelinessReports';
 import { AgeReport } from './AgeReport';
 import { CashReport } from './CashReport';
 import type { PeriodPreset } from './period-presets';
@@ -13,7 +15,7 @@ interface ReportChoice {
   Figures: ComponentType<{ period: Period }>;
 }
 
-export const reportChoices: [ReportChoice, ...ReportChoice[]] = [
+export const moneyReports: [ReportChoice, ...ReportChoice[]] = [
   {
     value: 'revenue-by-service',
     label: 'Revenue by service',
@@ -39,3 +41,32 @@ export const reportChoices: [ReportChoice, ...ReportChoice[]] = [
     Figures: CashReport,
   },
 ];
+
+export const productionReports: [ReportChoice, ...ReportChoice[]] = [
+  {
+    value: 'on-time-by-month',
+    label: 'On time',
+    usualPeriod: 'Last 12 months',
+    Figures: OnTimeReport,
+  },
+  {
+    value: 'turnaround-by-service',
+    label: 'Turnaround',
+    usualPeriod: 'Last 12 months',
+    Figures: TurnaroundReport,
+  },
+  {
+    value: 'units-by-technician',
+    label: 'Units',
+    usualPeriod: 'Last 30 days',
+    Figures: UnitsReport,
+  },
+  {
+    value: 'remakes-by-client',
+    label: 'Remakes',
+    usualPeriod: 'Last 12 months',
+    Figures: RemakesReport,
+  },
+];
+
+export const reportChoices = [...moneyReports, ...productionReports] as const;

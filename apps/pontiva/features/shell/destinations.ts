@@ -26,6 +26,7 @@ const to = {
   invoices: { path: '/invoices', label: 'Invoices', icon: 'receipt' },
   reports: { path: '/reports', label: 'Reports', icon: 'bar-chart' },
   services: { path: '/services', label: 'Services and stages', icon: 'construct' },
+  lots: { path: '/lots', label: 'Material lots', icon: 'cube' },
   team: { path: '/team', label: 'Team', icon: 'people' },
   settings: { path: '/settings', label: 'Settings', icon: 'settings' },
   more: { path: '/more', label: 'More', icon: 'ellipsis-horizontal-circle' },
@@ -53,13 +54,13 @@ export const menuFor: Record<Role, RoleMenu> = {
       to.finance,
       to.reports,
     ],
-    setup: [to.services, to.team, to.settings],
+    setup: [to.services, to.lots, to.team, to.settings],
   },
   technician: {
     name: 'Technician',
     tabs: [to.myWork, to.orders, to.board, to.deliveries, to.more],
     daily: [to.myWork, to.orders, to.board, to.deliveries, to.clients],
-    setup: [to.settings],
+    setup: [to.lots, to.settings],
   },
   client: {
     name: 'Client',

@@ -1,5 +1,5 @@
 import { everyTooth } from '@pontiva/domain/teeth';
-import { orderSources, orderStatuses } from '@pontiva/domain/vocabulary';
+import { orderSources, orderStatuses, tryInAnswers } from '@pontiva/domain/vocabulary';
 import { z } from 'zod';
 import {
   allDifferent,
@@ -56,6 +56,13 @@ export const seenVersion = {
   }),
 };
 
+export const tryInVerdict = z
+  .object({ answer: z.enum(tryInAnswers, 'Choose an answer.'), note: optionalNote(2000) })
+  .refine(({ answer, note }) => answer === 'approved' || Boolean(note), {
+    path: ['note'],
+    error: 'Say what should change.',
+  });
+
 export const orderFilters = z.object({
   q: searchWords
     .optional()
@@ -74,6 +81,9 @@ export const orderFilters = z.object({
   atRisk: queryFlag.optional().meta({ description: 'As GET /forecast has it, so for staff only.' }),
   needsAttention: queryFlag.optional().meta({ description: 'Overdue, due soon or at risk.' }),
   needsDetails: queryFlag.optional(),
+  awaitsAnswer: queryFlag
+    .optional()
+    .meta({ description: 'Out for a try-in that the clinic has not answered.' }),
   dueFrom: calendarDay.optional(),
   dueTo: calendarDay.optional(),
 });

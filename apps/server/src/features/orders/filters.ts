@@ -50,6 +50,10 @@ export function ordersMatching(
     flagged(filters.overdue, overdueOn(today)),
     flagged(filters.dueSoon, dueSoonOn(today)),
     flagged(filters.needsDetails, sql`(${isOpen} and ${orders.units} = 0)`),
+    flagged(
+      filters.awaitsAnswer,
+      sql`(${orders.tryInReturnDate} is not null and ${orders.tryInAnswer} is null)`,
+    ),
     dueFrom ? gte(orders.dueDate, dueFrom) : undefined,
     dueTo ? lte(orders.dueDate, dueTo) : undefined,
   );

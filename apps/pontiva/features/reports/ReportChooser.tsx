@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Chip, ChipStrip } from '@/components/ui/Chip';
+import type { Choice } from '@/components/ui/ChoiceList';
+import { Segments } from '@/components/ui/Segments';
+import { useIsWide } from '@/lib/theme';
+import { moneyReports, productionReports } from './report-choices';
+
+interface ReportChooserOptions {
+  name: string;
+  onChoose: (name: string) => void;
+}
+
+/** The production reports share one tab, and have a row of their own under it. */
+export function ReportChooser({ name, onChoose }: ReportChooserOptions): ReactNode {
+  const wide = useIsWide();
+  const inProduction = productionReports.some(({ value }) => value === name);
+  const tabs = [
+    ...moneyReports,
+    { label: 'Production', value: inProduction ? name : productionReports[0].value },
+  ];
+  const chipsOf = (choices: Choice[]): ReactNode => (
+    <ChipStrip>
+      {choices.map(({ value, label }) => (
+        <Chip key={label} label={label} chosen={value === name} onPress={() => onChoose(value)} />
+      ))}
+    </ChipStrip>
+  );
+  return (
+    <>
+      {wide ? (
+        <Segments label="Report" choices={tabs} value={name} onChange={onChoose} />
+      ) : (
+        chipsOf(tabs)
+      )}
+      {inProduction && chipsOf(productionReports)}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { finalObstacle } from '@pontiva/domain/order-flow';
+import type { Order } from '@pontiva/queries/models';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { useIdentity } from '@/lib/login/state';
+import type { SheetOpener } from '../order-detail/order-sheet';
+import { Callout } from './Callout';
+import { ChargeSheet, RemakeOrderSheet } from './remake-sheets';
+
+/** A request that no remake has followed, or a remake that has no charge yet. */
+export function RemakeCallout({
+  order,
+  opening,
+}: {
+  order: Order;
+  opening: SheetOpener;
+}): ReactNode {
+  const { role } = useIdentity().member;
+  const { remakeRequest, parentLink, chargePercent, status } = order;
+  if (remakeRequest)
+    return (
+      <Callout
+        icon="refresh-circle"
+        title={`${role === 'client' ? 'Your' : 'The'} clinic asked for a remake`}
+        text={remakeRequest.text}
+      >
+        {role !== 'client' && <Button label="Remake" onPress={opening(RemakeOrderSheet)} />}
+      </Callout>
+    );
+  const needsCharge = parentLink === 'remake' && chargePercent === null && !finalObstacle(status);
+  if (role !== 'admin' || !needsCharge) return null;
+  return (
+    <Callout
+      icon="pricetag"
+      title="This remake needs its charge"
+      text="Until you set one, delivery invoices the full price."
+    >
+      <Button kind="outlined" label="Set charge" onPress={opening(ChargeSheet)} />
+    </Callout>
+  );
+}

@@ -1,0 +1,174 @@
+import * as api from '@pontiva/contract/operations/rework';
+import { noMoney } from '@pontiva/domain/money';
+import { totalOfLines } from '@pontiva/domain/pricing';
+import { chargedAt } from '@pontiva/domain/rework';
+import { remakeFaults } from '@pontiva/domain/vocabulary';
+import type { OrderLine } from '@pontiva/queries/models';
+import { askForRemake, chargeRemake, remakeOrder } from '@pontiva/queries/rework';
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { FormNumber, FormSegments, FormText } from '@/components/form/fields';
+import { SheetForm } from '@/components/form/SheetForm';
+import { useApiForm } from '@/components/form/use-api-form';
+import { Chip } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { useFormats } from '@/lib/format';
+import { useIdentity } from '@/lib/login/state';
+import type { OrderSheetOptions } from '../order-detail/order-sheet';
+import { showOrder } from '../order-detail/order-writes';
+import { switchToOrder } from '../orders/open-order';
+import { LineTicks } from './LineTicks';
+import { faultNames } from './words';
+
+/** The report groups remakes by their reason, so the usual ones are a tap away. */
+const usualReasons = ['Fit', 'Margins', 'Contacts', 'Bite', 'Shade', 'Shape', 'Fracture'];
+const faultChoices = remakeFaults.map((value) => ({ value, label: faultNames[value] }));
+
+const remakeWithFault = api.remakeOrder.body.extend({
+  fault: api.remakeOrder.body.shape.fault.unwrap(),
+});
+
+function useChargeField(lines: OrderLine[], typed: unknown): { label: string; hint: string } {
+  const { money } = useFormats();
+  const priced = lines.map(({ qty, unitPrice = noMoney }) => ({ qty, unitPrice }));
+  const percent = api.chargeRemake.body.shape.chargePercent.safeParse(typed).data;
+  return {
+    label: 'Charge, % of the original price',
+    hint:
+      percent === undefined
+        ? 'From 0 to 100.'
+        : `The clinic pays ${money(totalOfLines(chargedAt(priced, percent)))} of ${money(totalOfLines(priced))}.`,
+  };
+}
+
+export function RemakeOrderSheet({ order, onClose }: OrderSheetOptions): ReactNode {
+  const isAdmin = useIdentity().member.role === 'admin';
+  const form = useApiForm({
+    schema: remakeWithFault,
+    defaultValues: {
+      lineIds: order.lines.map(({ id }) => id),
+      reason: '',
+      chargePercent: isAdmin ? 0 : undefined,
+      notes: [order.remakeRequest?.text, order.notes].filter(Boolean).join('\n\n'),
+    },
+    send: (remake) => remakeOrder(order.id, remake),
+    onDone: (remade) => {
+      onClose();
+      showOrder(remade);
+      switchToOrder(remade);
+    },
+  });
+  const { control } = form;
+  const { field, fieldState } = useController({ control, name: 'lineIds' });
+  const [reason, percent, lineIds = []] = useWatch({
+    control,
+    name: ['reason', 'chargePercent', 'lineIds'],
+  });
+  const chargeField = useChargeField(
+    order.lines.filter(({ id }) => lineIds.includes(id)),
+    percent,
+  );
+  const giveReason = (usual: string): void =>
+    form.setValue('reason', usual, { shouldDirty: true, shouldValidate: true });
+  return (
+    <SheetForm
+      title={`Remake #${order.number}`}
+      width={560}
+      form={form}
+      submitLabel="Create remake"
+      onClose={onClose}
+    >
+      {order.lines.length > 1 && (
+        <LineTicks
+          label="Lines to remake"
+          lines={order.lines}
+          value={lineIds}
+          onChange={field.onChange}
+          error={fieldState.error?.message}
+        />
+      )}
+      <Column gap={4}>
+        <FormText form={form} name="reason" label="Reason" />
+        <Row wrap gap={0} style={{ columnGap: 8 }}>
+          {usualReasons.map((usual) => (
+            <Chip
+              key={usual}
+              label={usual}
+              chosen={usual === reason}
+              onPress={() => giveReason(usual)}
+            />
+          ))}
+        </Row>
+      </Column>
+      <FormSegments
+        form={form}
+        name="fault"
+        label="Whose fault"
+        hint="The clinic sees neither the reason nor the fault."
+        choices={faultChoices}
+      />
+      {isAdmin ? (
+        <FormNumber form={form} name="chargePercent" {...chargeField} />
+      ) : (
+        <Notice tone="quiet" text="An admin will be asked to set the charge." />
+      )}
+      <FormText
+        form={form}
+        name="notes"
+        label="Notes on the new order"
+        hint="The clinic can read these."
+        multiline
+      />
+    </SheetForm>
+  );
+}
+
+export function ChargeSheet({ order, onClose }: OrderSheetOptions): ReactNode {
+  const form = useApiForm({
+    schema: api.chargeRemake.body.omit({ version: true }),
+    defaultValues: { chargePercent: 0 },
+    send: (charge) => chargeRemake(order.id, { ...charge, version: order.version }).then(showOrder),
+    onDone: onClose,
+  });
+  const chargeField = useChargeField(
+    order.lines,
+    useWatch({ control: form.control, name: 'chargePercent' }),
+  );
+  return (
+    <SheetForm
+      title={`Charge for #${order.number}`}
+      form={form}
+      submitLabel="Save charge"
+      onClose={onClose}
+    >
+      <FormNumber form={form} name="chargePercent" autoFocus {...chargeField} />
+    </SheetForm>
+  );
+}
+
+export function RemakeRequestSheet({ order, onClose }: OrderSheetOptions): ReactNode {
+  const form = useApiForm({
+    schema: api.askForRemake.body,
+    defaultValues: { text: '' },
+    send: (request) => askForRemake(order.id, request),
+    onDone: onClose,
+  });
+  return (
+    <SheetForm
+      title={`Ask for a remake of #${order.number}`}
+      form={form}
+      submitLabel="Send request"
+      onClose={onClose}
+    >
+      <FormText
+        form={form}
+        name="text"
+        label="What is wrong?"
+        hint="The lab gets this as a comment. You can add photos there."
+        multiline
+        autoFocus
+      />
+    </SheetForm>
+  );
+}

@@ -1,0 +1,149 @@
+import { calendarDay } from '@pontiva/contract/inputs';
+import * as ordersApi from '@pontiva/contract/operations/orders';
+import * as api from '@pontiva/contract/operations/rework';
+import { tryInVerdict } from '@pontiva/contract/schemas/order-inputs';
+import { workingDaysAfter, type Day } from '@pontiva/domain/calendar';
+import { dueDateAfterAbsence } from '@pontiva/domain/rework';
+import type { TryInAnswer } from '@pontiva/domain/vocabulary';
+import { resumeOrder } from '@pontiva/queries/orders';
+import { answerTryIn, sendForTryIn } from '@pontiva/queries/rework';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { FormDay, FormSegments, FormText } from '@/components/form/fields';
+import { SheetForm } from '@/components/form/SheetForm';
+import { useApiForm } from '@/components/form/use-api-form';
+import { AppText } from '@/components/ui/AppText';
+import { DayPicker } from '@/components/ui/DayPicker';
+import { flashToast } from '@/lib/feedback';
+import { dotted, useFormats } from '@/lib/format';
+import { useIdentity } from '@/lib/login/state';
+import type { OrderSheetOptions, SummarySheetOptions } from '../order-detail/order-sheet';
+import { showOrder } from '../order-detail/order-writes';
+import { workInWords } from '../orders/order-words';
+import { answerInWords } from './words';
+
+const usualWorkingDaysAway = 3;
+
+export function TryInSheet({ order, onClose }: OrderSheetOptions): ReactNode {
+  const [{ lab }, { today, weekday }] = [useIdentity(), useFormats()];
+  const proposalFor = (to: Day): Day => dueDateAfterAbsence(order, { from: today, to }, lab);
+  const usualReturn = workingDaysAfter(today, usualWorkingDaysAway, lab);
+  const form = useApiForm({
+    schema: api.sendForTryIn.body.omit({ version: true }),
+    defaultValues: { returnDate: usualReturn, dueDate: proposalFor(usualReturn), note: '' },
+    send: (tryIn) => sendForTryIn(order.id, { ...tryIn, version: order.version }).then(showOrder),
+    onDone: onClose,
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'returnDate' });
+
+  function expectBackOn(day: Day | null): void {
+    field.onChange(day);
+    const returnDate = calendarDay.safeParse(day).data;
+    if (returnDate && !form.getFieldState('dueDate').isDirty)
+      form.resetField('dueDate', { defaultValue: proposalFor(returnDate) });
+  }
+
+  return (
+    <SheetForm
+      title={`Send #${order.number} for a try-in`}
+      form={form}
+      submitLabel="Send to clinic"
+      onClose={onClose}
+    >
+      <AppText paint="softInk">
+        It stays on hold until it is back, and the clinic is asked how it went.
+      </AppText>
+      <DayPicker
+        label="Expected back"
+        earliest={today}
+        value={field.value}
+        onChange={expectBackOn}
+        error={fieldState.error?.message}
+      />
+      <FormDay
+        form={form}
+        name="dueDate"
+        label="New due date"
+        hint={`It was due ${weekday(order.dueDate)}. The proposal adds the working days away.`}
+      />
+      <FormText
+        form={form}
+        name="note"
+        label="What to check"
+        hint="Optional. The clinic can read this."
+        multiline
+      />
+    </SheetForm>
+  );
+}
+
+export function BackFromTryInSheet({ order, onClose }: OrderSheetOptions): ReactNode {
+  const [{ lab }, { today, weekday }] = [useIdentity(), useFormats()];
+  // The days up to the expected return were allowed for when it left.
+  const overstay = { from: order.tryInReturnDate ?? today, to: today };
+  const form = useApiForm({
+    schema: ordersApi.resumeOrder.body.omit({ version: true }),
+    defaultValues: { dueDate: dueDateAfterAbsence(order, overstay, lab) },
+    send: ({ dueDate }) =>
+      resumeOrder(order.id, { dueDate, version: order.version }).then(showOrder),
+    onDone: onClose,
+  });
+  return (
+    <SheetForm
+      title={`#${order.number} is back from its try-in`}
+      form={form}
+      submitLabel="Resume work"
+      onClose={onClose}
+    >
+      <AppText>{answerInWords(order.tryInAnswer)}</AppText>
+      <FormDay
+        form={form}
+        name="dueDate"
+        label="New due date"
+        hint={`It was due ${weekday(order.dueDate)}. The proposal allows for a late return and the stages left.`}
+      />
+    </SheetForm>
+  );
+}
+
+const answerChoices = [
+  { value: 'approved', label: 'Approved' },
+  { value: 'needs_changes', label: 'Needs changes' },
+];
+
+export function AnswerSheet({
+  order,
+  answer,
+  onClose,
+}: SummarySheetOptions & { answer: TryInAnswer }): ReactNode {
+  const form = useApiForm({
+    schema: tryInVerdict,
+    defaultValues: { answer, note: '' },
+    send: (verdict) =>
+      answerTryIn(order.id, { ...verdict, version: order.version }).then(showOrder),
+    onDone: () => {
+      flashToast({ text: 'The lab has your answer.' });
+      onClose();
+    },
+  });
+  return (
+    <SheetForm
+      title="How did the try-in go?"
+      form={form}
+      submitLabel="Send answer"
+      onClose={onClose}
+    >
+      <AppText paint="softInk">
+        {dotted(order.patientRef, `#${order.number}`, workInWords(order))}
+      </AppText>
+      <FormSegments form={form} name="answer" label="Answer" hideLabel choices={answerChoices} />
+      <FormText
+        form={form}
+        name="note"
+        label="Note for the lab"
+        hint="Optional if you approve."
+        multiline
+      />
+    </SheetForm>
+  );
+}
