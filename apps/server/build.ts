@@ -14,7 +14,7 @@ const librariesStayOutside: Plugin = {
 await rm(new URL('dist', import.meta.url), { recursive: true, force: true });
 await build({
   absWorkingDir: fileURLToPath(new URL('.', import.meta.url)),
-  entryPoints: ['src/main.ts', 'src/sign-in-code.ts', 'src/threads/entry.ts'],
+  entryPoints: ['src/main.ts', 'src/start.ts', 'src/sign-in-code.ts', 'src/threads/entry.ts'],
   outdir: 'dist',
   bundle: true,
   splitting: true,

@@ -9,6 +9,7 @@ import { Server as SocketServer } from 'socket.io';
 import type { Runtime, ServerParts } from './core/context';
 import { deriveSecrets } from './core/secrets';
 import { httpApp } from './http/app';
+import { connectionDrain } from './http/draining';
 import { runJobs } from './jobs/runner';
 import { admitSockets, liveOver } from './realtime/live';
 import { relayThrough } from './realtime/relay';
@@ -20,6 +21,13 @@ export interface RunningServer {
   /** Finishes the requests and jobs that are under way. */
   stop: () => Promise<void>;
 }
+
+const timeLimits = {
+  // A scan of 1 GB on a slow line needs far longer than Node's five minutes.
+  requestTimeout: 4 * hourMs,
+  // Longer than proxies keep a connection, so that none sends a request just as it closes.
+  keepAliveTimeout: 125_000,
+};
 
 /** Migrates the database, then serves the API, sockets and `webApp` on one port, and runs jobs. */
 export async function launchServer(
@@ -38,7 +46,8 @@ export async function launchServer(
     destroyUpgrade: false,
     maxHttpBufferSize: 10_000,
   });
-  relayThrough(database.pool, io, log);
+  const socketsClosed = new AbortController();
+  relayThrough(database.pool, io, log, socketsClosed.signal);
   const runtime: Runtime = {
     ...parts,
     database,
@@ -47,9 +56,9 @@ export async function launchServer(
   };
   admitSockets(io, runtime);
 
-  // A scan of 1 GB on a slow line needs far longer than Node's five minutes.
-  const http = createServer({ requestTimeout: 4 * hourMs }, httpApp(runtime, webApp));
+  const http = createServer(timeLimits, httpApp(runtime, webApp));
   io.attach(http);
+  const drainConnections = connectionDrain(http);
   const jobs = await runJobs(runtime);
   await once(http.listen(settings.port, settings.host), 'listening');
 
@@ -58,7 +67,10 @@ export async function launchServer(
     http,
     runtime,
     stop: async () => {
-      await Promise.all([io.close(), jobs.stop()]);
+      const closing = Promise.all([io.close(), jobs.stop()]);
+      drainConnections();
+      await closing;
+      socketsClosed.abort();
       await Promise.all([parts.threads.close(), database.pool.end()]);
     },
   };

@@ -35,7 +35,10 @@ export function connectDatabase(
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     statement_timeout: 60_000,
+    // Each side notices in about 15 s that the other has vanished, so no lab's turn stays taken.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 5000,
+    options: '-c tcp_keepalives_idle=5 -c tcp_keepalives_interval=2 -c tcp_keepalives_count=5',
   });
   // A lost connection is reported on the client, and again on the pool if it was idle.
   pool.on('connect', (client) => client.on('error', onLostConnection));

@@ -1,3 +1,9 @@
+import { sweepExpiredRows } from '../features/sweeps/expired-rows';
+import { sweepOrphanedFiles } from '../features/sweeps/orphaned-files';
 import type { Job } from './job';
 
-export const jobs: Job<unknown>[] = [];
+// Several times a day, since a lab's own server may be switched off at night.
+export const jobs: Job<unknown>[] = [
+  { name: 'sweep_expired_rows', cron: '37 * * * *', run: sweepExpiredRows },
+  { name: 'sweep_orphaned_files', cron: '47 */4 * * *', run: sweepOrphanedFiles },
+];

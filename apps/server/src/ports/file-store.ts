@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -17,7 +17,22 @@ export interface FileStore {
   write: (bytes: Readable) => Promise<KeptBytes>;
   pathOf: (key: string) => string;
   remove: (key: string) => Promise<void>;
+  /** Every key in the store, a batch at a time. */
+  keys: () => AsyncIterable<string[]>;
+  /** When its last byte was written. Null if it is gone. */
+  writtenAt: (key: string) => Promise<Date | null>;
+  /** Marks the store as `owner`'s unless it has been marked before, and gives the mark. */
+  claim: (owner: string) => Promise<string>;
 }
+
+const [shelfName, keyName] = [/^[\da-f]{2}$/, /^[\da-f-]{36}$/];
+
+const unless =
+  (expectedCode: string) =>
+  (error: NodeJS.ErrnoException): null => {
+    if (error.code !== expectedCode) throw error;
+    return null;
+  };
 
 export function folderFileStore(folder: string): FileStore {
   const pathOf = (key: string): string => path.resolve(folder, key.slice(0, 2), key);
@@ -46,5 +61,19 @@ export function folderFileStore(folder: string): FileStore {
     return { key, sizeBytes, sha256: hash.digest('hex') };
   }
 
-  return { write, pathOf, remove };
+  async function* keys(): AsyncGenerator<string[]> {
+    for (const shelf of (await readdir(folder)).filter((name) => shelfName.test(name)))
+      yield (await readdir(path.join(folder, shelf))).filter((name) => keyName.test(name));
+  }
+
+  const writtenAt = (key: string): Promise<Date | null> =>
+    stat(pathOf(key)).then(({ mtime }) => mtime, unless('ENOENT'));
+
+  async function claim(owner: string): Promise<string> {
+    const mark = path.join(folder, '.owner');
+    await writeFile(mark, owner, { flag: 'wx', flush: true }).catch(unless('EEXIST'));
+    return readFile(mark, 'utf8');
+  }
+
+  return { write, pathOf, remove, keys, writtenAt, claim };
 }

@@ -11,8 +11,11 @@ export interface Mailer {
   send: (letter: Letter) => Promise<void>;
 }
 
+/** A mail server that hangs would otherwise hold a job worker for up to ten minutes. */
+const patience = { connectionTimeout: 10_000, greetingTimeout: 15_000, socketTimeout: 45_000 };
+
 export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport(url, { from });
+  const transport = createTransport({ url, ...patience }, { from });
   return {
     send: async (letter) => {
       await transport.sendMail(letter);

@@ -1,21 +1,43 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Pool, PoolClient } from 'pg';
+import pg, { type Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import type { Server } from 'socket.io';
 
-/** Passes events between servers through PostgreSQL. */
-export function relayThrough(pool: Pool, io: Server, log: Logger): void {
-  let interrupted = false;
+const startAfresh = 'start-afresh';
 
-  // The adapter asks for a connection only to listen on. While it had none, this server missed the
-  // others' events and sign-outs, so its sockets must show their logins again and catch up.
-  async function connect(): Promise<PoolClient> {
-    const listener = await pool.connect();
-    if (interrupted) listener.once('drain', () => io.local.disconnectSockets(true));
-    return listener.once('end', () => {
-      interrupted = true;
-      listener.release(true);
+/** The adapter would answer a refusal by asking again, for ever. */
+const noAnswer = (): Promise<never> => new Promise(() => undefined);
+
+/** Passes events between servers through PostgreSQL, until `stopped` aborts after `io` has closed. */
+export function relayThrough(pool: Pool, io: Server, log: Logger, stopped: AbortSignal): void {
+  let [engaged, interrupted] = [false, false];
+
+  // To a client this looks like a lost connection, so it returns by itself and shows its login again.
+  function dropSockets(): void {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  }
+
+  // While this server was cut off, it and the others missed each other's events and sign-outs.
+  function catchUp(): void {
+    dropSockets();
+    io.serverSideEmit(startAfresh);
+  }
+
+  // The adapter asks for a connection only to listen on. A cut while it starts to listen makes it
+  // ask twice, and two listeners would deliver every event twice.
+  async function connect(): Promise<Pick<PoolClient, 'release'>> {
+    if (engaged || stopped.aborted) return noAnswer();
+    engaged = true;
+    const listener = new pg.Client(pool.options);
+    const release = (): void => void listener.end();
+    stopped.addEventListener('abort', release);
+    listener.on('error', release).once('end', () => {
+      [engaged, interrupted] = [false, true];
+      stopped.removeEventListener('abort', release);
     });
+    await listener.connect();
+    if (interrupted) listener.once('drain', catchUp);
+    return Object.assign(listener, { release });
   }
 
   io.adapter(
@@ -23,4 +45,5 @@ export function relayThrough(pool: Pool, io: Server, log: Logger): void {
       errorHandler: (err) => log.warn({ err }, 'socket adapter failed'),
     }),
   );
+  io.on(startAfresh, dropSockets);
 }

@@ -1,0 +1,5 @@
+import path from 'node:path';
+import { addCompressedCopies } from './compression';
+import { appFolder } from './expo';
+
+await addCompressedCopies(path.join(appFolder, 'dist'));
