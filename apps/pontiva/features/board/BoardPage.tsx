@@ -15,6 +15,7 @@ import { OrderFilterBar } from '../orders/OrderFilterBar';
 import { OrderSearch } from '../orders/OrderSearch';
 import { useOrderCounts } from '../orders/use-order-counts';
 import { useOrderFilters } from '../orders/use-order-filters';
+import { ReadTicketButton } from '../tickets/ReadTicketButton';
 import { BoardLanes } from './BoardLanes';
 
 const [firstDepth, deepening] = [20, 3];
@@ -41,7 +42,10 @@ export function BoardPage(): ReactNode {
         wide ? (
           <OrderSearch filtering={filtering} />
         ) : (
-          <AddButton label="New order" onPress={startNewOrder} />
+          <>
+            <ReadTicketButton />
+            <AddButton label="New order" onPress={startNewOrder} />
+          </>
         )
       }
     >

@@ -46,7 +46,7 @@ function OnWideScreen({ overview }: { overview: LabOverview }): ReactNode {
         )}
         <RunningRevenueCard overview={overview} style={styles.revenue} />
       </Row>
-      {firstSteps.order && <UrgentOrders overview={overview} />}
+      {firstSteps.order && <UrgentOrders />}
     </>
   );
 }
@@ -61,7 +61,7 @@ function OnPhone({ overview }: { overview: LabOverview }): ReactNode {
       {started && <StageLoadsCard stages={overview.stages} />}
       <Row align="stretch">{tiles(moneyIndicators(overview, formats))}</Row>
       <Row>{tiles([revenueIndicator(overview, formats)])}</Row>
-      {started && <UrgentOrders overview={overview} />}
+      {started && <UrgentOrders />}
       {started && <RunningRevenueCard overview={overview} />}
     </>
   );

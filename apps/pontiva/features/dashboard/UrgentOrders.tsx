@@ -1,22 +1,24 @@
-import { lastDueSoonDay } from '@pontiva/domain/deadlines';
-import { unfinishedStatuses } from '@pontiva/domain/vocabulary';
-import type { LabOverview, OrderSummary } from '@pontiva/queries/models';
+import type { OrderSummary } from '@pontiva/queries/models';
+import { useCountOrders, useListOrders } from '@pontiva/queries/orders';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Heading } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
+import { Unloaded } from '@/components/ui/Placeholder';
 import { ItemRow } from '@/components/ui/Rows';
 import { TableLine, type TableColumn } from '@/components/ui/Table';
 import { useFormats, type Formats } from '@/lib/format';
 import { useIsWide } from '@/lib/theme';
+import { useAtRiskCount } from '../forecast/use-risk';
 import { openOrder } from '../orders/open-order';
 import { orderColumns } from '../orders/order-columns';
 import { OrderCard } from '../orders/OrderCard';
 import { OrderDashes } from '../orders/OrderDashes';
 
 const sectionTitle = 'Needs attention';
+const pressing = { open: true, needsAttention: true };
 
 const progressColumn: TableColumn<OrderSummary> = {
   title: 'Progress',
@@ -35,34 +37,45 @@ function urgentColumns(formats: Formats): TableColumn<OrderSummary>[] {
   );
 }
 
-export function UrgentOrders({ overview }: { overview: LabOverview }): ReactNode {
+function ListLinks(): ReactNode {
+  const [all, atRisk] = [useCountOrders(pressing).data?.open, useAtRiskCount()];
+  return (
+    <Row gap={0}>
+      {atRisk ? (
+        <Button
+          kind="plain"
+          label={`At risk ${atRisk.toLocaleString()}`}
+          onPress={() => router.push('/orders?atRisk=true')}
+        />
+      ) : null}
+      <Button
+        kind="plain"
+        label={all ? `See all ${all.toLocaleString()}` : 'See all'}
+        onPress={() => router.push('/orders?needsAttention=true')}
+      />
+    </Row>
+  );
+}
+
+export function UrgentOrders(): ReactNode {
   const [formats, wide] = [useFormats(), useIsWide()];
-  const { today, urgentOrders, overdueOrders, dueSoonOrders } = overview;
+  const firstFew = useListOrders({ ...pressing, sort: 'dueDate', limit: 5 });
+  const urgentOrders = firstFew.data?.items;
+  if (!urgentOrders) return <Unloaded query={firstFew} />;
   if (urgentOrders.length === 0) {
     return (
       <Card flush title={sectionTitle}>
         <ItemRow
           icon="checkmark-done-outline"
           title="All on time"
-          caption="No order is late or due in the next 48 hours."
+          caption="No order is late, at risk, or due in the next 48 hours."
         />
       </Card>
     );
   }
-  const seeAll = (
-    <Button
-      kind="plain"
-      label={`See all ${(overdueOrders + dueSoonOrders).toLocaleString()}`}
-      onPress={() =>
-        router.push(
-          `/orders?status=${unfinishedStatuses.join()}&dueTo=${lastDueSoonDay(today)}&sort=dueDate`,
-        )
-      }
-    />
-  );
   const columns = urgentColumns(formats);
   return wide ? (
-    <Card flush title={sectionTitle} action={seeAll}>
+    <Card flush title={sectionTitle} action={<ListLinks />}>
       {urgentOrders.map((order) => (
         <TableLine key={order.id} columns={columns} item={order} onPress={() => openOrder(order)} />
       ))}
@@ -71,7 +84,7 @@ export function UrgentOrders({ overview }: { overview: LabOverview }): ReactNode
     <Column role="region" aria-label={sectionTitle} gap={8}>
       <Row justify="space-between" style={{ marginVertical: -4 }}>
         <Heading>{sectionTitle}</Heading>
-        {seeAll}
+        <ListLinks />
       </Row>
       {urgentOrders.map((order) => (
         <OrderCard key={order.id} order={order} />

@@ -7,7 +7,9 @@ import { RecordList } from '@/components/ui/RecordList';
 import { ItemRow } from '@/components/ui/Rows';
 import { Unloaded } from '@/components/ui/Placeholder';
 import { counted, dotted, useFormats } from '@/lib/format';
+import { useIsWide } from '@/lib/theme';
 import { useMoveOrder } from '../offline/moves';
+import { ReadTicketButton } from '../tickets/ReadTicketButton';
 import { FinishButton, TakeButton } from './bench-buttons';
 import { BenchCard } from './BenchCard';
 import { useOrdersToTake, useOwnOrders } from './use-bench-orders';
@@ -18,7 +20,7 @@ const doubleTapMs = 500;
 
 export function MyWorkPage(): ReactNode {
   const [own, free, move] = [useOwnOrders(), useOrdersToTake(), useMoveOrder()];
-  const { today, fullDay } = useFormats();
+  const [{ today, fullDay }, wide] = [useFormats(), useIsWide()];
   // A double tap must finish neither two stages, nor the order that slides under the thumb.
   const [tappedPlace, setTappedPlace] = useState<number>();
 
@@ -66,6 +68,7 @@ export function MyWorkPage(): ReactNode {
         own.orders.length > 0 && counted(own.orders.length, 'order'),
       )}
       scrolls={false}
+      actions={!wide && <ReadTicketButton />}
     >
       <RecordList
         query={{

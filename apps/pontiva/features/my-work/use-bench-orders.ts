@@ -25,10 +25,11 @@ function useByUrgency(reading: ListReading<OrderSummary>): BenchOrders {
 }
 
 export function useOwnOrders(): BenchOrders {
-  const filters = {
+  const filters: ListOrdersParams = {
     open: true,
     status: [...unfinishedStatuses],
     assigneeId: useIdentity().member.id,
+    sort: 'dueDate',
   };
   return useByUrgency(
     useEveryPage(['/orders', filters], (paging) => listOrders({ ...filters, ...paging })),

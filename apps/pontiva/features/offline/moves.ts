@@ -1,4 +1,4 @@
-import { afterStep, obstacles, type MoveStep } from '@pontiva/domain/order-flow';
+import { afterStep, obstacles, type MoveStep, type Obstacle } from '@pontiva/domain/order-flow';
 import { isUnfinished } from '@pontiva/domain/deadlines';
 import type { OrderSummary } from '@pontiva/queries/models';
 import { impactAsync } from 'expo-haptics';
@@ -38,32 +38,48 @@ export function useHasQueuedMove(orderId: string): boolean {
   return useOutbox(({ changes }) => waitingMoves(changes, orderId).length > 0);
 }
 
-function queueMove(move: NewMove): void {
-  const [outbox, topic] = [ownOutbox(), moveTopic(move.orderId)];
-  const onFailure = (): void => sayDeviceIsFull(topic);
-  outbox.add(move).catch(onFailure);
-  // Not every device can vibrate.
-  impactAsync().catch(() => undefined);
-  const { status, stageName } = move.to;
-  const outcome = status === 'ready' ? 'is ready' : `moved to ${stageName ?? 'its new stage'}`;
-  flashToast({
-    topic,
-    text: `Order #${move.orderNumber} ${outcome}.`,
-    action: { label: 'Undo', onPress: () => void outbox.takeBack(move).catch(onFailure) },
-  });
-}
-
-/** How every stage move is made: shown at once, offered for undoing, and sent when it can be. */
-export function useMoveOrder(): (order: OrderSummary, step: MoveStep) => void {
+/** Shows a move at once, and sends it when it can be. The caller says what became of it. */
+export function useQueueMove(): (order: OrderSummary, step: MoveStep) => NewMove | Obstacle {
   const stages = useStages().data;
   return useCallback(
     (order, step) => {
       const seen = afterQueuedMoves(order, ownOutbox().store.getState().changes);
       const to = afterStep(seen, step);
-      if (typeof to === 'string') return flashToast({ text: obstacles[to], failed: true });
+      if (typeof to === 'string') return to;
       const stageName = stages?.find(({ id }) => id === to.stageId)?.name ?? null;
-      queueMove(plannedMove(randomKey(), seen, step, { ...to, stageName }));
+      const move = plannedMove(randomKey(), seen, step, { ...to, stageName });
+      ownOutbox()
+        .add(move)
+        .catch(() => sayDeviceIsFull(moveTopic(order.id)));
+      // Not every device can vibrate.
+      impactAsync().catch(() => undefined);
+      return move;
     },
     [stages],
+  );
+}
+
+function offerUndo(move: NewMove): void {
+  const [outbox, topic] = [ownOutbox(), moveTopic(move.orderId)];
+  const { status, stageName } = move.to;
+  const outcome = status === 'ready' ? 'is ready' : `moved to ${stageName ?? 'its new stage'}`;
+  const onPress = (): void => void outbox.takeBack(move).catch(() => sayDeviceIsFull(topic));
+  flashToast({
+    topic,
+    text: `Order #${move.orderNumber} ${outcome}.`,
+    action: { label: 'Undo', onPress },
+  });
+}
+
+/** How one order is moved: queued, with a toast that offers to undo it. */
+export function useMoveOrder(): (order: OrderSummary, step: MoveStep) => void {
+  const queueMove = useQueueMove();
+  return useCallback(
+    (order, step) => {
+      const move = queueMove(order, step);
+      if (typeof move === 'string') flashToast({ text: obstacles[move], failed: true });
+      else offerUndo(move);
+    },
+    [queueMove],
   );
 }

@@ -44,7 +44,9 @@ export function keepReadingAhead(memberId: string): () => void {
     const key = event.query.queryKey as QueryKey;
     if (!listsOrders(readBehind(key).path)) return;
     const isOwn = (row: OrderSummary): number => Number(row.assigneeId === memberId);
-    toRead = itemsIn(queryCache.getQueryData<OrderRows>(key))
+    const listed = itemsIn(queryCache.getQueryData<OrderRows>(key));
+    const ownLeft = toRead.filter((row) => isOwn(row) && !listed.some(({ id }) => id === row.id));
+    toRead = [...ownLeft, ...listed]
       .filter(({ status }) => isUnfinished(status))
       .sort((one, other) => isOwn(other) - isOwn(one))
       .slice(0, mostOrders);

@@ -13,6 +13,7 @@ import { MaterialsCard } from '../materials/MaterialsCard';
 import { useWithQueuedMoves } from '../offline/moves';
 import { LinkedOrders } from '../rework/LinkedOrders';
 import { RemakeCallout } from '../rework/RemakeCallout';
+import { TicketButton } from '../tickets/TicketButton';
 import { HistoryCard } from './HistoryCard';
 import { InvoiceOfOrder } from './InvoiceOfOrder';
 import { useOrderSheet } from './order-sheet';
@@ -71,6 +72,7 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
       footer={!wide && footer}
       actions={
         <>
+          {role !== 'client' && <TicketButton order={order} />}
           <OrderMenu order={order} opening={opening} />
           {wide && nextStep && <Button {...nextStep} style={{ maxWidth: 280 }} />}
         </>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useIdentity } from '@/lib/login/state';
 import { TryInCallout } from '../rework/try-in-callouts';
+import { RiskNotice } from '../forecast/RiskReason';
 
 /** What stands in the order's way, above everything else. */
 export function OrderNotices({ order, partial }: { order: Order; partial: boolean }): ReactNode {
@@ -23,6 +24,7 @@ export function OrderNotices({ order, partial }: { order: Order; partial: boolea
       {order.holdReason !== null && !order.tryInReturnDate && (
         <Notice icon="pause-circle" text={`On hold: ${order.holdReason}`} />
       )}
+      <RiskNotice order={order} />
       {partial && (
         <Notice
           tone="quiet"

@@ -9,7 +9,10 @@ import { OrderSearch } from './OrderSearch';
 import { OrderViewChips, viewOf, type OrderChipsOptions } from './OrderViewChips';
 
 /** The filters of the list and the board. A phone has the search here too, and folds the pickers away. */
-export function OrderFilterBar(options: OrderChipsOptions): ReactNode {
+export function OrderFilterBar({
+  besideSearch,
+  ...options
+}: OrderChipsOptions & { besideSearch?: ReactNode }): ReactNode {
   const { filters, change } = options.filtering;
   const [{ member }, wide] = [useIdentity(), useIsWide()];
   const mine = filters.assigneeId === member.id;
@@ -46,6 +49,7 @@ export function OrderFilterBar(options: OrderChipsOptions): ReactNode {
           aria-expanded={unfolded}
           onPress={() => setUnfolded(!unfolded)}
         />
+        {besideSearch}
       </Row>
       {strip}
       {unfolded && (

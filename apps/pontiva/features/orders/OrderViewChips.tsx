@@ -1,14 +1,14 @@
 import { unfinishedStatuses } from '@pontiva/domain/vocabulary';
-import type { OrderCounts } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { statusNames } from './order-words';
+import type { ViewCounts } from './use-order-counts';
 import type { FilterChanges, OrderFiltering } from './use-order-filters';
 
 export interface OrderChipsOptions {
   filtering: OrderFiltering;
-  counts: OrderCounts | undefined;
+  counts: ViewCounts | undefined;
   /** For the board, whose columns already tell the status. */
   withoutStatuses?: boolean;
 }
@@ -19,6 +19,8 @@ const noView: FilterChanges = {
   status: undefined,
   overdue: undefined,
   dueSoon: undefined,
+  atRisk: undefined,
+  needsAttention: undefined,
   needsDetails: undefined,
 };
 
@@ -26,6 +28,8 @@ const views = {
   open: { label: 'Open', sets: { open: 'true' } },
   overdue: { label: 'Overdue', sets: { overdue: 'true' } },
   dueSoon: { label: 'Due soon', sets: { dueSoon: 'true' } },
+  atRisk: { label: 'At risk', sets: { atRisk: 'true' } },
+  needsAttention: { label: 'Needs attention', sets: { needsAttention: 'true' } },
   needsDetails: { label: 'Needs details', sets: { needsDetails: 'true' } },
   ready: { label: 'Ready', sets: { status: 'ready' } },
   all: { label: 'All', sets: { all: 'true' } },
@@ -33,7 +37,8 @@ const views = {
 type OrdersView = keyof typeof views;
 
 export function viewOf(filters: OrderFiltering['filters']): OrdersView | undefined {
-  const flag = (['overdue', 'dueSoon', 'needsDetails'] as const).find((name) => filters[name]);
+  const flags = ['overdue', 'dueSoon', 'atRisk', 'needsAttention', 'needsDetails'] as const;
+  const flag = flags.find((name) => filters[name]);
   if (flag) return flag;
   if (filters.status) return filters.status.join() === 'ready' ? 'ready' : undefined;
   return filters.open ? 'open' : 'all';
@@ -46,14 +51,18 @@ export function OrderViewChips({
   withoutStatuses,
 }: OrderChipsOptions): ReactNode {
   const chosen = viewOf(filtering.filters);
-  const offered: OrdersView[] = ['open', 'overdue', 'dueSoon'];
+  const offered: OrdersView[] = ['open'];
+  if (chosen === 'needsAttention') offered.push(chosen);
+  offered.push('overdue');
+  if (counts?.anyAtRisk || chosen === 'atRisk') offered.push('atRisk');
+  offered.push('dueSoon');
   if (counts?.needsDetails || chosen === 'needsDetails') offered.push('needsDetails');
   if (!withoutStatuses) offered.push('ready', 'all');
   return offered.map((view) => (
     <Chip
       key={view}
       label={views[view].label}
-      count={view === 'all' ? undefined : counts?.[view]}
+      count={view === 'all' || view === 'needsAttention' ? undefined : counts?.[view]}
       chosen={view === chosen}
       onPress={() => filtering.change({ ...noView, ...views[view].sets })}
     />

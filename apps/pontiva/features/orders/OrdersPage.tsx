@@ -3,16 +3,21 @@ import { usePathname } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { AddButton } from '@/components/ui/AddButton';
+import { IconButton } from '@/components/ui/Button';
 import { itemsOf, RecordList } from '@/components/ui/RecordList';
 import { paged } from '@/lib/cache/paging';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { useIsRoomy, useIsWide } from '@/lib/theme';
 import { useAllWithQueuedMoves } from '../offline/moves';
+import { EveryOrderTick, OrderTick, SelectableCard } from '../selection/selection-ticks';
+import { SelectionBar } from '../selection/SelectionBar';
+import { useJointActions } from '../selection/use-joint-actions';
+import { useOrderSelection } from '../selection/use-selection';
+import { ReadTicketButton } from '../tickets/ReadTicketButton';
 import { noOrdersFound, noOrdersYet } from './no-orders';
 import { openOrder, startNewOrder } from './open-order';
 import { orderColumns } from './order-columns';
-import { OrderCard } from './OrderCard';
 import { OrderFilterBar } from './OrderFilterBar';
 import { OrderSearch } from './OrderSearch';
 import { useOrderCounts } from './use-order-counts';
@@ -25,30 +30,52 @@ export function OrdersPage(): ReactNode {
   const sort = filtering.sort ?? (filtering.filters.open ? 'dueDate' : '-number');
   const list = useListOrdersInfinite({ ...filtering.filters, sort }, paged);
   const orders = useAllWithQueuedMoves(useMemo(() => itemsOf(list.data), [list.data]));
+  const selection = useOrderSelection(orders);
+  const actions = useJointActions(selection.end);
+  const isStaff = member.role !== 'client';
+  const selectButton = isStaff && (
+    <IconButton
+      outlined
+      label="Select orders"
+      icon={selection.begun ? 'checkbox' : 'checkbox-outline'}
+      paint={selection.begun ? 'brand' : 'softInk'}
+      aria-pressed={selection.begun}
+      onPress={selection.begun ? selection.end : selection.begin}
+    />
+  );
 
   return (
     <Page
       title="Orders"
       scrolls={false}
+      footer={selection.begun && <SelectionBar listed={orders} {...{ selection, actions }} />}
       actions={
         wide ? (
           <OrderSearch filtering={filtering} />
         ) : (
-          <AddButton label="New order" onPress={startNewOrder} />
+          <>
+            <ReadTicketButton />
+            <AddButton label="New order" onPress={startNewOrder} />
+          </>
         )
       }
     >
       <RecordList
         query={{ ...list, data: list.data && orders }}
         keyOf={(order) => order.id}
-        header={<OrderFilterBar filtering={filtering} counts={counts} />}
-        card={(order) => <OrderCard order={order} />}
+        header={
+          <OrderFilterBar filtering={filtering} counts={counts} besideSearch={selectButton} />
+        }
+        card={(order) => <SelectableCard order={order} selection={selection} />}
+        before={isStaff ? (order) => <OrderTick order={order} selection={selection} /> : undefined}
+        beforeHeadings={<EveryOrderTick listed={orders} selection={selection} />}
         columns={orderColumns(member.role, formats, roomy)}
         sorting={{ value: sort, onChange: (next) => filtering.change({ sort: next }) }}
         onOpen={openOrder}
-        isMarked={(order) => pathname.includes(order.id)}
+        isMarked={(order) => pathname.includes(order.id) || selection.has(order)}
         empty={counts?.everOrdered === false ? noOrdersYet : noOrdersFound(filtering)}
       />
+      {actions.sheet}
     </Page>
   );
 }

@@ -1,11 +1,16 @@
+import { orderIdOnTicket } from '@pontiva/domain/tickets';
 import { listOrders } from '@pontiva/queries/orders';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { TextBox } from '@/components/ui/TextBox';
+import { useIdentity } from '@/lib/login/state';
 import { useKeyShortcut } from '@/lib/use-key-shortcut';
+import { readerPath } from '../tickets/ReadTicketButton';
+
+const longestSearch = 100;
 
 /** Opens the one order that matches exactly. Otherwise the list shows what was found, or why not. */
 async function goToMatches(q: string): Promise<void> {
@@ -15,14 +20,17 @@ async function goToMatches(q: string): Promise<void> {
   else router.push({ pathname: '/orders', params: { q } });
 }
 
-/** The top bar's search. "/" jumps to it. */
+/** The top bar's search. "/" jumps to it, and so does a desk scanner, by the slash in a ticket's code. */
 export function OrderFinder(): ReactNode {
   const box = useRef<TextInput>(null);
   const [words, setWords] = useState('');
-  useKeyShortcut('/', () => box.current?.focus());
+  const isStaff = useIdentity().member.role !== 'client';
+  useKeyShortcut('/', () => box.current?.focus(), usePathname() !== readerPath);
 
-  function find(): void {
-    if (words.trim()) void goToMatches(words.trim());
+  function find(typed: string): void {
+    const orderId = orderIdOnTicket(typed);
+    if (orderId) router.navigate(`/orders/${orderId}`);
+    else if (typed) void goToMatches(typed.slice(0, longestSearch));
     setWords('');
   }
 
@@ -32,12 +40,15 @@ export function OrderFinder(): ReactNode {
       hideLabel
       role="searchbox"
       label="Find an order"
-      placeholder="Order number or patient reference"
+      placeholder={
+        isStaff
+          ? 'Order number, patient reference, or scan a ticket'
+          : 'Order number or patient reference'
+      }
       autoCapitalize="none"
-      maxLength={100}
       value={words}
       onChangeText={setWords}
-      onSubmitEditing={find}
+      onSubmitEditing={({ nativeEvent }) => find(nativeEvent.text.trim())}
       leading={<Icon name="search-outline" size={18} paint="softInk" />}
       trailing={<Badge label="/" />}
     />

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Flex';
 import { topBarHeight, wideGutter } from '@/constants/tokens';
 import { themedStyles } from '@/lib/theme';
 import { Bell } from '../notifications/Bell';
+import { ReadTicketButton } from '../tickets/ReadTicketButton';
 import { OrderFinder } from './OrderFinder';
 
 const useStyles = themedStyles((palette) => ({
@@ -26,6 +27,7 @@ export function TopBar(): ReactNode {
       <View style={styles.finder}>
         <OrderFinder />
       </View>
+      <ReadTicketButton />
       <Bell />
       <Button label="New order" icon="add" onPress={() => router.navigate('/orders/new')} />
     </Row>

@@ -92,3 +92,18 @@ test('a read that was under way when a change came is made again', async () => {
   await vi.advanceTimersByTimeAsync(1000);
   expect(asked.filter((name) => name === 'dashboard')).toHaveLength(2);
 });
+
+test.each([
+  ['an order at risk', id, 1400, 3000],
+  ['any other order', otherId, 9900, 20_000],
+])('moves of %s share one late reading of the forecast', async (_, orderId, notYet, by) => {
+  const initialData = { atRisk: [{ orderId }] };
+  const queryFn = vi.fn(() => initialData);
+  const options = { queryKey: ['/forecast'], queryFn, initialData, staleTime: Infinity };
+  new QueryObserver(queryCache, options).subscribe(() => undefined);
+  for (const version of [4, 5, 6]) followOrder({ ...toDesign, version }, today);
+  await vi.advanceTimersByTimeAsync(notYet);
+  expect(queryFn).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(by - notYet);
+  expect(queryFn).toHaveBeenCalledOnce();
+});

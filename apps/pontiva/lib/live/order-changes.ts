@@ -1,7 +1,8 @@
 import type { OrderChange, OrderStanding } from '@pontiva/contract/events';
 import type { Day } from '@pontiva/domain/calendar';
 import { isUnfinished, runsLate } from '@pontiva/domain/deadlines';
-import type { Board } from '@pontiva/queries/models';
+import type { Board, Forecast } from '@pontiva/queries/models';
+import { queryCache } from '../cache/client';
 import { listsOrders, patchOrder } from '../cache/orders';
 import type { CachedRead } from '../cache/reads';
 import { markStale, patience } from '../cache/staleness';
@@ -10,8 +11,6 @@ import { markStale, patience } from '../cache/staleness';
 const apartFromOrders =
   /^\/(me|lab|server|regions|stages|invites|notification[\w-]+|scanner|files)(\/|$)/;
 const apartFromMoves = /^\/(finance|clients|services|members|scans)(\/|$)|\/comments$/;
-/** One move hardly shifts the averages in these, and they are costly to read. */
-const averaged = /^\/(board|forecast)(\/|$)/;
 const aboutOneOrder = /^\/orders\/([\da-f-]{36})/;
 
 /** Whether an order that stands so passes those of a list's filters that a move can sway. */
@@ -30,7 +29,8 @@ function mayJoinOrLeave(
   before: OrderStanding,
   after: OrderStanding,
 ): boolean {
-  const byDeadline = (filters.overdue ?? filters.dueSoon) !== undefined;
+  const byDeadline =
+    (filters.overdue ?? filters.dueSoon ?? filters.atRisk ?? filters.needsAttention) !== undefined;
   return (
     passes(filters, before) !== passes(filters, after) ||
     (byDeadline && isUnfinished(before.status) !== isUnfinished(after.status))
@@ -58,7 +58,18 @@ function outdatedByMove(
       before.assigneeId !== move.assigneeId ||
       mayJoinOrLeave(params, before, move)
     );
-  return !apartFromMoves.test(path) && !averaged.test(path);
+  if (path === '/deliveries') return [before.status, move.status].includes('ready');
+  return !apartFromMoves.test(path) && path !== '/forecast';
+}
+
+const restsOnForecast = ({ path, params }: CachedRead): boolean =>
+  path === '/forecast' || (params.atRisk ?? params.needsAttention) !== undefined;
+
+/** Moving an order that is at risk may save it. Chance keeps a lab's devices from asking together. */
+function forecastPatience(movedId: string): number {
+  const risks = queryCache.getQueryData<Forecast>(['/forecast'])?.atRisk;
+  const wasAtRisk = risks?.some(({ orderId }) => orderId === movedId);
+  return (wasAtRisk ? patience.forRisk : patience.forAverages) * (1 - Math.random() / 2);
 }
 
 /** Brings the cache in line with a change to an order, with as few reads as will do. */
@@ -70,5 +81,7 @@ export function followOrder(news: OrderChange, today: Day): void {
 
   patchOrder(news, (order) => ({ ...fields, overdue: runsLate({ ...order, ...fields }, today) }));
   markStale((read, data) => concerns(read) && outdatedByMove(read, data, news, before));
-  markStale(({ path }) => averaged.test(path), patience.forAverages);
+  // One move hardly shifts the board's averages or the forecast, and they are costly to read.
+  markStale(({ path }) => path === '/board', patience.forAverages);
+  markStale(restsOnForecast, forecastPatience(news.id));
 }

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { day, id, money } from '../outputs';
-import { orderSummary } from './order-views';
 
 const stageLoad = z
   .object({
@@ -12,12 +11,10 @@ const stageLoad = z
   })
   .meta({ id: 'DashboardStage' });
 
-const runningRevenue = z
-  .object({ date: day, last: money, previous: money })
-  .meta({
-    id: 'RunningRevenue',
-    description: 'Revenue so far, and as far into the previous 30 days.',
-  });
+const runningRevenue = z.object({ date: day, last: money, previous: money }).meta({
+  id: 'RunningRevenue',
+  description: 'Revenue so far, and as far into the previous 30 days.',
+});
 
 const firstSteps = z
   .object({ service: z.boolean(), client: z.boolean(), team: z.boolean(), order: z.boolean() })
@@ -42,9 +39,6 @@ export const dashboardView = z
     revenuePrevious30Days: money,
     runningRevenue: z.array(runningRevenue),
     stages: z.array(stageLoad),
-    urgentOrders: z
-      .array(orderSummary)
-      .meta({ description: 'The first few that are overdue or due soon.' }),
     firstSteps,
   })
   .meta({ id: 'LabOverview' });

@@ -10,7 +10,7 @@ import type { LabContext } from '../../core/context';
 import { found } from '../../core/refusal';
 import { inScope } from '../../core/scope';
 import { moneyDue, recentRevenue } from './money';
-import { orderIndicators, stageLoads, urgentOrders } from './work';
+import { orderIndicators, stageLoads } from './work';
 
 async function firstStepsTaken({ db, scope }: LabContext): Promise<Overview['firstSteps']> {
   const hasAny = (table: PgTable & { labId: AnyPgColumn }): SQL<boolean> =>
@@ -30,12 +30,11 @@ async function firstStepsTaken({ db, scope }: LabContext): Promise<Overview['fir
 }
 
 export async function labOverview(context: LabContext): Promise<Overview> {
-  const [indicators, due, revenue, stages, urgent, firstSteps] = await Promise.all([
+  const [indicators, due, revenue, stages, firstSteps] = await Promise.all([
     orderIndicators(context),
     moneyDue(context),
     recentRevenue(context),
     stageLoads(context),
-    urgentOrders(context),
     firstStepsTaken(context),
   ]);
   return {
@@ -44,7 +43,6 @@ export async function labOverview(context: LabContext): Promise<Overview> {
     ...due,
     ...revenue,
     stages,
-    urgentOrders: urgent,
     firstSteps,
   };
 }

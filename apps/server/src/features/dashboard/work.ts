@@ -3,22 +3,18 @@ import { stages } from '@pontiva/database/schema/catalogue';
 import { orders } from '@pontiva/database/schema/orders';
 import { bottleneckOf } from '@pontiva/domain/bottleneck';
 import type { Day } from '@pontiva/domain/calendar';
-import { lastDueSoonDay } from '@pontiva/domain/deadlines';
-import { and, asc, count, eq, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { found } from '../../core/refusal';
 import { inScope } from '../../core/scope';
 import { averageHoursByStage } from '../board/stage-hours';
 import { dueSoonOn, hasWorkLeft, isOpen, overdueOn } from '../orders/filters';
-import { orderSummaries } from '../orders/views';
 
 type OrderIndicators = Pick<
   Overview,
   | `${'open' | 'received' | 'ready' | 'overdue' | 'dueSoon' | 'dueToday'}Orders`
   | 'oldestOverdueDate'
 >;
-
-const urgentOrdersShown = 5;
 
 const countWhere = (condition: SQL): SQL<number> =>
   sql`count(*) filter (where ${condition})`.mapWith(Number);
@@ -56,13 +52,4 @@ export async function stageLoads(context: LabContext): Promise<Overview['stages'
   const loads = counted.map((stage) => ({ ...stage, averageHours: hours.get(stage.stageId) ?? 0 }));
   const bottleneck = bottleneckOf(loads);
   return loads.map((stage) => ({ ...stage, bottleneck: stage === bottleneck }));
-}
-
-export function urgentOrders(context: LabContext): Promise<Overview['urgentOrders']> {
-  return orderSummaries(
-    context,
-    and(hasWorkLeft, lte(orders.dueDate, lastDueSoonDay(context.today))),
-    [asc(orders.dueDate), asc(orders.number)],
-    urgentOrdersShown,
-  );
 }

@@ -1,0 +1,111 @@
+import type { OrderSummary, RoundStop } from '@pontiva/queries/models';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Heading } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Column, Row, Rule } from '@/components/ui/Flex';
+import { ItemRow } from '@/components/ui/Rows';
+import { TableLine, type TableColumn } from '@/components/ui/Table';
+import { TickBox } from '@/components/ui/Toggles';
+import { gutter } from '@/constants/tokens';
+import { counted, dotted, useFormats, type Formats } from '@/lib/format';
+import { useIsWide } from '@/lib/theme';
+import { RushBadge } from '../orders/DueBadge';
+import { openOrder } from '../orders/open-order';
+import { workInWords } from '../orders/order-words';
+import type { JointActions } from '../selection/use-joint-actions';
+import { StopButtons } from './StopButtons';
+
+interface StopCardOptions {
+  stop: RoundStop;
+  isGoing: (order: OrderSummary) => boolean;
+  setGoing: (order: OrderSummary, going: boolean) => void;
+  actions: JointActions;
+}
+
+const styles = StyleSheet.create({
+  part: { paddingHorizontal: gutter, paddingVertical: 12 },
+  tick: { marginLeft: 4, marginRight: -gutter, zIndex: 1 },
+  about: { paddingVertical: 8 },
+});
+
+const columnsFor = ({ today, weekday }: Formats): TableColumn<OrderSummary>[] => [
+  {
+    title: 'Order',
+    cell: (order) => (
+      <Column grow gap={0} style={styles.about}>
+        <Row>
+          <AppText variant="strong" numberOfLines={1}>
+            {dotted(`#${order.number}`, order.patientRef)}
+          </AppText>
+          <RushBadge order={order} />
+        </Row>
+        <AppText variant="caption" paint="softInk" numberOfLines={2}>
+          {dotted(order.tray && `Tray ${order.tray}`, workInWords(order))}
+        </AppText>
+      </Column>
+    ),
+  },
+  {
+    title: 'Due',
+    width: 100,
+    numeric: true,
+    cell: ({ dueDate }) => (
+      <AppText
+        variant="caption"
+        paint={dueDate < today ? 'alarm' : 'softInk'}
+        style={{ textAlign: 'right' }}
+      >
+        {dueDate < today ? 'Was due' : 'Due'} {dueDate === today ? 'today' : weekday(dueDate)}
+      </AppText>
+    ),
+  },
+];
+
+/** One clinic's ready orders. Those that are unticked stay behind. */
+export function StopCard({ stop, isGoing, setGoing, actions }: StopCardOptions): ReactNode {
+  const { clinicName, address, phone, orders, readyOrders } = stop;
+  const [wide, columns] = [useIsWide(), columnsFor(useFormats())];
+  const buttons = (
+    <StopButtons clinicName={clinicName} orders={orders.filter(isGoing)} actions={actions} />
+  );
+  return (
+    <Card flush>
+      <Row style={styles.part}>
+        <Column grow gap={0}>
+          <Heading>{clinicName}</Heading>
+          <AppText selectable variant="caption" paint="softInk">
+            {dotted(address?.replace(/\s*\n\s*/g, ', ') ?? 'No address on file', phone)}
+          </AppText>
+        </Column>
+        {wide && buttons}
+      </Row>
+      {orders.map((order) => (
+        <TableLine
+          key={order.id}
+          columns={columns}
+          item={order}
+          onPress={() => openOrder(order)}
+          before={
+            <View style={styles.tick}>
+              <TickBox
+                hideLabel
+                label={`Take #${order.number} on the round`}
+                value={isGoing(order)}
+                onChange={(going) => setGoing(order, going)}
+              />
+            </View>
+          }
+        />
+      ))}
+      {readyOrders > orders.length && (
+        <ItemRow
+          title={counted(readyOrders - orders.length, 'more order')}
+          caption="They will show once these are delivered."
+        />
+      )}
+      {!wide && <Rule />}
+      {!wide && <View style={styles.part}>{buttons}</View>}
+    </Card>
+  );
+}
