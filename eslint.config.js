@@ -60,7 +60,11 @@ export default defineConfig(
     files: ['apps/pontiva/test/**', 'apps/pontiva/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  { files: ['apps/pontiva/**'], extends: [reactHooks.configs['recommended-latest']] },
+  {
+    files: ['apps/pontiva/**'],
+    ignores: tests,
+    extends: [reactHooks.configs['recommended-latest']],
+  },
   {
     files: ['apps/pontiva/**/*.{ts,tsx}'],
     ignores: ['apps/pontiva/constants/**', ...tests],

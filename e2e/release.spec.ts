@@ -3,7 +3,6 @@ import path from 'node:path';
 import { exportedWebApp } from '@pontiva/server/http/web-app';
 import { launchLocalServer } from '../dev/local-server';
 import { appFolder } from '../scripts/expo';
-import { makeInstallable } from '../scripts/installable';
 import { expect, test as base } from './support/fixtures';
 import { goTo, shown } from './support/gestures';
 import { installed, loseSignal } from './support/offline';
@@ -14,9 +13,11 @@ async function rebuild(folder) {
   const [before, after] = ['_expo/static/js/web/', '_expo/static/js/next/'];
   await rename(path.join(folder, before), path.join(folder, after));
   const scripts = (await readdir(path.join(folder, after))).map((name) => after + name);
-  for (const file of ['index.html', ...scripts].map((name) => path.join(folder, name)))
-    await writeFile(file, (await readFile(file, 'utf8')).replaceAll(before, after));
-  await makeInstallable(folder);
+  const pageStamps = /name="release" content="|url:"index.html",revision:"/;
+  for (const file of ['index.html', 'sw.js', ...scripts].map((name) => path.join(folder, name))) {
+    const text = await readFile(file, 'utf8');
+    await writeFile(file, text.replaceAll(before, after).replace(pageStamps, '$&next'));
+  }
 }
 
 const test = base.extend({

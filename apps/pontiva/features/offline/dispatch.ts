@@ -3,7 +3,7 @@ import { probeServer } from '@/lib/connection';
 import { flashToast } from '@/lib/feedback';
 import { markStale } from '@/lib/cache/staleness';
 import { onOtherTabWrite } from '@/lib/other-tabs';
-import { isWaiting, waitingMoves } from '@/lib/outbox/changes';
+import { isWaiting } from '@/lib/outbox/changes';
 import type { Outbox } from '@/lib/outbox/outbox';
 import { shelfPrefix } from '@/lib/outbox/shelf';
 import { moveTopic } from './moves';
