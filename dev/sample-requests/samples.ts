@@ -3,8 +3,10 @@ import { ledgerSamples } from './ledger';
 import { orderSamples } from './orders';
 import { peopleSamples } from './people';
 import { reportSamples } from './reports';
+import { reworkSamples } from './rework';
 import type { Sample } from './sample';
 import { scanSamples } from './scans';
+import { selectionSamples } from './selections';
 import { setupSamples } from './setup';
 import { talkSamples } from './talk';
 
@@ -13,7 +15,9 @@ const samples: Sample[] = [
   ...orderSamples,
   ...peopleSamples,
   ...reportSamples,
+  ...reworkSamples,
   ...scanSamples,
+  ...selectionSamples,
   ...setupSamples,
   ...talkSamples,
 ];
