@@ -8,7 +8,7 @@ import { fileURLToPath } from 'node:url';
 import getPort, { portNumbers } from 'get-port';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 import { startBundler } from './bundler';
-import { demoLogins, demoPassword } from './demo/seed';
+import { demoLogins, demoPassword } from './demo/logins';
 import { devDatabaseUrl } from './dev-database';
 import { inboxPath, launchLocalServer } from './local-server';
 

@@ -1,26 +1,26 @@
 import type { LocalServer } from '../local-server';
+import { planCosts, planIncome } from './books';
+import { demoLabOn } from './demo-lab';
+import { openDoors } from './opening';
+import { arriveAtPresent, planLastDays } from './present';
+import { stories } from './stories';
+import { planOpenWork, planPastWork } from './workload';
 
-export const demoPassword = 'pontiva-demo';
-export const demoLogins = {
-  Admin: 'admin@harbour.example',
-  Technician: 'technician@harbour.example',
-  Dentist: 'dentist@riverside.example',
-};
+const seed = 1;
+const sixMonths = 128;
+/** No order takes this many working days, so the lab is open before its first one comes. */
+const runUp = 22;
 
-export async function seedDemoLab({ url }: LocalServer): Promise<void> {
-  await fetch(`${url}/api/auth/sign-up`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({
-      email: demoLogins.Admin,
-      password: demoPassword,
-      displayName: 'Ana Ribeiro',
-      lab: {
-        name: 'Harbour Dental Lab',
-        currency: 'USD',
-        workingDays: [1, 2, 3, 4, 5],
-        timeZone: 'UTC',
-      },
-    }),
-  });
+/** Lives through the lab's last `workingDays` by calling the API, and ends at the server's present. */
+export async function seedDemoLab(server: LocalServer, workingDays = sixMonths): Promise<void> {
+  const lab = demoLabOn(server, seed);
+  lab.at(-workingDays - runUp, () => openDoors(lab));
+  for (const planStory of stories) planStory(lab);
+  planOpenWork(lab);
+  planPastWork(lab, workingDays);
+  planIncome(lab, workingDays);
+  planCosts(lab, workingDays);
+  planLastDays(lab);
+  await lab.play();
+  await arriveAtPresent(lab);
 }
