@@ -9,6 +9,7 @@ import { scanSamples } from './scans';
 import { selectionSamples } from './selections';
 import { setupSamples } from './setup';
 import { talkSamples } from './talk';
+import { transferSamples } from './transfers';
 
 const samples: Sample[] = [
   ...ledgerSamples,
@@ -20,6 +21,7 @@ const samples: Sample[] = [
   ...selectionSamples,
   ...setupSamples,
   ...talkSamples,
+  ...transferSamples,
 ];
 
 /** A valid request for each operation of the contract. Throws the names of any that have none. */
