@@ -1,4 +1,6 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
+import { onceLayerIsGone } from './closing-layers';
 
 export interface ToastNote {
   text: string;
@@ -46,6 +48,8 @@ export function flashToast(note: ToastNote): void {
       -mostToasts,
     ),
   }));
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(note.text);
   setTimeout(() => dropToast(id), note.action || note.failed ? 9000 : 4000);
 }
 
@@ -53,7 +57,7 @@ export function askFirst(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     const answer = (agreed: boolean): void => {
       useFeedback.setState({ question: undefined });
-      resolve(agreed);
+      onceLayerIsGone(() => resolve(agreed));
     };
     useFeedback.setState({ question: { ...question, answer } });
   });

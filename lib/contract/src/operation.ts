@@ -7,6 +7,9 @@ export const clientUsers: readonly Role[] = ['client'];
 export const adminsAndClients: readonly Role[] = ['admin', 'client'];
 export const everyRole: readonly Role[] = ['admin', 'technician', 'client'];
 
+/** Phones send this header with an upload, since React Native percent-encodes the files' names. */
+export const encodedNamesHeader = 'File-Names-Encoded';
+
 export interface UploadRule {
   field: string;
   minFiles: number;

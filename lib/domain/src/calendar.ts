@@ -1,4 +1,6 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+// @date-fns/tz needs a part of Intl that phones lack, so only hourAt and instantOn, which the app
+// never calls, may use it.
+import { TZDate } from '@date-fns/tz';
 import { addMonths } from 'date-fns/addMonths';
 
 /** A calendar date, "YYYY-MM-DD". Such strings sort and compare in date order. */
@@ -17,9 +19,16 @@ export const dayMs = 24 * hourMs;
 // Arithmetic happens at midnight UTC, where every day has 24 hours whatever the machine's zone.
 const dayOf = (milliseconds: number): Day => new Date(milliseconds).toISOString().slice(0, 10);
 
+const wallCalendars = new Map<string, Intl.DateTimeFormat>();
+const inDigits = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+
 /** The date that a wall calendar in `timeZone` shows at `instant`. */
 export function dayAt(instant: Date, timeZone: string): Day {
-  return dayOf(instant.getTime() + tzOffset(timeZone, instant) * minuteMs);
+  const calendar =
+    wallCalendars.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { timeZone, ...inDigits });
+  wallCalendars.set(timeZone, calendar);
+  const [month, day, year] = calendar.format(instant).split('/');
+  return `${year}-${month}-${day}`;
 }
 
 export function hourAt(instant: Date, timeZone: string): number {
@@ -51,7 +60,8 @@ export function daysFromTo(from: Day, to: Day): number {
 
 /** Keeps the day of the month, or takes the last day of a shorter month. */
 export function monthsAfter(day: Day, count: number): Day {
-  return dayOf(addMonths(new TZDate(Date.parse(day), 'UTC'), count).getTime());
+  const noon = addMonths(new Date(`${day}T12:00:00`), count);
+  return dayOf(noon.getTime() - noon.getTimezoneOffset() * minuteMs);
 }
 
 export function monthOpens(day: Day): Day {

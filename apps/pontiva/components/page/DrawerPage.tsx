@@ -1,6 +1,6 @@
 import { useIsFocused, type Href } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { gutter } from '@/constants/tokens';
 import { goBackOr } from '@/lib/navigation';
 import { themedStyles, useIsWide } from '@/lib/theme';
@@ -8,6 +8,7 @@ import { useKeyShortcut } from '@/lib/use-key-shortcut';
 import { AppText, Heading } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
+import { FieldScroller } from '../ui/Keyboard';
 import { Page, usePageStyles, type PageOptions } from './Page';
 import { useWindowTitle } from './use-window-title';
 
@@ -82,7 +83,7 @@ function Drawer({
           {actions}
           <IconButton label="Close" icon="close" paint="softInk" onPress={close} />
         </Row>
-        <ScrollView
+        <FieldScroller
           ref={scrollRef}
           tabIndex={0}
           style={page.scroller}
@@ -90,7 +91,7 @@ function Drawer({
           contentContainerStyle={styles.content}
         >
           {children}
-        </ScrollView>
+        </FieldScroller>
         {footer ? <Row style={page.foot}>{footer}</Row> : null}
       </View>
     </Row>

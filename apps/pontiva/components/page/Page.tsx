@@ -1,12 +1,13 @@
 import type { Href } from 'expo-router';
 import { createContext, use, type ReactNode, type Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { corner, gutter, wideGutter } from '@/constants/tokens';
 import { goBackOr } from '@/lib/navigation';
 import { themedStyles, useIsWide } from '@/lib/theme';
 import { AppText, Heading } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
+import { FieldScroller } from '../ui/Keyboard';
 import { useWindowTitle } from './use-window-title';
 
 /** What the shell adds to every page on a phone, where it has no top bar of its own. */
@@ -92,7 +93,7 @@ export function Page({
       </Row>
       {banner}
       {scrolls ? (
-        <ScrollView
+        <FieldScroller
           ref={scrollRef}
           tabIndex={0}
           style={styles.scroller}
@@ -103,7 +104,7 @@ export function Page({
           ]}
         >
           {children}
-        </ScrollView>
+        </FieldScroller>
       ) : (
         <Column gap={0} grow>
           {children}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { corner, touchTarget } from '@/constants/tokens';
+import { onceLayerIsGone } from '@/lib/closing-layers';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Icon, type Glyph } from './Icon';
@@ -37,14 +38,6 @@ const styles = StyleSheet.create({
   },
 });
 
-const iosDismissalMs = 300;
-
-/** iOS drops a system picker or share sheet that opens while another sheet is still closing. */
-function onceMenuIsGone(act: () => void): void {
-  if (Platform.OS === 'ios') setTimeout(act, iosDismissalMs);
-  else act();
-}
-
 export function ActionMenu({
   label = 'More actions',
   actions,
@@ -72,7 +65,7 @@ export function ActionMenu({
               style={styles.action}
               onPress={() => {
                 close();
-                onceMenuIsGone(action.onPress);
+                onceLayerIsGone(action.onPress);
               }}
             >
               <Icon name={action.icon} paint={action.destructive ? 'alarm' : 'softInk'} />

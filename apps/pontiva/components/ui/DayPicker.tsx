@@ -1,5 +1,5 @@
 import type { Day } from '@pontiva/domain/calendar';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { use, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useFormats } from '@/lib/format';
@@ -20,6 +20,13 @@ export interface DayPickerOptions extends FieldOptions {
   optional?: boolean;
 }
 
+interface CalendarOptions {
+  value: Date;
+  minimumDate?: Date;
+  timeZoneName: string;
+  onValueChange: (event: unknown, date: Date) => void;
+}
+
 /** A calendar date. The picker works in UTC, so no time zone can shift the day. */
 export function DayPicker({
   value,
@@ -30,35 +37,34 @@ export function DayPicker({
 }: DayPickerOptions): ReactNode {
   const [styles, formats, scheme] = [useFieldStyles(), useFormats(), use(SchemeContext)];
   const [marked, setMarked] = useState<Day>();
-  // Android's picker is a dialog with its own buttons. The iOS one is a bare calendar.
-  const ownDialog = Platform.OS === 'android';
-
   const close = (): void => setMarked(undefined);
+
+  const calendarAt = (day: Day, onPicked: (day: Day) => void): CalendarOptions => ({
+    value: new Date(day),
+    minimumDate: earliest ? new Date(earliest) : undefined,
+    timeZoneName: 'UTC',
+    onValueChange: (_event, date) => onPicked(date.toISOString().slice(0, 10)),
+  });
+
+  function open(): void {
+    const day = value || formats.today;
+    // As a component, Android's dialog would jump back to `day` whenever the form renders.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(calendarAt(day, onChange));
+    else setMarked(day);
+  }
+
   function choose(day: Day): void {
     close();
     onChange(day);
   }
 
-  const calendar = marked !== undefined && (
-    <DateTimePicker
-      value={new Date(marked)}
-      minimumDate={earliest ? new Date(earliest) : undefined}
-      timeZoneName="UTC"
-      display={ownDialog ? 'default' : 'inline'}
-      themeVariant={scheme}
-      onValueChange={(_event, date) =>
-        (ownDialog ? choose : setMarked)(date.toISOString().slice(0, 10))
-      }
-      onDismiss={close}
-    />
-  );
   return (
     <FieldFrame {...field}>
       <Row gap={0}>
         <Tappable
           aria-label={`${field.label}: ${value ? formats.fullDay(value) : 'none'}`}
           disabled={field.disabled}
-          onPress={() => setMarked(value || formats.today)}
+          onPress={open}
           style={[styles.box, { flex: 1 }, Boolean(field.error) && styles.wrong]}
         >
           <AppText grow paint={value ? 'ink' : 'softInk'}>
@@ -75,15 +81,18 @@ export function DayPicker({
           />
         ) : null}
       </Row>
-      {ownDialog || marked === undefined ? (
-        calendar
-      ) : (
+      {marked !== undefined && (
         <SheetFrame
           title={field.label}
           onClose={close}
           footer={<Button grow label="Done" onPress={() => choose(marked)} />}
         >
-          {calendar}
+          <DateTimePicker
+            {...calendarAt(marked, setMarked)}
+            display="inline"
+            themeVariant={scheme}
+            style={{ alignSelf: 'center' }}
+          />
         </SheetFrame>
       )}
     </FieldFrame>

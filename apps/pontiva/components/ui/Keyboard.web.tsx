@@ -1,2 +1,2 @@
 // The browser resizes the page for its keyboard.
-export { View as AboveKeyboard } from 'react-native';
+export { ScrollView as FieldScroller, View as AboveKeyboard } from 'react-native';

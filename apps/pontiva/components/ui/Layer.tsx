@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useMayAppear } from '@/lib/closing-layers';
 import { usePalette } from '@/lib/theme';
 import { AboveKeyboard } from './Keyboard';
 
@@ -17,6 +18,7 @@ export function Layer({ label, onClose, dimmed, style, children }: LayerOptions)
   const { scrim } = usePalette();
   return (
     <Modal
+      visible={useMayAppear()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

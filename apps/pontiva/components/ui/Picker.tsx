@@ -28,11 +28,14 @@ export function Picker<Value extends string>(options: PickerOptions<Value>): Rea
     acceptsTyped && value && !choices.some((choice) => choice.value === value)
       ? [{ value, label: value }]
       : [];
-  const offered = choicesMatching({ ...options, choices: [...unlisted, ...choices] }, typed);
+  const all = [...unlisted, ...choices];
+  const chosen = all.find((choice) => choice.value === value);
+  const offered = choicesMatching({ ...options, choices: all }, typed);
   return (
     <FieldFrame {...options}>
       <Dropdown
-        accessibilityLabel={label}
+        accessibilityLabel={`${label}: ${chosen?.label ?? placeholder}`}
+        searchPlaceholderTextColor={palette.softInk}
         data={offered.map((choice) => ({
           value: choice.value,
           label: [choice.label, choice.detail].filter(Boolean).join(' · '),

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, gutter, wideGutter } from '@/constants/tokens';
 import { themedStyles, useIsWide } from '@/lib/theme';
 import { Heading } from './AppText';
 import { IconButton } from './Button';
 import { Row } from './Flex';
+import { FieldScroller } from './Keyboard';
 import { Layer } from './Layer';
 
 export interface SheetOptions {
@@ -70,9 +71,9 @@ export function SheetFrame({
           <IconButton label="Close" icon="close" paint="softInk" onPress={onClose} />
         </Row>
         {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <FieldScroller keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FieldScroller>
         ) : (
           children
         )}

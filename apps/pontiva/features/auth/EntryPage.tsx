@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWindowTitle } from '@/components/page/use-window-title';
 import { AppText, Heading } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Flex';
-import { AboveKeyboard } from '@/components/ui/Keyboard';
+import { AboveKeyboard, FieldScroller } from '@/components/ui/Keyboard';
 import { palettes } from '@/constants/palette';
 import { corner, wideGutter } from '@/constants/tokens';
 import { SchemeContext, useIsWide } from '@/lib/theme';
@@ -28,7 +28,7 @@ export function EntryPage({
       <StatusBar style="light" />
       <AboveKeyboard role="main" style={styles.page}>
         <SafeAreaView style={styles.page}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centred}>
+          <FieldScroller keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centred}>
             <Column gap={16} style={[styles.form, wide && styles.panel]}>
               <Column gap={8} align="center">
                 <BrandMark size={64} />
@@ -41,7 +41,7 @@ export function EntryPage({
               </Column>
               {children}
             </Column>
-          </ScrollView>
+          </FieldScroller>
         </SafeAreaView>
       </AboveKeyboard>
     </SchemeContext>

@@ -13,6 +13,7 @@ import { opensAsDrawer } from './destinations';
 import { ScreenStack } from './ScreenStack';
 import { Sidebar } from './Sidebar';
 import { TopBar } from './TopBar';
+import { useAndroidBack } from './use-android-back';
 
 const chrome = { phone: { bell: <Bell />, banner: <ConnectionBanner /> }, wide: {} };
 
@@ -20,6 +21,7 @@ const chrome = { phone: { bell: <Bell />, banner: <ConnectionBanner /> }, wide: 
 export function Shell(): ReactNode {
   const [wide, palette, insets] = [useIsWide(), usePalette(), useSafeAreaInsets()];
   const inRecord = opensAsDrawer(useSegments().slice(1).join('/'));
+  useAndroidBack();
   return (
     <AboveKeyboard
       style={{

@@ -1,3 +1,4 @@
+import { encodedNamesHeader } from '@pontiva/contract/operation';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 
@@ -8,8 +9,9 @@ export const knownServer: string | null = process.env.EXPO_PUBLIC_SERVER_URL ?? 
 export const choosesServer: boolean = true;
 export const refreshCookie: boolean = false;
 
-/** Names this phone in the list of signed-in devices. */
 export const deviceHeaders: Record<string, string> = {
+  [encodedNamesHeader]: 'true',
+  // Names this phone in the list of signed-in devices.
   'User-Agent': `Pontiva/1 (${Platform.OS === 'ios' ? 'iPhone' : 'Android'})`,
 };
 

@@ -1,6 +1,7 @@
+import { unescape } from 'node:querystring';
 import { promisify } from 'node:util';
 import { limitInWords, limits } from '@pontiva/contract/limits';
-import type { UploadRule } from '@pontiva/contract/operation';
+import { encodedNamesHeader, type UploadRule } from '@pontiva/contract/operation';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { refuse, type Refusal } from '../core/refusal';
@@ -51,9 +52,10 @@ export async function receiveFiles(
   const storage: multer.StorageEngine = {
     _handleFile: (_request, { stream, originalname, mimetype }, done) => {
       response.once('close', () => stream.destroy());
+      const name = request.get(encodedNamesHeader) ? unescape(originalname) : originalname;
       const written = store
         .write(stream)
-        .then((kept) => ({ ...kept, name: tidyFileName(originalname), mime: mimetype }));
+        .then((kept) => ({ ...kept, name: tidyFileName(name), mime: mimetype }));
       writes.push(written);
       written.then(() => done(null, {}), done);
     },
