@@ -1,22 +1,14 @@
-import { readFile } from 'node:fs/promises';
 import { daysAfter, monthsAfter } from '@pontiva/domain/calendar';
 import { monthAround } from '@pontiva/domain/periods';
 import { billingOf } from '../apps/server/test/billing';
 import { pagesOf } from '../apps/server/test/papers';
+import { downloadFrom } from './support/files';
 import { expect, test } from './support/fixtures';
 import { button, choose, dialog, expectAccessible, field, goTo, shown } from './support/gestures';
 
 const today = () => new Date().toISOString().slice(0, 10);
 const pressable = (page, name) => page.getByRole('button', { name });
 const figure = (within, name) => within.getByRole('group', { name, exact: true });
-
-async function downloadFrom(page, label) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, label).click(),
-  ]);
-  return readFile(await download.path());
-}
 
 test('an owner closes a month, and the clinic gets its statement @desktop', async ({
   server,

@@ -1,4 +1,13 @@
+import { readFile } from 'node:fs/promises';
 import { button } from './gestures';
+
+export async function downloadFrom(page, label) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, label).click(),
+  ]);
+  return readFile(await download.path());
+}
 
 /** Opens the menu behind `opener`, follows `source`, and hands `files` to the browser's picker. */
 export async function pickFiles(page, opener, source, files) {

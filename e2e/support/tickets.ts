@@ -1,13 +1,14 @@
 import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { extractImages } from 'unpdf';
+import { extractImages, getDocumentProxy } from 'unpdf';
 
 const [width, height] = [640, 480];
 
 /** Writes a video, for Chromium's fake camera, of the QR code on the order's printed ticket. */
 export async function filmTicket(file, actor, order) {
-  const pdf = await actor.get(`/orders/${order.id}/ticket.pdf`);
-  const [{ data, ...raw }] = await extractImages(new Uint8Array(pdf), 1);
+  const bytes = await actor.get(`/orders/${order.id}/ticket.pdf`);
+  const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+  const [{ data, ...raw }] = await extractImages(pdf, 1);
   const brightness = await sharp(data, { raw })
     .flatten({ background: 'white' })
     .resize(width, height - 200, { fit: 'contain', background: 'white' })

@@ -3,15 +3,15 @@ import type { OrderSummary } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Flex';
 import { corner } from '@/constants/tokens';
 import { dotted, useFormats } from '@/lib/format';
 import { themedStyles } from '@/lib/theme';
 import { RiskReason } from '../forecast/RiskReason';
 import { DueBadge, RushBadge } from '../orders/DueBadge';
-import { capitalised, shadesOfWork, teethOfWork, workInWords } from '../orders/order-words';
+import { workInWords } from '../orders/order-words';
 import { OrderStatusBadge } from '../orders/OrderStatusBadge';
+import { WorkBadges } from '../orders/WorkBadges';
 
 const useStyles = themedStyles((palette) => ({
   face: { padding: 12, borderRadius: corner.field, borderWidth: 1, borderColor: palette.line },
@@ -29,8 +29,6 @@ export function CardFace({
   cornerTaken?: boolean;
 }): ReactNode {
   const [styles, { today }] = [useStyles(), useFormats()];
-  const shades = shadesOfWork(order);
-  const teeth = capitalised(teethOfWork(order));
   return (
     <Column gap={4} style={[styles.face, runsLate(order, today) && styles.late]}>
       <Row gap={4} justify="space-between">
@@ -53,8 +51,7 @@ export function CardFace({
       <RiskReason order={order} />
       <Row gap={4} align="flex-end" style={[styles.foot, cornerTaken && styles.clearOfCorner]}>
         <Row grow wrap gap={4} style={{ alignSelf: 'center' }}>
-          {teeth ? <Badge label={teeth} /> : null}
-          {shades ? <Badge label={shades} /> : null}
+          <WorkBadges order={order} />
         </Row>
         {order.assigneeName ? <Avatar name={order.assigneeName} /> : null}
       </Row>

@@ -2,13 +2,14 @@ import type { OrderSummary, RoundStop } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row, Rule } from '@/components/ui/Flex';
 import { ItemRow } from '@/components/ui/Rows';
 import { TableLine, type TableColumn } from '@/components/ui/Table';
 import { TickBox } from '@/components/ui/Toggles';
 import { gutter } from '@/constants/tokens';
-import { counted, dotted, useFormats, type Formats } from '@/lib/format';
+import { counted, dotted, useFormats } from '@/lib/format';
 import { useIsWide } from '@/lib/theme';
 import { RushBadge } from '../orders/DueBadge';
 import { openOrder } from '../orders/open-order';
@@ -29,16 +30,27 @@ const styles = StyleSheet.create({
   about: { paddingVertical: 8 },
 });
 
-const columnsFor = ({ today, weekday }: Formats): TableColumn<OrderSummary>[] => [
+function WhenDue({ order: { dueDate } }: { order: OrderSummary }): ReactNode {
+  const { today, day } = useFormats();
+  if (dueDate < today) return <Badge tone="alarm" label={`Was due ${day(dueDate)}`} />;
+  return dueDate === today ? (
+    <Badge tone="caution" label="Due today" />
+  ) : (
+    <Badge label={day(dueDate)} />
+  );
+}
+
+const columns: TableColumn<OrderSummary>[] = [
   {
     title: 'Order',
     cell: (order) => (
-      <Column grow gap={0} style={styles.about}>
-        <Row>
-          <AppText variant="strong" numberOfLines={1}>
+      <Column grow gap={2} style={styles.about}>
+        <Row gap={4}>
+          <AppText grow variant="strong" numberOfLines={1}>
             {dotted(`#${order.number}`, order.patientRef)}
           </AppText>
           <RushBadge order={order} />
+          <WhenDue order={order} />
         </Row>
         <AppText variant="caption" paint="softInk" numberOfLines={2}>
           {dotted(order.tray && `Tray ${order.tray}`, workInWords(order))}
@@ -46,26 +58,12 @@ const columnsFor = ({ today, weekday }: Formats): TableColumn<OrderSummary>[] =>
       </Column>
     ),
   },
-  {
-    title: 'Due',
-    width: 100,
-    numeric: true,
-    cell: ({ dueDate }) => (
-      <AppText
-        variant="caption"
-        paint={dueDate < today ? 'alarm' : 'softInk'}
-        style={{ textAlign: 'right' }}
-      >
-        {dueDate < today ? 'Was due' : 'Due'} {dueDate === today ? 'today' : weekday(dueDate)}
-      </AppText>
-    ),
-  },
 ];
 
 /** One clinic's ready orders. Those that are unticked stay behind. */
 export function StopCard({ stop, isGoing, setGoing, actions }: StopCardOptions): ReactNode {
   const { clinicName, address, phone, orders, readyOrders } = stop;
-  const [wide, columns] = [useIsWide(), columnsFor(useFormats())];
+  const wide = useIsWide();
   const buttons = (
     <StopButtons clinicName={clinicName} orders={orders.filter(isGoing)} actions={actions} />
   );
@@ -75,7 +73,10 @@ export function StopCard({ stop, isGoing, setGoing, actions }: StopCardOptions):
         <Column grow gap={0}>
           <Heading>{clinicName}</Heading>
           <AppText selectable variant="caption" paint="softInk">
-            {dotted(address?.replace(/\s*\n\s*/g, ', ') ?? 'No address on file', phone)}
+            {dotted(
+              address?.replace(/\s*\n\s*/g, ', ') ?? 'No address on file',
+              phone?.replaceAll(' ', '\u00a0'),
+            )}
           </AppText>
         </Column>
         {wide && buttons}

@@ -12,16 +12,17 @@ import { useIsWide } from '@/lib/theme';
 import { RiskReason } from '../forecast/RiskReason';
 import { DueBadge, RushBadge } from '../orders/DueBadge';
 import { openOrder } from '../orders/open-order';
-import { progressInWords, shadesOfWork, teethOfWork, workInWords } from '../orders/order-words';
+import { progressInWords, workInWords } from '../orders/order-words';
 import { OrderDashes } from '../orders/OrderDashes';
 import { OrderStatusBadge } from '../orders/OrderStatusBadge';
+import { WorkBadges } from '../orders/WorkBadges';
 
 const onPhone = StyleSheet.create({
   card: {},
   about: { padding: gutter, paddingTop: 12, paddingBottom: 8, gap: 4, outlineOffset: -3 },
   title: { flexGrow: 1 },
   onward: { paddingHorizontal: gutter, paddingBottom: 12 },
-  action: { minWidth: 140, maxWidth: '62%' },
+  action: { width: 184 },
 });
 
 const onWideScreen = StyleSheet.create({
@@ -40,7 +41,8 @@ export function BenchCard({
   order: OrderSummary;
   action: ReactNode;
 }): ReactNode {
-  const styles = useIsWide() ? onWideScreen : onPhone;
+  const wide = useIsWide();
+  const styles = wide ? onWideScreen : onPhone;
   return (
     <Card flush alarming={runsLate(order, useFormats().today)} style={styles.card}>
       <Tappable style={styles.about} onPress={() => openOrder(order)}>
@@ -51,9 +53,12 @@ export function BenchCard({
           <RushBadge order={order} />
           <DueBadge order={order} />
         </Row>
-        <AppText numberOfLines={2}>
-          {dotted(workInWords(order), teethOfWork(order), shadesOfWork(order))}
-        </AppText>
+        <Row wrap gap={4}>
+          <AppText numberOfLines={2} style={{ marginRight: 4 }}>
+            {workInWords(order)}
+          </AppText>
+          <WorkBadges order={order} />
+        </Row>
         <AppText variant="caption" paint="softInk" numberOfLines={1}>
           {dotted(order.tray && `Tray ${order.tray}`, order.clientName)}
         </AppText>
@@ -62,7 +67,7 @@ export function BenchCard({
       <Row gap={16} style={styles.onward}>
         <Column grow gap={8}>
           <AppText variant="label" numberOfLines={2}>
-            {progressInWords(order)}
+            {(!wide && order.stageName) || progressInWords(order)}
           </AppText>
           <OrderDashes order={order} />
         </Column>

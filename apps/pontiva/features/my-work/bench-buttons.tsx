@@ -26,6 +26,7 @@ export function FinishButton({ order, ...button }: FinishButtonOptions): ReactNo
       label={label}
       aria-label={`${label}, #${order.number}`}
       icon={order.stageId ? 'checkmark' : 'play'}
+      style={{ paddingHorizontal: 8 }}
     />
   );
 }

@@ -1,8 +1,8 @@
 import type { OrderSummary } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
-import { Badge } from '@/components/ui/Badge';
 import { DueBadge, RushBadge } from '../orders/DueBadge';
 import { OrderStatusBadge } from '../orders/OrderStatusBadge';
+import { RemakeBadge } from '../orders/WorkBadges';
 
 /** The status, and whatever makes the order urgent. */
 export function OrderBadges({ order }: { order: OrderSummary }): ReactNode {
@@ -11,7 +11,7 @@ export function OrderBadges({ order }: { order: OrderSummary }): ReactNode {
       <OrderStatusBadge order={order} />
       <DueBadge ifPressing order={order} />
       <RushBadge order={order} />
-      {order.parentLink === 'remake' && <Badge icon="refresh" label="Remake" />}
+      <RemakeBadge order={order} />
     </>
   );
 }

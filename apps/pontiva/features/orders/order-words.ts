@@ -38,9 +38,6 @@ export function teethOfWork({ lines }: { lines: LineSummary[] }): string {
   return teethInWords(teeth, lines.some((line) => line.pricedPer === 'arch') ? 'arch' : 'tooth');
 }
 
-export const shadesOfWork = ({ lines }: { lines: LineSummary[] }): string =>
-  [...new Set(lines.flatMap(({ shade }) => shade ?? []))].join(', ');
-
 /** "Milling, step 3 of 7" */
 export function progressInWords({ status, stageId, stageName, route }: OrderSummary): string {
   if (status === 'received') return 'Waiting to start';

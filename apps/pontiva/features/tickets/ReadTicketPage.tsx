@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { Picker } from '@/components/ui/Picker';
@@ -5,7 +6,6 @@ import { Segments } from '@/components/ui/Segments';
 import { flashToast } from '@/lib/feedback';
 import { useUrlValues } from '@/lib/navigation';
 import { useStages } from '../catalogue/use-catalogue';
-import { openOrder } from '../orders/open-order';
 import { BatchCard } from './BatchCard';
 import type { Finding } from './find-order';
 import { TicketReaders } from './TicketReaders';
@@ -13,7 +13,11 @@ import { useBatch } from './use-batch';
 
 const modes = [
   { value: 'open', label: 'Open', effect: 'A ticket opens its order' },
-  { value: 'advance', label: 'Next stage', effect: 'Each ticket moves its order on one stage' },
+  {
+    value: 'advance',
+    label: 'Next stage',
+    effect: 'Each ticket moves its order to the next stage',
+  },
   { value: 'move', label: 'Chosen stage', effect: 'Each ticket puts its order in one stage' },
 ] as const;
 
@@ -27,7 +31,7 @@ export function ReadTicketPage(): ReactNode {
 
   function onFound(finding: Finding): void {
     if (typeof finding === 'string') sayFailure(finding);
-    else if (mode.value === 'open') openOrder(finding);
+    else if (mode.value === 'open') router.navigate(`/orders/${finding.id}`);
     else if (mode.value === 'advance') batch.add(finding, { kind: 'advance' });
     else if (stageId) batch.add(finding, { kind: 'move', stageId });
     else sayFailure('Choose a stage, then read the ticket again.');

@@ -14,13 +14,15 @@ import type { TicketsToDraw, WorkTicket } from './tickets';
 
 const [codeWidth, chartWidth, gap, inset] = [112, 190, 20, 12];
 
-function drawHead(pdf: Pdf, { number, clientName, patientRef, dentist, status }: WorkTicket): void {
+function drawHead(pdf: Pdf, ticket: WorkTicket): void {
+  const { number, clientName, patientRef, dentist, status, parentLink } = ticket;
   const bottom = writeParagraphs(
     pdf,
     [
       ['placard', `#${number}`],
       ['name', `${clientName} · ${patientRef}`],
       ['instruction', dentist],
+      ['warning', parentLink === 'remake' ? 'REMAKE' : null],
       ['warning', status === 'cancelled' ? 'CANCELLED' : null],
     ],
     { x: pageMargin, width: widthWithinMargins(pdf) - codeWidth - gap },
