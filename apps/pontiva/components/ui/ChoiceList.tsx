@@ -1,3 +1,4 @@
+import { folded } from '@pontiva/domain/folding';
 import { useId, useRef, useState, type ReactNode } from 'react';
 import { FlatList, Platform, View } from 'react-native';
 import { corner, touchTarget } from '@/constants/tokens';
@@ -23,23 +24,15 @@ export interface ChoiceListOptions<Value extends string> {
   acceptsTyped?: boolean;
 }
 
-/** Text as a search compares it. */
-export const plain = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-
 /** The choices that hold the typed words, whatever their case and accents. An exact match leads. */
 export function choicesMatching<Value extends string>(
   { choices, acceptsTyped }: ChoiceListOptions<Value>,
   typed: string,
 ): Choice<Value>[] {
-  const words = plain(typed);
-  const exact = choices.filter(({ label }) => plain(label) === words);
+  const words = folded(typed);
+  const exact = choices.filter(({ label }) => folded(label) === words);
   const partial = choices.filter(
-    ({ label }) => plain(label) !== words && plain(label).includes(words),
+    ({ label }) => folded(label) !== words && folded(label).includes(words),
   );
   const own =
     acceptsTyped && words && exact.length === 0

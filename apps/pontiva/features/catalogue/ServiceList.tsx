@@ -1,3 +1,4 @@
+import { folded } from '@pontiva/domain/folding';
 import { noMoney } from '@pontiva/domain/money';
 import type { Service } from '@pontiva/queries/models';
 import { useState, type ReactNode } from 'react';
@@ -6,7 +7,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { plain } from '@/components/ui/ChoiceList';
 import { Column, Row } from '@/components/ui/Flex';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
@@ -38,7 +38,8 @@ export function ServiceList({ header, onEdit }: ServiceListOptions): ReactNode {
   const [archived, setArchived] = useState(false);
   const all = services.data ?? [];
   const matching = services.data?.filter(
-    (service) => service.archived === archived && plain(service.name).includes(plain(words ?? '')),
+    (service) =>
+      service.archived === archived && folded(service.name).includes(folded(words ?? '')),
   );
 
   const priceOf = ({ price = noMoney }: Service): string => money(price);

@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/Flex';
 import { StepDashes } from '@/components/ui/Progress';
 import { ItemRow } from '@/components/ui/Rows';
 import { gutter } from '@/constants/tokens';
+import { ImportButton } from '../imports/ImportButton';
 
 const setUpSteps = [
   {
@@ -71,7 +72,10 @@ export function FirstStepsCard({
           />
         ))}
       </View>
-      <Button label={next.title} onPress={() => router.push(next.path)} />
+      <Column gap={4}>
+        <Button label={next.title} onPress={() => router.push(next.path)} />
+        <ImportButton label="Import from spreadsheets" />
+      </Column>
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import { paged } from '@/lib/cache/paging';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { useIsRoomy, useIsWide } from '@/lib/theme';
+import { ImportButton } from '../imports/ImportButton';
 import { useAllWithQueuedMoves } from '../offline/moves';
 import { EveryOrderTick, OrderTick, SelectableCard } from '../selection/selection-ticks';
 import { SelectionBar } from '../selection/SelectionBar';
@@ -51,7 +52,10 @@ export function OrdersPage(): ReactNode {
       footer={selection.begun && <SelectionBar listed={orders} {...{ selection, actions }} />}
       actions={
         wide ? (
-          <OrderSearch filtering={filtering} />
+          <>
+            <ImportButton kind="open-orders" />
+            <OrderSearch filtering={filtering} />
+          </>
         ) : (
           <>
             <ReadTicketButton />

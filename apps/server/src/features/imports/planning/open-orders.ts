@@ -1,5 +1,4 @@
 import { newRecordId } from '@pontiva/database/columns';
-import { instantOn } from '@pontiva/domain/calendar';
 import { folded } from '@pontiva/domain/folding';
 import type { Holdings } from '../holdings';
 import { dayInWords } from '../reading/conventions';
@@ -59,16 +58,9 @@ function newOrder(
   listed: ListedOrder & { number: number },
   work: OrderWork,
 ): NewOrder {
-  const { lab, memberId, now, today, findings } = planning;
+  const { memberId, now, findings } = planning;
   const { line, rows, title, number } = listed;
-  const {
-    patientRef,
-    dentist,
-    tray,
-    rush = false,
-    receivedDate = today,
-    dueDate = work.usualDue,
-  } = line.values;
+  const { patientRef, dentist, tray, rush = false, dueDate = work.usualDue } = line.values;
   const stage = stageOf(planning, line, work.route);
   const standing = standingOf(planning, line, stage);
   findings.note(line, 'added', title, () =>
@@ -95,7 +87,7 @@ function newOrder(
     total: work.total,
     units: work.lines.reduce((sum, { qty }) => sum + qty, 0),
     createdBy: memberId,
-    createdAt: receivedDate < today ? instantOn(receivedDate, lab.timeZone, 12) : now,
+    createdAt: work.receivedAt,
     updatedAt: now,
   };
 }

@@ -1,5 +1,5 @@
 import { limits } from '@pontiva/contract/limits';
-import type { Day } from '@pontiva/domain/calendar';
+import { instantOn, type Day } from '@pontiva/domain/calendar';
 import { usualDueDate } from '@pontiva/domain/deadlines';
 import { exceeds, largestAmount, type Money } from '@pontiva/domain/money';
 import { priceForClient, totalOfLines } from '@pontiva/domain/pricing';
@@ -19,18 +19,20 @@ interface Course {
 export interface OrderWork extends Course {
   lines: PricedLine[];
   total: Money;
+  receivedAt: Date;
 }
 
 /** Prices and routes orders by the rules of a typed one, and refuses what the form would. */
 export function workPlanner({
   held,
   lab,
+  now,
   today,
   findings,
 }: Planning): (order: ListedOrder) => OrderWork {
   const ownPrices = new Map(held.prices.map((own) => [own.clientId + own.serviceId, own.price]));
   const labOrder = held.stages.map(({ id }) => id);
-  const courses = new Map<string, Course>();
+  const [courses, noons] = [new Map<string, Course>(), new Map<Day, Date>()];
 
   function priced(row: OrderRow, position: number): PricedLine {
     const { client, service } = row;
@@ -61,6 +63,13 @@ export function workPlanner({
     return course;
   }
 
+  function arrivalOn(day = today): Date {
+    if (day >= today) return now;
+    const noon = noons.get(day) ?? instantOn(day, lab.timeZone, 12);
+    noons.set(day, noon);
+    return noon;
+  }
+
   return ({ line, rows }) => {
     if (line.client.archived)
       findings.refuse(line, 'client', 'This client is archived, so it can have no new orders.');
@@ -68,6 +77,6 @@ export function workPlanner({
     const total = totalOfLines(lines);
     if (exceeds(total, largestAmount))
       findings.refuse(line, 'unitPrice', "An order's total can be at most 9,999,999,999.99.");
-    return { ...courseOf(rows), lines, total };
+    return { ...courseOf(rows), lines, total, receivedAt: arrivalOn(line.values.receivedDate) };
   };
 }

@@ -44,7 +44,7 @@ function batchesOf(writes: Writes): Batch[] {
   return Object.entries<object[]>(writes).flatMap(([table, rows]) =>
     Array.from({ length: Math.ceil(rows.length / rowsPerBatch) }, (_, index) => {
       const part = rows.slice(index * rowsPerBatch, (index + 1) * rowsPerBatch);
-      const keys = [...new Set(part.flatMap((row) => Object.keys(row)))];
+      const keys = Object.keys(part.reduce((all, row) => Object.assign(all, row), {}));
       return { table: table as Batch['table'], keys, json: JSON.stringify(part) };
     }),
   );
