@@ -1,1 +1,3 @@
-export { JoinPage as default } from '@/features/auth/JoinPage';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('JoinPage');

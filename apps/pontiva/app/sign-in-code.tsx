@@ -1,4 +1,4 @@
 import { forStrangers } from '@/features/auth/for-strangers';
-import { SignInCodePage } from '@/features/auth/SignInCodePage';
+import { deferred } from '@/features/shell/deferred';
 
-export default forStrangers(SignInCodePage);
+export default forStrangers(deferred('SignInCodePage'));

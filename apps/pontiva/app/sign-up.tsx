@@ -1,4 +1,4 @@
 import { forStrangers } from '@/features/auth/for-strangers';
-import { SignUpPage } from '@/features/auth/SignUpPage';
+import { deferred } from '@/features/shell/deferred';
 
-export default forStrangers(SignUpPage, '/services');
+export default forStrangers(deferred('SignUpPage'), '/services');

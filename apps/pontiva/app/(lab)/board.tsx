@@ -1,5 +1,5 @@
 import { staff } from '@pontiva/contract/operation';
-import { BoardPage } from '@/features/board/BoardPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(staff, BoardPage);
+export default forRoles(staff, deferred('BoardPage'));

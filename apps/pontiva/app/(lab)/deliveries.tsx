@@ -1,5 +1,5 @@
 import { staff } from '@pontiva/contract/operation';
-import { RoundPage } from '@/features/deliveries/RoundPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(staff, RoundPage);
+export default forRoles(staff, deferred('RoundPage'));

@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { ImportPage } from '@/features/imports/ImportPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, ImportPage);
+export default forRoles(admins, deferred('ImportPage'));

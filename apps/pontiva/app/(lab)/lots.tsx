@@ -1,5 +1,5 @@
 import { staff } from '@pontiva/contract/operation';
-import { LotsPage } from '@/features/materials/LotsPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(staff, LotsPage);
+export default forRoles(staff, deferred('LotsPage'));

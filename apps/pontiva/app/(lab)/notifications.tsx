@@ -1,1 +1,3 @@
-export { NoticesPage as default } from '@/features/notifications/NoticesPage';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('NoticesPage');

@@ -1,5 +1,5 @@
 import { staff } from '@pontiva/contract/operation';
-import { ReadTicketPage } from '@/features/tickets/ReadTicketPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(staff, ReadTicketPage);
+export default forRoles(staff, deferred('ReadTicketPage'));

@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { ServicesPage } from '@/features/catalogue/ServicesPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, ServicesPage);
+export default forRoles(admins, deferred('ServicesPage'));

@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
-import { TeamPage } from '@/features/team/TeamPage';
 
-export default forRoles(admins, TeamPage);
+export default forRoles(admins, deferred('TeamPage'));

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
@@ -13,8 +13,11 @@ import type { z } from 'zod';
 import { explain, problemOf } from '@/lib/problems';
 
 interface ApiFormOptions<Values extends FieldValues, Checked, Result> {
-  /** The operation's own body schema, so that the form and the server refuse the same things. */
-  schema: z.ZodType<Checked, Values>;
+  /**
+   * The operation's own body schema, so that the form and the server refuse the same things. A form
+   * in the first download goes without, and shows the server's refusals alone.
+   */
+  schema?: z.ZodType<Checked, Values>;
   defaultValues: NoInfer<DefaultValues<Values>>;
   send: (values: Checked) => Promise<Result>;
   onDone?: (result: Result) => void;
@@ -46,7 +49,10 @@ export function useApiForm<Values extends FieldValues, Checked, Result>({
   send,
   onDone,
 }: ApiFormOptions<Values, Checked, Result>): ApiForm<Values, Checked> {
-  const form = useForm<Values, unknown, Checked>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Values, unknown, Checked>({
+    resolver: schema && standardSchemaResolver(schema),
+    defaultValues,
+  });
   const [failure, setFailure] = useState<string>();
   const {
     mutate,

@@ -1,5 +1,5 @@
-import * as contract from '@pontiva/contract/operations/auth';
 import { signIn } from '@pontiva/queries/auth';
+import type { SignInBody } from '@pontiva/queries/models';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FormText } from '@/components/form/fields';
@@ -11,11 +11,13 @@ import { Row, Rule } from '@/components/ui/Flex';
 import { enterThrough } from '@/lib/login/actions';
 import { choosesServer } from '@/lib/login/device';
 import { useLoginState } from '@/lib/login/state';
+import { deferred } from '../shell/deferred';
 import { boxFor } from './boxes';
 import { EntryPage } from './EntryPage';
 import { LockedOutOffer } from './LockedOutOffer';
-import { ServerChoice } from './ServerChoice';
 import { useServerFacts } from './use-server-facts';
+
+const ServerChoice = deferred('ServerChoice');
 
 function WaysToStart(): ReactNode {
   const { takesNewLabs } = useServerFacts();
@@ -43,8 +45,7 @@ function WaysToStart(): ReactNode {
 export function SignInPage(): ReactNode {
   const serverUrl = useLoginState((login) => login.serverUrl);
   const [changingServer, setChangingServer] = useState(false);
-  const form = useApiForm({
-    schema: contract.signIn.body,
+  const form = useApiForm<SignInBody, SignInBody, unknown>({
     defaultValues: { email: '', password: '' },
     send: (values) => enterThrough((choice) => signIn({ ...values, ...choice })),
   });

@@ -2,7 +2,9 @@ import { Redirect } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { useLoginState } from '@/lib/login/state';
 import { useUrlValues } from '@/lib/navigation';
-import { ServerChoice } from './ServerChoice';
+import { deferred } from '../shell/deferred';
+
+const ServerChoice = deferred('ServerChoice');
 
 /** A route for people who are not signed in. Once they are, it leads to `?next=` or to `onwards`. */
 export function forStrangers(Screen: ComponentType, onwards = '/'): () => ReactNode {

@@ -1,5 +1,5 @@
 import { staff } from '@pontiva/contract/operation';
-import { ClientPage } from '@/features/clients/ClientPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(staff, ClientPage);
+export default forRoles(staff, deferred('ClientPage'));

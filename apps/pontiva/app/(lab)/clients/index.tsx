@@ -1,5 +1,5 @@
 import { staff } from '@pontiva/contract/operation';
-import { ClientsPage } from '@/features/clients/ClientsPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(staff, ClientsPage);
+export default forRoles(staff, deferred('ClientsPage'));

@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { BooksPage } from '@/features/finance/BooksPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, BooksPage);
+export default forRoles(admins, deferred('BooksPage'));

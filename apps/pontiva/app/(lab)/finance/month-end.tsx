@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { MonthEndPage } from '@/features/statements/MonthEndPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, MonthEndPage);
+export default forRoles(admins, deferred('MonthEndPage'));

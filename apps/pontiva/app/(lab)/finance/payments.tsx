@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { CashBookPage } from '@/features/finance/CashBookPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, CashBookPage);
+export default forRoles(admins, deferred('CashBookPage'));

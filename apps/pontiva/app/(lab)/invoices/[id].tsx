@@ -1,4 +1,4 @@
-import { OwnInvoiceDrawer } from '@/features/finance/own/OwnInvoiceDrawer';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(['client'], OwnInvoiceDrawer);
+export default forRoles(['client'], deferred('OwnInvoiceDrawer'));

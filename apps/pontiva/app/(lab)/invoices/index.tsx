@@ -1,4 +1,4 @@
-import { OwnAccountPage } from '@/features/finance/own/OwnAccountPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(['client'], OwnAccountPage);
+export default forRoles(['client'], deferred('OwnAccountPage'));

@@ -1,1 +1,3 @@
-export { OrdersPage as default } from '@/features/orders/OrdersPage';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('OrdersPage');

@@ -1,1 +1,3 @@
-export { NewOrderPage as default } from '@/features/order-form/NewOrderPage';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('NewOrderPage');

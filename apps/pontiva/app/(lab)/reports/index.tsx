@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { ReportingPage } from '@/features/reports/ReportingPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, ReportingPage);
+export default forRoles(admins, deferred('ReportingPage'));

@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { RevenueLinesPage } from '@/features/reports/RevenueLinesPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, RevenueLinesPage);
+export default forRoles(admins, deferred('RevenueLinesPage'));

@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { ScanPage } from '@/features/scans/ScanPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, ScanPage);
+export default forRoles(admins, deferred('ScanPage'));

@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { ScanInboxPage } from '@/features/scans/ScanInboxPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, ScanInboxPage);
+export default forRoles(admins, deferred('ScanInboxPage'));

@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { CloseLabPage } from '@/features/account/CloseLabPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, CloseLabPage);
+export default forRoles(admins, deferred('CloseLabPage'));

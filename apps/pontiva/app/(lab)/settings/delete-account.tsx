@@ -1,1 +1,3 @@
-export { DeletionPage as default } from '@/features/account/DeletionPage';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('DeletionPage');

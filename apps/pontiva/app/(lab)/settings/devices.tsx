@@ -1,1 +1,3 @@
-export { DevicesPage as default } from '@/features/account/DevicesPage';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('DevicesPage');

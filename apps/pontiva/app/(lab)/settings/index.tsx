@@ -1,1 +1,3 @@
-export { SettingsHome as default } from '@/features/account/SettingsHome';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('SettingsHome');

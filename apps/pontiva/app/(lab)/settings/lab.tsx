@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { LabSettingsPage } from '@/features/lab/LabSettingsPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, LabSettingsPage);
+export default forRoles(admins, deferred('LabSettingsPage'));

@@ -1,1 +1,3 @@
-export { OwnLabsPage as default } from '@/features/account/OwnLabsPage';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('OwnLabsPage');

@@ -1,1 +1,3 @@
-export { HearingPage as default } from '@/features/notifications/HearingPage';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('HearingPage');

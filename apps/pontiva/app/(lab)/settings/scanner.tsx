@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { ScannerPage } from '@/features/scanner/ScannerPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, ScannerPage);
+export default forRoles(admins, deferred('ScannerPage'));

@@ -1,5 +1,5 @@
 import { admins } from '@pontiva/contract/operation';
-import { EntryDrawer } from '@/features/finance/entry/EntryDrawer';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(admins, EntryDrawer);
+export default forRoles(admins, deferred('EntryDrawer'));

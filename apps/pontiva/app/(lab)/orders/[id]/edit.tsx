@@ -1,5 +1,5 @@
 import { staff } from '@pontiva/contract/operation';
-import { EditOrderPage } from '@/features/order-form/EditOrderPage';
+import { deferred } from '@/features/shell/deferred';
 import { forRoles } from '@/features/shell/for-roles';
 
-export default forRoles(staff, EditOrderPage);
+export default forRoles(staff, deferred('EditOrderPage'));

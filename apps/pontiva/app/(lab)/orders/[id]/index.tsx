@@ -1,1 +1,3 @@
-export { OrderPage as default } from '@/features/order-detail/OrderPage';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('OrderPage');
