@@ -1,5 +1,6 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { PreparingClient } from './preparing-client';
 
 /** Drizzle over the pool, or over the one connection of a transaction. */
 export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
@@ -31,6 +32,11 @@ export function connectDatabase(
 ): Database {
   const pool = new pg.Pool({
     connectionString,
+    Client: PreparingClient,
+    // Statements that one transaction starts together travel in one round trip.
+    pipeline: true,
+    // A plan made while a table was small goes with its connection.
+    maxUses: 5000,
     max: 16,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
@@ -38,7 +44,11 @@ export function connectDatabase(
     // Each side notices in about 15 s that the other has vanished, so no lab's turn stays taken.
     keepAlive: true,
     keepAliveInitialDelayMillis: 5000,
-    options: '-c tcp_keepalives_idle=5 -c tcp_keepalives_interval=2 -c tcp_keepalives_count=5',
+    options: [
+      '-c tcp_keepalives_idle=5 -c tcp_keepalives_interval=2 -c tcp_keepalives_count=5',
+      // Compiling a report takes PostgreSQL many times as long as running it.
+      '-c jit=off',
+    ].join(' '),
   });
   // A lost connection is reported on the client, and again on the pool if it was idle.
   pool.on('connect', (client) => client.on('error', onLostConnection));

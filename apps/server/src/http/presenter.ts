@@ -11,7 +11,7 @@ export function presenter({
   const views = new Map<Role | null, z.core.$ZodType>();
   return (role, value) => {
     if (!result) return '';
-    const view = views.get(role) ?? (role ? seenBy(role, result) : result);
+    const view = views.get(role) ?? z.compile(role ? seenBy(role, result) : result);
     views.set(role, view);
     const parsed = z.safeParse(view, value);
     if (!parsed.success)

@@ -1,0 +1,26 @@
+import pg from 'pg';
+
+/** Bounds the memory that PostgreSQL keeps for each connection. */
+const mostStatements = 300;
+/** A query with more is a list or a batch, whose text changes with its length. */
+const mostValues = 40;
+
+/** Names each query by its text, so that PostgreSQL parses it once and may keep its plan. */
+export class PreparingClient extends pg.Client {
+  readonly #names = new Map<string, string>();
+
+  #named(config: pg.QueryConfig): pg.QueryConfig {
+    const names = this.#names;
+    if (!names.has(config.text) && names.size < mostStatements)
+      names.set(config.text, `query_${names.size}`);
+    return { ...config, name: names.get(config.text) };
+  }
+
+  // Drizzle calls query(config, values). Each of pg's other forms passes through as it is.
+  override query = ((config: pg.QueryConfig, values: unknown, ...rest: unknown[]): unknown => {
+    const repeats =
+      config.text && !config.name && Array.isArray(values) && values.length <= mostValues;
+    const send = super.query.bind(this) as (...parts: unknown[]) => unknown;
+    return send(repeats ? this.#named(config) : config, values, ...rest);
+  }) as pg.Client['query'];
+}
