@@ -282,6 +282,7 @@ CREATE TABLE "orders" (
 	"try_in_answer" text,
 	"parent_id" uuid,
 	"parent_link" text,
+	"first_received_at" timestamp (3) with time zone,
 	"remake_reason" text,
 	"remake_fault" text,
 	"charge_percent" numeric(5, 2),

@@ -22,7 +22,7 @@ export function MaterialSheet({ order, onClose }: OrderSheetOptions): ReactNode 
     send: (used) => recordMaterial(order.id, used),
     onDone: onClose,
   });
-  const [material, lot] = useWatch({ control: form.control, name: ['material', 'lot'] });
+  const material = useWatch({ control: form.control, name: 'material' });
   const recent = useSuggestMaterials(
     { q: material },
     { query: { placeholderData: keepPreviousData } },
@@ -49,6 +49,7 @@ export function MaterialSheet({ order, onClose }: OrderSheetOptions): ReactNode 
         form={form}
         name="lot"
         label="Lot number"
+        hint="It will be suggested on later orders."
         autoCapitalize="characters"
         autoCorrect={false}
       />

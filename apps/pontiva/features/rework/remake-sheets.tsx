@@ -74,7 +74,7 @@ export function RemakeOrderSheet({ order, onClose }: OrderSheetOptions): ReactNo
   return (
     <SheetForm
       title={`Remake #${order.number}`}
-      width={560}
+      width={600}
       form={form}
       submitLabel="Create remake"
       onClose={onClose}

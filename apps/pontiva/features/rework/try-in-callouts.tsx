@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { workInWords } from '../orders/order-words';
+import { AnswerSheet } from './AnswerSheet';
 import { Callout } from './Callout';
-import { AnswerSheet } from './try-in-sheets';
 import { answerInWords } from './words';
 
 function AnswerButtons({ order }: { order: OrderSummary }): ReactNode {
@@ -42,7 +42,7 @@ export function TryInCallout({ order }: { order: Order }): ReactNode {
   const { tryInReturnDate: back, tryInAnswer, holdReason } = order;
   if (!back) return null;
   const expected = `${back < today ? 'It was expected' : 'Expected'} back ${weekday(back)}.`;
-  const answer = isClinic && !tryInAnswer ? 'How did it go?' : answerInWords(tryInAnswer);
+  const answer = answerInWords(tryInAnswer, isClinic ? 'Your clinic' : undefined);
   const note = holdReason && holdReason !== plainTryInReason ? `\nTo check: ${holdReason}` : '';
   return (
     <Callout

@@ -1,25 +1,21 @@
 import { calendarDay } from '@pontiva/contract/inputs';
 import * as ordersApi from '@pontiva/contract/operations/orders';
 import * as api from '@pontiva/contract/operations/rework';
-import { tryInVerdict } from '@pontiva/contract/schemas/order-inputs';
 import { workingDaysAfter, type Day } from '@pontiva/domain/calendar';
 import { dueDateAfterAbsence } from '@pontiva/domain/rework';
-import type { TryInAnswer } from '@pontiva/domain/vocabulary';
 import { resumeOrder } from '@pontiva/queries/orders';
-import { answerTryIn, sendForTryIn } from '@pontiva/queries/rework';
+import { sendForTryIn } from '@pontiva/queries/rework';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { FormDay, FormSegments, FormText } from '@/components/form/fields';
+import { FormDay, FormText } from '@/components/form/fields';
 import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
 import { AppText } from '@/components/ui/AppText';
 import { DayPicker } from '@/components/ui/DayPicker';
-import { flashToast } from '@/lib/feedback';
-import { dotted, useFormats } from '@/lib/format';
+import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
-import type { OrderSheetOptions, SummarySheetOptions } from '../order-detail/order-sheet';
+import type { OrderSheetOptions } from '../order-detail/order-sheet';
 import { showOrder } from '../order-detail/order-writes';
-import { workInWords } from '../orders/order-words';
 import { answerInWords } from './words';
 
 const usualWorkingDaysAway = 3;
@@ -101,48 +97,6 @@ export function BackFromTryInSheet({ order, onClose }: OrderSheetOptions): React
         name="dueDate"
         label="New due date"
         hint={`It was due ${weekday(order.dueDate)}. The proposal allows for a late return and the stages left.`}
-      />
-    </SheetForm>
-  );
-}
-
-const answerChoices = [
-  { value: 'approved', label: 'Approved' },
-  { value: 'needs_changes', label: 'Needs changes' },
-];
-
-export function AnswerSheet({
-  order,
-  answer,
-  onClose,
-}: SummarySheetOptions & { answer: TryInAnswer }): ReactNode {
-  const form = useApiForm({
-    schema: tryInVerdict,
-    defaultValues: { answer, note: '' },
-    send: (verdict) =>
-      answerTryIn(order.id, { ...verdict, version: order.version }).then(showOrder),
-    onDone: () => {
-      flashToast({ text: 'The lab has your answer.' });
-      onClose();
-    },
-  });
-  return (
-    <SheetForm
-      title="How did the try-in go?"
-      form={form}
-      submitLabel="Send answer"
-      onClose={onClose}
-    >
-      <AppText paint="softInk">
-        {dotted(order.patientRef, `#${order.number}`, workInWords(order))}
-      </AppText>
-      <FormSegments form={form} name="answer" label="Answer" hideLabel choices={answerChoices} />
-      <FormText
-        form={form}
-        name="note"
-        label="Note for the lab"
-        hint="Optional if you approve."
-        multiline
       />
     </SheetForm>
   );

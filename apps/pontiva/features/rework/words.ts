@@ -1,8 +1,8 @@
 import type { RemakeFault, TryInAnswer } from '@pontiva/domain/vocabulary';
 
-export function answerInWords(answer: TryInAnswer | null): string {
-  if (!answer) return 'The clinic has not answered yet.';
-  return answer === 'approved' ? 'The clinic approved it.' : 'The clinic asked for changes.';
+export function answerInWords(answer: TryInAnswer | null, clinic = 'The clinic'): string {
+  if (!answer) return `${clinic} has not answered yet.`;
+  return answer === 'approved' ? `${clinic} approved it.` : `${clinic} asked for changes.`;
 }
 
 export const faultNames: Record<RemakeFault, string> = {

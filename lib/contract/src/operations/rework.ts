@@ -1,4 +1,4 @@
-import { remakeFaults } from '@pontiva/domain/vocabulary';
+import { remakeFaults, tryInAnswers } from '@pontiva/domain/vocabulary';
 import { z } from 'zod';
 import {
   allDifferent,
@@ -11,7 +11,7 @@ import {
 import { limits } from '../limits';
 import { admins, clientUsers, operation, staff } from '../operation';
 import { commentView } from '../schemas/comments';
-import { orderDraft, seenVersion, tryInVerdict } from '../schemas/order-inputs';
+import { orderDraft, seenVersion } from '../schemas/order-inputs';
 import { orderView } from '../schemas/order-views';
 import { onTimeReport, remakesReport, turnaroundReport, unitsReport } from '../schemas/production';
 import { reportCall } from '../schemas/reports';
@@ -41,7 +41,16 @@ export const answerTryIn = operation({
   path: '/orders/{id}/try-in/answer',
   summary: 'Say how the try-in went. The answer is also left as a comment',
   roles: clientUsers,
-  body: tryInVerdict.safeExtend(seenVersion),
+  body: z
+    .object({
+      ...seenVersion,
+      answer: z.enum(tryInAnswers, 'Choose an answer.'),
+      note: optionalNote(2000),
+    })
+    .refine(({ answer, note }) => answer === 'approved' || Boolean(note), {
+      path: ['note'],
+      error: 'Say what should change.',
+    }),
   result: orderView,
 });
 

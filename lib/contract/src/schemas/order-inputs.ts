@@ -1,5 +1,5 @@
 import { everyTooth } from '@pontiva/domain/teeth';
-import { orderSources, orderStatuses, tryInAnswers } from '@pontiva/domain/vocabulary';
+import { orderSources, orderStatuses } from '@pontiva/domain/vocabulary';
 import { z } from 'zod';
 import {
   allDifferent,
@@ -55,13 +55,6 @@ export const seenVersion = {
     description: 'The version that the caller saw. A stale one gets 409.',
   }),
 };
-
-export const tryInVerdict = z
-  .object({ answer: z.enum(tryInAnswers, 'Choose an answer.'), note: optionalNote(2000) })
-  .refine(({ answer, note }) => answer === 'approved' || Boolean(note), {
-    path: ['note'],
-    error: 'Say what should change.',
-  });
 
 export const orderFilters = z.object({
   q: searchWords

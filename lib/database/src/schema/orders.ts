@@ -72,6 +72,8 @@ export const orders = pgTable(
     /** The order that it was split from, or remakes. */
     parentId: uuid(),
     parentLink: text({ enum: orderLinks }),
+    /** For an order that was split off: when its work came into the lab. */
+    firstReceivedAt: instantColumn(),
     remakeReason: text(),
     remakeFault: text({ enum: remakeFaults }),
     /** A remake's share of the original's prices. Null until an admin sets it. */

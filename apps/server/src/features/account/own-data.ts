@@ -1,6 +1,7 @@
 import type { Db } from '@pontiva/database/connection';
 import { attachments } from '@pontiva/database/schema/attachments';
 import { orderComments } from '@pontiva/database/schema/comments';
+import { orderMaterials } from '@pontiva/database/schema/materials';
 import { hearingChoices, memberNotifications } from '@pontiva/database/schema/notifications';
 import { orderHistory, orders, stageEvents } from '@pontiva/database/schema/orders';
 import { logins } from '@pontiva/database/schema/people';
@@ -33,6 +34,11 @@ const traces: Record<string, Trace> = {
     table: orderHistory,
     by: orderHistory.byMemberId,
     fields: { action: orderHistory.kind, at: orderHistory.at },
+  },
+  materials: {
+    table: orderMaterials,
+    by: orderMaterials.byMemberId,
+    fields: { lot: orderMaterials.lot, at: orderMaterials.createdAt },
   },
   stageMoves: { table: stageEvents, by: stageEvents.byMemberId, fields: { at: stageEvents.at } },
   notifications: {

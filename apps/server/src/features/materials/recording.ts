@@ -1,6 +1,7 @@
 import type { BodyOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/materials';
 import { orderMaterials } from '@pontiva/database/schema/materials';
+import { eq } from 'drizzle-orm';
 import type { WriteContext } from '../../core/context';
 import { found, refuse } from '../../core/refusal';
 import { idInScope } from '../../core/scope';
@@ -44,4 +45,21 @@ export async function strike(context: WriteContext, id: string): Promise<void> {
   const order = await orderById(context, orderId);
   await addToHistory(context, order, 'material_removed', { note: `${material}, lot ${lot}` });
   announceMaterials(context, order);
+}
+
+/** A lot is not tied to a line, so after a split a recall must find both orders. */
+export async function copyMaterials(
+  { db }: WriteContext,
+  from: OrderRecord,
+  to: OrderRecord,
+): Promise<void> {
+  const used = await db
+    .select()
+    .from(orderMaterials)
+    .where(eq(orderMaterials.orderId, from.id))
+    .orderBy(orderMaterials.id);
+  if (used.length > 0)
+    await db
+      .insert(orderMaterials)
+      .values(used.map((row) => ({ ...row, id: undefined, orderId: to.id })));
 }

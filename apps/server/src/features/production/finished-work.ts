@@ -1,7 +1,7 @@
 import { orders } from '@pontiva/database/schema/orders';
 import { daysAfter, instantOn } from '@pontiva/domain/calendar';
 import type { Period } from '@pontiva/domain/periods';
-import { and, gte, lt, ne, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, gte, lt, ne, type Column, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
 

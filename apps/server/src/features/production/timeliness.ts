@@ -14,15 +14,7 @@ import { finishedDuring, percentShare, sumOf } from './finished-work';
 type Turnaround = z.input<typeof turnaroundReport>;
 type Punctuality = Record<'finished' | 'onTime', number>;
 
-/** Work that was split off came in when the order that it left did. */
-const receivedAt = sql`(case when orders.parent_link = 'split' then (
-  with recursive line_of_splits as (
-    select parent_id, parent_link, created_at from orders origin where origin.id = orders.parent_id
-    union all
-    select origin.parent_id, origin.parent_link, origin.created_at
-    from line_of_splits part join orders origin on origin.id = part.parent_id and part.parent_link = 'split'
-  ) select min(created_at) from line_of_splits
-) else orders.created_at end)`;
+const receivedAt = sql`coalesce(${orders.firstReceivedAt}, ${orders.createdAt})`;
 
 /** Expressions that hold for the orders finished in the period. */
 async function timingOfFinished(
@@ -36,7 +28,9 @@ async function timingOfFinished(
     .where(finishedDuring(context, period));
   const first = dayAt(span?.first ?? now, lab.timeZone);
   const length = daysFromTo(first, dayAt(span?.last ?? now, lab.timeZone)) + 1;
-  const midnights = Array.from({ length }, (_, index) => instantOn(daysAfter(first, index), lab.timeZone));
+  const midnights = Array.from({ length }, (_, index) =>
+    instantOn(daysAfter(first, index), lab.timeZone),
+  );
   const working = midnights.filter((_, index) => isWorkingDay(daysAfter(first, index), lab));
   const passedBy = (instant: SQLWrapper, starts: Date[]): SQL =>
     sql`width_bucket(${instant}, ${sql.param(starts)}::timestamptz[])`;
@@ -67,11 +61,16 @@ export async function onTimePerMonth(
     const within = days.filter((day) => day.readyOn >= from && day.readyOn <= to);
     return { finished: sumOf(within, 'finished'), onTime: sumOf(within, 'onTime') };
   }
-  const rows = monthsOf(period).map((month) => withRate({ month: month.from.slice(0, 7), ...countsIn(month) }));
+  const rows = monthsOf(period).map((month) =>
+    withRate({ month: month.from.slice(0, 7), ...countsIn(month) }),
+  );
   return withRate({ rows, ...countsIn(period) });
 }
 
-export async function turnaroundPerService(context: LabContext, period: Period): Promise<Turnaround> {
+export async function turnaroundPerService(
+  context: LabContext,
+  period: Period,
+): Promise<Turnaround> {
   const { onTime, workingDays } = await timingOfFinished(context, period);
   const answer = await context.db.execute<Turnaround>(sql`
     with timed as (

@@ -63,6 +63,7 @@ test('a try-in holds the order until staff resume it, and they hear the answer',
 test('a split keeps the prices, and each order goes on along its own route', async () => {
   const inDesign = await step(lab.admin, await step(lab.admin, order, 'advance'), 'advance');
   const [crowns, nightGuard] = order.lines.map(({ id }) => id);
+  await lab.admin.post(`/orders/${order.id}/materials`, { material: 'Resin', lot: 'R-1' });
   await lab.admin.patch(`/services/${guard.id}`, { price: '500.00', archived: true });
   expect(
     (await refusedStep(lab.admin, inDesign, 'split', { lineIds: [crowns, nightGuard] })).errors,
@@ -77,6 +78,7 @@ test('a split keeps the prices, and each order goes on along its own route', asy
     number: 2,
     total: '90.00',
     route: guard.stageIds,
+    materials: [{ lot: 'R-1' }],
     dueDate: order.dueDate,
     stageEvents: [{ stageName: 'Polish', leftAt: null }],
     linkedOrders: [{ number: 1, link: 'split', isOriginal: true }],

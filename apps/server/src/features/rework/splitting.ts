@@ -6,6 +6,7 @@ import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { WriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import { clientById } from '../clients/clients';
+import { copyMaterials } from '../materials/recording';
 import { addToHistory, saveOrder, type OrderRecord } from '../orders/changes';
 import { receiveOrder } from '../orders/intake';
 import { linesOf, replaceLines, workOut, type Work } from '../orders/lines';
@@ -45,6 +46,7 @@ export async function split(
     {
       ...linkedTo(order, 'split'),
       ...position,
+      firstReceivedAt: order.firstReceivedAt ?? order.createdAt,
       readyAt,
       dueDate,
       rush,
@@ -55,6 +57,7 @@ export async function split(
     `was split from order #${order.number}`,
   );
   if (part.stageId) await enterStage(context, { ...part, stageId: null }, part.stageId);
+  await copyMaterials(context, order, part);
   await addToHistory(context, order, 'split', { note: `#${part.number}` });
   return part;
 }
