@@ -35,7 +35,7 @@ function ColumnPickers({ preview: { columns, fields }, onChoose }: ColumnsOption
       <Picker
         key={letter}
         label={heading ? `${letter} · ${heading}` : `Column ${letter}`}
-        hint={example}
+        hint={example && `For example: ${example}`}
         choices={choices}
         value={field ?? leftOut.value}
         onChange={(value) => assign(letter, value)}

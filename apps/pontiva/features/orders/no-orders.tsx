@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
+import { ImportButton } from '../imports/ImportButton';
 import { startNewOrder } from './open-order';
 import type { OrderFiltering } from './use-order-filters';
 
@@ -7,7 +8,12 @@ export const noOrdersYet: PlaceholderOptions = {
   icon: 'file-tray-outline',
   title: 'No orders yet',
   text: 'Every order shows here, from the day it is received until it is delivered.',
-  action: <Button icon="add" label="Create your first order" onPress={startNewOrder} />,
+  action: (
+    <>
+      <Button icon="add" label="Create your first order" onPress={startNewOrder} />
+      <ImportButton kind="open-orders" label="Import open orders" />
+    </>
+  ),
 };
 
 export function noOrdersFound({ narrowed, clear, change }: OrderFiltering): PlaceholderOptions {

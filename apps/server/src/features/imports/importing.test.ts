@@ -101,7 +101,10 @@ test('open invoices are owed but are neither revenue nor cash, and stay imported
   ];
   expect(await commit(lab, 'open-invoices', csv(...rows))).toMatchObject({
     counts: { added: 4, skipped: 1 },
-    remarks: ['Row 4 repeats an earlier row. Both are added.'],
+    remarks: [
+      'Row 4 repeats an earlier row. Both are added.',
+      'The rows to add come to 1120.00 USD owed and 80.00 USD of credit.',
+    ],
   });
   expect(await listOf(lab, '/finance/balances')).toMatchObject([
     { balance: '1120.00', credit: '80.00' },
@@ -206,4 +209,18 @@ test('a lab continues its own numbers, but never into ones that it has used', as
     invoice: 'There is an invoice 2400 already. Enter a higher number.',
   });
   expect(await lab.admin.get('/next-numbers')).toEqual({ order: 5001, invoice: 2401 });
+});
+
+test('a long file is stored whole, or not at all when its last rows fail', async () => {
+  const lab = await server.newLab();
+  const file = csv('Clinic', ...Array.from({ length: 2500 }, (_, index) => `Clinic ${index + 1}`));
+  const stored = () => server.sql('select from clients where lab_id = $1', [lab.id]);
+  await server.sql(
+    "alter table clients add constraint failing check (clinic_name <> 'Clinic 2500')",
+  );
+  expect((await commit(lab, 'clients', file)).status).toBe(500);
+  expect(await stored()).toHaveLength(0);
+  await server.sql('alter table clients drop constraint failing');
+  expect((await commit(lab, 'clients', file)).rows).toHaveLength(200);
+  expect(await stored()).toHaveLength(2500);
 });

@@ -170,6 +170,8 @@ test('a file past a limit, or that is no table, is refused with the reason', asy
       '64 MB',
     ],
     [(await workbook({ Debts: sheet })).subarray(0, 900), 400, 'damaged'],
+    [csv('Client,Amount', '\n'.repeat(2 ** 20), 'a,1'), 413, '20,000 rows'],
+    [csv('a,'.repeat(limits.importColumns + 1)), 413, '200 columns'],
     [Buffer.from('%PDF-1.7\n'), 400, 'CSV or xlsx'],
     [Buffer.alloc(0), 400, 'empty'],
     [csv('Client,Amount'), 400, 'no rows'],

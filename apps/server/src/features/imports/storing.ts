@@ -36,6 +36,8 @@ export interface Batch {
   table: TableName;
   keys: string[];
   json: string;
+  /** The last of several for its table. */
+  endsBulk: boolean;
 }
 
 /** In these tables a row replaces the one that has the same values in these columns. */
@@ -46,6 +48,8 @@ const replacedBy: Partial<Record<TableName, AnyPgColumn[]>> = {
   clientPrices: [clientPrices.clientId, clientPrices.serviceId],
   labCounters: [labCounters.labId, labCounters.series],
 };
+
+const pointedAt: TableName[] = ['clients', 'services', 'financeEntries', 'orders'];
 
 const listOf = (parts: SQLChunk[]): SQL => sql.join(parts, sql`, `);
 const nameOf = (column: AnyPgColumn): SQLChunk => sql.identifier(toSnakeCase(column.name));
@@ -72,6 +76,9 @@ export async function storeBatches(
 ): Promise<void> {
   for (const [index, batch] of batches.entries()) {
     await db.execute(statementFor(batch, lab.id));
+    // Unaware of the new rows, PostgreSQL would scan them all for each foreign key that it checks.
+    if (batch.endsBulk && pointedAt.includes(batch.table))
+      await db.execute(sql`analyze ${tables[batch.table]} (lab_id, id)`);
     runtime.live.announce([roomOf.member(member.id)], 'import:progress', {
       share: (index + 1) / batches.length,
     });

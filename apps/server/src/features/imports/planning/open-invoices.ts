@@ -1,7 +1,7 @@
 import { newRecordId } from '@pontiva/database/columns';
 import { daysAfter } from '@pontiva/domain/calendar';
 import { folded } from '@pontiva/domain/folding';
-import { isAboveZero, minus, noMoney, type Money } from '@pontiva/domain/money';
+import { addUp, isAboveZero, minus, noMoney, type Money } from '@pontiva/domain/money';
 import type { z } from 'zod';
 import type { ClientRecord } from '../../clients/clients';
 import { openInvoicesLayout } from '../layouts/open-invoices';
@@ -118,6 +118,16 @@ function openingCredit(
   };
 }
 
+/** The figures to hold against the books that the lab is leaving. */
+function remarkOnSums({ findings, lab }: Planning, debts: Balance[], credits: Balance[]): void {
+  const sumOf = (balances: Balance[]): Money => addUp(balances.map(({ owed }) => owed));
+  const sums = [
+    debts.length > 0 && `${sumOf(debts)} ${lab.currency} owed`,
+    credits.length > 0 && `${minus(noMoney, sumOf(credits))} ${lab.currency} of credit`,
+  ].filter(Boolean);
+  if (sums.length > 0) findings.remarks.push(`The rows to add come to ${sums.join(' and ')}.`);
+}
+
 export function planOpenInvoices(planning: Planning): Writes {
   const fresh = notYetImported(planning, balancesIn(planning), ({ line }) =>
     line.values.number ? 'number' : 'description',
@@ -132,6 +142,7 @@ export function planOpenInvoices(planning: Planning): Writes {
     fresh.filter(({ owed }) => isAboveZero(owed)),
   );
   const credits = fresh.filter(({ owed }) => !isAboveZero(owed));
+  remarkOnSums(planning, debts, credits);
   return {
     financeEntries: debts.map((debt) => openingInvoice(planning, debt)),
     settlements: credits.map((credit) => openingCredit(planning, credit)),

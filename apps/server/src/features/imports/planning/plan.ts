@@ -38,14 +38,15 @@ const planners: Record<ImportKind, (planning: Planning) => Writes> = {
   'open-orders': planOpenOrders,
 };
 
-const rowsPerBatch = 2000;
+const rowsPerBatch = 1000;
 
 function batchesOf(writes: Writes): Batch[] {
   return Object.entries<object[]>(writes).flatMap(([table, rows]) =>
     Array.from({ length: Math.ceil(rows.length / rowsPerBatch) }, (_, index) => {
       const part = rows.slice(index * rowsPerBatch, (index + 1) * rowsPerBatch);
       const keys = Object.keys(part.reduce((all, row) => Object.assign(all, row), {}));
-      return { table: table as Batch['table'], keys, json: JSON.stringify(part) };
+      const endsBulk = index > 0 && part.at(-1) === rows.at(-1);
+      return { table: table as Batch['table'], keys, json: JSON.stringify(part), endsBulk };
     }),
   );
 }

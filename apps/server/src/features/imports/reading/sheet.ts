@@ -1,3 +1,4 @@
+import { limits } from '@pontiva/contract/limits';
 import { withoutFormulaEscape } from '../../../core/csv';
 
 /** Text, or a number that a workbook holds as one, which no decimal mark can cloud. */
@@ -20,6 +21,12 @@ export class FileFault extends Error {
   }
 }
 
+export const tooManyRows = (): FileFault =>
+  new FileFault(
+    `A file can have at most ${limits.importRows.toLocaleString('en')} rows. Import it in parts.`,
+    true,
+  );
+
 export function tidyText(text: string): string {
   return withoutFormulaEscape(
     text
@@ -39,5 +46,6 @@ export function columnLetter(index: number): string {
 
 /** A cell as a message quotes it. */
 export function excerpt(cell: Cell = ''): string {
-  return String(cell).replace(/^(.{60}).+/su, '$1…');
+  const [start] = /^.{60}(?=.)/su.exec(String(cell)) ?? [];
+  return start ? `${start}…` : String(cell);
 }

@@ -2,7 +2,15 @@ import { limits } from '@pontiva/contract/limits';
 import type { Layout } from '../layouts/layout';
 import type { CellPlace, Choices } from '../preview';
 import { findHeadings, headingMatcher, type Assignment, type HeadingMatcher } from './headings';
-import { columnLetter, excerpt, FileFault, isFilled, type Cell, type Sheet } from './sheet';
+import {
+  columnLetter,
+  excerpt,
+  FileFault,
+  isFilled,
+  tooManyRows,
+  type Cell,
+  type Sheet,
+} from './sheet';
 import { readTextFile } from './text-file';
 import { isWorkbook, readWorkbook } from './workbook';
 
@@ -50,11 +58,7 @@ function linesBelow({ rows }: Sheet, headingRow: number): Line[] {
     throw new FileFault(
       headingRow ? 'The file has no rows below its headings.' : 'The file is empty.',
     );
-  if (lines.length > limits.importRows)
-    throw new FileFault(
-      `A file can have at most ${limits.importRows.toLocaleString('en')} rows. Import it in parts.`,
-      true,
-    );
+  if (lines.length > limits.importRows) throw tooManyRows();
   return lines;
 }
 
@@ -65,8 +69,7 @@ export async function readTable(bytes: Buffer, layout: Layout, choices: Choices)
   const sheet = chosenSheet(sheets, match, choices.sheet);
   const headingRow = choices.headingRow ?? findHeadings(sheet, match).row;
   const headings = sheet.rows[headingRow - 1] ?? [];
-  const lines = linesBelow(sheet, headingRow);
-  const width = [headings, ...lines.map(({ cells }) => cells)].reduce(
+  const width = sheet.rows.reduce(
     (widest, cells) => Math.max(widest, cells.findLastIndex(isFilled) + 1),
     0,
   );
@@ -79,7 +82,7 @@ export async function readTable(bytes: Buffer, layout: Layout, choices: Choices)
     headingRow,
     headings,
     width,
-    lines,
+    lines: linesBelow(sheet, headingRow),
     assignment:
       choices.columns === undefined ? match(headings) : chosenAssignment(layout, choices.columns),
   };

@@ -2,7 +2,10 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { rowsSearched, type HeadingMatcher } from './headings';
-import { FileFault, tidyText, type Sheet } from './sheet';
+import { FileFault, tidyText, tooManyRows, type Sheet } from './sheet';
+
+/** A spreadsheet may save all of its empty rows, and a last line end. */
+const mostLines = 2 ** 20 + 1;
 
 /** The one that parts known headings, else the one on most lines. Papa's own guess trips on a title. */
 function separatorOf(text: string, match: HeadingMatcher): string | undefined {
@@ -25,7 +28,9 @@ export function readTextFile(bytes: Buffer, match: HeadingMatcher): Sheet {
   const { data, errors } = Papa.parse<string[]>(text, {
     delimiter: separatorOf(text, match),
     transform: tidyText,
+    preview: mostLines + 1,
   });
+  if (data.length > mostLines) throw tooManyRows();
   const stray = errors.find(({ type }) => type === 'Quotes');
   if (stray)
     throw new FileFault(
