@@ -11,6 +11,7 @@ import { deriveSecrets } from './core/secrets';
 import { httpApp } from './http/app';
 import { connectionDrain } from './http/draining';
 import { runJobs } from './jobs/runner';
+import { answerUnparsed } from './middlewares/problems';
 import { admitSockets, liveOver } from './realtime/live';
 import { relayThrough } from './realtime/relay';
 
@@ -57,6 +58,7 @@ export async function launchServer(
   admitSockets(io, runtime);
 
   const http = createServer(timeLimits, httpApp(runtime, webApp));
+  http.on('clientError', answerUnparsed);
   io.attach(http);
   const drainConnections = connectionDrain(http);
   const jobs = await runJobs(runtime);

@@ -18,10 +18,19 @@ export interface OrderChange extends OrderStanding {
   before?: OrderStanding;
 }
 
+export interface NewComment {
+  id: string;
+  orderId: string;
+  authorId: string;
+  text: string;
+  photoUrls: string[];
+  createdAt: string;
+}
+
 /** What the server sends over Socket.IO, after the commit. No event carries an amount. */
 export interface LiveEvents {
   'order:stage': OrderChange;
-  'comment:new': { id: string; orderId: string };
+  'comment:new': NewComment;
   'notification:new': { id: string; type: NotificationKind; orderId: string | null; text: string };
   /** How much of an import is written, from 0 to 1. It alone comes before its commit. */
   'import:progress': { share: number };

@@ -53,7 +53,7 @@ export function wholeNumber(least: number, most: number): z.ZodInt {
 /** Zero or more, rounded half-up to cents. */
 export const priceInput = z
   .string('Enter an amount such as 120.50.')
-  .regex(/^\d{1,20}(\.\d{1,10})?$/, 'Enter an amount such as 120.50.')
+  .regex(/^\d{1,100}(\.\d{1,100})?$/, 'Enter an amount such as 120.50.')
   .transform((amount) => toMoney(amount))
   .refine((amount) => !exceeds(amount, largestAmount), {
     error: 'An amount can be at most 9,999,999,999.99.',

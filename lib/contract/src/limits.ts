@@ -2,6 +2,7 @@ const megabyte = 1024 * 1024;
 
 export const limits = {
   jsonBytes: megabyte,
+  jsonValues: 30_000,
   orderLines: 50,
   pageSize: 200,
   ordersAtOnce: 200,

@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { PreparingClient } from './preparing-client';
+import { waitingRoom } from './waiting-room';
 
 /** Drizzle over the pool, or over the one connection of a transaction. */
 export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
@@ -22,6 +23,9 @@ export interface Database {
 
 const drizzleOver = (client: pg.Pool | pg.PoolClient): Db =>
   drizzle({ client, casing: 'snake_case' });
+
+/** Further writes wait without a connection, so that one busy lab can't take the whole pool. */
+const connectionsPerTurn = 3;
 
 const awaitTurn = (turnId: string): string =>
   `select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(turnId)}, 0))`;
@@ -77,11 +81,18 @@ export function connectDatabase(
     }
   }
 
+  const whenNearTurn = waitingRoom(connectionsPerTurn);
+
+  function inTurn<Result>(turnId: string | string[], work: Work<Result>): Promise<Result> {
+    const ids = [turnId].flat().sort();
+    const run = (): Promise<Result> => transact(['begin', ...ids.map(awaitTurn)].join('; '), work);
+    return ids[0] ? whenNearTurn(ids[0], run) : run();
+  }
+
   return {
     pool,
     db: drizzleOver(pool),
-    inTurn: (turnId, work) =>
-      transact(['begin', ...[turnId].flat().sort().map(awaitTurn)].join('; '), work),
+    inTurn,
     inSnapshot: (work) => transact('begin isolation level repeatable read read only', work),
   };
 }

@@ -26,3 +26,20 @@ test("a key is its member's", async () => {
     .send({ name: 'Glaze' });
   expect(reply.body.name).toBe('Glaze');
 });
+
+test('a repeat after a demotion does nothing, and shows no amount', async () => {
+  const lab = await server.newLab();
+  const [second, { clientId, lines }] = [await lab.addMember('admin'), await lab.addOrder()];
+  const draft = {
+    clientId,
+    patientRef: 'PT-1',
+    lines: [{ serviceId: lines[0].serviceId, qty: 1 }],
+  };
+  const send = () => second.request('post', '/orders').set('Idempotency-Key', 'one').send(draft);
+  expect((await send()).body.total).toBe('100.00');
+
+  await lab.admin.patch(`/members/${second.member.id}`, { role: 'technician' });
+
+  expect((await send()).body.code).toBe('idempotency_key_reused');
+  expect((await lab.admin.get('/orders')).items).toHaveLength(2);
+});

@@ -2,7 +2,7 @@ import { statement } from '@pontiva/database/connection';
 import { rememberedReplies } from '@pontiva/database/schema/plumbing';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
-import type { LabContext } from '../core/context';
+import type { LabContext, MemberRecord } from '../core/context';
 import { refuse } from '../core/refusal';
 
 const longestKey = 200;
@@ -39,7 +39,9 @@ export async function onlyOnce(
     member,
     now,
     runtime,
-  }: Pick<LabContext, 'db' | 'now' | 'runtime'> & { member: { id: string } },
+  }: Pick<LabContext, 'db' | 'now' | 'runtime'> & {
+    member: Partial<MemberRecord> & { id: string };
+  },
   request: Request,
   input: unknown,
   work: () => Promise<string>,
@@ -52,8 +54,9 @@ export async function onlyOnce(
       `An Idempotency-Key has at most ${longestKey} characters.`,
     );
 
+  // The reply was cut to fit the member's role and client, so it is not given out under others.
   const fingerprint = runtime.secrets.fingerprintOf(
-    JSON.stringify([request.method, request.path, input]),
+    JSON.stringify([request.method, request.path, input, member.role, member.clientId]),
   );
   const [earlier] = await recallReply(db).execute({ memberId: member.id, key });
   if (earlier?.fingerprint === fingerprint) return runtime.secrets.unseal(earlier.sealedBody);

@@ -1,4 +1,5 @@
-import { STATUS_CODES } from 'node:http';
+import { maxHeaderSize, STATUS_CODES } from 'node:http';
+import type { Duplex } from 'node:stream';
 import { limitInWords, limits } from '@pontiva/contract/limits';
 import type { problemDetails } from '@pontiva/contract/outputs';
 import type { ErrorRequestHandler } from 'express';
@@ -48,23 +49,33 @@ function refusalFrom(error: unknown): Refusal {
   return refusalFrom(error.cause);
 }
 
+function problemOf({ status, code, message, errors }: Refusal): z.input<typeof problemDetails> {
+  const title = STATUS_CODES[status] ?? 'Error';
+  return { type: 'about:blank', title, status, code, detail: message, errors };
+}
+
 /** The one place where an error becomes a response. */
 export function answerWithProblem(log: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
-    const { status, code, message, errors, retryAfterSeconds } = refusalFrom(error);
+    const refusal = refusalFrom(error);
+    const { status, retryAfterSeconds } = refusal;
     if (status >= 500 && !request.socket.destroyed)
       log.error({ err: error, requestId: request.id }, 'request failed');
     if (response.headersSent) return void response.destroy();
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
     response.removeHeader('Content-Disposition');
-    const problem: z.input<typeof problemDetails> = {
-      type: 'about:blank',
-      title: STATUS_CODES[status] ?? 'Error',
-      status,
-      code,
-      detail: message,
-      errors,
-    };
-    response.status(status).type('application/problem+json').json(problem);
+    response.status(status).type('application/problem+json').json(problemOf(refusal));
   };
+}
+
+/** For a request that Node itself gives up on, which has no response object to answer with. */
+export function answerUnparsed({ code }: NodeJS.ErrnoException, socket: Duplex): void {
+  if (!socket.writable) return void socket.destroy();
+  const problem = problemOf(
+    code === 'HPE_HEADER_OVERFLOW'
+      ? refuse.tooLarge(`An address and its headers can be at most ${maxHeaderSize / 1024} kB.`)
+      : new Refusal(400, 'unreadable', 'The request did not arrive as whole, well-formed HTTP.'),
+  );
+  const head = `HTTP/1.1 ${problem.status} ${problem.title}\r\nConnection: close\r\nContent-Type: application/problem+json`;
+  socket.end(`${head}\r\n\r\n${JSON.stringify(problem)}`, () => socket.destroy());
 }

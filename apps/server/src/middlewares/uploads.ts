@@ -1,4 +1,5 @@
 import { unescape } from 'node:querystring';
+import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { limitInWords, limits } from '@pontiva/contract/limits';
 import { encodedNamesHeader, type UploadRule } from '@pontiva/contract/operation';
@@ -49,9 +50,11 @@ export async function receiveFiles(
     throw refusalFor(new multer.MulterError('LIMIT_FILE_SIZE'), rule);
   }
   const writes: Promise<ReceivedFile>[] = [];
+  const streams: Readable[] = [];
+  response.once('close', () => streams.forEach((stream) => stream.destroy()));
   const storage: multer.StorageEngine = {
     _handleFile: (_request, { stream, originalname, mimetype }, done) => {
-      response.once('close', () => stream.destroy());
+      streams.push(stream);
       const name = request.get(encodedNamesHeader) ? unescape(originalname) : originalname;
       const written = store
         .write(stream)
@@ -64,7 +67,7 @@ export async function receiveFiles(
   const parse = multer({
     storage,
     defParamCharset: 'utf8',
-    limits: { fileSize: rule.maxBytes, fields: 50 },
+    limits: { fileSize: rule.maxBytes, fields: 50, fieldNestingDepth: 0 },
   }).array(rule.field, rule.maxFiles);
   try {
     await promisify(parse)(request, response);

@@ -1,4 +1,5 @@
 import { paramsSchemaOf } from '@pontiva/contract/catalogue';
+import { limits } from '@pontiva/contract/limits';
 import type { Operation } from '@pontiva/contract/operation';
 import type { Request } from 'express';
 import type { z } from 'zod';
@@ -25,6 +26,29 @@ export function checked<Schema extends z.ZodType>(
   );
 }
 
+function holdsTooManyValues(body: unknown): boolean {
+  const values = [body];
+  for (const value of values) {
+    const inner: unknown[] = typeof value === 'object' && value ? Object.values(value) : [];
+    if (values.length + inner.length > limits.jsonValues) return true;
+    values.push(...inner);
+  }
+  return false;
+}
+
+function bodyOf(request: Request): unknown {
+  // Passed over, it would leave a call whose fields are all optional to act on their defaults.
+  if (request.body === undefined && Number(request.get('content-length')) > 0)
+    throw refuse.field('body', 'Send the body as JSON, with Content-Type: application/json.');
+  // A schema checks every item of a list before its length, and nothing else runs meanwhile.
+  if (holdsTooManyValues(request.body))
+    throw refuse.field(
+      'body',
+      `A body holds at most ${limits.jsonValues.toLocaleString('en')} values.`,
+    );
+  return request.body ?? {};
+}
+
 export function inputReader<Stated extends Operation>(
   stated: Stated,
 ): (request: Request) => InputOf<Stated> {
@@ -35,7 +59,7 @@ export function inputReader<Stated extends Operation>(
     return {
       params: params.data,
       query: stated.query && checked(stated.query, request.query),
-      body: stated.body && checked(stated.body, request.body ?? {}),
+      body: stated.body && checked(stated.body, bodyOf(request)),
     } as InputOf<Stated>;
   };
 }

@@ -49,7 +49,12 @@ test('each role hears of an order on another server, and only what it may know',
 
   for (const listener of [admin, technician, dentist]) {
     await hears(listener, { event: 'order:stage', id: order.id, change: 'created' });
-    await hears(listener, { event: 'comment:new', id: comment.id, orderId: order.id });
+    await hears(listener, {
+      event: 'comment:new',
+      id: comment.id,
+      orderId: order.id,
+      text: comment.text,
+    });
     await hears(listener, {
       event: 'order:stage',
       change: 'moved',

@@ -32,7 +32,8 @@ export function liveOver(io: Server): Live {
 /** The server picks a socket's rooms from its login; a socket can ask for none. */
 export function admitSockets(io: Server, runtime: Runtime): void {
   async function callerOf(socket: Socket): Promise<ReadContext> {
-    const claims = runtime.secrets.claimsOf(String(socket.handshake.auth.token));
+    const token: unknown = socket.handshake.auth.token;
+    const claims = typeof token === 'string' && runtime.secrets.claimsOf(token);
     if (!claims) throw refuse.signedOut();
     return admit(runtime, runtime.database.db, claims, everyRole);
   }

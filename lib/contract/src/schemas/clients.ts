@@ -39,6 +39,10 @@ export const clientView = z
     creditLimit: onlyFor(adminsAndClients, money.nullable()),
     termsDays: onlyFor(adminsAndClients, z.int()),
     discountPercent: onlyFor(admins, z.number()),
+    scannerClinicId: onlyFor(
+      admins,
+      z.string().nullable().meta({ description: 'The first of those in GET /scanner/clinics.' }),
+    ),
   })
   .meta({ id: 'Client' });
 

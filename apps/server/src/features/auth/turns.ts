@@ -21,13 +21,19 @@ export function inTurnOf<Result>(
   );
 }
 
+/** Starts again if the person joined a further lab while it waited for the turns. */
 export async function inEveryLabOf<Result>(
   runtime: Runtime,
   accountId: string,
   work: Work<Result>,
 ): Promise<Result> {
   const labIds = (await seatsOf(runtime.database.db, accountId)).map(({ lab }) => lab.id);
-  return inTurnOf(runtime, labIds, work);
+  const outcome = await inTurnOf(runtime, labIds, async (write) => {
+    await write.db.select().from(accounts).where(eq(accounts.id, accountId)).for('update');
+    const seats = await seatsOf(write.db, accountId);
+    return seats.every(({ lab }) => labIds.includes(lab.id)) && { result: await work(write) };
+  });
+  return outcome ? outcome.result : inEveryLabOf(runtime, accountId, work);
 }
 
 /**

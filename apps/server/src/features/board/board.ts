@@ -9,7 +9,7 @@ import { presentStages } from '../catalogue/stages';
 import { matchingForecast } from '../forecast/filters';
 import { isOpen, ordersMatching } from '../orders/filters';
 import { orderSummaries } from '../orders/views';
-import { averageHoursByStage } from './stage-hours';
+import { averageHoursByStage, toHundredths } from './stage-hours';
 
 // The SQL twins of the domain's columnOf and byUrgency.
 const column = sql<string>`coalesce(${orders.stageId}::text,
@@ -49,11 +49,12 @@ export async function boardOf(
     { id: 'ready', stageId: null, name: 'Ready' },
   ].map((head) => {
     const held = tallies.find(({ id }) => id === head.id)?.orders ?? 0;
+    const average = hours.get(head.id);
     return {
       ...head,
       orders: held,
       unlisted: Math.max(0, held - depth),
-      averageHours: hours.get(head.id) ?? null,
+      averageHours: average === undefined ? null : toHundredths(average),
     };
   });
   return { columns, items };

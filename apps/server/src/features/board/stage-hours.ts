@@ -4,6 +4,8 @@ import { and, gte, sql } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
 
+export const toHundredths = (hours: number): number => Math.round(hours * 100) / 100;
+
 /** By stage id, over the stays that ended in the last 30 days. A stage with none is left out. */
 export async function averageHoursByStage({
   db,
@@ -15,7 +17,7 @@ export async function averageHoursByStage({
   const rows = await db
     .select({
       stageId: toStageId,
-      hours: sql<number>`round(extract(epoch from avg(${leftAt} - ${at})) / 3600, 2)::float`,
+      hours: sql<number>`extract(epoch from avg(${leftAt} - ${at}))::float / 3600`,
     })
     .from(stageEvents)
     .where(

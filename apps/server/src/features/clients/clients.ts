@@ -4,7 +4,7 @@ import type * as api from '@pontiva/contract/operations/clients';
 import { clientPrices } from '@pontiva/database/schema/catalogue';
 import { clients } from '@pontiva/database/schema/clients';
 import type { Money } from '@pontiva/domain/money';
-import { and, eq, getTableColumns, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
 import { keyset, type Page, type SortPart } from '../../core/paging';
 import { found, refuse } from '../../core/refusal';
@@ -40,6 +40,23 @@ export async function clientById({ db, scope }: LabContext, id: string): Promise
   );
 }
 
+// Spelt out, because Drizzle drops table names in a one-table select.
+const shownColumns = {
+  ...getTableColumns(clients),
+  scannerClinicId: sql<string | null>`(select link.scanner_clinic_id from scanner_clinics link
+    where link.lab_id = clients.lab_id and link.client_id = clients.id order by link.id limit 1)`,
+};
+
+export async function shownClient({ db, scope }: LabContext, id: string): Promise<ClientRecord> {
+  return found(
+    await db
+      .select(shownColumns)
+      .from(clients)
+      .where(idInScope(clients, scope, id)),
+    'client',
+  );
+}
+
 export async function clientsPage(
   { db, scope }: LabContext,
   query: QueryOf<typeof api.listClients>,
@@ -54,7 +71,7 @@ export async function clientsPage(
   );
   return page.toPage(
     await db
-      .select({ ...getTableColumns(clients), balance: balanceOf(scope.labId, clients.id) })
+      .select({ ...shownColumns, balance: balanceOf(scope.labId, clients.id) })
       .from(clients)
       .where(matching)
       .orderBy(...page.orderBy)
@@ -80,7 +97,7 @@ export async function storeClient(
     await context.db
       .insert(clients)
       .values({ ...draft, labId: context.lab.id })
-      .returning()
+      .returning(shownColumns)
       .catch(nameTaken),
   );
 }
@@ -97,7 +114,7 @@ export async function changeClient(
       .update(clients)
       .set({ ...changes, id })
       .where(idInScope(clients, context.scope, id))
-      .returning()
+      .returning(shownColumns)
       .catch(nameTaken),
   );
 }

@@ -104,20 +104,29 @@ export async function storeComment(
   const photos: AttachmentView[] = [];
   for (const file of files)
     photos.push(await storeAttachment(context, file, { orderId, commentId: comment.id }));
+  const shown = withPhotoUrls({
+    ...comment,
+    authorName: member.displayName,
+    fromClinic: member.role === 'client',
+    photos,
+  });
 
+  const { id, authorId, text, photoUrls } = shown;
   const clientId = draft.internal ? null : order.clientId;
   const rooms = [roomOf.staff(lab.id), ...(clientId ? [roomOf.client(clientId)] : [])];
-  announce(rooms, 'comment:new', { id: comment.id, orderId });
+  announce(rooms, 'comment:new', {
+    id,
+    orderId,
+    authorId,
+    text,
+    photoUrls,
+    createdAt: now.toISOString(),
+  });
   await tell(context, {
     type: 'comment',
     orderId,
     text: `${newsOf(draft)} order #${order.number}.`,
     to: { admins: true, assigneeId: order.assigneeId, clientId },
   });
-  return withPhotoUrls({
-    ...comment,
-    authorName: member.displayName,
-    fromClinic: member.role === 'client',
-    photos,
-  });
+  return shown;
 }

@@ -142,3 +142,18 @@ test("money follows the lab's calendar month and the 30 days that end today", as
     ).left,
   ).toBe('400.00');
 });
+
+test('averages that round to the same figure still decide the bottleneck', async () => {
+  const lab = await server.newLab();
+  const [client, service] = [await lab.addClient(), await lab.addService()];
+  const move = ({ id, version }, stage) =>
+    lab.admin.post(`/orders/${id}/move`, { version, stageId: service.stageIds[stage] });
+  let order;
+  for (const stage of [0, 0, 0, 0, 1, 1, 1, 1, 1])
+    order = await move(await lab.addOrder({ client, service }), stage);
+  server.clock.advance(2000);
+  await move(order, 0);
+
+  const { stages } = await lab.admin.get('/dashboard');
+  expect(stages.map(({ bottleneck }) => bottleneck)).toEqual([false, true, false]);
+});

@@ -7,7 +7,7 @@ import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { found } from '../../core/refusal';
 import { inScope } from '../../core/scope';
-import { averageHoursByStage } from '../board/stage-hours';
+import { averageHoursByStage, toHundredths } from '../board/stage-hours';
 import { dueSoonOn, hasWorkLeft, isOpen, overdueOn } from '../orders/filters';
 
 type OrderIndicators = Pick<
@@ -51,5 +51,9 @@ export async function stageLoads(context: LabContext): Promise<Overview['stages'
   ]);
   const loads = counted.map((stage) => ({ ...stage, averageHours: hours.get(stage.stageId) ?? 0 }));
   const bottleneck = bottleneckOf(loads);
-  return loads.map((stage) => ({ ...stage, bottleneck: stage === bottleneck }));
+  return loads.map((stage) => ({
+    ...stage,
+    averageHours: toHundredths(stage.averageHours),
+    bottleneck: stage === bottleneck,
+  }));
 }

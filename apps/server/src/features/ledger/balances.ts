@@ -25,7 +25,7 @@ function matching(
 ): SQL | undefined {
   const [owing, credit] = [gt(rows.balance, noMoney), gt(rows.credit, noMoney)];
   const shownBy = {
-    all: or(not(rows.archived), owing, credit),
+    all: clientId ? undefined : or(not(rows.archived), owing, credit),
     owing,
     credit,
     overdue: gt(rows.overdue, noMoney),

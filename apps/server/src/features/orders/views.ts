@@ -50,13 +50,14 @@ const {
   tryInAnswer,
   parentLink,
   version,
+  createdBy,
   createdAt,
   updatedAt,
 } = orders;
 const summaryColumns = {
   ...{ id, labId, number, clientId, patientRef, status, stageId, route, assigneeId, dueDate },
   ...{ rush, total, units, source, tray, tryInReturnDate, version, createdAt, updatedAt },
-  ...{ statusBeforeHold, tryInAnswer, parentLink },
+  ...{ statusBeforeHold, tryInAnswer, parentLink, createdBy },
   ...orderNames,
   lines: linesWith<OrderSummaryView['lines'][number]>(lineFields),
 };
