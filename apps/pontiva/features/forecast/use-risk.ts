@@ -17,6 +17,7 @@ export function useRisk({ id, status, dueDate }: DatedOrder): Risk | undefined {
     query: {
       enabled: member.role !== 'client',
       staleTime: goodForMs,
+      refetchInterval: goodForMs,
       select: ({ atRisk }) => atRisk.find(({ orderId }) => orderId === id),
     },
   });

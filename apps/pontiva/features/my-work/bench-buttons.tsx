@@ -39,8 +39,8 @@ export function TakeButton({ order }: { order: OrderSummary }): ReactNode {
       onSuccess: (taken) => flashToast({ text: `Order #${taken.number} is yours.` }),
     },
   });
-  // It stays busy until the order has left this list. Rows are reused for other orders.
-  const asked = take.variables?.id === id && take.variables.data.version === version;
+  // It stays busy until the order has left this list.
+  const asked = take.variables?.data.version === version;
   return (
     <Button
       kind="outlined"

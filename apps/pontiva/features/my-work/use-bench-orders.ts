@@ -4,21 +4,24 @@ import { unfinishedStatuses } from '@pontiva/domain/vocabulary';
 import type { ListOrdersParams, OrderSummary } from '@pontiva/queries/models';
 import { listOrders, useListOrdersInfinite } from '@pontiva/queries/orders';
 import { useMemo } from 'react';
-import { itemsOf, type ListReading } from '@/components/ui/RecordList';
+import type { ListReading } from '@/components/ui/RecordList';
 import { paged, useEveryPage } from '@/lib/cache/paging';
+import { itemsIn, type CachedList } from '@/lib/cache/reads';
 import { useIdentity } from '@/lib/login/state';
 import { useAllWithQueuedMoves } from '../offline/moves';
 
-interface BenchOrders {
-  reading: ListReading<OrderSummary>;
+export interface BenchOrders {
+  reading: ListReading<OrderSummary> & { data: CachedList<OrderSummary> | undefined };
   /** The most urgent first, and last those on hold, which can't be worked on. */
   orders: OrderSummary[];
 }
 
 const held = ({ status }: OrderSummary): number => Number(status === 'on_hold');
 
-function useByUrgency(reading: ListReading<OrderSummary>): BenchOrders {
-  const orders = useAllWithQueuedMoves(useMemo(() => itemsOf(reading.data), [reading.data]))
+function useByUrgency(reading: BenchOrders['reading']): BenchOrders {
+  const orders = useAllWithQueuedMoves(
+    useMemo(() => itemsIn<OrderSummary>(reading.data), [reading.data]),
+  )
     .filter(({ status }) => isUnfinished(status))
     .sort((one, other) => held(one) - held(other) || byUrgency(one, other));
   return { reading, orders };
