@@ -20,6 +20,12 @@ export function zipOf(files, options = {}) {
   return buffer(zip.outputStream);
 }
 
+export async function zipClaimingSize(bytes) {
+  const zip = await zipOf({ 'a.stl': 'x'.repeat(5000) });
+  zip.writeUInt32LE(bytes, zip.indexOf('PK\x01\x02') + 24);
+  return zip;
+}
+
 /** Links the lab to an empty account of the stand-in, and gives that account. */
 export async function linkStandIn(server, lab) {
   const account = server.scanner.account(`key-${lab.id}`);

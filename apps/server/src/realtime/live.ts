@@ -43,10 +43,12 @@ export function admitSockets(io: Server, runtime: Runtime): void {
     await socket.join([...roomsFor(member), roomOf.login(String(loginId))]);
   }
 
+  // Socket.IO's client never returns after a refusal, so a failing database only drops the connection.
   io.use((socket, next) => {
     seat(socket).then(
       () => next(),
-      (error: unknown) => next(new Error(error instanceof Refusal ? error.code : 'unavailable')),
+      (error: unknown) =>
+        error instanceof Refusal ? next(new Error(error.code)) : socket.conn.close(),
     );
   });
 
@@ -62,6 +64,6 @@ export function admitSockets(io: Server, runtime: Runtime): void {
         )
           throw refuse.notAllowed();
       })
-      .catch(() => socket.disconnect(true));
+      .catch(() => socket.conn.close());
   });
 }

@@ -3,8 +3,13 @@ import { memberNotifications, pushDevices } from '@pontiva/database/schema/notif
 import { logins } from '@pontiva/database/schema/people';
 import { and, eq, gt, or } from 'drizzle-orm';
 import type { WriteContext } from '../../core/context';
+import { withinTime } from '../../core/patience';
 import { refuse } from '../../core/refusal';
 import { queueJob, type Job } from '../../jobs/job';
+
+/** A sender that never answers would hold a job worker for good. */
+const unlessSilent = (call: Promise<void> | undefined): Promise<void> =>
+  withinTime(call, 20_000, () => new Error('The PushSender did not answer in time.'));
 
 /** Goes out only if the notice still stands, and only to devices that are still signed in. */
 export const pushNotice: Job<{ id: string; text: string; orderId: string | null }> = {
@@ -21,7 +26,7 @@ export const pushNotice: Job<{ id: string; text: string; orderId: string | null 
     const [first] = devices;
     if (!first) return;
     const tokens = devices.map(({ token }) => token);
-    await pushSender?.send(first.memberId, first.labName, text, orderId, tokens);
+    await unlessSilent(pushSender?.send(first.memberId, first.labName, text, orderId, tokens));
   },
 };
 
@@ -34,7 +39,7 @@ export const handTokenToSender: Job<{ loginId: string }> = {
       .from(pushDevices)
       .innerJoin(logins, eq(logins.id, pushDevices.loginId))
       .where(eq(logins.id, loginId));
-    if (device) await pushSender?.register(device.token, device.memberId);
+    if (device) await unlessSilent(pushSender?.register(device.token, device.memberId));
   },
 };
 

@@ -7,6 +7,7 @@ import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Runtime } from '../../core/context';
 import { writeForLab } from '../../core/lab-write';
+import { withinTime } from '../../core/patience';
 import { Refusal } from '../../core/refusal';
 import type { ReceivedFile } from '../../middlewares/uploads';
 import { checked } from '../../middlewares/validation';
@@ -33,14 +34,11 @@ export function unlessStalled<Result>(
   work: Result | Promise<Result>,
   patienceMs: number,
 ): Promise<Result> {
-  let timer: NodeJS.Timeout;
-  const stalled = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(
-      () => reject(new Refusal(503, 'scanner_slow', 'The scanner service did not answer in time.')),
-      patienceMs,
-    );
-  });
-  return Promise.race([work, stalled]).finally(() => clearTimeout(timer));
+  return withinTime(
+    work,
+    patienceMs,
+    () => new Refusal(503, 'scanner_slow', 'The scanner service did not answer in time.'),
+  );
 }
 
 /** A download may take any time, as long as its bytes keep coming. */

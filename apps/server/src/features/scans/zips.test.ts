@@ -1,5 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
-import { postScan, strayFiles, twoJaws, zipOf } from '../../../test/scans';
+import { postScan, strayFiles, twoJaws, zipClaimingSize, zipOf } from '../../../test/scans';
 import { useTestServer } from '../../../test/server';
 
 const server = useTestServer();
@@ -9,12 +9,6 @@ beforeAll(async () => void (refusing = await server.newLab()));
 const stored = (files) => zipOf(files, { compress: false });
 const altered = async (files, from, to) =>
   Buffer.from((await stored(files)).toString('latin1').replaceAll(from, to), 'latin1');
-
-async function claimingSize(bytes) {
-  const zip = await zipOf({ 'a.stl': 'x'.repeat(5000) });
-  zip.writeUInt32LE(bytes, zip.indexOf('PK\x01\x02') + 24);
-  return zip;
-}
 
 test('a ZIP is unpacked, and is the same scan as its files dropped loose', async () => {
   const { admin } = await server.newLab();
@@ -44,9 +38,9 @@ test.each([
     '500 entries',
     () => stored(Object.fromEntries(Array.from({ length: 501 }, (_, n) => [`${n}.stl`, 'x']))),
   ],
-  ['too much to unpack', 413, '2 GB', () => claimingSize(3 * 1024 ** 3)],
-  ['an entry that is too large', 413, '1 GB', () => claimingSize(1024 ** 3 + 1)],
-  ['more bytes than it states', 400, 'damaged', () => claimingSize(10)],
+  ['too much to unpack', 413, '2 GB', () => zipClaimingSize(3 * 1024 ** 3)],
+  ['an entry that is too large', 413, '1 GB', () => zipClaimingSize(1024 ** 3 + 1)],
+  ['more bytes than it states', 400, 'damaged', () => zipClaimingSize(10)],
   ['a name that climbs out', 400, 'outside', () => altered({ 'up/a.stl': 'x' }, 'up/', '../')],
   ['an absolute name', 400, 'outside', () => altered({ 'up/a.stl': 'x' }, 'up/', '/x/')],
   ['a changed byte', 400, 'damaged', () => altered(twoJaws, 'lower jaw', 'lower jam')],
