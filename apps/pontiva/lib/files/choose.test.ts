@@ -5,7 +5,11 @@ import { useFeedback } from '../feedback';
 import { choosePhotos } from './choose';
 import { withinLimits } from './local-file';
 
-vi.mock('react-native', () => ({ Platform: { OS: 'ios' }, Linking: { openSettings: vi.fn() } }));
+vi.mock('react-native', () => ({
+  Platform: { OS: 'ios' },
+  AccessibilityInfo: { announceForAccessibility: vi.fn() },
+  Linking: { openSettings: vi.fn() },
+}));
 vi.mock('expo-document-picker', () => ({}));
 vi.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: false }),

@@ -3,6 +3,8 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { queryCache } from '../cache/client';
 import { followOrder } from './order-changes';
 
+vi.mock('../feedback', () => ({}));
+
 const today = '2027-03-10';
 const [id, otherId] = ['1', '2'].map((digit) => `00000000-0000-4000-8000-00000000000${digit}`);
 const inModel = { status: 'in_production', stageId: 'model', assigneeId: null };
