@@ -5,6 +5,12 @@ const mostStatements = 300;
 /** A query with more is a list or a batch, whose text changes with its length. */
 const mostValues = 40;
 
+/** Only the words searched for show whether the text index is worth using, so no plan is kept. */
+const isSearch = (text: string): boolean => text.includes('like ');
+
+const worthPreparing = ({ text, name }: Partial<pg.QueryConfig>, values: unknown): boolean =>
+  Array.isArray(values) && values.length <= mostValues && !name && text !== undefined && !isSearch(text);
+
 /** Names each query by its text, so that PostgreSQL parses it once and may keep its plan. */
 export class PreparingClient extends pg.Client {
   readonly #names = new Map<string, string>();
@@ -18,9 +24,7 @@ export class PreparingClient extends pg.Client {
 
   // Drizzle calls query(config, values). Each of pg's other forms passes through as it is.
   override query = ((config: pg.QueryConfig, values: unknown, ...rest: unknown[]): unknown => {
-    const repeats =
-      config.text && !config.name && Array.isArray(values) && values.length <= mostValues;
     const send = super.query.bind(this) as (...parts: unknown[]) => unknown;
-    return send(repeats ? this.#named(config) : config, values, ...rest);
+    return send(worthPreparing(config, values) ? this.#named(config) : config, values, ...rest);
   }) as pg.Client['query'];
 }

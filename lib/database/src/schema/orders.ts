@@ -98,7 +98,12 @@ export const orders = pgTable(
     index('orders_by_tray')
       .on(order.labId, sql`lower(${order.tray})`)
       .where(sql`${order.status} not in ('delivered', 'cancelled')`),
-    index('orders_by_finish').on(order.labId, order.readyAt),
+    // A filter that few orders pass is tested in the index, as the list walks down the numbers.
+    index('orders_sifted').on(order.labId, order.number, order.dueDate, order.status, order.source, order.assigneeId),
+    // Holds all that the production reports read.
+    index('orders_by_finish')
+      .on(order.labId, order.readyAt, order.createdAt, order.dueDate, order.status, order.id, order.parentLink, order.parentId)
+      .where(sql`${order.readyAt} is not null`),
     index('orders_remakes')
       .on(order.labId, order.createdAt)
       .where(sql`${order.parentLink} = 'remake'`),
@@ -133,6 +138,7 @@ export const orderLines = pgTable(
   },
   (line) => [
     index('order_lines_by_order').on(line.orderId, line.position),
+    index('order_lines_for_reports').on(line.labId, line.orderId, line.serviceId, line.qty, line.unitPrice),
     withinLab('order_lines_order', line, line.orderId, orders),
     withinLab('order_lines_service', line, line.serviceId, services),
     check('order_lines_qty', sql`${line.qty} between 1 and 32`),
@@ -154,12 +160,13 @@ export const stageEvents = pgTable(
     leftAt: instantColumn(),
     /** Who is credited with the work: the assignee when it left, else whoever moved it on. */
     finishedBy: uuid(),
-    /** The units that were worked on, where a later split has left the order with fewer. */
-    unitsBeforeSplit: integer(),
+    /** The order's units when it left, which a later split or edit does not change. */
+    units: integer(),
   },
   (event) => [
     index('stage_events_by_order').on(event.orderId, event.at),
-    index('stage_events_by_end').on(event.labId, event.leftAt),
+    // Holds all that the averages, the forecast and the units report read.
+    index('stage_events_by_end').on(event.labId, event.leftAt, event.at, event.toStageId, event.finishedBy, event.units),
     uniqueIndex('stage_events_one_open')
       .on(event.orderId)
       .where(sql`${event.leftAt} is null`),

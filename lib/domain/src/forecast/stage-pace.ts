@@ -19,10 +19,7 @@ export interface StagePace {
 const enoughStays = 10;
 
 function quantile(values: number[], share: number): number {
-  return (
-    [...values].sort((first, second) => first - second)[Math.floor((values.length - 1) * share)] ??
-    0
-  );
+  return Float64Array.from(values).sort()[Math.floor((values.length - 1) * share)] ?? 0;
 }
 
 function paceOf(stays: PastStay[], time: BenchTime): StagePace {

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { Db } from '@pontiva/database/connection';
 import { attachments } from '@pontiva/database/schema/attachments';
 import { orderComments } from '@pontiva/database/schema/comments';
@@ -5,7 +6,7 @@ import { orderMaterials } from '@pontiva/database/schema/materials';
 import { hearingChoices, memberNotifications } from '@pontiva/database/schema/notifications';
 import { orderHistory, orders, stageEvents } from '@pontiva/database/schema/orders';
 import { logins } from '@pontiva/database/schema/people';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { ReadContext } from '../../core/context';
 import { Download } from '../../http/download';
@@ -48,23 +49,40 @@ const traces: Record<string, Trace> = {
   },
 };
 
-async function storyOf(db: Db, { member, lab }: Seat): Promise<object> {
-  const { displayName, role, active } = member;
-  const story: Record<string, unknown> = { lab: lab.name, displayName, role, active };
-  [story.notificationChoices] = await db
-    .select()
-    .from(hearingChoices)
-    .where(eq(hearingChoices.memberId, member.id));
-  for (const [name, { table, by, fields }] of Object.entries(traces))
-    story[name] = await db
-      .select({ orderNumber: orders.number, ...fields })
+const rowsPerRead = 1000;
+
+/** The JSON of an object, left open for more fields. */
+const opened = (fields: object): string => JSON.stringify(fields, null, 2).slice(0, -2);
+
+async function* rowsOfTrace(db: Db, { member, lab }: Seat, { table, by, fields }: Trace): AsyncGenerator<string> {
+  let reached: unknown;
+  do {
+    const rows = await db
+      .select({ id: table.id, orderNumber: orders.number, ...fields })
       .from(table)
       .leftJoin(orders, eq(orders.id, table.orderId))
-      .where(and(eq(table.labId, lab.id), eq(by, member.id)))
-      .orderBy(table.id);
-  return story;
+      .where(and(eq(table.labId, lab.id), eq(by, member.id), reached ? gt(table.id, reached) : undefined))
+      .orderBy(table.id)
+      .limit(rowsPerRead);
+    if (reached && rows.length > 0) yield ',';
+    yield rows.map(({ id, ...row }) => `\n    ${JSON.stringify(row)}`).join();
+    reached = rows[rowsPerRead - 1]?.id;
+  } while (reached);
 }
 
+async function* storyOf(db: Db, seat: Seat): AsyncGenerator<string> {
+  const { id, displayName, role, active } = seat.member;
+  const [notificationChoices] = await db.select().from(hearingChoices).where(eq(hearingChoices.memberId, id));
+  yield opened({ lab: seat.lab.name, displayName, role, active, notificationChoices });
+  for (const [name, trace] of Object.entries(traces)) {
+    yield `,\n  "${name}": [`;
+    yield* rowsOfTrace(db, seat, trace);
+    yield ']';
+  }
+  yield '\n}';
+}
+
+/** Streamed, since years at the bench leave hundreds of thousands of rows. */
 export async function ownDataFile(context: ReadContext): Promise<Download> {
   const { db } = context;
   const { id, email, createdAt, deletionRequestedAt } = (await ownSeat(context)).account;
@@ -72,7 +90,14 @@ export async function ownDataFile(context: ReadContext): Promise<Download> {
     .select({ userAgent: logins.userAgent, signedInAt: logins.createdAt })
     .from(logins)
     .where(loginsOfAccount(id));
-  const labs = await Promise.all((await seatsOf(db, id)).map((seat) => storyOf(db, seat)));
-  const text = JSON.stringify({ email, createdAt, deletionRequestedAt, devices, labs }, null, 2);
-  return new Download('my-pontiva-data.json', 'application/json', Buffer.from(text));
+  const seats = await seatsOf(db, id);
+  async function* pieces(): AsyncGenerator<string> {
+    yield `${opened({ email, createdAt, deletionRequestedAt, devices })},\n  "labs": [`;
+    for (const [place, seat] of seats.entries()) {
+      if (place > 0) yield ',';
+      yield* storyOf(db, seat);
+    }
+    yield ']\n}';
+  }
+  return new Download('my-pontiva-data.json', 'application/json', Readable.from(pieces()));
 }

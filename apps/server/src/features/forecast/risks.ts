@@ -5,7 +5,7 @@ import { dayMs, daysAfter, type Day } from '@pontiva/domain/calendar';
 import { benchTime, historyDays } from '@pontiva/domain/forecast/bench-time';
 import { forecastFinishes, type Forecast } from '@pontiva/domain/forecast/finish';
 import { stagePaces } from '@pontiva/domain/forecast/stage-pace';
-import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope, scopePlaceholders } from '../../core/scope';
 import { hasWorkLeft } from '../orders/filters';
@@ -34,24 +34,21 @@ const selectOrdersInHand = statement('orders_in_hand', (db) => {
     .orderBy(dueDate, orders.number);
 });
 
-const selectRecentStays = statement('recent_stays', (db) =>
-  db
-    .select({
-      stageId: stageEvents.toStageId,
-      enteredAt: sql<number>`date_part('epoch', ${stageEvents.at}) * 1000`,
-      leftAt: sql<number>`date_part('epoch', ${stageEvents.leftAt}) * 1000`,
-      units: orders.units,
-    })
+const inMilliseconds = (instant: Column): SQL => sql`(date_part('epoch', ${instant}) * 1000)::bigint`;
+
+// A busy lab has ten thousand of them, which are read far quicker as one list for each stage.
+const selectRecentStays = statement('recent_stays', (db) => {
+  const { toStageId, at, leftAt, units, finishedBy } = stageEvents;
+  const stays = sql<[enteredAt: number, leftAt: number, units: number][]>`to_json(array_agg(
+    array[${inMilliseconds(at)}, ${inMilliseconds(leftAt)}, ${units}]))`;
+  return db
+    .select({ stageId: toStageId, stays })
     .from(stageEvents)
-    .innerJoin(orders, eq(orders.id, stageEvents.orderId))
     .where(
-      and(
-        inScope(stageEvents, scopePlaceholders),
-        gt(stageEvents.leftAt, sql.placeholder('since')),
-        isNotNull(stageEvents.finishedBy),
-      ),
-    ),
-);
+      and(inScope(stageEvents, scopePlaceholders), gt(leftAt, sql.placeholder('since')), isNotNull(finishedBy)),
+    )
+    .groupBy(toStageId);
+});
 
 const selectStageNames = statement('stage_names', (db) =>
   db
@@ -77,7 +74,7 @@ function reasonFor(
 
 /** The orders that are not late yet but are expected to be, the soonest due first. */
 export async function ordersAtRisk({ db, scope, lab, now, today }: LabContext): Promise<Risk[]> {
-  const [inHand, stays, names] = await Promise.all([
+  const [inHand, staysByStage, names] = await Promise.all([
     selectOrdersInHand(db).execute(scope),
     selectRecentStays(db).execute({
       ...scope,
@@ -85,6 +82,9 @@ export async function ordersAtRisk({ db, scope, lab, now, today }: LabContext): 
     }),
     selectStageNames(db).execute(scope),
   ]);
+  const pastStays = staysByStage.flatMap(({ stageId, stays }) =>
+    stays.map(([enteredAt, leftAt, units]) => ({ stageId, enteredAt, leftAt, units })),
+  );
   const stageNames = new Map(names.map(({ id, name }) => [id, name]));
   const expectedBack = (promised: Day | null): Day =>
     [daysAfter(today, 1), promised ?? today, daysAfter(today, longestHoldDays)].sort()[1] ?? today;
@@ -95,7 +95,7 @@ export async function ordersAtRisk({ db, scope, lab, now, today }: LabContext): 
       ...order,
       heldUntil: order.status === 'on_hold' ? expectedBack(order.tryInReturnDate) : null,
     })),
-    stagePaces(stays, time),
+    stagePaces(pastStays, time),
     time,
   );
   return inHand.flatMap(({ id, dueDate, status }) => {

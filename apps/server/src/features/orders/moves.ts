@@ -37,7 +37,7 @@ export async function leaveStage(
   if (order.stageId === null) return null;
   const [stay] = await db
     .update(stageEvents)
-    .set({ leftAt: now, finishedBy })
+    .set({ leftAt: now, finishedBy, units: order.units })
     .where(and(eq(stageEvents.orderId, order.id), isNull(stageEvents.leftAt)))
     .returning({ id: stageEvents.id });
   return stay?.id ?? null;
@@ -146,7 +146,7 @@ export async function undoMove(context: WriteContext, order: OrderRecord): Promi
   if (stayId)
     await db
       .update(stageEvents)
-      .set({ leftAt: null, finishedBy: null })
+      .set({ leftAt: null, finishedBy: null, units: null })
       .where(eq(stageEvents.id, stayId));
   await db
     .delete(orderHistory)

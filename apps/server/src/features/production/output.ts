@@ -16,15 +16,14 @@ export async function unitsPerTechnician(
   period: Period,
 ): Promise<z.input<typeof unitsReport>> {
   const { db, scope } = context;
-  const { finishedBy, toStageId, unitsBeforeSplit, leftAt } = stageEvents;
+  const { finishedBy, toStageId, units, leftAt } = stageEvents;
   const sums = db
     .select({
       finishedBy,
       toStageId,
-      units: sql<number>`sum(coalesce(${unitsBeforeSplit}, ${orders.units}))::int`.as('units'),
+      units: sql<number>`sum(${units})::int`.as('units'),
     })
     .from(stageEvents)
-    .innerJoin(orders, and(inScope(orders, scope), eq(orders.id, stageEvents.orderId)))
     .where(and(inScope(stageEvents, scope), during(context, leftAt, period)))
     .groupBy(finishedBy, toStageId)
     .as('sums');

@@ -77,7 +77,8 @@ export async function turnaroundPerService(
       select id, ${onTime} as on_time, ${workingDays} as days from orders where ${finishedDuring(context, period)}
     ), per_service as (
       select service_id, count(*) as finished, count(*) filter (where on_time) as on_time, avg(days) as days
-      from (select distinct timed.*, line.service_id from timed join order_lines line on line.order_id = timed.id) ordered
+      from (select distinct timed.*, line.service_id from timed join order_lines line
+        on line.lab_id = ${context.lab.id} and line.order_id = timed.id) ordered
       group by service_id
     )
     select count(*)::int as finished, coalesce(round(avg(days), 1), 0)::float8 as "averageDays", (

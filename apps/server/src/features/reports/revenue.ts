@@ -8,6 +8,7 @@ import { desc, eq, isNull, not, sql, sum, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import type { LabContext } from '../../core/context';
+import { inScope } from '../../core/scope';
 import { moneySum } from '../ledger/balance-sql';
 import { invoicedRows, revenueRows } from '../ledger/figures';
 
@@ -49,6 +50,7 @@ export async function revenuePerService(
       })
       .from(invoiced)
       .innerJoin(orderLines, eq(orderLines.orderId, invoiced.orderId))
+      .where(inScope(orderLines, context.scope))
       .groupBy(id)
       .orderBy(desc(amount), id),
     context.db

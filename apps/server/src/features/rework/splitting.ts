@@ -1,8 +1,6 @@
 import type { BodyOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/rework';
-import { stageEvents } from '@pontiva/database/schema/orders';
 import { positionOfSplit } from '@pontiva/domain/rework';
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { WriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import { clientById } from '../clients/clients';
@@ -14,11 +12,6 @@ import { enterStage } from '../orders/moves';
 import { chosenLines, linkedTo } from './linking';
 
 async function reduceTo(context: WriteContext, order: OrderRecord, work: Work): Promise<void> {
-  const { orderId, leftAt, unitsBeforeSplit } = stageEvents;
-  await context.db
-    .update(stageEvents)
-    .set({ unitsBeforeSplit: order.units })
-    .where(and(eq(orderId, order.id), isNotNull(leftAt), isNull(unitsBeforeSplit)));
   await replaceLines(context, order, work.lines);
   await saveOrder(context, order, work.derived);
 }
