@@ -309,7 +309,7 @@ CREATE TABLE "stage_events" (
 	"at" timestamp (3) with time zone NOT NULL,
 	"left_at" timestamp (3) with time zone,
 	"finished_by" uuid,
-	"units_before_split" integer
+	"units" integer
 );
 --> statement-breakpoint
 CREATE TABLE "accounts" (
@@ -572,6 +572,7 @@ CREATE INDEX "entry_edits_by_entry" ON "entry_edits" USING btree ("entry_id");--
 CREATE INDEX "finance_entries_unpaid" ON "finance_entries" USING btree ("lab_id","kind","due_date","id") WHERE "finance_entries"."status" in ('open', 'partial');--> statement-breakpoint
 CREATE INDEX "finance_entries_unpaid_by_client" ON "finance_entries" USING btree ("client_id","due_date") WHERE "finance_entries"."status" in ('open', 'partial');--> statement-breakpoint
 CREATE INDEX "finance_entries_by_issue" ON "finance_entries" USING btree ("lab_id","issue_date","id");--> statement-breakpoint
+CREATE INDEX "finance_entries_earning" ON "finance_entries" USING btree ("lab_id","issue_date","order_id","client_id","amount") WHERE "finance_entries"."kind" = 'receivable' and "finance_entries"."voided_at" is null and not "finance_entries"."opening";--> statement-breakpoint
 CREATE INDEX "finance_entries_by_amount" ON "finance_entries" USING btree ("lab_id","kind","amount","id");--> statement-breakpoint
 CREATE INDEX "finance_entries_by_due" ON "finance_entries" USING btree ("lab_id","kind","due_date","id");--> statement-breakpoint
 CREATE INDEX "finance_entries_by_last_paid" ON "finance_entries" USING btree ("lab_id","last_paid_on","issue_date");--> statement-breakpoint
@@ -589,16 +590,18 @@ CREATE INDEX "member_notifications_reminders" ON "member_notifications" USING bt
 CREATE INDEX "member_notifications_by_entry" ON "member_notifications" USING btree ("entry_id") WHERE "member_notifications"."entry_id" is not null;--> statement-breakpoint
 CREATE INDEX "order_history_by_order" ON "order_history" USING btree ("order_id","at");--> statement-breakpoint
 CREATE INDEX "order_lines_by_order" ON "order_lines" USING btree ("order_id","position");--> statement-breakpoint
+CREATE INDEX "order_lines_for_reports" ON "order_lines" USING btree ("lab_id","order_id","service_id","qty","unit_price");--> statement-breakpoint
 CREATE INDEX "orders_by_client" ON "orders" USING btree ("client_id","number");--> statement-breakpoint
 CREATE INDEX "orders_by_due_date" ON "orders" USING btree ("lab_id","due_date","number");--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("lab_id","due_date","number") WHERE "orders"."status" not in ('delivered', 'cancelled');--> statement-breakpoint
 CREATE INDEX "orders_patient_search" ON "orders" USING gin ("patient_ref" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "orders_by_tray" ON "orders" USING btree ("lab_id",lower("tray")) WHERE "orders"."status" not in ('delivered', 'cancelled');--> statement-breakpoint
-CREATE INDEX "orders_by_finish" ON "orders" USING btree ("lab_id","ready_at");--> statement-breakpoint
+CREATE INDEX "orders_sifted" ON "orders" USING btree ("lab_id","number","due_date","status","source","assignee_id");--> statement-breakpoint
+CREATE INDEX "orders_by_finish" ON "orders" USING btree ("lab_id","ready_at","created_at","due_date","status","id","first_received_at") WHERE "orders"."ready_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_remakes" ON "orders" USING btree ("lab_id","created_at") WHERE "orders"."parent_link" = 'remake';--> statement-breakpoint
 CREATE INDEX "orders_by_parent" ON "orders" USING btree ("parent_id") WHERE "orders"."parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "stage_events_by_order" ON "stage_events" USING btree ("order_id","at");--> statement-breakpoint
-CREATE INDEX "stage_events_by_end" ON "stage_events" USING btree ("lab_id","left_at");--> statement-breakpoint
+CREATE INDEX "stage_events_by_end" ON "stage_events" USING btree ("lab_id","left_at","at","to_stage_id","finished_by","units");--> statement-breakpoint
 CREATE UNIQUE INDEX "stage_events_one_open" ON "stage_events" USING btree ("order_id") WHERE "stage_events"."left_at" is null;--> statement-breakpoint
 CREATE INDEX "invites_lab" ON "invites" USING btree ("lab_id","id");--> statement-breakpoint
 CREATE INDEX "logins_member" ON "logins" USING btree ("member_id");--> statement-breakpoint

@@ -37,8 +37,6 @@ export function connectDatabase(
   const pool = new pg.Pool({
     connectionString,
     Client: PreparingClient,
-    // Statements that one transaction starts together travel in one round trip.
-    pipeline: true,
     // A plan made while a table was small goes with its connection.
     maxUses: 5000,
     max: 16,

@@ -99,10 +99,25 @@ export const orders = pgTable(
       .on(order.labId, sql`lower(${order.tray})`)
       .where(sql`${order.status} not in ('delivered', 'cancelled')`),
     // A filter that few orders pass is tested in the index, as the list walks down the numbers.
-    index('orders_sifted').on(order.labId, order.number, order.dueDate, order.status, order.source, order.assigneeId),
+    index('orders_sifted').on(
+      order.labId,
+      order.number,
+      order.dueDate,
+      order.status,
+      order.source,
+      order.assigneeId,
+    ),
     // Holds all that the production reports read.
     index('orders_by_finish')
-      .on(order.labId, order.readyAt, order.createdAt, order.dueDate, order.status, order.id, order.parentLink, order.parentId)
+      .on(
+        order.labId,
+        order.readyAt,
+        order.createdAt,
+        order.dueDate,
+        order.status,
+        order.id,
+        order.firstReceivedAt,
+      )
       .where(sql`${order.readyAt} is not null`),
     index('orders_remakes')
       .on(order.labId, order.createdAt)
@@ -138,7 +153,13 @@ export const orderLines = pgTable(
   },
   (line) => [
     index('order_lines_by_order').on(line.orderId, line.position),
-    index('order_lines_for_reports').on(line.labId, line.orderId, line.serviceId, line.qty, line.unitPrice),
+    index('order_lines_for_reports').on(
+      line.labId,
+      line.orderId,
+      line.serviceId,
+      line.qty,
+      line.unitPrice,
+    ),
     withinLab('order_lines_order', line, line.orderId, orders),
     withinLab('order_lines_service', line, line.serviceId, services),
     check('order_lines_qty', sql`${line.qty} between 1 and 32`),
@@ -166,7 +187,14 @@ export const stageEvents = pgTable(
   (event) => [
     index('stage_events_by_order').on(event.orderId, event.at),
     // Holds all that the averages, the forecast and the units report read.
-    index('stage_events_by_end').on(event.labId, event.leftAt, event.at, event.toStageId, event.finishedBy, event.units),
+    index('stage_events_by_end').on(
+      event.labId,
+      event.leftAt,
+      event.at,
+      event.toStageId,
+      event.finishedBy,
+      event.units,
+    ),
     uniqueIndex('stage_events_one_open')
       .on(event.orderId)
       .where(sql`${event.leftAt} is null`),

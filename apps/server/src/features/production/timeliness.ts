@@ -1,13 +1,15 @@
 // Instants are sorted into the lab's days with width_bucket, not AT TIME ZONE, since PostgreSQL
 // may not know a zone by the name that a device gave, such as Asia/Calcutta.
 import type { onTimeReport, turnaroundReport } from '@pontiva/contract/schemas/production';
-import { orders } from '@pontiva/database/schema/orders';
+import { services } from '@pontiva/database/schema/catalogue';
+import { orderLines, orders } from '@pontiva/database/schema/orders';
 import { dayAt, daysAfter, daysFromTo, instantOn, isWorkingDay } from '@pontiva/domain/calendar';
 import { monthsOf, type Period } from '@pontiva/domain/periods';
-import { count, max, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, count, desc, eq, max, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { LabContext } from '../../core/context';
 import { found } from '../../core/refusal';
+import { inScope } from '../../core/scope';
 import { countWhere } from '../../core/sql-parts';
 import { finishedDuring, percentShare, sumOf } from './finished-work';
 
@@ -72,21 +74,50 @@ export async function turnaroundPerService(
   period: Period,
 ): Promise<Turnaround> {
   const { onTime, workingDays } = await timingOfFinished(context, period);
-  const answer = await context.db.execute<Turnaround>(sql`
-    with timed as (
-      select id, ${onTime} as on_time, ${workingDays} as days from orders where ${finishedDuring(context, period)}
-    ), per_service as (
-      select service_id, count(*) as finished, count(*) filter (where on_time) as on_time, avg(days) as days
-      from (select distinct timed.*, line.service_id from timed join order_lines line
-        on line.lab_id = ${context.lab.id} and line.order_id = timed.id) ordered
-      group by service_id
-    )
-    select count(*)::int as finished, coalesce(round(avg(days), 1), 0)::float8 as "averageDays", (
-      select coalesce(json_agg(json_build_object('id', id, 'name', name, 'leadDays', lead_days, 'finished', finished,
-        'onTime', on_time, 'averageDays', round(days, 1)) order by days desc, name), '[]')
-      from per_service join services on services.id = service_id
-    ) as rows
-    from timed`);
-  const figures = found(answer.rows, 'report');
-  return { ...figures, rows: figures.rows.map(withRate) };
+  const { db, scope } = context;
+  const finished = finishedDuring(context, period);
+  const averageOf = (days: SQLWrapper): SQL<number> =>
+    sql`coalesce(round(avg(${days}), 1), 0)::float8`;
+  // An order counts once for a service, on however many lines it has it.
+  const ordered = db
+    .selectDistinct({
+      orderId: orders.id,
+      serviceId: orderLines.serviceId,
+      onTime: onTime.as('punctual'),
+      days: workingDays.as('days'),
+    })
+    .from(orders)
+    .innerJoin(orderLines, and(inScope(orderLines, scope), eq(orderLines.orderId, orders.id)))
+    .where(finished)
+    .as('ordered');
+  const sums = db
+    .select({
+      serviceId: ordered.serviceId,
+      finished: count().as('finished'),
+      onTime: countWhere(sql`${ordered.onTime}`).as('on_time'),
+      averageDays: averageOf(ordered.days).as('average_days'),
+    })
+    .from(ordered)
+    .groupBy(ordered.serviceId)
+    .as('sums');
+  const { id, name, leadDays } = services;
+  const [rows, overall] = await Promise.all([
+    db
+      .select({
+        id,
+        name,
+        leadDays,
+        finished: sums.finished,
+        onTime: sums.onTime,
+        averageDays: sums.averageDays,
+      })
+      .from(sums)
+      .innerJoin(services, eq(id, sums.serviceId))
+      .orderBy(desc(sums.averageDays), name),
+    db
+      .select({ finished: count(), averageDays: averageOf(workingDays) })
+      .from(orders)
+      .where(finished),
+  ]);
+  return { ...found(overall, 'report'), rows: rows.map(withRate) };
 }
