@@ -7,13 +7,13 @@ import MeshCanvas, { type CanvasHandle } from './MeshCanvas';
 import type { StandardView } from './standard-views';
 import { photoFrom } from './transfer';
 import { useMeshes } from './use-meshes';
-import { ViewCommentSheet } from './ViewCommentSheet';
 import { ViewerFrame } from './ViewerFrame';
 import { ViewerPanel } from './ViewerPanel';
 
 interface MeshViewerOptions {
   files: Attachment[];
-  orderId?: string;
+  /** Handed in, because whatever two later downloads both import moves into the first one. */
+  commentOn?: (photo: LocalFile, onClose: () => void) => ReactNode;
   onClose: () => void;
 }
 
@@ -25,7 +25,7 @@ const webView = {
 } as const;
 
 /** Brings three.js with it, so it is imported only through ViewIn3D. */
-export default function MeshViewer({ files, orderId, onClose }: MeshViewerOptions): ReactNode {
+export default function MeshViewer({ files, commentOn, onClose }: MeshViewerOptions): ReactNode {
   const open = useMeshes(files);
   const canvas = useRef<CanvasHandle>(null);
   const [view, setView] = useState<StandardView | null>('Front');
@@ -42,7 +42,7 @@ export default function MeshViewer({ files, orderId, onClose }: MeshViewerOption
             open={open}
             view={view}
             onView={setView}
-            onComment={orderId ? takePhoto : undefined}
+            onComment={commentOn && takePhoto}
           />
         )
       }
@@ -63,9 +63,7 @@ export default function MeshViewer({ files, orderId, onClose }: MeshViewerOption
         onNoGraphics={() => setHasGraphics(false)}
       />
       <CanvasNews meshes={open.meshes} hasGraphics={hasGraphics} />
-      {orderId && photo && (
-        <ViewCommentSheet orderId={orderId} photo={photo} onClose={() => setPhoto(undefined)} />
-      )}
+      {photo && commentOn?.(photo, () => setPhoto(undefined))}
     </ViewerFrame>
   );
 }

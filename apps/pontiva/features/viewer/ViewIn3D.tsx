@@ -3,6 +3,7 @@ import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button, type ButtonOptions } from '@/components/ui/Button';
 import { isMesh } from './mesh-files';
+import { ViewCommentSheet } from './ViewCommentSheet';
 
 const MeshViewer = lazy(() => import('./MeshViewer'));
 
@@ -29,7 +30,15 @@ export function ViewIn3D({ files, orderId, kind = 'outlined', grow }: ViewIn3DOp
       />
       {open && (
         <Suspense fallback={<ActivityIndicator aria-label="Opening the viewer" />}>
-          <MeshViewer files={meshes} orderId={orderId} onClose={() => setOpen(false)} />
+          <MeshViewer
+            files={meshes}
+            commentOn={
+              orderId
+                ? (photo, onClose) => <ViewCommentSheet {...{ orderId, photo, onClose }} />
+                : undefined
+            }
+            onClose={() => setOpen(false)}
+          />
         </Suspense>
       )}
     </>
