@@ -1,9 +1,9 @@
 import { addUp, noMoney } from '@pontiva/domain/money';
 import { teethInWords } from '@pontiva/domain/teeth';
-import { drawBooklet, makeRoom, pageMargin, widthWithinMargins } from '../documents/booklet';
-import { drawSums } from '../documents/closing-blocks';
+import { drawBooklet } from '../documents/booklet';
+import { drawSignatureLines, drawSums } from '../documents/closing-blocks';
 import { drawAddressee, drawLetterhead } from '../documents/letterhead';
-import { inks, writeParagraphs, type Pdf } from '../documents/lettering';
+import type { Pdf } from '../documents/lettering';
 import { drawGrid, type PrintedColumn } from '../documents/tables';
 import { printedAmount, printedDay, printedMoney } from '../documents/wording';
 import type { OrderSummaryView } from '../orders/views';
@@ -32,22 +32,6 @@ function drawWithAmounts(pdf: Pdf, orders: OrderSummaryView[], currency: string)
   drawSums(pdf, [], ['Total', printedMoney(sum, currency)]);
 }
 
-function drawSignatureLines(pdf: Pdf): void {
-  const [labels, gap] = [['Received by', 'Signature', 'Date'], 20];
-  const stride = (widthWithinMargins(pdf) + gap) / labels.length;
-  makeRoom(pdf, 64);
-  const y = pdf.y + 44;
-  labels.forEach((label, place) => {
-    const [x, width] = [pageMargin + place * stride, stride - gap];
-    pdf
-      .moveTo(x, y)
-      .lineTo(x + width, y)
-      .lineWidth(0.5)
-      .stroke(inks.soft);
-    writeParagraphs(pdf, [['label', label]], { x, width }, y + 4);
-  });
-}
-
 function drawNoteOn(
   pdf: Pdf,
   { lab, date, withAmounts }: NotesToDraw,
@@ -65,7 +49,7 @@ function drawNoteOn(
       columns,
       orders.map((order) => ({ cells: cellsOf(order) })),
     );
-  drawSignatureLines(pdf);
+  drawSignatureLines(pdf, ['Received by', 'Signature', 'Date']);
 }
 
 export function noteBooklet(round: NotesToDraw): Promise<Uint8Array> {

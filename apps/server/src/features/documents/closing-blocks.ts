@@ -56,3 +56,19 @@ export function drawCaption(pdf: Pdf, text: string): void {
       pdf.y + 4,
     ) + 4;
 }
+
+export function drawSignatureLines(pdf: Pdf, labels: string[]): void {
+  const gap = 20;
+  const stride = (widthWithinMargins(pdf) + gap) / labels.length;
+  makeRoom(pdf, 64);
+  const y = pdf.y + 44;
+  labels.forEach((label, place) => {
+    const [x, width] = [pageMargin + place * stride, stride - gap];
+    pdf
+      .moveTo(x, y)
+      .lineTo(x + width, y)
+      .lineWidth(0.5)
+      .stroke(inks.soft);
+    writeParagraphs(pdf, [['label', label]], { x, width }, y + 4);
+  });
+}
