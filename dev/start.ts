@@ -55,12 +55,12 @@ async function start(): Promise<void> {
       `  Password    ${demoPassword}\n`,
       `  Sent mail   ${publicUrl}${inboxPath}`,
       `  On a phone  http://${phoneHost} in a browser, or exp://${phoneHost} in Expo Go\n`,
-      'Ctrl-C stops everything.',
+      'The first page is slow while the app is bundled. Ctrl-C stops everything.',
     ].join('\n'),
   );
 }
 
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit());
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => process.exit());
 
 await start().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);

@@ -1,8 +1,13 @@
 const screensOn = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
-  setupFilesAfterEnv: ['<rootDir>/test/native-modules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/native-modules.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 });
 
-module.exports = { testTimeout: 120_000, projects: [screensOn('ios'), screensOn('android')] };
+module.exports = {
+  testTimeout: 120_000,
+  globalSetup: '<rootDir>/test/phone/start-server.js',
+  globalTeardown: '<rootDir>/test/phone/stop-server.js',
+  projects: [screensOn('ios'), screensOn('android')],
+};

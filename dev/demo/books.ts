@@ -14,7 +14,7 @@ const standingCosts = [
   ['Quay Street Properties', 'Rent', 'Workshop rent', '2600.00', 5],
   ['Alder Equipment Finance', 'Equipment', 'Milling machine lease', '1150.00', 15],
   ['Meridian CAD', 'Software', 'Design software', '385.00', 20],
-  ['Payroll', 'Wages', 'Wages', '17400.00', 28],
+  ['Payroll', 'Wages', 'Wages', '11400.00', 28],
 ] as const;
 
 const supplies = [
@@ -88,7 +88,7 @@ export function planCosts(lab: DemoLab, workingDays: number): void {
   }
   for (const [position, [counterparty, category, description, usual]] of supplies.entries())
     for (let moment = -1 - position * week; moment > -workingDays; moment -= month) {
-      const amount = toMoney(usual * lab.dice.between(0.8, 1.25));
+      const amount = toMoney(Math.round(usual * lab.dice.between(0.8, 1.25)));
       const dueDate = daysAfter(lab.dayOf(moment), 21);
       const bill = { counterparty, category, description, amount, dueDate };
       lab.at(moment, () => lab.call(owner, addEntry, { body: { kind: 'payable', ...bill } }));

@@ -43,6 +43,14 @@ export const parkAvenue: DemoClinic = {
   address: '91 Park Avenue',
 };
 
+export const eastfield: DemoClinic = {
+  clinicName: 'Eastfield Dental Surgery',
+  dentist: 'Dr Karl Brandt',
+  address: '8 Eastfield Road',
+  paysAfter: 140,
+  creditLimit: '2500.00',
+};
+
 /** The busiest first. */
 export const demoClinics: DemoClinic[] = [
   riverside,
@@ -68,11 +76,5 @@ export const demoClinics: DemoClinic[] = [
   { clinicName: 'Marina Dental Studio', dentist: 'Dr Sofia Marín', address: '2 Marina Walk' },
   { clinicName: 'Station Road Practice', dentist: 'Dr Erik Lund', address: '66 Station Road' },
   { clinicName: 'Willow Dental', dentist: 'Dr Mei Tanaka', address: '29 Willow Close' },
-  {
-    clinicName: 'Eastfield Dental Surgery',
-    dentist: 'Dr Karl Brandt',
-    address: '8 Eastfield Road',
-    paysAfter: 140,
-    creditLimit: '5000.00',
-  },
+  eastfield,
 ];

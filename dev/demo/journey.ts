@@ -23,7 +23,7 @@ export interface JourneyPlan {
   since: Moment;
   clinic?: DemoClinic;
   service?: ServiceName;
-  teeth?: number[];
+  teeth?: number[] | 'few';
   /** Above 1, every stage takes longer than usual. */
   slowness?: number;
   details?: Partial<Draft>;
@@ -47,9 +47,15 @@ const stationsOf = (service: ServiceName): Station[] => [
   'delivered',
 ];
 
-export function lineFor(lab: DemoLab, service: ServiceName, chosen?: number[]): Draft['lines'][0] {
+export function lineFor(
+  lab: DemoLab,
+  service: ServiceName,
+  chosen?: JourneyPlan['teeth'],
+): Draft['lines'][0] {
   const { pricedPer, usualTeeth, shaded } = demoServices[service].site;
-  const teeth = chosen ?? lab.dice.pick(usualTeeth);
+  const fewest = Math.min(...usualTeeth.map(({ length }) => length));
+  const fitting = usualTeeth.filter(({ length }) => chosen !== 'few' || length === fewest);
+  const teeth = Array.isArray(chosen) ? chosen : lab.dice.pick(fitting);
   const shade = shaded ? lab.dice.favouring(commonShades) : null;
   return { serviceId: lab.idOf(service), qty: proposedQuantity(teeth, pricedPer), teeth, shade };
 }

@@ -3,6 +3,7 @@ import { remakeOrder } from '@pontiva/contract/operations/rework';
 import { idOf, stepOn, type SampleOrder } from '../sample-requests/fresh-records';
 import type { Moment } from './agenda';
 import { demoServices, demoStages } from './catalogue';
+import { eastfield } from './clinics';
 import { owner, type DemoLab } from './demo-lab';
 import { planJourney, type Station } from './journey';
 
@@ -45,9 +46,10 @@ function planCancellation(lab: DemoLab, moment: Moment): void {
 /** Finished work. The lab has been growing, and about one order in twelve dragged on. */
 export function planPastWork(lab: DemoLab, workingDays: number): void {
   const { dice } = lab;
-  const ordersPerDay = (moment: Moment): number => 2.7 + 1.8 * Math.exp(moment / 45);
+  const ordersPerDay = (moment: Moment): number => 1.7 + 3.2 * Math.exp(-((-moment / 60) ** 1.4));
   for (let since = -0.2; since > -workingDays; since -= 1 / ordersPerDay(since))
     planJourney(lab, { reaches: 'delivered', since, slowness: dice.chance(0.08) ? 2.1 : 1 });
+  planJourney(lab, { clinic: eastfield, service: 'Bridge', reaches: 'delivered', since: -98 });
   for (let moment = -7; moment > -workingDays; moment -= dice.between(7, 15))
     planRemake(lab, moment);
   for (let moment = -4; moment > -workingDays; moment -= dice.between(15, 30))
@@ -56,24 +58,25 @@ export function planPastWork(lab: DemoLab, workingDays: number): void {
 
 /** The ordinary orders at each station, as the working days in which each is due. */
 const onTheBenches: [Station, dueIn: number[]][] = [
-  ['received', [9, 10, 10]],
-  ['Model', [8, 8, 9, 9, 10]],
-  ['Design', [6, 7, 7, 8, 8, 9]],
-  ['Milling', [6, 7, 8, 8]],
-  ['Sintering', [5, 6, 7]],
-  ['Ceramic', [2, 3, 3, 4, 4, 5, 5, 5, 6, 6, 7]],
+  ['received', [10, 11, 12, 12]],
+  ['Model', [9, 9, 10, 10, 11, 12]],
+  ['Design', [7, 8, 8, 9, 10, 10]],
+  ['Milling', [7, 8, 8, 9]],
+  ['Sintering', [6, 7, 8]],
+  ['Ceramic', [2, 3, 4, 4, 5, 5, 6, 6, 7, 7, 8]],
   ['Tooth set-up', [5]],
-  ['Glaze', [0, 1, 2, 2, 3]],
+  ['Glaze', [0, 0, 1, 1, 2]],
   ['Quality check', [0, 0, 1]],
   ['ready', [0, 1, 1, 2]],
 ];
 
+/** They are small, or the forecast would put half of them at risk. */
 export function planOpenWork(lab: DemoLab): void {
   let tray = 10;
   for (const [reaches, dueDays] of onTheBenches)
     for (const days of dueDays) {
       const details = { dueDate: lab.dueIn(days), tray: `T${++tray}` };
       const since = -lab.dice.between(0.02, reaches === 'Ceramic' ? 2.4 : 0.7);
-      planJourney(lab, { reaches, since, details });
+      planJourney(lab, { reaches, since, details, teeth: 'few' });
     }
 }

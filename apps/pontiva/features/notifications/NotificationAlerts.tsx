@@ -9,17 +9,18 @@ import { alertFromBackground, onPushTapped } from './device-push';
 import { useOpenNotice } from './use-open-notice';
 import { usePushEnrolment } from './use-push-enrolment';
 
+const openPushed = (orderId: string | null): void =>
+  router.navigate(orderId ? `/orders/${orderId}` : '/notifications');
+
 /** Shows each new notification as it comes, and keeps this device enrolled for push. */
 export function NotificationAlerts(): null {
   const [{ member }, pathname, openNotice] = [useIdentity(), usePathname(), useOpenNotice()];
   const hearing = useReadHearing().data;
   const enrolled = usePushEnrolment(hearing).data;
 
-  useEffect(
-    () =>
-      onPushTapped((orderId) => router.navigate(orderId ? `/orders/${orderId}` : '/notifications')),
-    [],
-  );
+  // At the start, the redirect to the role's home would replace the screen that a push opened.
+  const redirected = pathname !== '/';
+  useEffect(() => (redirected ? onPushTapped(openPushed) : undefined), [redirected]);
 
   useLiveEvent('notification:new', (notice) => {
     const open = (): void => openNotice(notice);

@@ -1,0 +1,62 @@
+// Jest has no network stack of React Native's, so the app's requests leave through Node's.
+import { transport } from '@pontiva/queries/transport';
+import { AxiosError } from 'axios';
+import { File } from 'expo-file-system';
+import NativeFormData from 'react-native/Libraries/Network/FormData';
+import { transmit } from '../../../../dev/sample-requests/wire';
+
+export const serverUrl = process.env.LAB_SERVER_URL;
+export const network = { up: true, sent: [] };
+
+const boundary = 'next-part';
+
+function multipartOf(form) {
+  const parts = form
+    .getParts()
+    .flatMap(({ headers, string, uri }) => [
+      `--${boundary}\r\n`,
+      ...Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`),
+      '\r\n',
+      string ?? new File(uri).bytesSync(),
+      '\r\n',
+    ]);
+  return Buffer.concat([...parts, `--${boundary}--`].map((part) => Buffer.from(part)));
+}
+
+/** No other server is ever called. */
+async function exchange(address, { method = 'get', headers, data }) {
+  network.sent.push({ address, data });
+  if (!network.up || !address.startsWith(`${serverUrl}/`)) return undefined;
+  const call = { method, path: address.slice(serverUrl.length), headers, content: data };
+  if (data instanceof NativeFormData) {
+    headers['Content-Type'] = `multipart/form-data; boundary=${boundary}`;
+    call.content = multipartOf(data);
+  }
+  return transmit(serverUrl, call);
+}
+
+transport.defaults.adapter = async (config) => {
+  const reply = await exchange(transport.getUri(config), {
+    ...config,
+    headers: config.headers.toJSON(),
+  });
+  if (!reply) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  const data = config.responseType === 'blob' ? reply : reply.content.toString();
+  const response = { status: reply.status, headers: {}, data, config };
+  if (reply.status >= 300) throw new AxiosError('Refused', undefined, config, {}, response);
+  return response;
+};
+
+File.downloadFileAsync = async (address, target, { headers }) => {
+  const reply = await exchange(address, { headers });
+  if (reply?.status !== 200) throw new Error('UnableToDownload');
+  target.write(new Uint8Array(reply.content));
+};
+
+globalThis.FormData = NativeFormData;
+globalThis.FileReader = class {
+  readAsDataURL({ mediaType, content }) {
+    this.result = `data:${mediaType};base64,${content.toString('base64')}`;
+    this.onload();
+  }
+};
