@@ -1,9 +1,9 @@
 import { dayAt } from '@pontiva/domain/calendar';
 import { teethInWords } from '@pontiva/domain/teeth';
-import { drawBooklet, makeRoom, pageMargin, widthWithinMargins } from '../documents/booklet';
-import { drawCaption, drawRemark } from '../documents/closing-blocks';
+import { drawBooklet } from '../documents/booklet';
+import { drawCaption, drawRemark, drawSignatureLines } from '../documents/closing-blocks';
 import { drawAddressee, drawLetterhead } from '../documents/letterhead';
-import { inks, writeParagraphs, type Pdf } from '../documents/lettering';
+import type { Pdf } from '../documents/lettering';
 import { drawGrid } from '../documents/tables';
 import { printedDay } from '../documents/wording';
 import type { OrderView } from '../orders/views';
@@ -40,22 +40,6 @@ function drawMaterials(pdf: Pdf, { materials }: OrderView): void {
     ],
     materials.map(({ material, lot }) => ({ cells: [material, lot] })),
   );
-}
-
-function drawSignatureLines(pdf: Pdf, labels: string[]): void {
-  const [roomToSign, gap] = [44, 24];
-  makeRoom(pdf, roomToSign + gap);
-  const y = pdf.y + roomToSign;
-  const width = (widthWithinMargins(pdf) + gap) / labels.length - gap;
-  labels.forEach((label, index) => {
-    const x = pageMargin + index * (width + gap);
-    pdf
-      .moveTo(x, y)
-      .lineTo(x + width, y)
-      .lineWidth(0.5)
-      .stroke(inks.soft);
-    writeParagraphs(pdf, [['small', label]], { x, width }, y + 4);
-  });
 }
 
 function drawStatementOn(pdf: Pdf, { lab, client, order, today }: DeviceToDraw): void {
