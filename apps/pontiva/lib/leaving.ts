@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { askToDiscard } from './feedback';
-import { warnBeforeClosing } from './files/warn-before-closing';
+import { warnBeforeClosing } from './unsaved-work';
 
 let unsavedForms = 0;
 warnBeforeClosing(() => unsavedForms > 0);

@@ -81,7 +81,7 @@ export const allDifferent = (items: readonly unknown[]): boolean =>
   new Set(items).size === items.length;
 
 export const queryFlag = z.stringbool().meta({ type: 'boolean' });
-export const searchWords = textUpTo(100);
+export const searchWords = textUpTo(limits.searchLength);
 
 /** A query parameter that may be repeated: `status=ready&status=on_hold`. */
 export function queryList<Item extends z.ZodType>(item: Item): z.ZodType<z.output<Item>[]> {

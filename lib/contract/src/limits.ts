@@ -5,6 +5,7 @@ export const limits = {
   jsonValues: 30_000,
   orderLines: 50,
   pageSize: 200,
+  searchLength: 100,
   ordersAtOnce: 200,
   fileBytes: 1024 * megabyte,
   photoBytes: 50 * megabyte,

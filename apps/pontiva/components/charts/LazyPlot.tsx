@@ -1,6 +1,6 @@
 import { lazy, Suspense, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useMeasuredWidth } from '@/lib/use-width';
+import { useMeasuredWidth } from '@/lib/use-measured-width';
 import type { Plot } from './plots';
 
 const DrawnPlot = lazy(() => import('./DrawnPlot'));

@@ -11,11 +11,17 @@ import { Segments } from '../ui/Segments';
 import { TextBox, type TextBoxOptions } from '../ui/TextBox';
 import { OnOff, type ToggleOptions } from '../ui/Toggles';
 
+/** What a field needs of its form. */
+export interface FormOfField<Values extends FieldValues, Checked> {
+  control: Control<Values, unknown, Checked>;
+  submit: () => void;
+}
+
 type Bound<Values extends FieldValues, Checked, Options> = Omit<
   Options,
   'value' | 'onChange' | 'error'
 > & {
-  form: { control: Control<Values, unknown, Checked>; submit: () => void };
+  form: FormOfField<Values, Checked>;
   name: FieldPath<Values>;
 };
 

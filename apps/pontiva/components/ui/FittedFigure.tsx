@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Paint } from '@/constants/palette';
 import { textStyles } from '@/constants/tokens';
-import { useMeasuredWidth } from '@/lib/use-width';
+import { useMeasuredWidth } from '@/lib/use-measured-width';
 import { AppText } from './AppText';
 
 /** A tabular digit's width, as a share of its size. */

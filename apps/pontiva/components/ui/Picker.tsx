@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Dropdown } from 'react-native-element-dropdown';
 import { corner } from '@/constants/tokens';
+import { dotted } from '@/lib/format';
 import { usePalette } from '@/lib/theme';
 import { choicesMatching, type Choice, type ChoiceListOptions } from './ChoiceList';
 import { FieldFrame, useFieldStyles, type FieldOptions } from './FieldFrame';
@@ -38,7 +39,7 @@ export function Picker<Value extends string>(options: PickerOptions<Value>): Rea
         searchPlaceholderTextColor={palette.softInk}
         data={offered.map((choice) => ({
           value: choice.value,
-          label: [choice.label, choice.detail].filter(Boolean).join(' · '),
+          label: dotted(choice.label, choice.detail),
         }))}
         labelField="label"
         valueField="value"

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { dotted } from '@/lib/format';
 import { AppText } from './AppText';
 import { ChoiceList } from './ChoiceList';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
@@ -21,9 +22,7 @@ export function Picker<Value extends string>(options: PickerOptions<Value>): Rea
   } = options;
   const styles = useFieldStyles();
   const chosen = choices.find((choice) => choice.value === value);
-  const shown = chosen
-    ? [chosen.label, chosen.detail].filter(Boolean).join(' · ')
-    : acceptsTyped && value;
+  const shown = chosen ? dotted(chosen.label, chosen.detail) : acceptsTyped && value;
   return (
     <FieldFrame {...options}>
       <Popover

@@ -1,21 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { corner, gutter, touchTarget, wideGutter } from '@/constants/tokens';
+import { itemsIn, type CachedList } from '@/lib/cache/reads';
 import { themedStyles, useIsWide } from '@/lib/theme';
+import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 import { Column } from './Flex';
 import { Placeholder, Unloaded, type PlaceholderOptions, type Reading } from './Placeholder';
 import { TableHeadings, TableLine, type Sorting, type TableColumn } from './Table';
 
 /** A generated infinite hook's result, or any read of a whole list. */
-export interface ListReading<Item> extends Reading<{ pages: { items: Item[] }[] } | Item[]> {
+export interface ListReading<Item> extends Reading<CachedList<Item>> {
   isPlaceholderData?: boolean;
   hasNextPage?: boolean;
   fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 }
-
-export const itemsOf = <Item,>(data: ListReading<Item>['data']): Item[] =>
-  Array.isArray(data) ? data : (data?.pages.flatMap((page) => page.items) ?? []);
 
 interface RecordListOptions<Item> {
   query: ListReading<Item>;
@@ -71,8 +70,8 @@ export function RecordList<Item>({
   empty,
 }: RecordListOptions<Item>): ReactNode {
   const [styles, wide] = [useStyles(), useIsWide()];
-  const [pulled, setPulled] = useState(false);
-  const items = useMemo(() => itemsOf(query.data), [query.data]);
+  const pulling = usePullToRefresh(query.refetch);
+  const items = useMemo(() => itemsIn(query.data), [query.data]);
   const nothing =
     query.data === undefined ? <Unloaded query={query} /> : <Placeholder {...empty} />;
   const more =
@@ -102,11 +101,7 @@ export function RecordList<Item>({
           </Column>
         }
         ListEmptyComponent={nothing}
-        refreshing={pulled}
-        onRefresh={() => {
-          setPulled(!query.isPaused);
-          void query.refetch().finally(() => setPulled(false));
-        }}
+        {...pulling}
         renderItem={({ item }) => <View style={styles.card}>{card(item)}</View>}
       />
     );
@@ -136,7 +131,14 @@ export function RecordList<Item>({
                 marked={isMarked?.(item)}
                 onPress={onOpen && (() => onOpen(item))}
                 before={before && <View style={styles.start}>{before(item)}</View>}
-                after={after && <View style={styles.end}>{after(item)}</View>}
+                // Keyed, so that a recycled row never keeps the open menu of another record.
+                after={
+                  after && (
+                    <View key={keyOf(item)} style={styles.end}>
+                      {after(item)}
+                    </View>
+                  )
+                }
               />
             )}
           />

@@ -1,3 +1,4 @@
+import { limits } from '@pontiva/contract/limits';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -31,6 +32,7 @@ export function SearchBox({ value = '', onSearch, trailing, ...box }: SearchBoxO
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxLength={limits.searchLength}
       {...box}
       value={shown}
       onChangeText={type}

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ItemRow } from '@/components/ui/Rows';
 import { flashToast } from '@/lib/feedback';
 import { useIdentity } from '@/lib/login/state';
-import { useServerFacts } from '../auth/use-server-facts';
+import { useServerFacts } from '@/lib/use-server-facts';
 import { openImport } from '../imports/ImportButton';
 import { LabExportRow } from './LabExportRow';
 

@@ -1,5 +1,6 @@
 import * as contract from '@pontiva/contract/operations/account';
 import type { ReactNode } from 'react';
+import { boxFor } from '@/components/form/boxes';
 import { FormText } from '@/components/form/fields';
 import { FormFailure } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
@@ -8,7 +9,6 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { flashToast } from '@/lib/feedback';
 import { useIsWide } from '@/lib/theme';
-import { boxFor } from '../auth/boxes';
 import { clearDevice } from '../offline/sign-out';
 
 interface FinalStepOptions {

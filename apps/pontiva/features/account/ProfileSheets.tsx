@@ -1,13 +1,13 @@
 import * as contract from '@pontiva/contract/operations/account';
 import { editOwnEmail, editOwnName, editOwnPassword } from '@pontiva/queries/account';
 import type { ReactNode } from 'react';
+import { boxFor } from '@/components/form/boxes';
 import { FormText } from '@/components/form/fields';
 import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Notice } from '@/components/ui/Notice';
 import { flashToast } from '@/lib/feedback';
 import { useIdentity } from '@/lib/login/state';
-import { boxFor } from '../auth/boxes';
 
 interface Closable {
   onClose: () => void;

@@ -1,9 +1,9 @@
 import { inviteCodeInput } from '@pontiva/contract/schemas/auth';
 import { useState, type ReactNode } from 'react';
+import { boxFor } from '@/components/form/boxes';
 import { Button } from '@/components/ui/Button';
 import { TextBox } from '@/components/ui/TextBox';
 import { goBackOr } from '@/lib/navigation';
-import { boxFor } from './boxes';
 import { EntryPage } from './EntryPage';
 
 interface InviteCodeOptions {

@@ -5,6 +5,7 @@ import { signUp, switchLab } from '@pontiva/queries/auth';
 import type { InviteOffer } from '@pontiva/queries/models';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
+import { boxFor } from '@/components/form/boxes';
 import { FormText } from '@/components/form/fields';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +14,6 @@ import { choosesServer } from '@/lib/login/device';
 import { useLoginState } from '@/lib/login/state';
 import { useIsWide } from '@/lib/theme';
 import { signOutOfDevice } from '../offline/sign-out';
-import { boxFor } from './boxes';
 import { EntryActions } from './EntryActions';
 import { EntryPage } from './EntryPage';
 

@@ -1,6 +1,7 @@
 import { describeServer } from '@pontiva/queries/auth';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { boxFor } from '@/components/form/boxes';
 import { FormText } from '@/components/form/fields';
 import { FormFailure } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
@@ -9,7 +10,6 @@ import { Notice } from '@/components/ui/Notice';
 import { moveToServer } from '@/lib/login/actions';
 import { serverAddress } from '@/lib/login/server-address';
 import { useLoginState } from '@/lib/login/state';
-import { boxFor } from './boxes';
 import { EntryPage } from './EntryPage';
 
 const serverDraft = z.object({ address: serverAddress });

@@ -2,14 +2,14 @@ import * as contract from '@pontiva/contract/operations/auth';
 import { signInCodeMinutes } from '@pontiva/domain/accounts';
 import { askForSignInCode, signInWithCode } from '@pontiva/queries/auth';
 import { useState, type ReactNode } from 'react';
+import { boxFor } from '@/components/form/boxes';
 import { FormText } from '@/components/form/fields';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Button } from '@/components/ui/Button';
 import { enterThrough } from '@/lib/login/actions';
-import { boxFor } from './boxes';
+import { useServerFacts } from '@/lib/use-server-facts';
 import { EntryActions } from './EntryActions';
 import { EntryPage } from './EntryPage';
-import { useServerFacts } from './use-server-facts';
 
 interface CodeStepOptions {
   email: string;

@@ -2,6 +2,7 @@ import { signIn } from '@pontiva/queries/auth';
 import type { SignInBody } from '@pontiva/queries/models';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { boxFor } from '@/components/form/boxes';
 import { FormText } from '@/components/form/fields';
 import { FormFailure } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
@@ -11,11 +12,10 @@ import { Row, Rule } from '@/components/ui/Flex';
 import { enterThrough } from '@/lib/login/actions';
 import { choosesServer } from '@/lib/login/device';
 import { useLoginState } from '@/lib/login/state';
+import { useServerFacts } from '@/lib/use-server-facts';
 import { deferred } from '../shell/deferred';
-import { boxFor } from './boxes';
 import { EntryPage } from './EntryPage';
 import { LockedOutOffer } from './LockedOutOffer';
-import { useServerFacts } from './use-server-facts';
 
 const ServerChoice = deferred('ServerChoice');
 

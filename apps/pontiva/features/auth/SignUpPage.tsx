@@ -2,13 +2,13 @@ import { newcomerDraft } from '@pontiva/contract/schemas/auth';
 import { labDraft } from '@pontiva/contract/schemas/lab';
 import { signUp } from '@pontiva/queries/auth';
 import { useState, type ReactNode } from 'react';
+import { boxFor } from '@/components/form/boxes';
 import { FormText } from '@/components/form/fields';
 import { useApiForm } from '@/components/form/use-api-form';
 import { StepDashes } from '@/components/ui/Progress';
 import { enterThrough } from '@/lib/login/actions';
 import { labDefaults } from '../lab/lab-defaults';
 import { CurrencyField, TimeZoneField, WorkingDaysField } from '../lab/LabFields';
-import { boxFor } from './boxes';
 import { EntryActions } from './EntryActions';
 import { EntryPage } from './EntryPage';
 

@@ -1,12 +1,12 @@
 import { limits } from '@pontiva/contract/limits';
 import { useReadBoard } from '@pontiva/queries/board';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { AddButton } from '@/components/ui/AddButton';
 import { Column } from '@/components/ui/Flex';
 import { Placeholder, Unloaded } from '@/components/ui/Placeholder';
 import { gutter, wideGutter } from '@/constants/tokens';
+import { steadily } from '@/lib/cache/paging';
 import { useIsOnline } from '@/lib/connection';
 import { useIsWide } from '@/lib/theme';
 import { noOrdersYet } from '../orders/no-orders';
@@ -24,10 +24,7 @@ export function BoardPage(): ReactNode {
   const [wide, online, filtering] = [useIsWide(), useIsOnline(), useOrderFilters()];
   const counts = useOrderCounts(filtering);
   const [depth, setDepth] = useState(firstDepth);
-  const board = useReadBoard(
-    { ...filtering.filters, depth },
-    { query: { placeholderData: keepPreviousData } },
-  );
+  const board = useReadBoard({ ...filtering.filters, depth }, steadily);
   const mayDeepen = online && !board.isPlaceholderData;
   const deepen = useCallback(() => {
     if (mayDeepen) setDepth(Math.min(depth * deepening, limits.boardDepth));

@@ -10,7 +10,7 @@ import { useApiForm } from '@/components/form/use-api-form';
 import { Button } from '@/components/ui/Button';
 import { Row, Rule } from '@/components/ui/Flex';
 import { askFirst, flashToast } from '@/lib/feedback';
-import { capitalised } from '../orders/order-words';
+import { capitalised } from '@/lib/format';
 import { RouteEditor } from './RouteEditor';
 
 const units = pricingUnits.map((unit) => ({ value: unit, label: capitalised(unit) }));

@@ -58,7 +58,7 @@ export function ClientsPage(): ReactNode {
             <SearchBox
               grow
               label="Clinic or contact"
-              maxLength={100}
+
               value={q}
               onSearch={(words) => setFilters({ q: words })}
             />

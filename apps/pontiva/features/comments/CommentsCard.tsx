@@ -2,11 +2,11 @@ import { useListCommentsInfinite } from '@pontiva/queries/comments';
 import type { OrderComment } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { Unloaded } from '@/components/ui/Placeholder';
-import { itemsOf } from '@/components/ui/RecordList';
-import { paged } from '@/lib/cache/paging';
+import { pagedAfresh } from '@/lib/cache/paging';
+import { itemsIn } from '@/lib/cache/reads';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { useQueuedComments } from '../offline/comments';
@@ -15,9 +15,6 @@ import { TopicBadge } from '../rework/TopicBadge';
 import { Composer, type ComposerOptions } from './Composer';
 import { Remark } from './Remark';
 import { UnsentRemark } from './UnsentRemark';
-
-// One order's thread must never stand in for another's while that loads.
-const threadPaging = { query: { ...paged.query, placeholderData: undefined } };
 
 function SentRemark({ comment }: { comment: OrderComment }): ReactNode {
   const { authorId, authorName, fromClinic, text, internal, photos, createdAt } = comment;
@@ -38,8 +35,8 @@ function SentRemark({ comment }: { comment: OrderComment }): ReactNode {
 
 export function CommentsCard({ order, inputRef }: ComposerOptions): ReactNode {
   const isClient = useIdentity().member.role === 'client';
-  const thread = useListCommentsInfinite(order.id, { newestFirst: true }, threadPaging);
-  const sent = itemsOf(thread.data).reverse();
+  const thread = useListCommentsInfinite(order.id, { newestFirst: true }, pagedAfresh);
+  const sent = itemsIn(thread.data).reverse();
   const unsent = useQueuedComments(order.id).filter(
     ({ key }) => !sent.some(({ draftId }) => draftId === key),
   );
@@ -53,14 +50,7 @@ export function CommentsCard({ order, inputRef }: ComposerOptions): ReactNode {
             : 'Ask the clinic about this order, or leave a note for the lab.'}
         </AppText>
       )}
-      {thread.hasNextPage && (
-        <Button
-          kind="plain"
-          label="Show earlier comments"
-          busy={thread.isFetchingNextPage}
-          onPress={() => void thread.fetchNextPage()}
-        />
-      )}
+      <NextPageButton label="Show earlier comments" query={thread} />
       {sent.map((comment) => (
         <SentRemark key={comment.id} comment={comment} />
       ))}

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { LocalFile } from '@/lib/files/local-file';
-import { warnBeforeClosing } from '@/lib/files/warn-before-closing';
 import { onMemberChange } from '@/lib/login/member-change';
+import { warnBeforeClosing } from '@/lib/unsaved-work';
 
 export interface CommentInProgress {
   text: string;

@@ -14,9 +14,9 @@ import type { Paint } from '@/constants/palette';
 import { corner, touchTarget } from '@/constants/tokens';
 import { spanInWords } from '@/lib/format';
 import { useIsWide } from '@/lib/theme';
-import { useMeasuredWidth } from '@/lib/use-width';
+import { useMeasuredWidth } from '@/lib/use-measured-width';
 
-const roomyFrom = 460;
+const fullHeadingsFrom = 460;
 
 const styles = StyleSheet.create({
   flag: {
@@ -64,7 +64,7 @@ export function StageLoadsCard({
   style?: ViewStyle;
 }): ReactNode {
   const [width, onLayout] = useMeasuredWidth();
-  const roomy = width >= roomyFrom;
+  const roomy = width >= fullHeadingsFrom;
   const bottleneck = stages.find((stage) => stage.bottleneck);
   const height = heightOfRows(stages.length);
   const orders: RowsPlot = {

@@ -3,8 +3,9 @@ import { useListRoundStopsInfinite } from '@pontiva/queries/deliveries';
 import type { OrderSummary } from '@pontiva/queries/models';
 import { useState, type ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
-import { itemsOf, RecordList } from '@/components/ui/RecordList';
+import { RecordList } from '@/components/ui/RecordList';
 import { paged } from '@/lib/cache/paging';
+import { itemsIn } from '@/lib/cache/reads';
 import { counted } from '@/lib/format';
 import { useIsWide } from '@/lib/theme';
 import { useJointActions } from '../selection/use-joint-actions';
@@ -20,7 +21,7 @@ export function RoundPage(): ReactNode {
   const setGoing = ({ id }: OrderSummary, going: boolean): void =>
     setStayingIds((ids) => (going ? ids.filter((other) => other !== id) : [...ids, id]));
 
-  const wholeRound = round.hasNextPage ? [] : itemsOf(round.data);
+  const wholeRound = round.hasNextPage ? [] : itemsIn(round.data);
   const ready = wholeRound.reduce((sum, { readyOrders }) => sum + readyOrders, 0);
   const forEveryStop = wholeRound.length > 1 && ready <= limits.ordersAtOnce && (
     <StopButtons

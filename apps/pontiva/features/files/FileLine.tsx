@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { touchTarget } from '@/constants/tokens';
 import { looksLikePhoto, type FileFacts } from '@/lib/files/local-file';
-import { sizeInWords } from '@/lib/format';
+import { dotted, sizeInWords } from '@/lib/format';
 import { isMesh } from '../viewer/mesh-files';
 
 interface FileLineOptions {
@@ -37,7 +37,7 @@ export function FileLine({ file, note, detail, children }: FileLineOptions): Rea
         <AppText numberOfLines={2}>{file.name}</AppText>
         {detail ?? (
           <AppText variant="caption" paint="softInk">
-            {[sizeInWords(file.sizeBytes), note].filter(Boolean).join(' · ')}
+            {dotted(sizeInWords(file.sizeBytes), note)}
           </AppText>
         )}
       </Column>

@@ -6,10 +6,10 @@ import { queryCache } from '@/lib/cache/client';
 import { dropToastOn, flashToast } from '@/lib/feedback';
 import type { LocalFile } from '@/lib/files/local-file';
 import { sendFiles } from '@/lib/files/send';
-import { warnBeforeClosing } from '@/lib/files/warn-before-closing';
 import { onMemberChange } from '@/lib/login/member-change';
 import { explain } from '@/lib/problems';
 import { randomKey } from '@/lib/requests';
+import { warnBeforeClosing } from '@/lib/unsaved-work';
 
 export interface Transfer {
   /** Also its Idempotency-Key, so that a retry after a lost reply attaches nothing twice. */

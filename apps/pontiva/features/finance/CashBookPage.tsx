@@ -1,18 +1,19 @@
 import { settlementFilters } from '@pontiva/contract/schemas/ledger-inputs';
 import { minus } from '@pontiva/domain/money';
 import { useTotalSettlements } from '@pontiva/queries/payments';
-import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { Card } from '@/components/ui/Card';
 import { ChipStrip } from '@/components/ui/Chip';
+import { OneOfChips } from '@/components/ui/OneOfChips';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
+import { Sums, type Sum } from '@/components/ui/Sums';
+import { steadily } from '@/lib/cache/paging';
 import { useUrlValues } from '@/lib/navigation';
 import { ClientChip } from './lists/ClientChip';
-import { ListTools, nothingMatches, OneOfChips } from './lists/ListTools';
+import { ListTools, nothingMatches } from './lists/ListTools';
 import { MonthsChip } from './lists/MonthsChip';
 import { SettlementList } from './lists/SettlementList';
-import { Sums, type Sum } from './Sums';
 
 const showChoices = [
   { value: 'all', label: 'All' },
@@ -39,9 +40,7 @@ export function CashBookPage(): ReactNode {
     to,
     show: settlementFilters.shape.show.safeParse(url.show).data,
   };
-  const totals = useTotalSettlements(filters, {
-    query: { placeholderData: keepPreviousData },
-  }).data;
+  const totals = useTotalSettlements(filters, steadily).data;
   const sums: Sum[] = [
     { label: 'Cash in', amount: totals?.cashIn, paint: 'done' },
     { label: 'Cash out', amount: totals?.cashOut },

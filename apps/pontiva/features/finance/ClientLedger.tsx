@@ -9,12 +9,13 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Loaded } from '@/components/ui/Placeholder';
 import { Meter } from '@/components/ui/Progress';
+import { Sums } from '@/components/ui/Sums';
 import { useFormats } from '@/lib/format';
 import { useIsWide } from '@/lib/theme';
+import { sumsOfAccount } from './account-sums';
 import { MovementsCard } from './MovementsCard';
 import { OfflineNote } from './OfflineNote';
 import { useAccountActions } from './sheets/use-account-actions';
-import { Sums, sumsOfAccount } from './Sums';
 
 function AgainstLimit({ account }: { account: ClientBalance }): ReactNode {
   const { money } = useFormats();

@@ -3,18 +3,18 @@ import { isAboveZero } from '@pontiva/domain/money';
 import type { Movement } from '@pontiva/queries/models';
 import { useListMovementsInfinite } from '@pontiva/queries/payments';
 import { useState, type ReactNode } from 'react';
+import { Amount } from '@/components/ui/Amount';
 import { AppText, Heading } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { Placeholder, Unloaded } from '@/components/ui/Placeholder';
-import { itemsOf } from '@/components/ui/RecordList';
 import { ItemRow } from '@/components/ui/Rows';
 import { gutter } from '@/constants/tokens';
-import { StatementButton } from '@/features/statements/StatementButton';
-import { paged } from '@/lib/cache/paging';
+import { pagedAfresh } from '@/lib/cache/paging';
+import { itemsIn } from '@/lib/cache/reads';
 import { dotted, useFormats } from '@/lib/format';
-import { Amount } from './Amount';
+import { StatementButton } from '../statements/StatementButton';
 import { SettlementSheet } from './sheets/SettlementSheet';
 import { useOpenEntry } from './use-open-entry';
 import { entryTitle, howItWasPaid } from './words';
@@ -54,8 +54,8 @@ function MovementLine({
 export function MovementsCard({ clientId }: { clientId: string }): ReactNode {
   const openEntry = useOpenEntry();
   const [openId, setOpenId] = useState<string>();
-  const query = useListMovementsInfinite(clientId, { limit: linesAtOnce }, paged);
-  const movements = itemsOf(query.data);
+  const query = useListMovementsInfinite(clientId, { limit: linesAtOnce }, pagedAfresh);
+  const movements = itemsIn(query.data);
   return (
     <Card flush>
       <Row style={{ paddingHorizontal: gutter, paddingVertical: 12 }}>
@@ -79,14 +79,7 @@ export function MovementsCard({ clientId }: { clientId: string }): ReactNode {
           }
         />
       ))}
-      {query.hasNextPage && (
-        <Button
-          kind="plain"
-          label="Show earlier"
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <NextPageButton label="Show earlier" query={query} />
       {openId && <SettlementSheet id={openId} onClose={() => setOpenId(undefined)} />}
     </Card>
   );

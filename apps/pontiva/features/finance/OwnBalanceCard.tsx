@@ -8,7 +8,7 @@ import { Column } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { corner, gutter } from '@/constants/tokens';
-import { counted, useFormats, type Formats } from '@/lib/format';
+import { counted, dotted, useFormats, type Formats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { themedStyles } from '@/lib/theme';
 
@@ -31,7 +31,7 @@ function standingInWords(account: ClientBalance, { money, day }: Formats): strin
         isAboveZero(overdue) ? `${money(overdue)} overdue` : `next due ${day(earliestDueDate)}`,
       ]
     : ['No open invoices'];
-  return [...owed, ...(isAboveZero(credit) ? [`${money(credit)} credit`] : [])].join(' · ');
+  return dotted(...owed, isAboveZero(credit) && `${money(credit)} credit`);
 }
 
 /** A client user's balance, which leads to their invoices. */

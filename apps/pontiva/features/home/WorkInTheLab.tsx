@@ -5,10 +5,11 @@ import { Heading } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { Placeholder, Unloaded, type PlaceholderOptions } from '@/components/ui/Placeholder';
-import { itemsOf } from '@/components/ui/RecordList';
 import { corner } from '@/constants/tokens';
 import { paged } from '@/lib/cache/paging';
+import { itemsIn } from '@/lib/cache/reads';
 import { useIsRoomy, useIsWide } from '@/lib/theme';
 import { noOrdersYet } from '../orders/no-orders';
 import { startNewOrder } from '../orders/open-order';
@@ -40,7 +41,7 @@ function NoWork(): ReactNode {
 export function WorkInTheLab(): ReactNode {
   const [wide, roomy] = [useIsWide(), useIsRoomy()];
   const work = useListOrdersInfinite({ open: true, sort: 'dueDate' }, paged);
-  const orders = itemsOf(work.data);
+  const orders = itemsIn(work.data);
   return (
     <Column gap={8}>
       {!wide && (
@@ -59,14 +60,7 @@ export function WorkInTheLab(): ReactNode {
           </View>
         ))}
       </Row>
-      {work.hasNextPage && (
-        <Button
-          kind="outlined"
-          label="Show more"
-          busy={work.isFetchingNextPage}
-          onPress={() => void work.fetchNextPage()}
-        />
-      )}
+      <NextPageButton kind="outlined" label="Show more" query={work} />
     </Column>
   );
 }

@@ -14,7 +14,7 @@ import { useIsOnline } from '@/lib/connection';
 import { useIsWide } from '@/lib/theme';
 import { ColumnsCard } from './ColumnsCard';
 import { ChosenFileCard, FilePrompt } from './file-cards';
-import { counted, kindWords } from './import-words';
+import { recordsInWords, kindWords } from './import-words';
 import { OutcomesCard } from './OutcomesCard';
 import { QuestionCard } from './QuestionCard';
 import { useImport, type Importing } from './use-import';
@@ -77,7 +77,7 @@ function StoreBar({ importing: { work, store }, preview }: StepOptions): ReactNo
         {work && <Meter label="Progress" share={work.share} />}
       </Column>
       <Button
-        label={obstacle ? 'Import' : `Import ${counted(preview.kind, count)}`}
+        label={obstacle ? 'Import' : `Import ${recordsInWords(preview.kind, count)}`}
         busy={work?.doing === 'storing'}
         disabled={Boolean(obstacle ?? work)}
         onPress={store}
@@ -95,7 +95,7 @@ function Stored({ preview: { kind, counts } }: { preview: ImportPreview }): Reac
     <Card>
       <Placeholder
         icon="checkmark-done-outline"
-        title={`${counted(kind, counts.added + counts.changed)} imported`}
+        title={`${recordsInWords(kind, counts.added + counts.changed)} imported`}
         text={`${tally.join(', ')}. Nobody was notified.`}
         action={
           <Column gap={8}>

@@ -2,8 +2,8 @@ import type { ImportQuestion } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Flex';
+import { OneOfChips } from '@/components/ui/OneOfChips';
 import type { ReadingChoices } from './use-import';
 
 interface QuestionOptions {
@@ -20,14 +20,11 @@ export function QuestionCard({ question, onChoose }: QuestionOptions): ReactNode
         means, and the whole file is read that way.
       </AppText>
       <Row wrap>
-        {choices.map((choice) => (
-          <Chip
-            key={choice.value}
-            label={choice.label}
-            chosen={choice.value === answer}
-            onPress={() => onChoose({ [name]: choice.value })}
-          />
-        ))}
+        <OneOfChips
+          choices={choices}
+          value={answer}
+          onChange={(chosen) => onChoose({ [name]: chosen })}
+        />
       </Row>
     </Card>
   );

@@ -1,10 +1,10 @@
 import type { ImportKind } from '@pontiva/domain/vocabulary';
 import type { Glyph } from '@/components/ui/Icon';
+import { counted, dotted } from '@/lib/format';
 
 interface KindWords {
   title: string;
   one: string;
-  many: string;
   icon: Glyph;
   caption: string;
   tips: string[];
@@ -15,7 +15,6 @@ export const kindWords: Record<ImportKind, KindWords> = {
   clients: {
     title: 'Clients',
     one: 'client',
-    many: 'clients',
     icon: 'business-outline',
     caption: 'Clinics with their contacts, terms and limits',
     tips: [
@@ -27,7 +26,6 @@ export const kindWords: Record<ImportKind, KindWords> = {
   services: {
     title: 'Services',
     one: 'service',
-    many: 'services',
     icon: 'construct-outline',
     caption: 'Your price list, with lead times and stages',
     tips: [
@@ -39,7 +37,6 @@ export const kindWords: Record<ImportKind, KindWords> = {
   'client-prices': {
     title: 'Client prices',
     one: 'price',
-    many: 'prices',
     icon: 'pricetags-outline',
     caption: 'What you have agreed with single clinics',
     tips: [
@@ -51,7 +48,6 @@ export const kindWords: Record<ImportKind, KindWords> = {
   'open-invoices': {
     title: 'Open invoices',
     one: 'balance',
-    many: 'balances',
     icon: 'receipt-outline',
     caption: 'What clients owe you today, and their credit',
     tips: [
@@ -64,7 +60,6 @@ export const kindWords: Record<ImportKind, KindWords> = {
   'open-orders': {
     title: 'Open orders',
     one: 'order',
-    many: 'orders',
     icon: 'file-tray-full-outline',
     caption: 'Work that is in the lab now',
     tips: [
@@ -76,8 +71,8 @@ export const kindWords: Record<ImportKind, KindWords> = {
   },
 };
 
-export function counted(kind: ImportKind, count: number): string {
-  return `${count.toLocaleString()} ${kindWords[kind][count === 1 ? 'one' : 'many']}`;
+export function recordsInWords(kind: ImportKind, count: number): string {
+  return counted(count, kindWords[kind].one);
 }
 
 export function cellInWords({
@@ -89,5 +84,5 @@ export function cellInWords({
   column: string;
   letter: string;
 }): string {
-  return [`Row ${row}`, letter && `column ${letter}`, column].filter(Boolean).join(' · ');
+  return dotted(`Row ${row}`, letter && `column ${letter}`, column);
 }

@@ -2,14 +2,8 @@
 import { daysAfter } from '@pontiva/domain/calendar';
 import { useListRegions } from '@pontiva/queries/lab';
 import type { ReactNode } from 'react';
-import {
-  useController,
-  useWatch,
-  type Control,
-  type FieldPath,
-  type FieldValues,
-} from 'react-hook-form';
-import { FormPicker } from '@/components/form/fields';
+import { useController, useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
+import { FormPicker, type FormOfField } from '@/components/form/fields';
 import { AppText } from '@/components/ui/AppText';
 import { FieldFrame, type FieldOptions } from '@/components/ui/FieldFrame';
 import { Row } from '@/components/ui/Flex';
@@ -21,7 +15,7 @@ interface LabFieldOptions<Values extends FieldValues, Checked> extends Pick<
   FieldOptions,
   'hint' | 'grow' | 'disabled'
 > {
-  form: { control: Control<Values, unknown, Checked>; submit: () => void };
+  form: FormOfField<Values, Checked>;
   name: FieldPath<Values>;
 }
 

@@ -74,7 +74,7 @@ export function LotsPage(): ReactNode {
         header={
           <SearchBox
             label="Lot number or material"
-            maxLength={100}
+
             value={q}
             onSearch={(words) => setFilters({ q: words })}
           />

@@ -1,7 +1,6 @@
 import * as api from '@pontiva/contract/operations/materials';
 import { recordMaterial, useSuggestMaterials } from '@pontiva/queries/materials';
 import type { MaterialLot } from '@pontiva/queries/models';
-import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormText } from '@/components/form/fields';
@@ -10,8 +9,9 @@ import { useApiForm } from '@/components/form/use-api-form';
 import { Card } from '@/components/ui/Card';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { ItemRow } from '@/components/ui/Rows';
+import { steadily } from '@/lib/cache/paging';
 import { dotted } from '@/lib/format';
-import type { OrderSheetOptions } from '../order-detail/order-sheet';
+import type { OrderSheetOptions } from '../orders/order-sheet';
 
 const lotInWords = ({ material, lot }: MaterialLot): string => dotted(material, lot);
 
@@ -23,10 +23,7 @@ export function MaterialSheet({ order, onClose }: OrderSheetOptions): ReactNode 
     onDone: onClose,
   });
   const material = useWatch({ control: form.control, name: 'material' });
-  const recent = useSuggestMaterials(
-    { q: material },
-    { query: { placeholderData: keepPreviousData } },
-  );
+  const recent = useSuggestMaterials({ q: material }, steadily);
   const recorded = order.materials.map(lotInWords);
   const suggestions =
     recent.data?.lots.filter((used) => !recorded.includes(lotInWords(used))) ?? [];

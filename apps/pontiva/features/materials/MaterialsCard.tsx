@@ -11,7 +11,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
 import { useIsOnline } from '@/lib/connection';
 import { useIdentity } from '@/lib/login/state';
-import type { SheetOpener } from '../order-detail/order-sheet';
+import type { SheetOpener } from '../orders/order-sheet';
 import { MaterialSheet } from './MaterialSheet';
 
 function LotMenu({ id, lot }: UsedMaterial): ReactNode {

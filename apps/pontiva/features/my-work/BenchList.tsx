@@ -5,6 +5,7 @@ import { Heading } from '@/components/ui/AppText';
 import { Placeholder, Unloaded } from '@/components/ui/Placeholder';
 import { gutter, wideGutter } from '@/constants/tokens';
 import { useIsWide } from '@/lib/theme';
+import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 import { useMoveOrder } from '../offline/moves';
 import { FinishButton, TakeButton } from './bench-buttons';
 import { BenchCard } from './BenchCard';
@@ -23,7 +24,9 @@ const nothingAssigned = (
 /** Not a RecordList, which would bring FlashList into the web app's first download. */
 export function BenchList({ own, free }: { own: BenchOrders; free: BenchOrders }): ReactNode {
   const [wide, move] = [useIsWide(), useMoveOrder()];
-  const [pulled, setPulled] = useState(false);
+  const pulling = usePullToRefresh(() =>
+    Promise.all([own.reading.refetch(), free.reading.refetch()]),
+  );
   // A double tap must finish neither two stages, nor the order that slides under the thumb.
   const [tappedPlace, setTappedPlace] = useState<number>();
   const toTake = free.orders.filter(({ id }) => !own.orders.some((order) => order.id === id));
@@ -35,13 +38,6 @@ export function BenchList({ own, free }: { own: BenchOrders; free: BenchOrders }
       setTimeout(() => setTappedPlace(undefined), doubleTapMs);
     }
     return <FinishButton order={order} disabled={place === tappedPlace} onPress={finish} />;
-  }
-
-  function refresh(): void {
-    setPulled(!own.reading.isPaused);
-    void Promise.all([own.reading.refetch(), free.reading.refetch()]).finally(() =>
-      setPulled(false),
-    );
   }
 
   const sections = [
@@ -70,8 +66,7 @@ export function BenchList({ own, free }: { own: BenchOrders; free: BenchOrders }
           <BenchCard order={item} action={section.actionFor(item, index)} />
         </View>
       )}
-      refreshing={pulled}
-      onRefresh={refresh}
+      {...pulling}
       onEndReached={() =>
         free.reading.hasNextPage && void free.reading.fetchNextPage?.({ cancelRefetch: false })
       }

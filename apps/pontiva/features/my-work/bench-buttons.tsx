@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { flashToast } from '@/lib/feedback';
 import { useIdentity } from '@/lib/login/state';
-import { useIsInStep } from '../order-detail/order-writes';
-import { useStageName } from '../orders/use-stage-name';
+import { useStageName } from '../catalogue/use-stage-name';
+import { useIsInStep } from '../orders/order-writes';
 
 interface FinishButtonOptions {
   order: OrderSummary;

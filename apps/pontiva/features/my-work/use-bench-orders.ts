@@ -6,12 +6,12 @@ import { listOrders, useListOrdersInfinite } from '@pontiva/queries/orders';
 import { useMemo } from 'react';
 import type { ListReading } from '@/components/ui/RecordList';
 import { paged, useEveryPage } from '@/lib/cache/paging';
-import { itemsIn, type CachedList } from '@/lib/cache/reads';
+import { itemsIn } from '@/lib/cache/reads';
 import { useIdentity } from '@/lib/login/state';
 import { useAllWithQueuedMoves } from '../offline/moves';
 
 export interface BenchOrders {
-  reading: ListReading<OrderSummary> & { data: CachedList<OrderSummary> | undefined };
+  reading: ListReading<OrderSummary>;
   /** The most urgent first, and last those on hold, which can't be worked on. */
   orders: OrderSummary[];
 }
@@ -19,9 +19,7 @@ export interface BenchOrders {
 const held = ({ status }: OrderSummary): number => Number(status === 'on_hold');
 
 function useByUrgency(reading: BenchOrders['reading']): BenchOrders {
-  const orders = useAllWithQueuedMoves(
-    useMemo(() => itemsIn<OrderSummary>(reading.data), [reading.data]),
-  )
+  const orders = useAllWithQueuedMoves(useMemo(() => itemsIn(reading.data), [reading.data]))
     .filter(({ status }) => isUnfinished(status))
     .sort((one, other) => held(one) - held(other) || byUrgency(one, other));
   return { reading, orders };

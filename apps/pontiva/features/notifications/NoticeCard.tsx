@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { corner } from '@/constants/tokens';
-import { useFormats } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 import { themedStyles, usePalette } from '@/lib/theme';
 import { lookOfKind } from './kinds';
 
@@ -33,7 +33,7 @@ export function NoticeCard({
       <Column gap={2} grow>
         <AppText variant={notice.read ? 'body' : 'strong'}>{notice.text}</AppText>
         <AppText variant="caption" paint="softInk">
-          {[notice.clientName, formats.moment(notice.createdAt)].filter(Boolean).join(' · ')}
+          {dotted(notice.clientName, formats.moment(notice.createdAt))}
         </AppText>
       </Column>
       {!notice.read && <View role="img" aria-label="Unread" style={styles.dot} />}

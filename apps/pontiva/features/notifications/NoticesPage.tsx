@@ -30,7 +30,8 @@ export function NoticesPage(): ReactNode {
     <Row wrap>
       <Chip label="All" chosen={!unread} onPress={() => setFilter({ unread: undefined })} />
       <Chip
-        label={count > 0 ? `Unread ${count.toLocaleString()}` : 'Unread'}
+        label="Unread"
+        count={count}
         chosen={Boolean(unread)}
         onPress={() => setFilter({ unread: 'true' })}
       />

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@/components/ui/AppText';
@@ -7,17 +6,12 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { flashToast } from '@/lib/feedback';
+import { copyAndSay } from '@/lib/clipboard';
 import { counted } from '@/lib/format';
 import { isWaiting, type QueuedComment } from '@/lib/outbox/changes';
 import { discardComment } from './comments';
 import { ownOutbox, useOutbox } from './member-outbox';
 import { Strip } from './Strip';
-
-async function copyWords(text: string): Promise<void> {
-  const copied = await setStringAsync(text);
-  flashToast({ text: copied ? 'Text copied.' : 'Select the text to copy it.', failed: !copied });
-}
 
 function RefusedComment({ comment }: { comment: QueuedComment }): ReactNode {
   const { id, orderNumber, text, photos, refusal = '' } = comment;
@@ -27,7 +21,13 @@ function RefusedComment({ comment }: { comment: QueuedComment }): ReactNode {
       {photos.length > 0 && <AppText paint="softInk">{counted(photos.length, 'photo')}</AppText>}
       <Notice tone="alarm" text={refusal} />
       <Row wrap>
-        {text ? <Button kind="outlined" label="Copy" onPress={() => void copyWords(text)} /> : null}
+        {text ? (
+          <Button
+            kind="outlined"
+            label="Copy"
+            onPress={() => void copyAndSay(text, 'Text copied.')}
+          />
+        ) : null}
         <Button kind="outlined" label="Try again" onPress={() => void ownOutbox().requeue(id)} />
         <Button kind="danger" label="Discard" onPress={() => void discardComment(id)} />
       </Row>

@@ -6,7 +6,7 @@ import { getReadOrderQueryOptions } from '@pontiva/queries/orders';
 import { onlineManager, type QueryKey } from '@tanstack/react-query';
 import { queryCache } from '@/lib/cache/client';
 import { listsOrders, type OrderRows } from '@/lib/cache/orders';
-import { paged } from '@/lib/cache/paging';
+import { pagedAfresh } from '@/lib/cache/paging';
 import { itemsIn, readBehind } from '@/lib/cache/reads';
 
 const mostOrders = 25;
@@ -18,7 +18,7 @@ const isOld = (key: QueryKey): boolean =>
 
 async function readWhole({ id, version }: OrderSummary): Promise<void> {
   const order = getReadOrderQueryOptions(id);
-  const thread = getListCommentsInfiniteQueryOptions(id, { newestFirst: true }, paged);
+  const thread = getListCommentsInfiniteQueryOptions(id, { newestFirst: true }, pagedAfresh);
   const behind = (queryCache.getQueryData(order.queryKey)?.version ?? 0) < version;
   await Promise.all([
     (behind || isOld(order.queryKey)) && queryCache.prefetchQuery(order),

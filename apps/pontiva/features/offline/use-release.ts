@@ -2,8 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { useSegments, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { queryCache } from '@/lib/cache/client';
-import { holdsUnsavedWork } from '@/lib/files/warn-before-closing';
 import { lookForRelease, useNewRelease } from '@/lib/release';
+import { holdsUnsavedWork } from '@/lib/unsaved-work';
 import { isDestination } from '../shell/destinations';
 
 /** For a screen that failed to load: a new release may have replaced its script. */

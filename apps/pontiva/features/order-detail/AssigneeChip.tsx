@@ -7,8 +7,8 @@ import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { Popover } from '@/components/ui/Popover';
+import { showingResult, useIsInStep } from '../orders/order-writes';
 import { useStaffChoices } from '../team/use-staff-choices';
-import { showingResult, useIsInStep } from './order-writes';
 
 export function AssigneeChip({ order }: { order: OrderSummary }): ReactNode {
   const [staff, inStep] = [useStaffChoices(), useIsInStep(order)];

@@ -5,8 +5,8 @@ import { FormText } from '@/components/form/fields';
 import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
 import { AppText } from '@/components/ui/AppText';
-import type { OrderSheetOptions } from './order-sheet';
-import { showOrder } from './order-writes';
+import type { OrderSheetOptions } from '../orders/order-sheet';
+import { showOrder } from '../orders/order-writes';
 
 export function CancelSheet({ order, onClose }: OrderSheetOptions): ReactNode {
   const form = useApiForm({

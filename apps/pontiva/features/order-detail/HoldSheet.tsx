@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { FormDay, FormText } from '@/components/form/fields';
 import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
-import type { OrderSheetOptions } from './order-sheet';
-import { showOrder } from './order-writes';
+import type { OrderSheetOptions } from '../orders/order-sheet';
+import { showOrder } from '../orders/order-writes';
 
 export function HoldSheet({ order, onClose }: OrderSheetOptions): ReactNode {
   const form = useApiForm({

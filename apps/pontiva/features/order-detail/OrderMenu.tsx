@@ -7,13 +7,13 @@ import { useIdentity } from '@/lib/login/state';
 import { useIsWide } from '@/lib/theme';
 import { MoveSheet } from '../orders/MoveSheet';
 import { openOrderForm } from '../orders/open-order';
+import type { SheetOpener } from '../orders/order-sheet';
+import { useIsInStep } from '../orders/order-writes';
 import { RemakeOrderSheet, RemakeRequestSheet } from '../rework/remake-sheets';
 import { SplitSheet } from '../rework/SplitSheet';
 import { TryInSheet } from '../rework/try-in-sheets';
 import { CancelSheet } from './CancelSheet';
 import { HoldSheet } from './HoldSheet';
-import type { SheetOpener } from './order-sheet';
-import { useIsInStep } from './order-writes';
 
 /** Everything that can be done with the order, other than its next step. */
 export function OrderMenu({ order, opening }: { order: Order; opening: SheetOpener }): ReactNode {

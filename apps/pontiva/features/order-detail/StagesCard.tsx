@@ -10,9 +10,9 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { spanInWords, useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
+import { useStageName } from '../catalogue/use-stage-name';
 import { useHasQueuedMove } from '../offline/moves';
 import { statusNames } from '../orders/order-words';
-import { useStageName } from '../orders/use-stage-name';
 import { AssigneeChip } from './AssigneeChip';
 
 const markers = {

@@ -6,12 +6,12 @@ import type { ButtonOptions } from '@/components/ui/Button';
 import { askFirst } from '@/lib/feedback';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
+import { useStageName } from '../catalogue/use-stage-name';
 import { useMoveOrder } from '../offline/moves';
 import { openOrderForm } from '../orders/open-order';
-import { useStageName } from '../orders/use-stage-name';
+import type { SheetOpener } from '../orders/order-sheet';
+import { showingResult, useIsInStep } from '../orders/order-writes';
 import { BackFromTryInSheet } from '../rework/try-in-sheets';
-import type { SheetOpener } from './order-sheet';
-import { showingResult, useIsInStep } from './order-writes';
 
 /** The one button that takes the order onward, for those who may press it. */
 export function useNextStep(order: Order, opening: SheetOpener): ButtonOptions | undefined {

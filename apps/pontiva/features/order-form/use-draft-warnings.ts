@@ -2,9 +2,10 @@ import { unfinishedOrder } from '@pontiva/contract/schemas/drafts';
 import { lineDraft } from '@pontiva/contract/schemas/order-inputs';
 import { reviewOrderDraft } from '@pontiva/queries/drafts';
 import type { DraftWarnings } from '@pontiva/queries/models';
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { steadily } from '@/lib/cache/paging';
 import type { OrderValues } from './order-values';
 
 const pauseMs = 250;
@@ -29,7 +30,7 @@ export function useDraftWarnings(orderId: string | undefined): DraftWarnings | u
   return useQuery({
     queryKey: ['/order-drafts/warnings', draft],
     queryFn: draft ? () => reviewOrderDraft(draft) : skipToken,
-    placeholderData: keepPreviousData,
+    ...steadily.query,
     gcTime: 0,
     meta: { fleeting: true },
   }).data;

@@ -7,9 +7,9 @@ import { Loaded } from '@/components/ui/Placeholder';
 import { ItemRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { useStages } from '../catalogue/use-catalogue';
+import { useStageName } from '../catalogue/use-stage-name';
 import { useMoveOrder } from '../offline/moves';
 import { statusNames } from './order-words';
-import { useStageName } from './use-stage-name';
 
 /** Moves an order to any stage of its route, by tap or keyboard. */
 export function MoveSheet({

@@ -11,7 +11,7 @@ export function OrderSearch({ filtering }: { filtering: OrderFiltering }): React
       <SearchBox
         label="Order number or patient reference"
         placeholder={wide ? 'Filter by number or reference' : 'Number or patient reference'}
-        maxLength={100}
+
         value={filtering.typedSearch}
         onSearch={(q) => filtering.change({ q, open: undefined })}
       />

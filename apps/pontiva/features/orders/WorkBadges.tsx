@@ -1,7 +1,8 @@
 import type { OrderSummary } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
-import { capitalised, teethOfWork } from './order-words';
+import { capitalised } from '@/lib/format';
+import { teethOfWork } from './order-words';
 
 export function RemakeBadge({ order }: { order: OrderSummary }): ReactNode {
   return order.parentLink === 'remake' && <Badge icon="refresh" label="Remake" />;

@@ -1,7 +1,7 @@
 import { teethInWords } from '@pontiva/domain/teeth';
 import type { OrderStatus } from '@pontiva/domain/vocabulary';
 import type { LineSummary, OrderSummary } from '@pontiva/queries/models';
-import { dotted } from '@/lib/format';
+import { capitalised, dotted } from '@/lib/format';
 
 export const statusNames: Record<OrderStatus, string> = {
   received: 'Received',
@@ -11,9 +11,6 @@ export const statusNames: Record<OrderStatus, string> = {
   delivered: 'Delivered',
   cancelled: 'Cancelled',
 };
-
-export const capitalised = (words: string): string =>
-  words.charAt(0).toUpperCase() + words.slice(1);
 
 /** "Zirconia crown × 2" */
 export const lineInWords = ({ serviceName, qty }: LineSummary): string =>

@@ -1,6 +1,6 @@
 import type { OrderCounts } from '@pontiva/queries/models';
 import { useCountOrders } from '@pontiva/queries/orders';
-import { keepPreviousData } from '@tanstack/react-query';
+import { steadily } from '@/lib/cache/paging';
 import { useAtRiskCount } from '../forecast/use-risk';
 import type { OrderFiltering } from './use-order-filters';
 
@@ -14,7 +14,7 @@ export interface ViewCounts extends OrderCounts {
 export function useOrderCounts({ filters }: OrderFiltering): ViewCounts | undefined {
   const { open, status, overdue, dueSoon, atRisk, needsAttention, needsDetails, ...others } =
     filters;
-  const counts = useCountOrders(others, { query: { placeholderData: keepPreviousData } }).data;
+  const counts = useCountOrders(others, steadily).data;
   const risks = useAtRiskCount();
   const wholeLab = Object.values(others).every((value) => value === undefined);
   return counts && { ...counts, anyAtRisk: Boolean(risks), atRisk: wholeLab ? risks : undefined };

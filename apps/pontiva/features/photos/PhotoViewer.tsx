@@ -11,7 +11,7 @@ import { Placeholder } from '@/components/ui/Placeholder';
 import { palettes } from '@/constants/palette';
 import { corner, gutter } from '@/constants/tokens';
 import { SchemeContext } from '@/lib/theme';
-import { SaveFileButton } from '../files/SaveFileButton';
+import { DownloadButton } from '../files/DownloadButton';
 import { useDeskControls } from './use-desk-controls';
 import { usePhoto } from './use-photo';
 import { useZoom } from './use-zoom';
@@ -89,7 +89,7 @@ export function PhotoViewer({
             <AppText variant="strong" grow numberOfLines={1}>
               {photo.name}
             </AppText>
-            <SaveFileButton file={photo} />
+            <DownloadButton file={photo} />
             {actions}
             <IconButton label="Close" icon="close" onPress={onClose} />
           </Row>

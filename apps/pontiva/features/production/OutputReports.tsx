@@ -3,8 +3,8 @@ import type { RemakesByClient, UnitsByTechnician } from '@pontiva/queries/models
 import { useReportRemakes, useReportUnits } from '@pontiva/queries/rework';
 import type { ReactNode } from 'react';
 import { Loaded } from '@/components/ui/Placeholder';
+import { steadily } from '@/lib/cache/paging';
 import { dotted } from '@/lib/format';
-import { steadily } from '../reports/report-figures';
 import { ReportChart } from '../reports/ReportChart';
 import { ReportRows } from '../reports/ReportRows';
 import { inDigits, largestFirst, percentInWords } from './figures';

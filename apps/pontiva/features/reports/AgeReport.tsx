@@ -5,8 +5,9 @@ import type { ReactNode } from 'react';
 import type { RowsPlot } from '@/components/charts/plots';
 import { Loaded } from '@/components/ui/Placeholder';
 import type { Paint } from '@/constants/palette';
+import { steadily } from '@/lib/cache/paging';
 import { useFormats, type Formats } from '@/lib/format';
-import { shareInWords, steadily } from './report-figures';
+import { shareInWords } from './report-figures';
 import { ReportChart } from './ReportChart';
 import { ReportRows } from './ReportRows';
 

@@ -5,8 +5,8 @@ import { useReportCashByMonth } from '@pontiva/queries/reports';
 import type { ReactNode } from 'react';
 import type { TimePlot } from '@/components/charts/plots';
 import { Loaded } from '@/components/ui/Placeholder';
+import { steadily } from '@/lib/cache/paging';
 import { useFormats } from '@/lib/format';
-import { steadily } from './report-figures';
 import { ReportChart } from './ReportChart';
 import { ReportRows } from './ReportRows';
 

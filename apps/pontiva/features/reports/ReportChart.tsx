@@ -5,8 +5,8 @@ import { SeriesKey } from '@/components/charts/SeriesKey';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
+import { Sums, type Sum } from '@/components/ui/Sums';
 import { useIsWide } from '@/lib/theme';
-import { Sums, type Sum } from '../finance/Sums';
 
 /** The upper half of a report: its totals and its chart. */
 export function ReportChart({

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Chip, ChipStrip } from '@/components/ui/Chip';
+import { ChipStrip } from '@/components/ui/Chip';
 import type { Choice } from '@/components/ui/ChoiceList';
+import { OneOfChips } from '@/components/ui/OneOfChips';
 import { Segments } from '@/components/ui/Segments';
 import { useIsWide } from '@/lib/theme';
 import { moneyReports, productionReports } from './report-choices';
@@ -20,9 +21,7 @@ export function ReportChooser({ name, onChoose }: ReportChooserOptions): ReactNo
   ];
   const chipsOf = (choices: Choice[]): ReactNode => (
     <ChipStrip>
-      {choices.map(({ value, label }) => (
-        <Chip key={label} label={label} chosen={value === name} onPress={() => onChoose(value)} />
-      ))}
+      <OneOfChips choices={choices} value={name} onChange={onChoose} />
     </ChipStrip>
   );
   return (

@@ -3,15 +3,15 @@ import type { RevenueLine } from '@pontiva/queries/models';
 import { useListRevenueLinesInfinite } from '@pontiva/queries/reports';
 import type { ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
+import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { RecordList } from '@/components/ui/RecordList';
+import { Sums } from '@/components/ui/Sums';
 import { paged } from '@/lib/cache/paging';
-import { useFormats } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 import { useUrlValues } from '@/lib/navigation';
-import { Amount } from '../finance/Amount';
-import { Sums } from '../finance/Sums';
 import { useOpenEntry } from '../finance/use-open-entry';
 import { entryTitle } from '../finance/words';
 import { useUrlPeriod } from './use-url-period';
@@ -68,7 +68,7 @@ export function RevenueLinesPage(): ReactNode {
               <Amount value={line.amount} />
             </Row>
             <AppText paint="softInk" numberOfLines={2}>
-              {[day(line.date), lineTitle(line), line.description].filter(Boolean).join(' · ')}
+              {dotted(day(line.date), lineTitle(line), line.description)}
             </AppText>
           </Card>
         )}

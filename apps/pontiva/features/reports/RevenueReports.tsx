@@ -5,8 +5,9 @@ import { useReportRevenueByClient, useReportRevenueByService } from '@pontiva/qu
 import type { ReactNode } from 'react';
 import type { RowsPlot } from '@/components/charts/plots';
 import { Loaded } from '@/components/ui/Placeholder';
+import { steadily } from '@/lib/cache/paging';
 import { counted, useFormats } from '@/lib/format';
-import { shareInWords, steadily } from './report-figures';
+import { shareInWords } from './report-figures';
 import { ReportChart } from './ReportChart';
 import { ReportRows } from './ReportRows';
 

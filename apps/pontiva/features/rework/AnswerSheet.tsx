@@ -8,9 +8,9 @@ import { useApiForm } from '@/components/form/use-api-form';
 import { AppText } from '@/components/ui/AppText';
 import { flashToast } from '@/lib/feedback';
 import { dotted } from '@/lib/format';
-import type { SummarySheetOptions } from '../order-detail/order-sheet';
-import { showOrder } from '../order-detail/order-writes';
+import type { SummarySheetOptions } from '../orders/order-sheet';
 import { workInWords } from '../orders/order-words';
+import { showOrder } from '../orders/order-writes';
 
 type Verdict = Omit<AnswerTryInBody, 'version'>;
 

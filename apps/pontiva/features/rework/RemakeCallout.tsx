@@ -3,7 +3,7 @@ import type { Order } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useIdentity } from '@/lib/login/state';
-import type { SheetOpener } from '../order-detail/order-sheet';
+import type { SheetOpener } from '../orders/order-sheet';
 import { Callout } from './Callout';
 import { ChargeSheet, RemakeOrderSheet } from './remake-sheets';
 

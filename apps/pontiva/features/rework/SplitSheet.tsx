@@ -7,7 +7,7 @@ import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
 import { AppText } from '@/components/ui/AppText';
 import { flashToast } from '@/lib/feedback';
-import type { OrderSheetOptions } from '../order-detail/order-sheet';
+import type { OrderSheetOptions } from '../orders/order-sheet';
 import { LineTicks } from './LineTicks';
 
 export function SplitSheet({ order, onClose }: OrderSheetOptions): ReactNode {

@@ -15,9 +15,9 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
-import type { OrderSheetOptions } from '../order-detail/order-sheet';
-import { showOrder } from '../order-detail/order-writes';
 import { switchToOrder } from '../orders/open-order';
+import type { OrderSheetOptions } from '../orders/order-sheet';
+import { showOrder } from '../orders/order-writes';
 import { LineTicks } from './LineTicks';
 import { faultNames } from './words';
 

@@ -14,8 +14,8 @@ import { AppText } from '@/components/ui/AppText';
 import { DayPicker } from '@/components/ui/DayPicker';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
-import type { OrderSheetOptions } from '../order-detail/order-sheet';
-import { showOrder } from '../order-detail/order-writes';
+import type { OrderSheetOptions } from '../orders/order-sheet';
+import { showOrder } from '../orders/order-writes';
 import { answerInWords } from './words';
 
 const usualWorkingDaysAway = 3;

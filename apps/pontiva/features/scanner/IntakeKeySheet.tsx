@@ -1,6 +1,5 @@
 import * as api from '@pontiva/contract/operations/scanner';
 import { addIntakeKey } from '@pontiva/queries/scanner';
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { FormText } from '@/components/form/fields';
 import { SheetForm } from '@/components/form/SheetForm';
@@ -10,12 +9,10 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { atBoxEnd, TextBox } from '@/components/ui/TextBox';
-import { flashToast } from '@/lib/feedback';
+import { copyAndSay } from '@/lib/clipboard';
 import { apiRoot } from '@/lib/requests';
 
 function TextToCopy({ label, text }: { label: string; text: string }): ReactNode {
-  const copy = (): void =>
-    void setStringAsync(text).then(() => flashToast({ text: `${label} copied.` }));
   return (
     <TextBox
       readOnly
@@ -29,7 +26,7 @@ function TextToCopy({ label, text }: { label: string; text: string }): ReactNode
           paint="brand"
           size={18}
           style={atBoxEnd}
-          onPress={copy}
+          onPress={() => copyAndSay(text, `${label} copied.`)}
         />
       }
     />

@@ -2,11 +2,6 @@ import type { IncomingScan } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 
-export const senderInWords = ({ clientName }: IncomingScan): string =>
-  clientName ?? 'Unknown clinic';
-export const referenceInWords = ({ patientRef }: IncomingScan): string =>
-  patientRef || 'No reference';
-
 export function ScanBadge({ scan }: { scan: IncomingScan }): ReactNode {
   if (scan.state === 'discarded') return <Badge label="Discarded" />;
   if (scan.needsDetails)

@@ -9,7 +9,8 @@ import { Fact, ItemRow } from '@/components/ui/Rows';
 import { useEveryPage } from '@/lib/cache/paging';
 import { useFormats } from '@/lib/format';
 import { FileList } from '../files/FileList';
-import { referenceInWords, ScanBadge, senderInWords } from './ScanBadge';
+import { referenceInWords, senderInWords } from './scan-words';
+import { ScanBadge } from './ScanBadge';
 
 interface ScanFrameOptions {
   scan: IncomingScan;

@@ -100,7 +100,8 @@ export function ScanInboxPage(): ReactNode {
               {trays.map(({ name, label, count }) => (
                 <Chip
                   key={label}
-                  label={count && counts?.[count] ? `${label} ${counts[count]}` : label}
+                  label={label}
+                  count={count && counts?.[count]}
                   chosen={name === tray.name}
                   onPress={() => setUrlValues({ show: name })}
                 />

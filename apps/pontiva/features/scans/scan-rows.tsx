@@ -6,8 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import type { TableColumn } from '@/components/ui/Table';
-import { counted, sizeInWords, useFormats, type Formats } from '@/lib/format';
-import { referenceInWords, ScanBadge, senderInWords } from './ScanBadge';
+import { counted, dotted, sizeInWords, useFormats, type Formats } from '@/lib/format';
+import { referenceInWords, senderInWords } from './scan-words';
+import { ScanBadge } from './ScanBadge';
 
 export const openScan = ({ id }: IncomingScan): void => router.push(`/scans/${id}`);
 
@@ -43,9 +44,7 @@ export function ScanCard({ scan }: { scan: IncomingScan }): ReactNode {
           </AppText>
           <ScanBadge scan={scan} />
         </Row>
-        <AppText numberOfLines={2}>
-          {[referenceInWords(scan), clinic].filter(Boolean).join(' · ')}
-        </AppText>
+        <AppText numberOfLines={2}>{dotted(referenceInWords(scan), clinic)}</AppText>
         <Row gap={4}>
           <Icon name="cube-outline" size={14} paint="softInk" />
           <AppText grow variant="caption" paint="softInk">

@@ -1,3 +1,4 @@
+import { limits } from '@pontiva/contract/limits';
 import { orderIdOnTicket } from '@pontiva/domain/tickets';
 import { listOrders } from '@pontiva/queries/orders';
 import { router, usePathname } from 'expo-router';
@@ -9,8 +10,6 @@ import { TextBox } from '@/components/ui/TextBox';
 import { useIdentity } from '@/lib/login/state';
 import { useKeyShortcut } from '@/lib/use-key-shortcut';
 import { readerPath } from '../tickets/ReadTicketButton';
-
-const longestSearch = 100;
 
 /** Opens the one order that matches exactly. Otherwise the list shows what was found, or why not. */
 async function goToMatches(q: string): Promise<void> {
@@ -30,7 +29,7 @@ export function OrderFinder(): ReactNode {
   function find(typed: string): void {
     const orderId = orderIdOnTicket(typed);
     if (orderId) router.navigate(`/orders/${orderId}`);
-    else if (typed) void goToMatches(typed.slice(0, longestSearch));
+    else if (typed) void goToMatches(typed.slice(0, limits.searchLength));
     setWords('');
   }
 

@@ -4,14 +4,15 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { RecordList } from '@/components/ui/RecordList';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
+import { Sums } from '@/components/ui/Sums';
 import { useIsWide } from '@/lib/theme';
-import { Sums } from '../finance/Sums';
 import { MailAllButton } from './MailButtons';
 import { MailProgress } from './MailProgress';
 import { ClientStatementCard, sumLabels, useMonthEndColumns } from './month-end-rows';
 import { MonthStatementSheet } from './MonthStatementSheet';
-import { MonthStepper, useUrlMonth } from './MonthStepper';
+import { MonthStepper } from './MonthStepper';
 import { awaitsMailing, useMonthEnd } from './use-month-end';
+import { useUrlMonth } from './use-url-month';
 
 const withoutMail =
   'Mail is not set up on this server. Print the statements, or download each and send it yourself.';

@@ -2,14 +2,14 @@ import { isAboveZero, type Money } from '@pontiva/domain/money';
 import { statedInWords } from '@pontiva/domain/statements';
 import type { AccountStatement, StatedMovement } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
+import { Amount } from '@/components/ui/Amount';
 import { AppText, Heading } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { ItemRow } from '@/components/ui/Rows';
 import { gutter } from '@/constants/tokens';
-import { counted, useFormats } from '@/lib/format';
+import { counted, dotted, useFormats } from '@/lib/format';
 import { themedStyles } from '@/lib/theme';
-import { Amount } from '../finance/Amount';
 
 const mostLinesShown = 100;
 
@@ -34,7 +34,7 @@ function StatedRow({ line }: { line: StatedMovement }): ReactNode {
   return (
     <ItemRow
       title={title}
-      caption={[useFormats().day(line.date), details].filter(Boolean).join(' · ')}
+      caption={dotted(useFormats().day(line.date), details)}
       trailing={
         <Amount
           variant="body"

@@ -1,13 +1,13 @@
 import type { AccountSums } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import type { TableColumn } from '@/components/ui/Table';
 import { sidebarWidth } from '@/constants/tokens';
 import { useFormats } from '@/lib/format';
-import { Amount } from '../finance/Amount';
 import { MailStandingBadge } from './MailStandingBadge';
 import type { ClientStatement } from './use-month-end';
 

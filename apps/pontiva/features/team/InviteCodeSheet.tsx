@@ -1,5 +1,4 @@
 import type { Invite } from '@pontiva/queries/models';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -7,7 +6,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Fact } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { corner, gutter } from '@/constants/tokens';
-import { flashToast } from '@/lib/feedback';
+import { copyAndSay } from '@/lib/clipboard';
 import { useFormats } from '@/lib/format';
 import { themedStyles, useIsWide } from '@/lib/theme';
 import { roleInWords } from './role-words';
@@ -16,13 +15,6 @@ const useStyles = themedStyles((palette) => ({
   plate: { padding: gutter, borderRadius: corner.field, backgroundColor: palette.brandWash },
   code: { fontSize: 28, lineHeight: 36, letterSpacing: 4 },
 }));
-
-async function copy(text: string): Promise<void> {
-  const copied = await setStringAsync(text);
-  flashToast(
-    copied ? { text: 'Copied' } : { text: 'Select the text and copy it yourself.', failed: true },
-  );
-}
 
 export function InviteCodeSheet({
   invite,
@@ -52,14 +44,14 @@ export function InviteCodeSheet({
           kind="outlined"
           icon="link-outline"
           label="Copy link"
-          onPress={() => copy(invite.link)}
+          onPress={() => copyAndSay(invite.link, 'Copied')}
         />
         <Button
           grow
           kind="outlined"
           icon="copy-outline"
           label="Copy code"
-          onPress={() => copy(invite.code)}
+          onPress={() => copyAndSay(invite.code, 'Copied')}
         />
       </Row>
       <Fact label="Joins as" value={roleInWords(invite)} />

@@ -6,7 +6,7 @@ import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Badge } from '@/components/ui/Badge';
 import { ItemRow } from '@/components/ui/Rows';
 import { askFirst, flashToast } from '@/lib/feedback';
-import { useServerFacts } from '../auth/use-server-facts';
+import { useServerFacts } from '@/lib/use-server-facts';
 import { roleInWords } from './role-words';
 
 interface InviteOptions {
@@ -64,7 +64,7 @@ export function InviteRow({ invite, onShow }: InviteOptions): ReactNode {
       icon={invite.email ? 'mail-outline' : 'key-outline'}
       title={inviteTitle(invite)}
       caption={`${invite.expired ? 'Expired' : 'Invited'} · ${roleInWords(invite)}`}
-      trailing={<InviteMenu invite={invite} onShow={onShow} />}
+      trailing={<InviteMenu key={invite.id} invite={invite} onShow={onShow} />}
     />
   );
 }

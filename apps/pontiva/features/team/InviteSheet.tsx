@@ -2,12 +2,12 @@ import * as contract from '@pontiva/contract/operations/invites';
 import { issueInvite } from '@pontiva/queries/invites';
 import type { Client, Invite } from '@pontiva/queries/models';
 import { useState, type ReactNode } from 'react';
+import { boxFor } from '@/components/form/boxes';
 import { FormText } from '@/components/form/fields';
 import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Notice } from '@/components/ui/Notice';
-import { boxFor } from '../auth/boxes';
-import { useServerFacts } from '../auth/use-server-facts';
+import { useServerFacts } from '@/lib/use-server-facts';
 import { InviteCodeSheet } from './InviteCodeSheet';
 import { RoleFields } from './RoleFields';
 

@@ -56,7 +56,7 @@ export function MemberList({ tabs }: { tabs: ReactNode }): ReactNode {
       {tabs}
       <SearchBox
         grow={wide}
-        maxLength={100}
+
         label="Name or clinic"
         value={q}
         onSearch={(words) => setFilters({ q: words })}

@@ -1,7 +1,7 @@
 import type { Role } from '@pontiva/domain/vocabulary';
 import type { ReactNode } from 'react';
-import { useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { FormPicker, FormSegments } from '@/components/form/fields';
+import { useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
+import { FormPicker, FormSegments, type FormOfField } from '@/components/form/fields';
 import { useClientChoices } from '../clients/use-client-choices';
 import { roleInWords } from './role-words';
 
@@ -16,7 +16,7 @@ const choices = (['technician', 'client', 'admin'] as const).map((role) => ({
 }));
 
 interface RoleFieldsOptions<Values extends FieldValues, Checked> {
-  form: { control: Control<Values, unknown, Checked>; submit: () => void };
+  form: FormOfField<Values, Checked>;
   roleName: FieldPath<Values>;
   clientName: FieldPath<Values>;
 }

@@ -1,4 +1,5 @@
 import type { Role } from '@pontiva/domain/vocabulary';
+import { dotted } from '@/lib/format';
 import { menuFor } from '../shell/destinations';
 
 /** "Technician", or "Client · Riverside Dental" */
@@ -9,5 +10,5 @@ export function roleInWords({
   role: Role;
   clinicName?: string | null;
 }): string {
-  return [menuFor[role].name, clinicName].filter(Boolean).join(' · ');
+  return dotted(menuFor[role].name, clinicName);
 }

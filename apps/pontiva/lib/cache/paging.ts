@@ -1,5 +1,10 @@
 import { limits } from '@pontiva/contract/limits';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  onlineManager,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 type PageReader<Item> = (paging: {
   cursor?: string;
@@ -28,11 +33,32 @@ export function useEveryPage<Item>(
   });
 }
 
-/** Options for a generated infinite hook. The old rows stay in view while a new filter loads. */
-export const paged = {
+/**
+ * Options for a generated hook: the old figures stay in view while a new filter loads. Offline
+ * nothing would replace them, and they would pass for the answer.
+ */
+export const steadily = {
+  query: {
+    get placeholderData(): typeof keepPreviousData | undefined {
+      return onlineManager.isOnline() ? keepPreviousData : undefined;
+    },
+  },
+};
+
+/** Options for a generated infinite hook whose rows belong to one record, such as an order's comments. */
+export const pagedAfresh = {
   query: {
     initialPageParam: undefined,
     getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
-    placeholderData: keepPreviousData,
+  },
+};
+
+/** Options for a generated infinite hook with filters, whose rows change `steadily`. */
+export const paged = {
+  query: {
+    ...pagedAfresh.query,
+    get placeholderData(): typeof keepPreviousData | undefined {
+      return steadily.query.placeholderData;
+    },
   },
 };

@@ -6,12 +6,12 @@ import { Card } from '@/components/ui/Card';
 import { Row, Rule } from '@/components/ui/Flex';
 import { Meter } from '@/components/ui/Progress';
 import { Fact } from '@/components/ui/Rows';
-import { InvoicePdfButton } from '@/features/statements/InvoicePdfButton';
+import { Sums } from '@/components/ui/Sums';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
+import { InvoicePdfButton } from '../../statements/InvoicePdfButton';
 import { EntryStatusBadge } from '../EntryStatusBadge';
 import { LateBadge } from '../lists/entry-rows';
-import { Sums } from '../Sums';
 
 export function EntryOverview({ entry }: { entry: Entry }): ReactNode {
   const { weekday } = useFormats();

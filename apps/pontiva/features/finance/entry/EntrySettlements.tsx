@@ -1,11 +1,11 @@
 import { isAboveZero } from '@pontiva/domain/money';
 import type { Entry } from '@pontiva/queries/models';
 import { useState, type ReactNode } from 'react';
+import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ItemRow } from '@/components/ui/Rows';
 import { dotted, useFormats } from '@/lib/format';
-import { Amount } from '../Amount';
 import { SettlementSheet } from '../sheets/SettlementSheet';
 import { howItWasPaid, settlementTitle } from '../words';
 

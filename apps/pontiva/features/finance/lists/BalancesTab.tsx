@@ -1,20 +1,21 @@
 import { balanceFilters, balanceSort } from '@pontiva/contract/schemas/ledger-inputs';
 import type { ClientBalance } from '@pontiva/queries/models';
 import { useListBalancesInfinite, useTotalBalances } from '@pontiva/queries/payments';
-import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Card } from '@/components/ui/Card';
 import { ChipStrip } from '@/components/ui/Chip';
+import { OneOfChips } from '@/components/ui/OneOfChips';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
-import { paged } from '@/lib/cache/paging';
+import { Sums } from '@/components/ui/Sums';
+import { paged, steadily } from '@/lib/cache/paging';
 import { useUrlValues } from '@/lib/navigation';
+import { sumsOfAccount } from '../account-sums';
 import { useAccountActions } from '../sheets/use-account-actions';
-import { Sums, sumsOfAccount } from '../Sums';
 import { AccountSummary, balanceColumns } from './balance-rows';
-import { ListTools, nothingMatches, OneOfChips } from './ListTools';
+import { ListTools, nothingMatches } from './ListTools';
 
 const showChoices = [
   { value: 'all', label: 'All' },
@@ -37,7 +38,7 @@ export function BalancesTab(): ReactNode {
   const filters = { q: url.q, show: balanceFilters.shape.show.safeParse(url.show).data ?? 'all' };
   const sort = balanceSort.safeParse(url.sort).data ?? '-balance';
   const query = useListBalancesInfinite({ ...filters, sort }, paged);
-  const totals = useTotalBalances(filters, { query: { placeholderData: keepPreviousData } }).data;
+  const totals = useTotalBalances(filters, steadily).data;
   const { actionsFor, sheet } = useAccountActions();
   return (
     <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { useClientChoices } from '@/features/clients/use-client-choices';
 import { useUrlValues } from '@/lib/navigation';
+import { useClientChoices } from '../../clients/use-client-choices';
 
 export function ClientChip(): ReactNode {
   const [{ clientId }, setUrl] = useUrlValues<'clientId'>();

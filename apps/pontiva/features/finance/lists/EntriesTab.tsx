@@ -1,13 +1,13 @@
 import type { EntryKind } from '@pontiva/domain/vocabulary';
 import { useTotalEntries } from '@pontiva/queries/entries';
-import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
+import { Sums, type Sum } from '@/components/ui/Sums';
+import { steadily } from '@/lib/cache/paging';
 import { useIsWide } from '@/lib/theme';
 import { dotted } from '@/lib/format';
-import { Sums, type Sum } from '../Sums';
 import { useOpenEntry } from '../use-open-entry';
 import { EntryCard, useEntryColumns } from './entry-rows';
 import { EntryChips } from './EntryChips';
@@ -30,7 +30,7 @@ const nothingUnpaid: Record<EntryKind, PlaceholderOptions> = {
 export function EntriesTab({ kind }: { kind: EntryKind }): ReactNode {
   const [columns, wide, openEntry] = [useEntryColumns(kind), useIsWide(), useOpenEntry()];
   const { filters, status, narrowed, sorting, query } = useEntryList(kind);
-  const totals = useTotalEntries(filters, { query: { placeholderData: keepPreviousData } }).data;
+  const totals = useTotalEntries(filters, steadily).data;
   const receivable = kind === 'receivable';
   const sums: Sum[] = [
     { label: receivable ? 'Left to receive' : 'Left to pay', amount: totals?.left },

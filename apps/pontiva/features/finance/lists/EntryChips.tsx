@@ -4,11 +4,11 @@ import { useSuggestForEntry } from '@pontiva/queries/entries';
 import type { ReactNode } from 'react';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { OneOfChips } from '@/components/ui/OneOfChips';
 import { useFormats } from '@/lib/format';
 import { useUrlValues } from '@/lib/navigation';
 import { useIsWide } from '@/lib/theme';
 import { ClientChip } from './ClientChip';
-import { OneOfChips } from './ListTools';
 import { MonthsChip } from './MonthsChip';
 import { entryStatusChoices, type EntryUrlName } from './use-entry-list';
 

@@ -1,6 +1,7 @@
 import type { ListSettlementsParams, SettlementSummary } from '@pontiva/queries/models';
 import { useListSettlementsInfinite } from '@pontiva/queries/payments';
 import { useState, type ReactNode } from 'react';
+import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
@@ -10,7 +11,6 @@ import type { TableColumn } from '@/components/ui/Table';
 import { paged } from '@/lib/cache/paging';
 import { dotted, useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
-import { Amount } from '../Amount';
 import { SettlementSheet } from '../sheets/SettlementSheet';
 import { howItWasPaid, settlementTitle } from '../words';
 

@@ -1,6 +1,7 @@
 import { isAboveZero, type Money } from '@pontiva/domain/money';
 import type { ClientBalance } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
+import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +9,6 @@ import { Column, Row } from '@/components/ui/Flex';
 import type { TableColumn } from '@/components/ui/Table';
 import type { Paint } from '@/constants/palette';
 import { counted, useFormats } from '@/lib/format';
-import { Amount } from '../Amount';
 
 function Flags({ account }: { account: ClientBalance }): ReactNode {
   return (

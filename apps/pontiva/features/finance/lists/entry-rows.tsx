@@ -2,14 +2,14 @@ import { daysFromTo } from '@pontiva/domain/calendar';
 import { isAboveZero } from '@pontiva/domain/money';
 import type { EntrySummary } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import type { TableColumn } from '@/components/ui/Table';
 import { counted, useFormats } from '@/lib/format';
-import { Amount } from '../Amount';
+import { useIsRoomy } from '@/lib/theme';
 import { EntryStatusBadge } from '../EntryStatusBadge';
 import { useOpenEntry } from '../use-open-entry';
 import { whatItIsFor } from '../words';
@@ -28,12 +28,11 @@ const columnsFor = {
 type TableKind = keyof typeof columnsFor;
 type ColumnName = (typeof columnsFor)[TableKind][number];
 
-const roomyFrom = 1280;
 const needRoom: ColumnName[] = ['issued', 'category', 'status'];
 
 export function useEntryColumns(kind: TableKind): TableColumn<EntrySummary>[] {
   const { day } = useFormats();
-  const roomy = useWindowDimensions().width >= roomyFrom;
+  const roomy = useIsRoomy();
   const columns: Record<ColumnName, TableColumn<EntrySummary>> = {
     number: {
       title: 'Invoice',

@@ -13,9 +13,9 @@ import { useApiForm, type ApiForm } from '@/components/form/use-api-form';
 import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { Picker } from '@/components/ui/Picker';
-import { useEveryClient } from '@/features/clients/use-client-choices';
 import { flashToast } from '@/lib/feedback';
 import { useFormats } from '@/lib/format';
+import { useEveryClient } from '../../clients/use-client-choices';
 import { useOpenEntry } from '../use-open-entry';
 import { entryTitle } from '../words';
 

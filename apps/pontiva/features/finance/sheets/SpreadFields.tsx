@@ -7,6 +7,7 @@ import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { FormAmount } from '@/components/form/fields';
 import type { ApiForm } from '@/components/form/use-api-form';
+import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,7 +15,6 @@ import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { ItemRow } from '@/components/ui/Rows';
 import { dotted, useFormats } from '@/lib/format';
-import { Amount } from '../Amount';
 import { entryTitle } from '../words';
 
 export type ReceiptForm = ApiForm<z.input<typeof receiptDraft>, z.output<typeof receiptDraft>>;

@@ -1,7 +1,7 @@
 import type { Money } from '@pontiva/domain/money';
 import type { ReactNode } from 'react';
-import { AppText, type AppTextProps } from '@/components/ui/AppText';
 import { useFormats } from '@/lib/format';
+import { AppText, type AppTextProps } from './AppText';
 
 const struckOut: AppTextProps = { paint: 'softInk', style: { textDecorationLine: 'line-through' } };
 

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/Button';
 import { touchTarget } from '@/constants/tokens';
 import { useSaveFile } from '@/lib/files/use-save-file';
 
-export function SaveFileButton({ file: { id, name } }: { file: Attachment }): ReactNode {
+export function DownloadButton({ file: { id, name } }: { file: Attachment }): ReactNode {
   const saving = useSaveFile();
   if (saving.isPending)
     return <ActivityIndicator aria-label={`Downloading ${name}`} style={{ width: touchTarget }} />;

@@ -1,5 +1,6 @@
+import type { TextBoxOptions } from '../ui/TextBox';
+
 // How keyboards and password managers should treat each kind of field.
-import type { TextBoxOptions } from '@/components/ui/TextBox';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 

@@ -1,4 +1,4 @@
-import { useStages } from '../catalogue/use-catalogue';
+import { useStages } from './use-catalogue';
 
 /** Names a stage on a route. Undefined until the lab's stages have loaded. */
 export function useStageName(): (stageId: string) => string | undefined {

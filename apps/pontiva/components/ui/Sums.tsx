@@ -1,11 +1,11 @@
 import { isAboveZero, type Money } from '@pontiva/domain/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Column, Row } from '@/components/ui/Flex';
 import type { Paint } from '@/constants/palette';
 import { useFormats } from '@/lib/format';
 import { useIsWide } from '@/lib/theme';
+import { AppText } from './AppText';
+import { Column, Row } from './Flex';
 
 export interface Sum {
   label: string;
@@ -39,14 +39,4 @@ export function Sums({ sums }: { sums: Sum[] }): ReactNode {
       ))}
     </Row>
   );
-}
-
-export function sumsOfAccount(
-  account: Record<'balance' | 'overdue' | 'credit', Money> | undefined,
-): Sum[] {
-  return [
-    { label: 'Balance', amount: account?.balance },
-    { label: 'Of it overdue', amount: account?.overdue, paint: 'alarm' },
-    { label: 'Credit', amount: account?.credit, paint: 'done' },
-  ];
 }
