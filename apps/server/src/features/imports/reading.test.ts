@@ -38,7 +38,7 @@ test('a file as people really save it reads like a clean one', async () => {
     'Open items, by client, 2026',
     '',
     'KUNDE ;Datum;Betrag (€);Filing',
-    ';;EUR;',
+    ';-;EUR;',
     ' clínica  são joão ;03.11.2026;2.040,10 €;Recepção',
     ';;;',
     'OAK, NORTH;21.12.2020;80,00-;',

@@ -32,7 +32,7 @@ const exactly = (value: Cell): string | null => readWrittenNumber(String(value),
 const bare = (text: string): string => withoutCurrency(excerpt(text)).replace(units, '');
 
 export const isOnlyUnit = (cell: Cell): boolean =>
-  bare(String(cell).replace(/[()[\]]/g, '')) === '';
+  bare(String(cell).replace(/[-()[\]]/g, '')) === '';
 
 const longDate = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 export const dayInWords = (day: Day): string => longDate.format(new Date(day));
