@@ -5,7 +5,9 @@ export const wideGutter = 24;
 export const touchTarget = 44;
 export const corner = { badge: 6, field: 12, card: 16, sheet: 20, pill: 999 } as const;
 
-/** From this window width on, the app has a sidebar, tables and dialogs. */
+/** From this window width on, lists are tables and cards sit side by side. */
+export const tabletFrom = 744;
+/** From this one on, the app has a sidebar and dialogs. */
 export const wideFrom = 1000;
 /** And from this one on, room for a table's lesser columns or a second column of cards. */
 export const roomyFrom = 1280;

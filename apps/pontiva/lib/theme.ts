@@ -4,7 +4,7 @@ import { Dimensions, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { palettes, type Palette } from '@/constants/palette';
-import { roomyFrom, wideFrom } from '@/constants/tokens';
+import { roomyFrom, tabletFrom, wideFrom } from '@/constants/tokens';
 
 export type Scheme = keyof typeof palettes;
 
@@ -35,6 +35,19 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 function onResize(listener: () => void): () => void {
   const subscription = Dimensions.addEventListener('change', listener);
   return () => subscription.remove();
+}
+
+/** A phone on its side is as wide as a tablet, but too low for a table under its filters. */
+const lowestTablet = 600;
+
+function isPhone(): boolean {
+  const [{ width }, screen] = [Dimensions.get('window'), Dimensions.get('screen')];
+  return width < (Math.min(screen.width, screen.height) < lowestTablet ? wideFrom : tabletFrom);
+}
+
+/** False on a tablet too, which has a phone's tabs around a wide screen's content. */
+export function useIsPhone(): boolean {
+  return useSyncExternalStore(onResize, isPhone);
 }
 
 export function useIsWide(): boolean {

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { corner, gutter, touchTarget, wideGutter } from '@/constants/tokens';
 import { itemsIn, type CachedList } from '@/lib/cache/reads';
-import { themedStyles, useIsWide } from '@/lib/theme';
+import { themedStyles, useIsPhone, useIsWide } from '@/lib/theme';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 import { Column } from './Flex';
 import { Placeholder, Unloaded, type PlaceholderOptions, type Reading } from './Placeholder';
@@ -36,7 +36,7 @@ interface RecordListOptions<Item> {
 }
 
 const useStyles = themedStyles((palette) => ({
-  cards: { paddingHorizontal: gutter, paddingBottom: gutter },
+  narrow: { paddingHorizontal: gutter, paddingBottom: gutter },
   card: { paddingBottom: 8 },
   wide: { paddingHorizontal: wideGutter, paddingBottom: wideGutter },
   table: {
@@ -52,7 +52,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 /**
- * The one list scaffold: a table on wide screens and cards on phones, with paging, pull to
+ * The one list scaffold: cards on phones and a table elsewhere, with paging, pull to
  * refresh, and the loading, empty, error and forbidden states. It fills a Page with `scrolls={false}`.
  */
 export function RecordList<Item>({
@@ -69,7 +69,8 @@ export function RecordList<Item>({
   header,
   empty,
 }: RecordListOptions<Item>): ReactNode {
-  const [styles, wide] = [useStyles(), useIsWide()];
+  const [styles, wide, phone] = [useStyles(), useIsWide(), useIsPhone()];
+  const margins = wide ? styles.wide : styles.narrow;
   const pulling = usePullToRefresh(query.refetch);
   const items = useMemo(() => itemsIn(query.data), [query.data]);
   const nothing =
@@ -89,12 +90,12 @@ export function RecordList<Item>({
     maintainVisibleContentPosition: { disabled: true },
   };
 
-  if (!wide || !columns) {
+  if (phone || !columns) {
     return (
       <FlashList
         {...paged}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={wide ? styles.wide : styles.cards}
+        contentContainerStyle={margins}
         ListHeaderComponent={
           <Column gap={8} style={styles.card}>
             {header}
@@ -108,7 +109,7 @@ export function RecordList<Item>({
   }
 
   return (
-    <Column grow style={styles.wide}>
+    <Column grow style={margins}>
       {header}
       <View style={styles.table}>
         <TableHeadings
