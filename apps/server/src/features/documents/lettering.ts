@@ -43,6 +43,9 @@ export interface TextColumn {
 
 const lineGap = 2;
 
+/** pdfkit measures the rest of a word again for each line, which takes seconds for a very long one. */
+const breakable = (text: string): string => text.replace(/[^ \n]{80}/gu, '$&\u200B');
+
 export function inLettering(pdf: Pdf, lettering: Lettering): Pdf {
   const { font, size, ink } = letterings[lettering];
   return pdf.font(font, size).fillColor(ink);
@@ -51,7 +54,8 @@ export function inLettering(pdf: Pdf, lettering: Lettering): Pdf {
 export function heightOfParagraphs(pdf: Pdf, paragraphs: Paragraph[], width: number): number {
   return paragraphs.reduce(
     (height, [lettering, text]) =>
-      height + (text ? inLettering(pdf, lettering).heightOfString(text, { width, lineGap }) : 0),
+      height +
+      (text ? inLettering(pdf, lettering).heightOfString(breakable(text), { width, lineGap }) : 0),
     0,
   );
 }
@@ -65,6 +69,6 @@ export function writeParagraphs(
 ): number {
   pdf.y = top;
   for (const [lettering, text] of paragraphs)
-    if (text) inLettering(pdf, lettering).text(text, x, pdf.y, { ...column, lineGap });
+    if (text) inLettering(pdf, lettering).text(breakable(text), x, pdf.y, { ...column, lineGap });
   return pdf.y;
 }
