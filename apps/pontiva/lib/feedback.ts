@@ -63,11 +63,8 @@ export function askFirst(question: Question): Promise<boolean> {
   });
 }
 
-export const askToDiscard = (): Promise<boolean> =>
-  askFirst({
-    title: 'Discard your changes?',
-    text: 'What you entered has not been saved.',
-    yes: 'Discard',
-    no: 'Keep editing',
-    destructive: true,
-  });
+/** Takes back every toast, and answers an open question with no. */
+export function dropFeedback(): void {
+  useFeedback.getState().question?.answer(false);
+  useFeedback.setState({ toasts: [] });
+}

@@ -45,7 +45,10 @@ function formatsFor(currency: string, timeZone: string, today: Day): Formats {
     return (amount) => written.format(Number(amount));
   }
   // A calendar date parses as midnight UTC, so writing it in UTC keeps its day in every zone.
-  function dates(options: Intl.DateTimeFormatOptions): (value: string) => string {
+  function dates(
+    options: Intl.DateTimeFormatOptions,
+    dayOf = (value: string): Day => value,
+  ): (value: string) => string {
     const thisYear = new Intl.DateTimeFormat(undefined, { timeZone: 'UTC', ...options });
     const otherYear = new Intl.DateTimeFormat(undefined, {
       timeZone: 'UTC',
@@ -53,7 +56,7 @@ function formatsFor(currency: string, timeZone: string, today: Day): Formats {
       year: 'numeric',
     });
     return (value) =>
-      (value.startsWith(today.slice(0, 4)) ? thisYear : otherYear).format(new Date(value));
+      (dayOf(value).startsWith(today.slice(0, 4)) ? thisYear : otherYear).format(new Date(value));
   }
   return {
     today,
@@ -65,7 +68,10 @@ function formatsFor(currency: string, timeZone: string, today: Day): Formats {
     fullDay: dates({ weekday: 'long', day: 'numeric', month: 'long' }),
     month: dates({ month: 'long' }),
     briefMonth: dates({ month: 'short' }),
-    moment: dates({ timeZone, day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' }),
+    moment: dates(
+      { timeZone, day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
+      (instant) => dayAt(new Date(instant), timeZone),
+    ),
   };
 }
 

@@ -14,7 +14,24 @@ export function useUrlValues<Name extends string>(): [
   UrlValues<Name>,
   (changes: UrlValues<Name>) => void,
 ] {
-  const values = useLocalSearchParams() as UrlValues<Name>;
+  // A name that a link repeats arrives as a list, which the API also takes with commas.
+  const values = Object.fromEntries(
+    Object.entries(useLocalSearchParams()).map(([name, value]) => [
+      name,
+      Array.isArray(value) ? value.join() : value,
+    ]),
+  ) as UrlValues<Name>;
   const navigation = useNavigation<{ setParams: (changes: UrlValues<Name>) => void }>();
   return [values, useCallback((changes) => navigation.setParams(changes), [navigation])];
+}
+
+const noSuchId = '00000000-0000-0000-0000-000000000000';
+
+/** Other words could name another call, as in /orders/counts, so they become an id that no record has. */
+export const asRecordId = (written: string): string =>
+  /^[\da-f-]{36}$/i.test(written) ? written.toLowerCase() : noSuchId;
+
+/** The `[id]` in the screen's address. */
+export function useRecordId(): string {
+  return asRecordId(useLocalSearchParams<{ id: string }>().id);
 }

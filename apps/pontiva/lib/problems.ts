@@ -12,6 +12,10 @@ export function wentUnanswered(error: unknown): boolean {
   return isAxiosError(error) && (error.response?.status ?? 503) >= 500;
 }
 
+/** What the read brought earlier may no longer be shown, even if it is still cached. */
+export const isWithdrawn = ({ error }: { error: unknown }): boolean =>
+  [403, 404].includes(problemOf(error)?.status ?? 0);
+
 export function explain(error: unknown): string {
   const problem = problemOf(error);
   if (problem) return problem.detail;

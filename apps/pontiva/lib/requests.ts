@@ -4,7 +4,7 @@ import { CanceledError, isAxiosError, type InternalAxiosRequestConfig } from 'ax
 import { getRandomBytes } from 'expo-crypto';
 import { usableAccessToken } from './login/actions';
 import { deviceHeaders } from './login/device';
-import { useLoginState } from './login/state';
+import { signedInMemberId, useLoginState } from './login/state';
 import { wentUnanswered } from './problems';
 
 declare module 'axios' {
@@ -29,8 +29,6 @@ export const randomKey = (): string =>
   Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 export const apiRoot = (): string => `${useLoginState.getState().serverUrl ?? ''}/api`;
-
-const signedInMemberId = (): string | undefined => useLoginState.getState().identity?.member.id;
 
 /** A write keeps its key until the server answers, so a double tap or a retry does nothing twice. */
 const keysAwaitingAnswer = new Map<string, string>();

@@ -9,6 +9,7 @@ import {
   PointerType,
   type PanGesture,
 } from 'react-native-gesture-handler';
+import { useLatest } from '@/lib/use-latest';
 import type { DraggableOptions } from './Draggable';
 import { useDragSurface } from './use-drag-surface';
 
@@ -17,14 +18,11 @@ const slack = 4;
 
 export default function DragGesture(options: DraggableOptions): ReactNode {
   const { afterLongPress, disabled = false, children } = options;
-  const latest = useRef(options);
+  const latest = useLatest(options);
   const lifted = useRef(false);
   const surface = useDragSurface(lifted, disabled);
 
-  useEffect(() => {
-    latest.current = options;
-  });
-  useEffect(() => () => void (lifted.current && latest.current.onRelease(false)), []);
+  useEffect(() => () => void (lifted.current && latest.current.onRelease(false)), [latest]);
 
   const gesture = useMemo(() => {
     const pan = (): PanGesture =>
@@ -56,7 +54,7 @@ export default function DragGesture(options: DraggableOptions): ReactNode {
         if (pointerType !== PointerType.MOUSE) state.fail();
       });
     return Gesture.Race(byMouse, byFinger);
-  }, [afterLongPress, disabled]);
+  }, [afterLongPress, disabled, latest]);
 
   // On Android a sheet is a window of its own, which the app's gesture root does not reach.
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/lib/connection';
-import { askToDiscard } from '@/lib/feedback';
+import { useAskBeforeClosing } from '@/lib/leaving';
 import { useIsWide } from '@/lib/theme';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
@@ -37,14 +37,12 @@ export function SheetForm({
   ...sheet
 }: SheetFormOptions): ReactNode {
   const [wide, online] = [useIsWide(), useIsOnline()];
-  async function leave(): Promise<void> {
-    if (!form.unsaved || (await askToDiscard())) onClose();
-  }
+  const leave = useAskBeforeClosing(form.unsaved, onClose);
   const footer = (
     <Column grow>
       <SavingNotice form={form} />
       <Row justify="flex-end">
-        {wide && <Button kind="outlined" label={leaveLabel} onPress={() => void leave()} />}
+        {wide && <Button kind="outlined" label={leaveLabel} onPress={leave} />}
         <Button
           grow={!wide}
           kind={destructive ? 'danger' : 'primary'}
@@ -56,5 +54,5 @@ export function SheetForm({
       </Row>
     </Column>
   );
-  return <Sheet {...sheet} onClose={() => void leave()} footer={footer} />;
+  return <Sheet {...sheet} onClose={leave} footer={footer} />;
 }

@@ -162,6 +162,10 @@ export function FormOnOff<Values extends FieldValues, Checked>({
   name,
   ...toggle
 }: Bound<Values, Checked, ToggleOptions>): ReactNode {
-  const { field } = useController({ control: form.control, name });
-  return <OnOff {...toggle} value={Boolean(field.value)} onChange={field.onChange} />;
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <FieldFrame hideLabel label={toggle.label} error={fieldState.error?.message}>
+      <OnOff {...toggle} value={Boolean(field.value)} onChange={field.onChange} />
+    </FieldFrame>
+  );
 }

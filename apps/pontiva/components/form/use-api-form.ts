@@ -1,8 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
-  get,
   useForm,
   type DefaultValues,
   type FieldPath,
@@ -11,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { explain, problemOf } from '@/lib/problems';
+import { changedValues, errorWithoutField } from './form-state';
 
 interface ApiFormOptions<Values extends FieldValues, Checked, Result> {
   /**
@@ -19,7 +19,8 @@ interface ApiFormOptions<Values extends FieldValues, Checked, Result> {
    */
   schema?: z.ZodType<Checked, Values>;
   defaultValues: NoInfer<DefaultValues<Values>>;
-  send: (values: Checked) => Promise<Result>;
+  /** An edit sends only the `changes`, so that it keeps what someone else has saved meanwhile. */
+  send: (values: Checked, changes: Partial<Checked>) => Promise<Result>;
   onDone?: (result: Result) => void;
 }
 
@@ -43,7 +44,7 @@ export type ApiForm<Values extends FieldValues, Checked = unknown> = UseFormRetu
   };
 
 /** A form that is checked by the contract, sent to the server, and shows each refusal at its field. */
-export function useApiForm<Values extends FieldValues, Checked, Result>({
+export function useApiForm<Values extends FieldValues, Checked extends FieldValues, Result>({
   schema,
   defaultValues,
   send,
@@ -54,31 +55,47 @@ export function useApiForm<Values extends FieldValues, Checked, Result>({
     defaultValues,
   });
   const [failure, setFailure] = useState<string>();
+  // A second Enter can come before React has rendered the first.
+  const submitting = useRef(false);
+
+  function showRefusal(error: unknown): void {
+    const refused = Object.entries(problemOf(error)?.errors ?? {}) as [FieldPath<Values>, string][];
+    if (refused.length === 0) setFailure(explain(error));
+    for (const [name, message] of refused) {
+      form.setError(name, { message }, { shouldFocus: true });
+      if (!errorWithoutField(form.getFieldState(name).error)) continue;
+      form.clearErrors(name);
+      setFailure(message);
+    }
+  }
+
   const {
-    mutate,
+    mutateAsync,
     isPending,
     error: lastError,
   } = useMutation({
-    mutationFn: (values: Checked) => send(values),
+    mutationFn: ({ checked, typed }: { checked: Checked; typed: Values }) =>
+      send(checked, changedValues(checked, typed, form.formState.defaultValues)),
     meta: { showsErrors: true },
-    onSuccess: (result) => {
-      form.reset(form.getValues());
+    onSuccess: (result, { typed }) => {
+      // What was typed while the server worked is still unsaved.
+      form.reset(typed, { keepValues: true });
       onDone?.(result);
     },
-    onError: (error) => {
-      const atFields = Object.entries(problemOf(error)?.errors ?? {}).filter(
-        ([name]) => get(form.getValues(), name) !== undefined,
-      );
-      for (const [name, message] of atFields)
-        form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
-      if (atFields.length === 0) setFailure(explain(error));
-    },
+    onError: showRefusal,
   });
 
   function submit(): void {
-    if (isPending) return;
+    if (submitting.current) return;
+    submitting.current = true;
     setFailure(undefined);
-    void form.handleSubmit((values) => mutate(values))();
+    void form
+      .handleSubmit(
+        // A refusal has been shown by the time that it gets here.
+        (checked) => mutateAsync({ checked, typed: form.getValues() }).catch(() => undefined),
+        (errors) => setFailure(errorWithoutField(errors)),
+      )()
+      .finally(() => (submitting.current = false));
   }
 
   return {

@@ -39,7 +39,8 @@ export function DayPicker({ value, onChange, earliest, ...field }: DayPickerOpti
           onBlur={() => setTyped(undefined)}
           onChange={({ target }) => {
             setTyped(target.value);
-            onChange(target.value || null);
+            // Firefox lets a year run past four digits.
+            onChange(/^\d{4}-/.test(target.value) ? target.value : null);
           }}
           style={{
             flex: 1,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner } from '@/constants/tokens';
-import { explain, problemOf } from '@/lib/problems';
+import { explain, isWithdrawn, problemOf } from '@/lib/problems';
 import { themedStyles } from '@/lib/theme';
 import { AppText, Heading } from './AppText';
 import { Button } from './Button';
@@ -109,10 +109,6 @@ export function Unloaded({ query }: { query: Reading<unknown> }): ReactNode {
     </Column>
   );
 }
-
-/** The record may no longer be shown, even if it is still cached. */
-export const isWithdrawn = ({ error }: Reading<unknown>): boolean =>
-  [403, 404].includes(problemOf(error)?.status ?? 0);
 
 /** Shows its children once the read has data, and until then says why not. */
 export function Loaded<Data>({

@@ -25,7 +25,7 @@ export function OwnNameSheet({ onClose }: Closable): ReactNode {
   const form = useApiForm({
     schema: contract.editOwnName.body,
     defaultValues: { displayName: member.displayName },
-    send: editOwnName,
+    send: (values) => editOwnName(values),
     onDone: onClose,
   });
   return (
@@ -45,7 +45,7 @@ export function OwnEmailSheet({ onClose }: Closable): ReactNode {
   const form = useApiForm({
     schema: contract.editOwnEmail.body,
     defaultValues: { email: '', password: '' },
-    send: editOwnEmail,
+    send: (values) => editOwnEmail(values),
     onDone: closeSaying(onClose, 'E-mail changed'),
   });
   return (
@@ -68,7 +68,7 @@ export function OwnPasswordSheet({ onClose }: Closable): ReactNode {
   const form = useApiForm({
     schema: contract.editOwnPassword.body,
     defaultValues: { password: '', newPassword: '' },
-    send: editOwnPassword,
+    send: (values) => editOwnPassword(values),
     onDone: closeSaying(onClose, 'Password changed'),
   });
   return (

@@ -46,7 +46,7 @@ export function SignInCodePage(): ReactNode {
   const form = useApiForm({
     schema: contract.askForSignInCode.body,
     defaultValues: { email: '' },
-    send: askForSignInCode,
+    send: (values) => askForSignInCode(values),
     onDone: () =>
       setWhereCodeIs(
         `If that address has an account, a code is on its way. It works for ${signInCodeMinutes} minutes.`,

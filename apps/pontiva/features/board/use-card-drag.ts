@@ -1,8 +1,9 @@
 import type { OrderSummary } from '@pontiva/queries/models';
-import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
 import { Animated, type ScrollView, type ScrollViewProps, type View } from 'react-native';
 import type { Grasp } from '@/components/drag/Draggable';
 import { useKeyShortcut } from '@/lib/use-key-shortcut';
+import { useLatest } from '@/lib/use-latest';
 import { edgeScrollSpeed, laneAt, type LaneLayout } from './lane-geometry';
 import { useEveryFrame } from './use-every-frame';
 
@@ -38,15 +39,15 @@ export function useCardDrag(
   /** Both in the window: the frame's corner, and the pointer with the card that it holds. */
   const origin = useRef({ x: 0, y: 0 });
   const hand = useRef<{ order: OrderSummary; from: Grasp; at: Grasp }>(undefined);
-  const latest = useRef({ layout, onDrop });
-  useEffect(() => {
-    latest.current = { layout, onDrop };
-  });
+  const latest = useLatest({ layout, onDrop });
 
-  const laneUnder = useCallback(({ absoluteX, absoluteY }: Grasp): number | undefined => {
-    const [x, y] = [absoluteX - origin.current.x, absoluteY - origin.current.y];
-    return x < 0 || y < 0 ? undefined : laneAt(x + scrolled.current, latest.current.layout);
-  }, []);
+  const laneUnder = useCallback(
+    ({ absoluteX, absoluteY }: Grasp): number | undefined => {
+      const [x, y] = [absoluteX - origin.current.x, absoluteY - origin.current.y];
+      return x < 0 || y < 0 ? undefined : laneAt(x + scrolled.current, latest.current.layout);
+    },
+    [latest],
+  );
 
   const grip = useMemo((): CardGrip => {
     function carry(at: Grasp): void {
@@ -72,7 +73,7 @@ export function useCardDrag(
       if (dropped && held && lane !== undefined) latest.current.onDrop(held.order, lane);
     }
     return { lift, carry, release };
-  }, [place, laneUnder]);
+  }, [place, laneUnder, latest]);
 
   useEveryFrame(carried !== undefined, (elapsed) => {
     if (!hand.current) return;

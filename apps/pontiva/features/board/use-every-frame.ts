@@ -1,13 +1,11 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
+import { useLatest } from '@/lib/use-latest';
 
 const longestStepMs = 50;
 
 /** Calls `step` with the milliseconds since the last frame. A stalled frame makes no leap. */
 export function useEveryFrame(running: boolean, step: (elapsed: number) => void): void {
-  const latest = useRef(step);
-  useEffect(() => {
-    latest.current = step;
-  });
+  const latest = useLatest(step);
   useEffect(() => {
     if (!running) return;
     let before: number | undefined;
@@ -17,5 +15,5 @@ export function useEveryFrame(running: boolean, step: (elapsed: number) => void)
       request = requestAnimationFrame(onFrame);
     });
     return () => cancelAnimationFrame(request);
-  }, [running]);
+  }, [running, latest]);
 }

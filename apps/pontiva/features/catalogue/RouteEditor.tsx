@@ -12,10 +12,11 @@ import { useStages } from './use-catalogue';
 interface RouteEditorOptions {
   stageIds: string[];
   onChange: (stageIds: string[]) => void;
+  error: string | undefined;
 }
 
 /** A service's own stages, in its own order. */
-export function RouteEditor({ stageIds, onChange }: RouteEditorOptions): ReactNode {
+export function RouteEditor({ stageIds, onChange, error }: RouteEditorOptions): ReactNode {
   const [stages, field] = [useStages().data ?? [], useFieldStyles()];
   const [adding, setAdding] = useState(false);
   const passed = stageIds.flatMap((id) => stages.find((stage) => stage.id === id) ?? []);
@@ -23,6 +24,7 @@ export function RouteEditor({ stageIds, onChange }: RouteEditorOptions): ReactNo
   return (
     <FieldFrame
       label="Stages, in order"
+      error={error}
       hint="Orders that exist already keep their stages and prices."
     >
       {passed.length > 0 && (

@@ -31,10 +31,10 @@ export function ServiceSheet({
       leadDays: 5,
       stageIds: [],
     },
-    send: (values) => (service ? editService(service.id, values) : addService(values)),
+    send: (values, changes) => (service ? editService(service.id, changes) : addService(values)),
     onDone: onClose,
   });
-  const route = useController({ control: form.control, name: 'stageIds' }).field;
+  const route = useController({ control: form.control, name: 'stageIds' });
   return (
     <SheetForm
       form={form}
@@ -49,7 +49,11 @@ export function ServiceSheet({
         <FormNumber grow form={form} name="leadDays" label="Lead time, working days" />
       </Row>
       <FormSegments form={form} name="pricedPer" label="Priced per" choices={units} />
-      <RouteEditor stageIds={route.value} onChange={route.onChange} />
+      <RouteEditor
+        stageIds={route.field.value}
+        onChange={route.field.onChange}
+        error={route.fieldState.error?.message}
+      />
       {service && <Withdrawal service={service} onDone={onClose} />}
     </SheetForm>
   );

@@ -26,7 +26,7 @@ export function StageList({ header, onEdit }: StageListOptions): ReactNode {
   const arranging = useMutation({
     scope: { id: 'stage order' },
     mutationFn: (arranged: Stage[]) => arrangeStages({ stageIds: arranged.map(({ id }) => id) }),
-    onSettled: () => stages.refetch(),
+    onSuccess: () => stages.refetch(),
   });
   const none = (
     <Placeholder

@@ -21,7 +21,7 @@ export function StageSheet({ stage, onSaved, onClose }: StageSheetOptions): Reac
   const form = useApiForm({
     schema: stageDraft,
     defaultValues: stage ?? { name: '', defaultAssigneeId: null },
-    send: (values) => (stage ? editStage(stage.id, values) : addStage(values)),
+    send: (values, changes) => (stage ? editStage(stage.id, changes) : addStage(values)),
     onDone: (saved) => {
       onClose();
       onSaved?.(saved);

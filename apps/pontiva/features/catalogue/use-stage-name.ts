@@ -1,7 +1,8 @@
+import { useCallback } from 'react';
 import { useStages } from './use-catalogue';
 
 /** Names a stage on a route. Undefined until the lab's stages have loaded. */
-export function useStageName(): (stageId: string) => string | undefined {
+export function useStageName(): (stageId: string | null) => string | undefined {
   const stages = useStages().data;
-  return (stageId) => stages?.find(({ id }) => id === stageId)?.name;
+  return useCallback((stageId) => stages?.find(({ id }) => id === stageId)?.name, [stages]);
 }

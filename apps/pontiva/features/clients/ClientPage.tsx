@@ -1,6 +1,6 @@
 import { useReadClient } from '@pontiva/queries/clients';
 import type { Client } from '@pontiva/queries/models';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Loaded } from '@/components/ui/Placeholder';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { useIdentity } from '@/lib/login/state';
+import { useRecordId } from '@/lib/navigation';
 import { useIsWide } from '@/lib/theme';
 import { ClientLedger } from '../finance/ClientLedger';
 import { ClientOpenWork } from '../orders/ClientOpenWork';
@@ -17,7 +18,7 @@ import { ClinicDetails } from './ClinicDetails';
 import { OwnPrices } from './OwnPrices';
 
 export function ClientPage(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRecordId();
   const [wide, isAdmin] = [useIsWide(), useIdentity().member.role === 'admin'];
   const query = useReadClient(id);
   const client = query.data;

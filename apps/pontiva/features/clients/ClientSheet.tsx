@@ -29,7 +29,7 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetOptions): R
       termsDays: 30,
       discountPercent: 0,
     },
-    send: (values) => (client ? editClient(client.id, values) : addClient(values)),
+    send: (values, changes) => (client ? editClient(client.id, changes) : addClient(values)),
     onDone: (saved) => {
       onClose();
       onSaved?.(saved);

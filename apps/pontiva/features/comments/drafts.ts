@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { LocalFile } from '@/lib/files/local-file';
-import { onMemberChange } from '@/lib/login/member-change';
+import { onMemberChange } from '@/lib/login/state';
 import { warnBeforeClosing } from '@/lib/unsaved-work';
 
 export interface CommentInProgress {

@@ -6,7 +6,7 @@ import { queryCache } from '@/lib/cache/client';
 import { dropToastOn, flashToast } from '@/lib/feedback';
 import type { LocalFile } from '@/lib/files/local-file';
 import { sendFiles } from '@/lib/files/send';
-import { onMemberChange } from '@/lib/login/member-change';
+import { onMemberChange } from '@/lib/login/state';
 import { explain } from '@/lib/problems';
 import { randomKey } from '@/lib/requests';
 import { warnBeforeClosing } from '@/lib/unsaved-work';

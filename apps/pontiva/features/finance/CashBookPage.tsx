@@ -10,6 +10,7 @@ import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { Sums, type Sum } from '@/components/ui/Sums';
 import { steadily } from '@/lib/cache/paging';
 import { useUrlValues } from '@/lib/navigation';
+import { soundValues } from '@/lib/sound-values';
 import { ClientChip } from './lists/ClientChip';
 import { ListTools, nothingMatches } from './lists/ListTools';
 import { MonthsChip } from './lists/MonthsChip';
@@ -31,15 +32,8 @@ const noPayments: PlaceholderOptions = {
 };
 
 export function CashBookPage(): ReactNode {
-  const [{ q, clientId, from, to, ...url }, setUrl] =
-    useUrlValues<keyof typeof settlementFilters.shape>();
-  const filters = {
-    q,
-    clientId,
-    from,
-    to,
-    show: settlementFilters.shape.show.safeParse(url.show).data,
-  };
+  const [url, setUrl] = useUrlValues<keyof typeof settlementFilters.shape>();
+  const filters = soundValues(settlementFilters, url);
   const totals = useTotalSettlements(filters, steadily).data;
   const sums: Sum[] = [
     { label: 'Cash in', amount: totals?.cashIn, paint: 'done' },
@@ -63,8 +57,8 @@ export function CashBookPage(): ReactNode {
             <ChipStrip>
               <MonthsChip
                 label="Dated"
-                from={from}
-                to={to}
+                from={filters.from}
+                to={filters.to}
                 onChange={(days) => setUrl({ from: days.from, to: days.to })}
               />
               <ClientChip />

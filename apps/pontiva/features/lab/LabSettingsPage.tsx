@@ -41,7 +41,7 @@ function LabForm({ lab }: { lab: LabInFull }): ReactNode {
   const form = useApiForm({
     schema: labChanges,
     defaultValues: lab,
-    send: (changes) => editLab(changes),
+    send: (_values, changes) => editLab(changes),
     onDone: () => flashToast({ text: "The lab's settings were saved." }),
   });
   const closed = useController({ control: form.control, name: 'closedDates' });

@@ -5,22 +5,20 @@ import type { Order, OrderComment } from '@pontiva/queries/models';
 import { getReadOrderQueryKey } from '@pontiva/queries/orders';
 import type { InfiniteData } from '@tanstack/react-query';
 import { queryCache } from '@/lib/cache/client';
-import { listedOrder } from '@/lib/cache/orders';
+import { cacheOrder, listedOrder } from '@/lib/cache/orders';
 import { markStale } from '@/lib/cache/staleness';
 import { followOrder } from '@/lib/live/order-changes';
 
 export function cacheOwnMove(order: Order, today: Day): void {
   const { id, version, status, stageId, stageName, assigneeId, assigneeName } = order;
-  const key = getReadOrderQueryKey(id);
-  const known = listedOrder(id) ?? queryCache.getQueryData<Order>(key);
+
+  const known = listedOrder(id) ?? queryCache.getQueryData<Order>(getReadOrderQueryKey(id));
   // As a rule the socket has brought the news already.
   if (!known || known.version < version) {
     const fields = { id, version, status, stageId, stageName, assigneeId, assigneeName };
     followOrder({ ...fields, change: 'moved', before: known }, today);
   }
-  queryCache.setQueryData<Order>(key, (cached) =>
-    cached && cached.version > version ? undefined : order,
-  );
+  cacheOrder(order);
 }
 
 export function cacheOwnComment(comment: OrderComment): void {

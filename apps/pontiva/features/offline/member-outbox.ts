@@ -6,7 +6,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { create, useStore } from 'zustand';
 import { flashToast } from '@/lib/feedback';
 import { sendFiles } from '@/lib/files/send';
-import { useIdentity, useLoginState } from '@/lib/login/state';
+import { signedInMemberId, useIdentity, useLoginState } from '@/lib/login/state';
 import { courier, type Parcel } from '@/lib/outbox/courier';
 import { Outbox, type OutboxState } from '@/lib/outbox/outbox';
 import { dropPhotos, keptPhotos } from '@/lib/outbox/photos';
@@ -53,16 +53,17 @@ async function postAs<Reply>(memberId: string, parcel: Parcel): Promise<Reply> {
 }
 
 export function outboxOf({ member, lab }: Identity): Outbox {
+  // A reply may come after a switch of labs, when the cache is another member's.
+  const stillHere = (): boolean => signedInMemberId() === member.id;
   const outbox =
     outboxes.get(member.id) ??
     new Outbox({
       shelf: shelfOf(member.id, AsyncStorage),
-      maySend: () =>
-        onlineManager.isOnline() && useLoginState.getState().identity?.member.id === member.id,
+      maySend: () => onlineManager.isOnline() && stillHere(),
       carry: courier({
         post: (parcel) => postAs(member.id, parcel),
-        onMoved: (order) => cacheOwnMove(order, dayAt(new Date(), lab.timeZone)),
-        onCommented: cacheOwnComment,
+        onMoved: (order) => stillHere() && cacheOwnMove(order, dayAt(new Date(), lab.timeZone)),
+        onCommented: (comment) => stillHere() && cacheOwnComment(comment),
       }),
       release: async (change) => {
         if (change.kind === 'comment' && change.photos.length > 0) await dropPhotos(change.id);

@@ -13,7 +13,7 @@ import {
   type QueuedChange,
 } from '@/lib/outbox/changes';
 import { randomKey } from '@/lib/requests';
-import { useStages } from '../catalogue/use-catalogue';
+import { useStageName } from '../catalogue/use-stage-name';
 import { ownOutbox, sayDeviceIsFull, useOutbox } from './member-outbox';
 
 export const moveTopic = (orderId: string): string => `move of ${orderId}`;
@@ -40,13 +40,13 @@ export function useHasQueuedMove(orderId: string): boolean {
 
 /** Shows a move at once, and sends it when it can be. The caller says what became of it. */
 export function useQueueMove(): (order: OrderSummary, step: MoveStep) => NewMove | Obstacle {
-  const stages = useStages().data;
+  const nameOf = useStageName();
   return useCallback(
     (order, step) => {
       const seen = afterQueuedMoves(order, ownOutbox().store.getState().changes);
       const to = afterStep(seen, step);
       if (typeof to === 'string') return to;
-      const stageName = stages?.find(({ id }) => id === to.stageId)?.name ?? null;
+      const stageName = nameOf(to.stageId) ?? null;
       const move = plannedMove(randomKey(), seen, step, { ...to, stageName });
       ownOutbox()
         .add(move)
@@ -55,7 +55,7 @@ export function useQueueMove(): (order: OrderSummary, step: MoveStep) => NewMove
       impactAsync().catch(() => undefined);
       return move;
     },
-    [stages],
+    [nameOf],
   );
 }
 

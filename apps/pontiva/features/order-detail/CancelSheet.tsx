@@ -6,13 +6,14 @@ import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
 import { AppText } from '@/components/ui/AppText';
 import type { OrderSheetOptions } from '../orders/order-sheet';
-import { showOrder } from '../orders/order-writes';
+import { useSendAsSeen } from '../orders/order-writes';
 
 export function CancelSheet({ order, onClose }: OrderSheetOptions): ReactNode {
+  const sendAsSeen = useSendAsSeen(order);
   const form = useApiForm({
     schema: api.cancelOrder.body.omit({ version: true }),
     defaultValues: { reason: '' },
-    send: ({ reason }) => cancelOrder(order.id, { reason, version: order.version }).then(showOrder),
+    send: (values) => sendAsSeen(cancelOrder, values),
     onDone: onClose,
   });
   return (

@@ -5,13 +5,14 @@ import { FormDay, FormText } from '@/components/form/fields';
 import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
 import type { OrderSheetOptions } from '../orders/order-sheet';
-import { showOrder } from '../orders/order-writes';
+import { useSendAsSeen } from '../orders/order-writes';
 
 export function HoldSheet({ order, onClose }: OrderSheetOptions): ReactNode {
+  const sendAsSeen = useSendAsSeen(order);
   const form = useApiForm({
     schema: api.holdOrder.body.omit({ version: true }),
     defaultValues: { reason: '', dueDate: order.dueDate },
-    send: (hold) => holdOrder(order.id, { ...hold, version: order.version }).then(showOrder),
+    send: ({ reason }, { dueDate }) => sendAsSeen(holdOrder, { reason, dueDate }),
     onDone: onClose,
   });
   return (

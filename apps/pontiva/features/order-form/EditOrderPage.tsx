@@ -1,18 +1,17 @@
 import { finalObstacle, obstacles } from '@pontiva/domain/order-flow';
 import type { Order } from '@pontiva/queries/models';
 import { editOrder, useReadOrder } from '@pontiva/queries/orders';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { DrawerPage } from '@/components/page/DrawerPage';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Unloaded } from '@/components/ui/Placeholder';
-import { goBackOr } from '@/lib/navigation';
+import { goBackOr, useRecordId } from '@/lib/navigation';
 import { valuesToEdit } from './order-values';
 import { OrderForm } from './OrderForm';
 
 export function EditOrderPage(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRecordId();
   const order = useReadOrder(id, { query: { refetchOnMount: 'always' } });
   // The form starts from the server's copy, not from one that the device kept.
   if (order.data && order.isFetchedAfterMount) return <OrderEditor key={id} latest={order.data} />;

@@ -39,7 +39,10 @@ export function LineCard({
   const form = { control, submit: () => Keyboard.dismiss() };
   const service = useController({ control, name: `lines.${index}.serviceId` });
   const teeth = useController({ control, name: `lines.${index}.teeth` }).field;
-  const shade = useController({ control, name: `lines.${index}.shade` }).field;
+  const { field: shade, fieldState: shadeState } = useController({
+    control,
+    name: `lines.${index}.shade`,
+  });
   const services = useOfferedServices(clientId);
   const [qtyTyped, setQtyTyped] = useState(false);
 
@@ -103,7 +106,11 @@ export function LineCard({
               label="Quantity"
               onChangeText={() => setQtyTyped(true)}
             />
-            <ShadeField value={shade.value} onChange={shade.onChange} />
+            <ShadeField
+              error={shadeState.error?.message}
+              value={shade.value}
+              onChange={shade.onChange}
+            />
           </Row>
           {showsChart && <CommonShades value={shade.value} onChange={shade.onChange} />}
           {role === 'admin' && (

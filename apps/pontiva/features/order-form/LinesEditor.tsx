@@ -19,6 +19,12 @@ export function LinesEditor(basis: PricingBasis): ReactNode {
   const lines = usePricedLines(basis);
   const [charted, setCharted] = useState(0);
   const refusal = errors.lines?.message ?? errors.lines?.root?.message;
+
+  function removeLine(index: number): void {
+    remove(index);
+    if (index < charted) setCharted(charted - 1);
+  }
+
   return (
     <Column>
       {fields.map(({ key }, index) => (
@@ -29,7 +35,7 @@ export function LinesEditor(basis: PricingBasis): ReactNode {
           standardPrice={lines[index]?.standardPrice}
           showsChart={index === Math.min(charted, fields.length - 1)}
           onShowChart={() => setCharted(index)}
-          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          onRemove={fields.length > 1 ? () => removeLine(index) : undefined}
         />
       ))}
       {refusal ? <Notice tone="alarm" text={refusal} /> : null}

@@ -5,7 +5,7 @@ import { DrawerPage } from '@/components/page/DrawerPage';
 import { Button } from '@/components/ui/Button';
 import { Placeholder, Unloaded } from '@/components/ui/Placeholder';
 import { useIdentity } from '@/lib/login/state';
-import { useUrlValues } from '@/lib/navigation';
+import { asRecordId, useUrlValues } from '@/lib/navigation';
 import { useServices } from '../catalogue/use-catalogue';
 import { blankOrder, valuesToRepeat } from './order-values';
 import { OrderForm } from './OrderForm';
@@ -16,7 +16,7 @@ export function NewOrderPage(): ReactNode {
   const { member } = useIdentity();
   const [{ clientId, repeat = '' }] = useUrlValues<'clientId' | 'repeat'>();
   const services = useServices();
-  const earlier = useReadOrder(repeat, { query: { enabled: repeat !== '' } });
+  const earlier = useReadOrder(asRecordId(repeat), { query: { enabled: repeat !== '' } });
 
   const inPlaceOfForm = (reason: ReactNode): ReactNode => (
     <DrawerPage {...frame}>{reason}</DrawerPage>

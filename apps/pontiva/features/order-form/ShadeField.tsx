@@ -13,7 +13,7 @@ const choices = [
   ...shadeGuides.flatMap(({ shades }) => shades.map((shade) => ({ value: shade, label: shade }))),
 ];
 
-export function ShadeField(options: ShadeOptions): ReactNode {
+export function ShadeField(options: ShadeOptions & { error: string | undefined }): ReactNode {
   return <Picker {...options} grow acceptsTyped label="Shade" choices={choices} />;
 }
 

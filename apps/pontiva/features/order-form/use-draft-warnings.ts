@@ -30,7 +30,7 @@ export function useDraftWarnings(orderId: string | undefined): DraftWarnings | u
   return useQuery({
     queryKey: ['/order-drafts/warnings', draft],
     queryFn: draft ? () => reviewOrderDraft(draft) : skipToken,
-    ...steadily.query,
+    ...(draft && steadily.query),
     gcTime: 0,
     meta: { fleeting: true },
   }).data;

@@ -1,15 +1,38 @@
-import type { Order } from '@pontiva/queries/models';
-import { getReadOrderQueryKey } from '@pontiva/queries/orders';
-import { queryCache } from '@/lib/cache/client';
+import type { Order, OrderSummary } from '@pontiva/queries/models';
+import { useState } from 'react';
+import { cacheOrder } from '@/lib/cache/orders';
 import { useIsOnline } from '@/lib/connection';
+import { problemOf } from '@/lib/problems';
 import { useHasQueuedMove } from '../offline/moves';
 
-/** Shows a write's answer at once, so that the next step carries the new version. */
-export function showOrder(order: Order): void {
-  queryCache.setQueryData(getReadOrderQueryKey(order.id), order);
-}
+export const showingResult = { mutation: { onSuccess: cacheOrder } };
 
-export const showingResult = { mutation: { onSuccess: showOrder } };
+type SendAsSeen = <Body>(
+  write: (id: string, body: NoInfer<Body> & { version: number }) => Promise<Order>,
+  body: Body,
+) => Promise<Order>;
+
+/**
+ * For a form whose write takes a version. It gives the one that the form opened on, and
+ * the latest only once the person has been told that someone else changed the order.
+ */
+export function useSendAsSeen(order: OrderSummary): SendAsSeen {
+  const [versionAtFirst] = useState(order.version);
+  const [told, setTold] = useState(false);
+  return async (write, body) => {
+    try {
+      const result = await write(order.id, {
+        ...body,
+        version: told ? order.version : versionAtFirst,
+      });
+      cacheOrder(result);
+      return result;
+    } catch (error) {
+      if (problemOf(error)?.code === 'stale_version') setTold(true);
+      throw error;
+    }
+  };
+}
 
 /** Only moves are queued. Any other change needs the server to have the order as it is shown. */
 export function useIsInStep({ id }: { id: string }): boolean {

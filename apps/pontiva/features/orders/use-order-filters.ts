@@ -2,6 +2,7 @@ import { queryFlag } from '@pontiva/contract/inputs';
 import { orderFilters, orderSort } from '@pontiva/contract/schemas/order-inputs';
 import type { z } from 'zod';
 import { useUrlValues } from '@/lib/navigation';
+import { soundValues } from '@/lib/sound-values';
 
 const addressValues = orderFilters.extend({
   all: queryFlag.optional(),
@@ -22,18 +23,10 @@ export interface OrderFiltering extends Pick<AddressValues, 'sort'> {
   clear: () => void;
 }
 
-/** Leaves out whatever a mangled link got wrong. */
-function readAddress(written: FilterChanges): AddressValues {
-  const faulty = addressValues.safeParse(written).error?.issues.map(({ path }) => path[0]) ?? [];
-  return addressValues.parse(
-    Object.fromEntries(Object.entries(written).filter(([name]) => !faulty.includes(name))),
-  );
-}
-
 /** The API's filters, kept in the address. Finished orders show for a search, a status or `all`. */
 export function useOrderFilters(): OrderFiltering {
   const [written, change] = useUrlValues<keyof AddressValues>();
-  const { all, sort, open, ...others } = readAddress(written);
+  const { all, sort, open, ...others } = soundValues(addressValues, written);
   return {
     filters: { ...others, open: open ?? (all || others.q || others.status ? undefined : true) },
     sort,

@@ -10,7 +10,7 @@ import { flashToast } from '@/lib/feedback';
 import { dotted } from '@/lib/format';
 import type { SummarySheetOptions } from '../orders/order-sheet';
 import { workInWords } from '../orders/order-words';
-import { showOrder } from '../orders/order-writes';
+import { useSendAsSeen } from '../orders/order-writes';
 
 type Verdict = Omit<AnswerTryInBody, 'version'>;
 
@@ -24,10 +24,10 @@ export function AnswerSheet({
   answer,
   onClose,
 }: SummarySheetOptions & { answer: TryInAnswer }): ReactNode {
-  const form = useApiForm<Verdict, Verdict, void>({
+  const sendAsSeen = useSendAsSeen(order);
+  const form = useApiForm<Verdict, Verdict, unknown>({
     defaultValues: { answer, note: '' },
-    send: (verdict) =>
-      answerTryIn(order.id, { ...verdict, version: order.version }).then(showOrder),
+    send: (values) => sendAsSeen(answerTryIn, values),
     onDone: () => {
       flashToast({ text: 'The lab has your answer.' });
       onClose();

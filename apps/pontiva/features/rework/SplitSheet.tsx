@@ -8,13 +8,15 @@ import { useApiForm } from '@/components/form/use-api-form';
 import { AppText } from '@/components/ui/AppText';
 import { flashToast } from '@/lib/feedback';
 import type { OrderSheetOptions } from '../orders/order-sheet';
+import { useSendAsSeen } from '../orders/order-writes';
 import { LineTicks } from './LineTicks';
 
 export function SplitSheet({ order, onClose }: OrderSheetOptions): ReactNode {
+  const sendAsSeen = useSendAsSeen(order);
   const form = useApiForm({
     schema: api.splitOrder.body.omit({ version: true }),
     defaultValues: { lineIds: [], dueDate: order.dueDate },
-    send: (split) => splitOrder(order.id, { ...split, version: order.version }),
+    send: (values) => sendAsSeen(splitOrder, values),
     onDone: (part) => {
       flashToast({ text: `Order #${part.number} was split off.` });
       onClose();

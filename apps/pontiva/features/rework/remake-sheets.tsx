@@ -13,11 +13,12 @@ import { useApiForm } from '@/components/form/use-api-form';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
+import { cacheOrder } from '@/lib/cache/orders';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { switchToOrder } from '../orders/open-order';
 import type { OrderSheetOptions } from '../orders/order-sheet';
-import { showOrder } from '../orders/order-writes';
+import { useSendAsSeen } from '../orders/order-writes';
 import { LineTicks } from './LineTicks';
 import { faultNames } from './words';
 
@@ -55,7 +56,7 @@ export function RemakeOrderSheet({ order, onClose }: OrderSheetOptions): ReactNo
     send: (remake) => remakeOrder(order.id, remake),
     onDone: (remade) => {
       onClose();
-      showOrder(remade);
+      cacheOrder(remade);
       switchToOrder(remade);
     },
   });
@@ -125,10 +126,11 @@ export function RemakeOrderSheet({ order, onClose }: OrderSheetOptions): ReactNo
 }
 
 export function ChargeSheet({ order, onClose }: OrderSheetOptions): ReactNode {
+  const sendAsSeen = useSendAsSeen(order);
   const form = useApiForm({
     schema: api.chargeRemake.body.omit({ version: true }),
     defaultValues: { chargePercent: 0 },
-    send: (charge) => chargeRemake(order.id, { ...charge, version: order.version }).then(showOrder),
+    send: (values) => sendAsSeen(chargeRemake, values),
     onDone: onClose,
   });
   const chargeField = useChargeField(

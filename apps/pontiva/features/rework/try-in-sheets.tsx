@@ -15,7 +15,7 @@ import { DayPicker } from '@/components/ui/DayPicker';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import type { OrderSheetOptions } from '../orders/order-sheet';
-import { showOrder } from '../orders/order-writes';
+import { useSendAsSeen } from '../orders/order-writes';
 import { answerInWords } from './words';
 
 const usualWorkingDaysAway = 3;
@@ -24,10 +24,11 @@ export function TryInSheet({ order, onClose }: OrderSheetOptions): ReactNode {
   const [{ lab }, { today, weekday }] = [useIdentity(), useFormats()];
   const proposalFor = (to: Day): Day => dueDateAfterAbsence(order, { from: today, to }, lab);
   const usualReturn = workingDaysAfter(today, usualWorkingDaysAway, lab);
+  const sendAsSeen = useSendAsSeen(order);
   const form = useApiForm({
     schema: api.sendForTryIn.body.omit({ version: true }),
     defaultValues: { returnDate: usualReturn, dueDate: proposalFor(usualReturn), note: '' },
-    send: (tryIn) => sendForTryIn(order.id, { ...tryIn, version: order.version }).then(showOrder),
+    send: (values) => sendAsSeen(sendForTryIn, values),
     onDone: onClose,
   });
   const { field, fieldState } = useController({ control: form.control, name: 'returnDate' });
@@ -77,11 +78,11 @@ export function BackFromTryInSheet({ order, onClose }: OrderSheetOptions): React
   const [{ lab }, { today, weekday }] = [useIdentity(), useFormats()];
   // The days up to the expected return were allowed for when it left.
   const overstay = { from: order.tryInReturnDate ?? today, to: today };
+  const sendAsSeen = useSendAsSeen(order);
   const form = useApiForm({
     schema: ordersApi.resumeOrder.body.omit({ version: true }),
     defaultValues: { dueDate: dueDateAfterAbsence(order, overstay, lab) },
-    send: ({ dueDate }) =>
-      resumeOrder(order.id, { dueDate, version: order.version }).then(showOrder),
+    send: (values) => sendAsSeen(resumeOrder, values),
     onDone: onClose,
   });
   return (

@@ -1,9 +1,10 @@
 import type { IncomingScan } from '@pontiva/queries/models';
 import { useReadScan } from '@pontiva/queries/scans';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DrawerPage } from '@/components/page/DrawerPage';
 import { Unloaded } from '@/components/ui/Placeholder';
+import { useRecordId } from '@/lib/navigation';
+import { isWithdrawn } from '@/lib/problems';
 import { DraftOrderScan } from './DraftOrderScan';
 import { UnmatchedScan } from './matching';
 import { scanDrawer } from './ScanFrame';
@@ -20,9 +21,9 @@ function NextStep({ scan }: { scan: IncomingScan }): ReactNode {
 }
 
 export function ScanPage(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRecordId();
   const scan = useReadScan(id);
-  if (scan.data) return <NextStep key={id} scan={scan.data} />;
+  if (scan.data && !isWithdrawn(scan)) return <NextStep key={id} scan={scan.data} />;
   return (
     <DrawerPage {...scanDrawer} title="Scan">
       <Unloaded query={scan} />

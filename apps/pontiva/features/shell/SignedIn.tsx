@@ -1,7 +1,7 @@
 import { useGetIdentity } from '@pontiva/queries/auth';
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { IdentityContext, useLoginState } from '@/lib/login/state';
+import { IdentityContext, reachOf, signedInMemberId, useLoginState } from '@/lib/login/state';
 import { DeletionNotice } from '../account/DeletionNotice';
 import { NotificationAlerts } from '../notifications/NotificationAlerts';
 import { MemberData } from '../offline/MemberData';
@@ -11,11 +11,7 @@ import { Shell } from './Shell';
 function IdentityFollower(): null {
   const { data, isFetchedAfterMount } = useGetIdentity();
   useEffect(() => {
-    if (
-      data &&
-      isFetchedAfterMount &&
-      data.member.id === useLoginState.getState().identity?.member.id
-    )
+    if (data && isFetchedAfterMount && data.member.id === signedInMemberId())
       useLoginState.setState({ identity: data });
   }, [data, isFetchedAfterMount]);
   return null;
@@ -34,9 +30,9 @@ function ToSignIn(): ReactNode {
 export function SignedIn(): ReactNode {
   const identity = useLoginState((login) => login.identity);
   if (!identity) return <ToSignIn />;
-  const { id, role, clientId } = identity.member;
+
   return (
-    <IdentityContext key={[id, role, clientId].join()} value={identity}>
+    <IdentityContext key={reachOf(identity)} value={identity}>
       <MemberData>
         <Shell />
         <IdentityFollower />

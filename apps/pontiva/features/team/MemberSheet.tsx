@@ -25,8 +25,8 @@ export function MemberSheet({
   const form = useApiForm({
     schema: contract.editMember.body,
     defaultValues: { role, clientId, active },
-    send: (values) =>
-      editMember(id, values.role === 'client' ? values : { ...values, clientId: null }),
+    send: (values, changes) =>
+      editMember(id, values.role === 'client' ? changes : { ...changes, clientId: undefined }),
     onDone: onClose,
   });
 

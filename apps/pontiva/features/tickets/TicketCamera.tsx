@@ -1,11 +1,12 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import { use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { corner } from '@/constants/tokens';
 import { themedStyles } from '@/lib/theme';
+import { useLatest } from '@/lib/use-latest';
 import { cameraHint, openCameraSettings, prepareDecoder } from './camera-access';
 
 interface TicketCameraOptions {
@@ -40,10 +41,7 @@ function Viewfinder({
 }: TicketCameraOptions & { onFailure: () => void }): ReactNode {
   const styles = useStyles();
   // In a browser the camera keeps calling the first handler that it was given.
-  const latestOnRead = useRef(onRead);
-  useEffect(() => {
-    latestOnRead.current = onRead;
-  });
+  const latestOnRead = useLatest(onRead);
 
   // A code is reported many times a second, and counts once for as long as it stays in view.
   const lastSeenAt = useRef(new Map<string, number>());

@@ -10,8 +10,9 @@ import { Unloaded } from '@/components/ui/Placeholder';
 import { Sheet } from '@/components/ui/Sheet';
 import { corner } from '@/constants/tokens';
 import { useIsOnline } from '@/lib/connection';
-import { askToDiscard, flashToast } from '@/lib/feedback';
+import { flashToast } from '@/lib/feedback';
 import type { LocalFile } from '@/lib/files/local-file';
+import { useAskBeforeClosing } from '@/lib/leaving';
 import { useIdentity } from '@/lib/login/state';
 import { themedStyles } from '@/lib/theme';
 import { queueComment } from '../offline/comments';
@@ -56,14 +57,12 @@ function CommentForm({
       onClose();
     },
   });
-  async function leave(): Promise<void> {
-    if (!form.unsaved || (await askToDiscard())) onClose();
-  }
+  const leave = useAskBeforeClosing(form.unsaved, onClose);
   return (
     <Sheet
       title="Comment on this view"
       width={560}
-      onClose={() => void leave()}
+      onClose={leave}
       footer={
         <Button
           grow

@@ -7,7 +7,8 @@ export function useFullScreen(): [boolean, (on: boolean) => void] {
     if (!on || !document.fullscreenEnabled) return;
     const follow = (): void => setOn(document.fullscreenElement !== null);
     document.addEventListener('fullscreenchange', follow);
-    void document.documentElement.requestFullscreen();
+    // The same holds where the browser refuses.
+    document.documentElement.requestFullscreen().catch(() => undefined);
     return () => {
       document.removeEventListener('fullscreenchange', follow);
       if (document.fullscreenElement) void document.exitFullscreen();

@@ -1,4 +1,5 @@
-import type { OrderSummary } from '@pontiva/queries/models';
+import type { Order, OrderSummary } from '@pontiva/queries/models';
+import { getReadOrderQueryKey } from '@pontiva/queries/orders';
 import type { Query } from '@tanstack/react-query';
 import { queryCache } from './client';
 import { itemsIn, readBehind, withEachItem, type CachedList } from './reads';
@@ -19,6 +20,13 @@ export function listedOrder(orderId: string): OrderSummary | undefined {
     .flatMap(({ queryKey }) => itemsIn(queryCache.getQueryData<OrderRows>(queryKey)))
     .filter(({ id }) => id === orderId)
     .sort((one, other) => other.version - one.version)[0];
+}
+
+/** Keeps the order that a write answered with, so that the next step carries the new version. */
+export function cacheOrder(order: Order): void {
+  queryCache.setQueryData<Order>(getReadOrderQueryKey(order.id), (cached) =>
+    cached && cached.version > order.version ? undefined : order,
+  );
 }
 
 function revise<Data>(query: Query, revised: (data: Data) => Data): void {

@@ -1,4 +1,3 @@
-import type { Identity } from '@pontiva/queries/models';
 import { checkHealth } from '@pontiva/queries/system';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
@@ -10,8 +9,8 @@ import {
   type Persister,
 } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
-import { useLoginState } from '../login/state';
-import { problemOf } from '../problems';
+import { reachOf, useLoginState } from '../login/state';
+import { isWithdrawn } from '../problems';
 import { runningRelease } from '../release';
 import { queryCache } from './client';
 import { roomForReads, trimmedJson } from './trimming';
@@ -19,24 +18,17 @@ import { roomForReads, trimmedJson } from './trimming';
 // One key for whoever is signed in, so that a shared device stays within the cap too.
 const savedReadsName = 'pontiva.reads';
 
-/** Whose view of the lab a cache is. */
-const viewOf = (identity: Identity | null): string | undefined =>
-  identity
-    ? [identity.member.id, identity.member.role, identity.member.clientId].join()
-    : undefined;
-
 export const forgetSavedReads = (): Promise<void> => AsyncStorage.removeItem(savedReadsName);
 
 useLoginState.subscribe(({ identity, signOutOwed }, before) => {
-  if (viewOf(identity) === viewOf(before.identity)) return;
+  if (reachOf(identity) === reachOf(before.identity)) return;
   queryCache.clear();
   // Every tab does this, since one may have saved again after another signed out.
   if (!identity && signOutOwed) void forgetSavedReads();
 });
 
 function worthSaving({ state, meta }: Query): boolean {
-  const withdrawn = [403, 404].includes(problemOf(state.error)?.status ?? 0);
-  return state.data !== undefined && !withdrawn && !meta?.fleeting;
+  return state.data !== undefined && !isWithdrawn(state) && !meta?.fleeting;
 }
 
 type SavedReads = PersistedClient & { release: string };
@@ -56,8 +48,8 @@ async function fromSaved(json: string): Promise<PersistedClient> {
   );
 }
 
-function persisterFor(view: string | undefined): Persister {
-  const isCurrent = (): boolean => view === viewOf(useLoginState.getState().identity);
+function persisterFor(reach: string | undefined): Persister {
+  const isCurrent = (): boolean => reach === reachOf(useLoginState.getState().identity);
   return createAsyncStoragePersister({
     key: savedReadsName,
     serialize: toSaved,
@@ -77,18 +69,18 @@ function persisterFor(view: string | undefined): Persister {
 
 /** Restores the member's cache and keeps saving it. Anybody else's is removed. */
 export function keepReadsSaved(): [stop: () => void, restored: Promise<void>] {
-  const view = viewOf(useLoginState.getState().identity);
+  const reach = reachOf(useLoginState.getState().identity);
   const options = {
     queryClient: queryCache,
-    buster: view,
+    buster: reach,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: worthSaving },
   };
-  const [stopSaving, restored] = persistQueryClient({ ...options, persister: persisterFor(view) });
+  const [stopSaving, restored] = persistQueryClient({ ...options, persister: persisterFor(reach) });
   // A persister saves once a second at most, and a closing app doesn't have that long.
   const appState = AppState.addEventListener('change', (state) => {
     if (state !== 'active')
-      void persistQueryClientSave({ ...options, persister: persisterFor(view) });
+      void persistQueryClientSave({ ...options, persister: persisterFor(reach) });
   });
   const stop = (): void => {
     stopSaving();

@@ -12,8 +12,10 @@ import type { LocalFile } from './local-file';
 export async function chooseDocuments(
   options: { multiple?: boolean; type?: string[] } = {},
 ): Promise<LocalFile[]> {
-  const { assets } = await getDocumentAsync({ ...options, base64: false });
-  return (assets ?? []).map(({ name, mimeType, size, uri, file }) => ({
+  const picked = await getDocumentAsync({ ...options, base64: false }).catch(() =>
+    flashToast({ text: 'That file could not be opened, so nothing was attached.', failed: true }),
+  );
+  return (picked?.assets ?? []).map(({ name, mimeType, size, uri, file }) => ({
     name,
     mime: mimeType || 'application/octet-stream',
     sizeBytes: size ?? 0,

@@ -1,5 +1,6 @@
 import type { LiveEvents } from '@pontiva/contract/events';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
+import { useLatest } from '../use-latest';
 
 export type LiveListeners = { [Name in keyof LiveEvents]: (payload: LiveEvents[Name]) => void };
 
@@ -21,14 +22,11 @@ export function useLiveEvent<Name extends keyof LiveEvents>(
   name: Name,
   handler: (payload: LiveEvents[Name]) => void,
 ): void {
-  const latest = useRef(handler);
-  useEffect(() => {
-    latest.current = handler;
-  });
+  const latest = useLatest(handler);
   useEffect(() => {
     const audience: Set<(payload: LiveEvents[Name]) => void> = listeners[name];
     const listener = (payload: LiveEvents[Name]): void => latest.current(payload);
     audience.add(listener);
     return () => void audience.delete(listener);
-  }, [name]);
+  }, [name, latest]);
 }

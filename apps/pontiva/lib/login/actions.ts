@@ -2,17 +2,18 @@ import { refreshLogin, signOut } from '@pontiva/queries/auth';
 import type { Login } from '@pontiva/queries/models';
 import { queryCache } from '../cache/client';
 import { forgetSavedReads } from '../cache/saved';
-import { flashToast } from '../feedback';
+import { dropFeedback, flashToast } from '../feedback';
 import { problemOf } from '../problems';
 import { heldRefreshToken, holdRefreshToken, refreshCookie } from './device';
-import { useLoginState } from './state';
+import { onMemberChange, useLoginState } from './state';
 
 /** Replaced whenever the member changes, so that a late answer for an earlier one is ignored. */
 let access: { token?: string; renewing?: Promise<string> } = {};
 let signingOut: Promise<void> | undefined;
 
-useLoginState.subscribe(({ identity }, before) => {
-  if (identity?.member.id !== before.identity?.member.id) access = {};
+onMemberChange(() => {
+  access = {};
+  dropFeedback();
 });
 
 function continueAs({ member, lab, account, accessToken }: Login): void {

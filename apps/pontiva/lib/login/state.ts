@@ -27,6 +27,22 @@ export const useLoginState = create(
 // A browser's tabs share one login.
 onOtherTabWrite(storageName, () => void useLoginState.persist.rehydrate());
 
+export const signedInMemberId = (): string | undefined =>
+  useLoginState.getState().identity?.member.id;
+
+/** Names what a member may see of a lab. It changes with the member, their role and their client. */
+export const reachOf = (identity: Identity | null): string | undefined =>
+  identity
+    ? [identity.member.id, identity.member.role, identity.member.clientId].join()
+    : undefined;
+
+/** For state outside React that the next member on this device must not inherit. */
+export function onMemberChange(forget: () => void): void {
+  useLoginState.subscribe(({ identity }, before) => {
+    if (identity?.member.id !== before.identity?.member.id) forget();
+  });
+}
+
 export const IdentityContext = createContext<Identity | null>(null);
 
 /** The signed-in member and their lab. Only for screens behind sign-in. */

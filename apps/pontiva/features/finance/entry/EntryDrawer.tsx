@@ -2,7 +2,6 @@ import { isAboveZero, lesserOf } from '@pontiva/domain/money';
 import { useReadEntry } from '@pontiva/queries/entries';
 import type { Entry } from '@pontiva/queries/models';
 import { usePayEntryFromCredit } from '@pontiva/queries/payments';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DrawerPage } from '@/components/page/DrawerPage';
 import { ActionMenu } from '@/components/ui/ActionMenu';
@@ -12,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Loaded } from '@/components/ui/Placeholder';
 import { useIsOnline } from '@/lib/connection';
 import { useFormats } from '@/lib/format';
+import { useRecordId } from '@/lib/navigation';
 import { useIsWide } from '@/lib/theme';
 import { MonthlyRow } from '../MonthlyRow';
 import { OfflineNote } from '../OfflineNote';
@@ -44,7 +44,7 @@ function CreditOffer({ entry }: { entry: Entry }): ReactNode {
 }
 
 export function EntryDrawer(): ReactNode {
-  const query = useReadEntry(useLocalSearchParams<{ id: string }>().id);
+  const query = useReadEntry(useRecordId());
   const [wide, { paying, others, sheet }] = [useIsWide(), useEntryActions(query.data)];
   const mainAction = paying && <Button {...paying} grow={!wide} />;
   return (

@@ -6,11 +6,11 @@ import type { ListReading } from '@/components/ui/RecordList';
 import type { Sorting } from '@/components/ui/Table';
 import { paged } from '@/lib/cache/paging';
 import { useUrlValues } from '@/lib/navigation';
+import { soundValues } from '@/lib/sound-values';
 
-export const entryUrlNames = [
-  ...entryFilters.omit({ kind: true }).keyof().options,
-  'sort',
-] as const;
+const addressFilters = entryFilters.omit({ kind: true });
+
+export const entryUrlNames = [...addressFilters.keyof().options, 'sort'] as const;
 export type EntryUrlName = (typeof entryUrlNames)[number];
 
 export const entryStatusChoices = [
@@ -33,21 +33,8 @@ interface EntryList {
 /** The entries that the screen's address asks for: unless it says otherwise, the unpaid ones. */
 export function useEntryList(kind: EntryKind): EntryList {
   const [url, setUrl] = useUrlValues<EntryUrlName>();
-  const { q, clientId, orderId, category, dueFrom, dueTo, issuedFrom, issuedTo, owedOn } = url;
-  const narrowing = {
-    q,
-    clientId,
-    orderId,
-    category,
-    dueFrom,
-    dueTo,
-    issuedFrom,
-    issuedTo,
-    owedOn,
-  };
-  const statuses = entryFilters.shape.status.safeParse(url.status).data ?? [
-    owedOn ? 'all' : 'unpaid',
-  ];
+  const { status: asked, ...narrowing } = soundValues(addressFilters, url);
+  const statuses = asked ?? [narrowing.owedOn ? 'all' : 'unpaid'];
   const status = statuses.join().replace('open,partial', 'unpaid');
   const sort =
     entrySort.safeParse(url.sort).data ??

@@ -1,17 +1,17 @@
 import { isAboveZero } from '@pontiva/domain/money';
 import { useReadEntry } from '@pontiva/queries/entries';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DrawerPage } from '@/components/page/DrawerPage';
 import { Loaded } from '@/components/ui/Placeholder';
 import { useIdentity } from '@/lib/login/state';
+import { useRecordId } from '@/lib/navigation';
 import { EntryOverview } from '../entry/EntryOverview';
 import { EntrySettlements } from '../entry/EntrySettlements';
 import { entryTitle } from '../words';
 import { HowToPay } from './HowToPay';
 
 export function OwnInvoiceDrawer(): ReactNode {
-  const query = useReadEntry(useLocalSearchParams<{ id: string }>().id);
+  const query = useReadEntry(useRecordId());
   const { lab } = useIdentity();
   return (
     <DrawerPage

@@ -70,7 +70,7 @@ function CounterpartyField({ form, kind, entry }: CounterpartyOptions): ReactNod
       ]}
       value={clients.some(({ id }) => id === clientId) ? clientId : field.value}
       onChange={choose}
-      error={fieldState.error?.message ?? form.formState.errors.clientId?.message}
+      error={fieldState.error?.message}
     />
   );
 }
@@ -97,7 +97,7 @@ export function EntrySheet({ kind, entry, onClose }: EntrySheetOptions): ReactNo
           dueDate: today,
           monthly: false,
         },
-    send: (values) => (entry ? editEntry(entry.id, values) : addEntry(values)),
+    send: (values, changes) => (entry ? editEntry(entry.id, changes) : addEntry(values)),
     onDone: (saved) => {
       onClose();
       if (!entry)
