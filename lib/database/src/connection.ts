@@ -38,7 +38,7 @@ export function connectDatabase(
     connectionString,
     Client: PreparingClient,
     // A plan made while a table was small goes with its connection.
-    maxUses: 5000,
+    maxUses: 1000,
     max: 16,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,

@@ -38,5 +38,6 @@ export function idInScope(
   scope: AnyScope,
   id: string | Placeholder,
 ): SQL {
-  return sql`(${table.id} = ${id} and ${inScope(table, scope)})`;
+  // "is true" leaves only the id's index, where PostgreSQL would search a lab that it takes for empty.
+  return sql`(${table.id} = ${id} and (${inScope(table, scope)}) is true)`;
 }

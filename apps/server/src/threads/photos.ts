@@ -43,7 +43,8 @@ async function copyPhoto({
   })
     .resize(viewingPixels, viewingPixels, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 90, chromaSubsampling: '4:4:4' })
+    // Optimised coding holds the whole picture in memory, to save a few per cent of the file.
+    .jpeg({ quality: 90, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer();
   const thumbnail = await sharp(viewing)
     .resize(thumbnailPixels, thumbnailPixels, { fit: 'inside', withoutEnlargement: true })

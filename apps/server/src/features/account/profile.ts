@@ -1,4 +1,3 @@
-import { hash } from '@node-rs/argon2';
 import type { BodyOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/account';
 import { members } from '@pontiva/database/schema/people';
@@ -7,6 +6,7 @@ import type { MemberRecord, ReadContext, WriteContext } from '../../core/context
 import { refuse } from '../../core/refusal';
 import { queueLetter } from '../../jobs/mail';
 import { roomOf } from '../../realtime/rooms';
+import { argonHashOf } from '../auth/hashing';
 import { changeAndSignOut, confirmed, ownAccountIf } from '../auth/passwords';
 
 // A wrong password is refused in this step, so that a repeat of the change gets its first answer.
@@ -28,7 +28,7 @@ export async function prepareNewPassword(
   { password, newPassword }: BodyOf<typeof api.editOwnPassword>,
 ): Promise<Change> {
   const account = await ownAccountIf(reader, password);
-  const passwordHash = await hash(newPassword);
+  const passwordHash = await argonHashOf(newPassword);
   return (context) =>
     changeAndSignOut(context, confirmed(account), { passwordHash }, context.loginId);
 }

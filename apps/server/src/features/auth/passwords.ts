@@ -1,4 +1,3 @@
-import { hash, verify } from '@node-rs/argon2';
 import type { Db } from '@pontiva/database/connection';
 import { accounts, signInCodes } from '@pontiva/database/schema/people';
 import { eq } from 'drizzle-orm';
@@ -7,6 +6,7 @@ import type { ReadContext } from '../../core/context';
 import { Refusal, refuse } from '../../core/refusal';
 import { whenBreaking } from '../../core/sql-parts';
 import type { Visitor } from '../../middlewares/visitor';
+import { argonHashOf, fitsHash } from './hashing';
 import { failedSignIns } from './limits';
 import { endLogins, loginsBesides } from './logins';
 import { ownSeat, type AccountRecord } from './seats';
@@ -34,9 +34,9 @@ export async function ifOpenedBy(
   password: string,
   account: AccountRecord | undefined,
 ): Promise<AccountRecord | undefined> {
-  if (account) return (await verify(account.passwordHash, password)) ? account : undefined;
+  if (account) return (await fitsHash(account.passwordHash, password)) ? account : undefined;
   // An unknown address costs a hash too, so that timing doesn't tell who has an account.
-  await hash(password);
+  await argonHashOf(password);
   return undefined;
 }
 

@@ -1,4 +1,3 @@
-import { hash } from '@node-rs/argon2';
 import type { BodyOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/auth';
 import { accounts, signInCodes } from '@pontiva/database/schema/people';
@@ -11,6 +10,7 @@ import { queueJob, type Job } from '../../jobs/job';
 import { mailNotSetUp, queueLetter } from '../../jobs/mail';
 import type { Visitor } from '../../middlewares/visitor';
 import { issueSignInCode } from './code-issuing';
+import { argonHashOf } from './hashing';
 import { mailedCodes } from './limits';
 import type { GrantedLogin } from './logins';
 import { accountAt, changeAndSignOut, trySigningIn } from './passwords';
@@ -73,7 +73,7 @@ export async function enterWithCode(
   const account = await trySigningIn(visitor, email, () => spendCode(runtime, email, code));
   if (!account) throw refuse.field('code', 'That code is wrong, used or expired.');
   if (!newPassword) return enterAs(visitor, account);
-  const passwordHash = await hash(newPassword);
+  const passwordHash = await argonHashOf(newPassword);
   // Committed by itself: someone with no lab to enter needs it to reopen theirs, or to be erased.
   await inTurnOf(runtime, [], (write) => changeAndSignOut(write, account, { passwordHash }));
   return enterAs(visitor, { ...account, passwordHash });

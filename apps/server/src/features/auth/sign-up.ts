@@ -1,4 +1,3 @@
-import { hash } from '@node-rs/argon2';
 import type { BodyOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/auth';
 import { newRecordId } from '@pontiva/database/columns';
@@ -8,6 +7,7 @@ import { and, eq } from 'drizzle-orm';
 import { countAttempt } from '../../core/attempts';
 import { found, refuse, type Refusal } from '../../core/refusal';
 import type { Visitor } from '../../middlewares/visitor';
+import { argonHashOf } from './hashing';
 import { offerBehind, takeUpOffer } from './joining';
 import { signUps } from './limits';
 import { grantLogin, type GrantedLogin } from './logins';
@@ -70,7 +70,7 @@ async function byInvite(
 /** A new hash for a new address, and for a known one its own hash, if the password fits it. */
 async function hashFor(visitor: Visitor, { email, password }: TypedCredentials): Promise<string> {
   const known = await accountAt(visitor.runtime.database.db, email);
-  if (!known) return hash(password);
+  if (!known) return argonHashOf(password);
   if (!(await trySigningIn(visitor, email, () => ifOpenedBy(password, known))))
     throw addressTaken();
   return known.passwordHash;

@@ -38,6 +38,7 @@ const {
   status,
   statusBeforeHold,
   stageId,
+  route,
   assigneeId,
   dueDate,
   rush,
@@ -54,12 +55,10 @@ const {
   updatedAt,
 } = orders;
 const summaryColumns = {
-  ...{ id, labId, number, clientId, patientRef, status, stageId, assigneeId, dueDate },
+  ...{ id, labId, number, clientId, patientRef, status, stageId, route, assigneeId, dueDate },
   ...{ rush, total, units, source, tray, tryInReturnDate, version, createdAt, updatedAt },
   ...{ statusBeforeHold, tryInAnswer, parentLink, createdBy },
   ...orderNames,
-  // pg reads an array one character at a time, and JSON natively.
-  route: sql<string[]>`to_json(orders.route)`,
   lines: linesWith<OrderSummaryView['lines'][number]>(lineFields),
 };
 
