@@ -25,7 +25,9 @@ test('acceptance check 5: a part payment leaves the rest, and one beyond it is r
   );
 
   await pay('300');
-  await expect(dialog(page).getByText('That is more than the 150.00 left to pay.')).toBeVisible();
+  await expect(
+    dialog(page).getByText('That is more than the USD 150.00 left to pay.'),
+  ).toBeVisible();
   await expect(field(page, 'Amount')).toHaveValue('300');
   await expectAccessible(page);
   expect(await books.reread(entry)).toMatchObject({ status: 'partial', paid: '50.00' });

@@ -6,6 +6,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import { inScope } from '../../core/scope';
+import { printedMoney } from '../documents/wording';
 import {
   allocate,
   storeSettlement,
@@ -85,7 +86,7 @@ export async function refundFrom(
   if (exceeds(draft.amount, totalOf(credit)))
     throw refuse.conflict(
       'more_than_credit',
-      `That is more than the ${totalOf(credit)} of credit.`,
+      `That is more than the ${printedMoney(totalOf(credit), context.lab.currency)} of credit.`,
       'amount',
     );
   const { id, date, amount } = await storeSettlement(context, party, { ...draft, kind: 'refund' });

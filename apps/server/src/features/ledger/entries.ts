@@ -7,6 +7,7 @@ import type { EntryKind } from '@pontiva/domain/vocabulary';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
+import { printedMoney } from '../documents/wording';
 import { issueEntry } from './invoicing';
 import { rewordMonthly, startMonthly } from './monthly';
 import { announceMoney } from './news';
@@ -78,7 +79,7 @@ async function refuseUnsoundChange(
   if (exceeds(settled, after.amount))
     throw refuse.conflict(
       'less_than_paid',
-      `It can't be less than the ${settled} already settled.`,
+      `It can't be less than the ${printedMoney(settled, context.lab.currency)} already settled.`,
       'amount',
     );
 }

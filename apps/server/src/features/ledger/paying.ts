@@ -6,6 +6,7 @@ import { addUp, exceeds, minus, type Money } from '@pontiva/domain/money';
 import { and, eq } from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
+import { printedMoney } from '../documents/wording';
 import { allocate, storeSettlement, type NewSettlement } from './allocating';
 import { isReduction } from './figures';
 import {
@@ -41,7 +42,7 @@ function settleOne(
   draft: NewSettlement,
 ): Promise<SettlementView> {
   const left = minus(entry.amount, entry.paid);
-  if (draft.kind !== 'credit_note') refuseBeyondLeft(draft.amount, left);
+  if (draft.kind !== 'credit_note') refuseBeyondLeft(context, draft.amount, left);
   const shares = spreadOver(draft.amount, entry.status === 'paid' ? [] : [{ id: entry.id, left }]);
   return settle(context, partyOf(entry), { ...draft, entryId: entry.id }, shares);
 }
@@ -89,7 +90,7 @@ export async function reduceInvoice(
   if (exceeds(draft.amount, room))
     throw refuse.conflict(
       'more_than_invoiced',
-      `This invoice can be lowered by at most ${room}.`,
+      `This invoice can be lowered by at most ${printedMoney(room, context.lab.currency)}.`,
       'amount',
     );
   return settleOne(context, entry, { ...draft, kind });
