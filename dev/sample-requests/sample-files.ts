@@ -11,6 +11,4 @@ export async function photoFile(width = 640, height = 480): Promise<File> {
   return new File([new Uint8Array(jpeg)], 'shade.jpg', { type: 'image/jpeg' });
 }
 
-export function meshFile(): File {
-  return new File([new Uint8Array(asBinaryStl(dentalArch('upper')))], 'upper.stl');
-}
+export const meshFile = new File([new Uint8Array(asBinaryStl(dentalArch('upper')))], 'upper.stl');

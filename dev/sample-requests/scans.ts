@@ -9,7 +9,7 @@ type SampleScan = ReplyTo<typeof api.readScan>;
 
 const unknownScan = (): CallTo<typeof api.sendScan> => ({
   body: { externalId: uniqueWord(), scannerClinicId: uniqueWord(), patientRef: uniqueWord() },
-  files: [meshFile()],
+  files: [meshFile],
 });
 
 const waitingScan = (lab: SampleLab): Promise<SampleScan> =>

@@ -8,7 +8,7 @@ import { meshFile } from './sample-files';
 
 const someOrder = ({ dice, orders }: SampleLab): { id: string } => idOf(dice.pick(orders));
 
-export function freshFile(lab: SampleLab, file = meshFile()): Promise<ReplyTo<typeof attachFile>> {
+export function freshFile(lab: SampleLab, file = meshFile): Promise<ReplyTo<typeof attachFile>> {
   return callIn(lab, attachFile, { params: someOrder(lab), files: [file] });
 }
 
@@ -24,7 +24,7 @@ export const talkSamples = [
   }),
   sample(attachFile, (lab) => ({
     params: someOrder(lab),
-    files: [meshFile()],
+    files: [meshFile],
     holds: ({ sizeBytes }) => sizeBytes > 0,
   })),
   sample(fetchStoredFile, async (lab) => {

@@ -24,15 +24,15 @@ function quantile(values: number[], share: number): number {
 
 function paceOf(stays: PastStay[], time: BenchTime): StagePace {
   const unitsByDay = new Map<number, number>();
-  for (const { leftAt, units } of stays) {
-    const day = Math.ceil(time.at(leftAt));
+  const lengths: number[] = [];
+  for (const { enteredAt, leftAt, units } of stays) {
+    const left = time.at(leftAt);
+    const day = Math.ceil(left);
     unitsByDay.set(day, (unitsByDay.get(day) ?? 0) + units);
+    lengths.push(left - time.at(enteredAt));
   }
   return {
-    quickStay: quantile(
-      stays.map(({ enteredAt, leftAt }) => time.at(leftAt) - time.at(enteredAt)),
-      0.25,
-    ),
+    quickStay: quantile(lengths, 0.25),
     unitsPerDay: Math.max(1, quantile([...unitsByDay.values()], 0.75)),
   };
 }

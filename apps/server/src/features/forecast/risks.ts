@@ -8,6 +8,7 @@ import { stagePaces } from '@pontiva/domain/forecast/stage-pace';
 import { and, eq, gt, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope, scopePlaceholders } from '../../core/scope';
+import { sharedWithinLab } from '../../core/shared-reading';
 import { hasWorkLeft } from '../orders/filters';
 
 export interface Risk {
@@ -34,7 +35,8 @@ const selectOrdersInHand = statement('orders_in_hand', (db) => {
     .orderBy(dueDate, orders.number);
 });
 
-const inMilliseconds = (instant: Column): SQL => sql`(date_part('epoch', ${instant}) * 1000)::bigint`;
+const inMilliseconds = (instant: Column): SQL =>
+  sql`(date_part('epoch', ${instant}) * 1000)::bigint`;
 
 // A busy lab has ten thousand of them, which are read far quicker as one list for each stage.
 const selectRecentStays = statement('recent_stays', (db) => {
@@ -45,7 +47,11 @@ const selectRecentStays = statement('recent_stays', (db) => {
     .select({ stageId: toStageId, stays })
     .from(stageEvents)
     .where(
-      and(inScope(stageEvents, scopePlaceholders), gt(leftAt, sql.placeholder('since')), isNotNull(finishedBy)),
+      and(
+        inScope(stageEvents, scopePlaceholders),
+        gt(leftAt, sql.placeholder('since')),
+        isNotNull(finishedBy),
+      ),
     )
     .groupBy(toStageId);
 });
@@ -72,8 +78,7 @@ function reasonFor(
     : `Its last stage needs ${needs}.`;
 }
 
-/** The orders that are not late yet but are expected to be, the soonest due first. */
-export async function ordersAtRisk({ db, scope, lab, now, today }: LabContext): Promise<Risk[]> {
+async function forecastRisks({ db, scope, lab, now, today }: LabContext): Promise<Risk[]> {
   const [inHand, staysByStage, names] = await Promise.all([
     selectOrdersInHand(db).execute(scope),
     selectRecentStays(db).execute({
@@ -110,3 +115,6 @@ export async function ordersAtRisk({ db, scope, lab, now, today }: LabContext): 
     ];
   });
 }
+
+/** The orders that are not late yet but are expected to be, the soonest due first. For staff only. */
+export const ordersAtRisk = sharedWithinLab(forecastRisks);
