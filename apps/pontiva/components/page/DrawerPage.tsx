@@ -9,7 +9,7 @@ import { AppText, Heading } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { FieldScroller } from '../ui/Keyboard';
-import { Page, usePageStyles, type PageOptions } from './Page';
+import { Page, PageFooter, usePageStyles, type PageOptions } from './Page';
 import { useWindowTitle } from './use-window-title';
 
 interface DrawerPageOptions extends Omit<PageOptions, 'scrolls' | 'narrow'> {
@@ -23,6 +23,7 @@ const useStyles = themedStyles((palette) => ({
   beside: { flex: 1 },
   drawer: {
     maxWidth: '100%',
+    outlineOffset: -2,
     backgroundColor: palette.page,
     borderLeftWidth: 1,
     borderColor: palette.line,
@@ -92,7 +93,7 @@ function Drawer({
         >
           {children}
         </FieldScroller>
-        {footer ? <Row style={page.foot}>{footer}</Row> : null}
+        {footer ? <PageFooter>{footer}</PageFooter> : null}
       </View>
     </Row>
   );

@@ -1,10 +1,11 @@
-import type { Href } from 'expo-router';
+import { useIsFocused, type Href } from 'expo-router';
 import { createContext, use, type ReactNode, type Ref } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { corner, gutter, wideGutter } from '@/constants/tokens';
 import { goBackOr } from '@/lib/navigation';
 import { themedStyles, useIsWide } from '@/lib/theme';
 import { AppText, Heading } from '../ui/AppText';
+import { BottomBar } from '../ui/BottomBar';
 import { IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { FieldScroller } from '../ui/Keyboard';
@@ -38,7 +39,8 @@ export const usePageStyles = themedStyles((palette) => ({
   wideHead: { paddingHorizontal: wideGutter, paddingTop: 20, paddingBottom: 12, minHeight: 76 },
   content: { padding: gutter, paddingTop: 4, gap: 12 },
   wideContent: { padding: wideGutter, paddingTop: 4, gap: 16 },
-  narrow: { maxWidth: 800 },
+  narrow: { width: '100%', maxWidth: 640, alignSelf: 'center' },
+  wideNarrow: { maxWidth: 800 },
   scroller: { outlineOffset: -2, borderRadius: corner.badge },
   foot: {
     paddingHorizontal: gutter,
@@ -48,6 +50,14 @@ export const usePageStyles = themedStyles((palette) => ({
     borderColor: palette.line,
   },
 }));
+
+export function PageFooter({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <BottomBar inView={useIsFocused()} style={usePageStyles().foot}>
+      {children}
+    </BottomBar>
+  );
+}
 
 /** The frame of every screen behind sign-in. */
 export function Page({
@@ -64,6 +74,7 @@ export function Page({
 }: PageOptions): ReactNode {
   const [styles, wide, { bell, banner }] = [usePageStyles(), useIsWide(), use(PhoneChrome)];
   useWindowTitle(title);
+  const measure = narrow && (wide ? styles.wideNarrow : styles.narrow);
   const way =
     leading ??
     (parent && <IconButton label="Back" icon="chevron-back" onPress={() => goBackOr(parent)} />);
@@ -74,7 +85,7 @@ export function Page({
         style={[
           wide ? styles.wideHead : styles.head,
           Boolean(way) && styles.headAfterButton,
-          narrow && wide && styles.narrow,
+          measure,
         ]}
       >
         {way}
@@ -98,10 +109,7 @@ export function Page({
           tabIndex={0}
           style={styles.scroller}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            wide ? styles.wideContent : styles.content,
-            narrow && wide && styles.narrow,
-          ]}
+          contentContainerStyle={[wide ? styles.wideContent : styles.content, measure]}
         >
           {children}
         </FieldScroller>
@@ -110,7 +118,7 @@ export function Page({
           {children}
         </Column>
       )}
-      {footer ? <Row style={styles.foot}>{footer}</Row> : null}
+      {footer ? <PageFooter>{footer}</PageFooter> : null}
     </View>
   );
 }

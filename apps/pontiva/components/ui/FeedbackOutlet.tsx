@@ -7,29 +7,24 @@ import { corner, gutter, sidebarWidth, wideGutter } from '@/constants/tokens';
 import { dropToast, useFeedback } from '@/lib/feedback';
 import { SchemeContext, useIsWide } from '@/lib/theme';
 import { AppText } from './AppText';
+import { useBottomBars } from './BottomBar';
 import { Button, IconButton } from './Button';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 import { SheetFrame } from './SheetFrame';
 
-const clearOfBottomBar = 84;
+interface OutletOptions {
+  /** Toasts take room of their own, instead of floating over the screen. */
+  inFlow?: boolean;
+}
 
-function Toasts(): ReactNode {
-  const [toasts, wide, insets] = [
-    useFeedback((feedback) => feedback.toasts),
-    useIsWide(),
-    useSafeAreaInsets(),
-  ];
+function Toasts({ inFlow }: OutletOptions): ReactNode {
+  const toasts = useFeedback((feedback) => feedback.toasts);
+  const bottom = useSafeAreaInsets().bottom + useBottomBars().height;
+  const floating = [useIsWide() ? styles.besideSidebar : styles.acrossScreen, { bottom }];
   return (
     <SchemeContext value="dark">
-      <View
-        role="status"
-        aria-live="polite"
-        style={[
-          styles.toasts,
-          wide ? styles.besideSidebar : { bottom: insets.bottom + clearOfBottomBar },
-        ]}
-      >
+      <View role="status" aria-live="polite" style={[styles.toasts, !inFlow && floating]}>
         {toasts.map(({ id, text, failed, action }) => (
           <Row key={id} style={styles.toast}>
             {failed && <Icon name="alert-circle" paint="alarm" />}
@@ -85,7 +80,7 @@ function OpenQuestion(): ReactNode {
 const useOutlets = create<{ mounted: string[] }>(() => ({ mounted: [] }));
 
 /** Where toasts and questions appear. Only the newest outlet shows them, so no sheet covers them. */
-export function FeedbackOutlet(): ReactNode {
+export function FeedbackOutlet({ inFlow }: OutletOptions): ReactNode {
   const id = useId();
   useEffect(() => {
     useOutlets.setState(({ mounted }) => ({ mounted: [...mounted, id] }));
@@ -95,7 +90,7 @@ export function FeedbackOutlet(): ReactNode {
   if (!useOutlets(({ mounted }) => mounted.at(-1) === id)) return null;
   return (
     <>
-      <Toasts />
+      <Toasts inFlow={inFlow} />
       <OpenQuestion />
     </>
   );
@@ -103,15 +98,24 @@ export function FeedbackOutlet(): ReactNode {
 
 const styles = StyleSheet.create({
   toasts: {
-    position: 'absolute',
-    left: gutter,
-    right: gutter,
-    maxWidth: 440,
-    gap: 8,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    paddingHorizontal: gutter,
     pointerEvents: 'box-none',
   },
-  besideSidebar: { left: sidebarWidth + wideGutter, bottom: wideGutter },
+  acrossScreen: { position: 'absolute', left: 0, right: 0 },
+  besideSidebar: {
+    position: 'absolute',
+    left: sidebarWidth,
+    right: 0,
+    alignItems: 'flex-start',
+    paddingHorizontal: wideGutter,
+    paddingBottom: gutter,
+  },
   toast: {
+    width: '100%',
+    maxWidth: 368,
+    marginBottom: 8,
     paddingLeft: gutter,
     borderRadius: corner.field,
     borderWidth: 1,

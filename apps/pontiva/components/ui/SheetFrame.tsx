@@ -24,7 +24,8 @@ export interface SheetOptions {
 }
 
 const useStyles = themedStyles((palette) => ({
-  atBottom: { justifyContent: 'flex-end', alignItems: 'center' },
+  // Reversed, so that toasts stand above the sheet and still come after it for the keyboard.
+  atBottom: { flexDirection: 'column-reverse', alignItems: 'center' },
   centred: { justifyContent: 'center', alignItems: 'center', padding: wideGutter },
   sheet: {
     flexShrink: 1,

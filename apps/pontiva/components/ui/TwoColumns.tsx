@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import { Column, Row } from './Flex';
 
-/** Side by side on wide screens, and one after the other on phones. */
+/** Side by side on tablets and computers, and one after the other on phones. */
 export function TwoColumns({
   children: [first, second],
 }: {
   children: [ReactNode, ReactNode];
 }): ReactNode {
-  return useIsWide() ? (
+  return !useIsPhone() ? (
     <Row gap={16} align="flex-start">
       <Column grow gap={16}>
         {first}

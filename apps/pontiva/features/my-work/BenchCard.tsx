@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
 import { corner, gutter } from '@/constants/tokens';
 import { dotted, useFormats } from '@/lib/format';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import { RiskReason } from '../forecast/RiskReason';
 import { DueBadge, RushBadge } from '../orders/DueBadge';
 import { openOrder } from '../orders/open-order';
@@ -25,7 +25,7 @@ const onPhone = StyleSheet.create({
   action: { width: 184 },
 });
 
-const onWideScreen = StyleSheet.create({
+const sideBySide = StyleSheet.create({
   card: { flexDirection: 'row' },
   about: { flex: 1, padding: gutter, gap: 4, borderRadius: corner.card, outlineOffset: -3 },
   title: { marginRight: 4 },
@@ -41,8 +41,8 @@ export function BenchCard({
   order: OrderSummary;
   action: ReactNode;
 }): ReactNode {
-  const wide = useIsWide();
-  const styles = wide ? onWideScreen : onPhone;
+  const twoColumns = !useIsPhone();
+  const styles = twoColumns ? sideBySide : onPhone;
   return (
     <Card flush alarming={runsLate(order, useFormats().today)} style={styles.card}>
       <Tappable style={styles.about} onPress={() => openOrder(order)}>
@@ -67,7 +67,7 @@ export function BenchCard({
       <Row gap={16} style={styles.onward}>
         <Column grow gap={8}>
           <AppText variant="label" numberOfLines={2}>
-            {(!wide && order.stageName) || progressInWords(order)}
+            {(!twoColumns && order.stageName) || progressInWords(order)}
           </AppText>
           <OrderDashes order={order} />
         </Column>

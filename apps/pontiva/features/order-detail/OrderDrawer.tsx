@@ -6,7 +6,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { dotted, useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone, useIsWide } from '@/lib/theme';
 import { CommentsCard } from '../comments/CommentsCard';
 import { FilesCard } from '../files/FilesCard';
 import { MaterialsCard } from '../materials/MaterialsCard';
@@ -25,12 +25,12 @@ import { StagesCard } from './StagesCard';
 import { useNextStep } from './use-next-step';
 import { WorkCard } from './WorkCard';
 
-/** One order: its cards in two columns on wide screens, and in one on phones. */
+/** One order: its cards in two columns, or in one on phones. */
 export function OrderDrawer({ stored, partial }: { stored: Order; partial: boolean }): ReactNode {
   const order = useWithQueuedMoves(stored);
   const [sheet, opening] = useOrderSheet(order);
   const [wide, { weekday }, nextStep] = [useIsWide(), useFormats(), useNextStep(order, opening)];
-  const { role } = useIdentity().member;
+  const [{ role }, twoColumns] = [useIdentity().member, !useIsPhone()];
   const commentBox = useRef<TextInput>(null);
 
   const toComments = {
@@ -84,7 +84,7 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
       {order.status === 'delivered' && role !== 'technician' && (
         <InvoiceOfOrder orderId={order.id} />
       )}
-      {wide ? (
+      {twoColumns ? (
         <Row gap={16} align="flex-start">
           <Column grow>
             {work}

@@ -8,7 +8,7 @@ import { Column, Row, Rule } from '@/components/ui/Flex';
 import type { Tone } from '@/constants/palette';
 import { corner } from '@/constants/tokens';
 import { dotted, useFormats } from '@/lib/format';
-import { useIsWide, usePalette } from '@/lib/theme';
+import { useIsPhone, useIsWide, usePalette } from '@/lib/theme';
 import { lineInWords, lineParticulars } from '../orders/order-words';
 import { FdiChart } from '../teeth/FdiChart';
 import { OrderBadges } from './OrderBadges';
@@ -58,10 +58,10 @@ function Instruction({
 
 /** What is to be made. On a phone the chart is folded away, to keep the stages in view. */
 export function WorkCard({ order }: { order: Order }): ReactNode {
-  const [wide, { money }] = [useIsWide(), useFormats()];
+  const [wide, twoColumns, { money }] = [useIsWide(), !useIsPhone(), useFormats()];
   const [unfolded, setUnfolded] = useState(false);
   const teeth = order.lines.flatMap((line) => line.teeth);
-  const chartToggle = !wide && teeth.length > 0 && (
+  const chartToggle = !twoColumns && teeth.length > 0 && (
     <Button
       kind="plain"
       label="Tooth chart"
@@ -77,7 +77,7 @@ export function WorkCard({ order }: { order: Order }): ReactNode {
           <OrderBadges order={order} />
         </Row>
       )}
-      {teeth.length > 0 && (wide || unfolded) && <FdiChart teeth={teeth} />}
+      {teeth.length > 0 && (twoColumns || unfolded) && <FdiChart teeth={teeth} />}
       {order.lines.map((line) => (
         <WorkLine key={line.id} line={line} />
       ))}

@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import { TeethPicker } from '../teeth/TeethPicker';
 import type { LineValues } from './order-values';
 import { ServiceField } from './ServiceField';
@@ -34,7 +34,7 @@ export function LineCard({
   onShowChart,
   onRemove,
 }: LineCardOptions): ReactNode {
-  const [wide, formats, { role }] = [useIsWide(), useFormats(), useIdentity().member];
+  const [formats, { role }] = [useFormats(), useIdentity().member];
   const { control, getValues, setValue } = useFormContext<{ lines: LineValues[] }>();
   const form = { control, submit: () => Keyboard.dismiss() };
   const service = useController({ control, name: `lines.${index}.serviceId` });
@@ -80,7 +80,7 @@ export function LineCard({
       onPress={onShowChart}
     />
   );
-  const sideBySide = wide && showsChart;
+  const sideBySide = !useIsPhone() && showsChart;
   return (
     <Card
       title={onRemove && `Line ${index + 1}`}

@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { BottomBar } from '@/components/ui/BottomBar';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { useIdentity } from '@/lib/login/state';
@@ -11,7 +12,7 @@ import { behindMore, goToDestination, isWithin, menuFor } from './destinations';
 
 const useStyles = themedStyles((palette) => ({
   bar: {
-    flexDirection: 'row',
+    gap: 0,
     backgroundColor: palette.card,
     borderTopWidth: 1,
     borderColor: palette.line,
@@ -31,7 +32,7 @@ const useStyles = themedStyles((palette) => ({
 export function BottomTabs(): ReactNode {
   const [styles, pathname, { role }] = [useStyles(), usePathname(), useIdentity().member];
   return (
-    <View role="navigation" aria-label="Main" style={styles.bar}>
+    <BottomBar role="navigation" aria-label="Main" style={styles.bar}>
       {menuFor[role].tabs.map((tab) => {
         const leadsTo = tab.path === '/more' ? [tab, ...behindMore(role)] : [tab];
         const current = leadsTo.some((destination) => isWithin(pathname, destination));
@@ -59,6 +60,6 @@ export function BottomTabs(): ReactNode {
           </Tappable>
         );
       })}
-    </View>
+    </BottomBar>
   );
 }
