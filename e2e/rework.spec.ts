@@ -91,6 +91,15 @@ test('an order is split, remade at the request of the clinic, and traced by its 
 
   await test.step('remake it at half price', async () => {
     await fromOrderMenu(clinic, 'Ask for a remake');
+    await field(clinic, 'What is wrong?').fill('14 is a little high.');
+    await button(clinic, 'Send request').click();
+    await button(page, 'Decline').click();
+    await field(page, 'Why not?').fill('It can be adjusted at the chair.');
+    await button(page, 'Close the request').click();
+    await expect(shown(clinic, 'It can be adjusted at the chair.')).toBeVisible();
+    await expect(shown(page, 'The clinic asked for a remake')).toBeHidden();
+
+    await fromOrderMenu(clinic, 'Ask for a remake');
     await field(clinic, 'What is wrong?').fill('15 has cracked.');
     await button(clinic, 'Send request').click();
     await button(page, 'Remake').click();

@@ -94,6 +94,8 @@ test('a desk scanner opens an order, and moves a batch without doubling or deliv
   await step(lab.admin, await lab.admin.get(`/orders/${first.id}`), 'hold', { reason: 'No bite' });
   await button(page, 'Undo #1').click();
   await expect(region(page, 'This batch · 2 moved')).toContainText('Someone else changed order #1');
+  await page.reload();
+  await expect(region(page, 'This batch · 2 moved')).toContainText('Someone else changed order #1');
   expect(await staysOf(lab, first)).toEqual(['Model']);
   expect((await lab.admin.get(`/orders/${ready.id}`)).status).toBe('ready');
 });

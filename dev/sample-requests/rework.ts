@@ -56,6 +56,12 @@ export const reworkSamples = [
     const by = await freshMember(lab, 'client', clientId);
     return { by, params: { id }, body: { text: 'It rocks on the die.' } };
   }),
+  sample(api.declineRemake, async (lab) => {
+    const { id, clientId } = await deliveredOrder(lab);
+    const by = await freshMember(lab, 'client', clientId);
+    await callIn(lab, api.askForRemake, { by, params: { id }, body: { text: 'It is high.' } });
+    return { params: { id }, body: { text: 'Adjusted at the chair.' } };
+  }),
   ...[api.reportOnTime, api.reportTurnaround, api.reportUnits, api.reportRemakes].map((stated) =>
     sample(stated, (lab) => ({ query: someYear(lab) })),
   ),

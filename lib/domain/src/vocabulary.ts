@@ -43,7 +43,12 @@ export const orderLinks = ['split', 'remake'] as const;
 export const remakeFaults = ['lab', 'clinic', 'other'] as const;
 export type RemakeFault = (typeof remakeFaults)[number];
 
-export const commentTopics = ['try_in_approved', 'try_in_needs_changes', 'remake_request'] as const;
+export const commentTopics = [
+  'try_in_approved',
+  'try_in_needs_changes',
+  'remake_request',
+  'remake_declined',
+] as const;
 export type CommentTopic = (typeof commentTopics)[number];
 
 export const pricingUnits = ['tooth', 'arch', 'item'] as const;

@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { LocalFile } from '@/lib/files/local-file';
 import { onMemberChange } from '@/lib/login/state';
 import { warnBeforeClosing } from '@/lib/unsaved-work';
+import { keepInHand, workInHand } from '@/lib/work-in-hand';
 
 export interface CommentInProgress {
   text: string;
@@ -15,16 +17,32 @@ const useDrafts = create<Record<string, CommentInProgress>>(() => ({}));
 export const saysSomething = ({ text, photos }: CommentInProgress): boolean =>
   text.trim() !== '' || photos.length > 0;
 
-/** What is being written on an order. It is still there after a look at another screen. */
+const topicOf = (orderId: string): string => `comment.${orderId}`;
+
+function changeDraft(orderId: string, changes: Partial<CommentInProgress>): void {
+  const draft = { ...blank, ...useDrafts.getState()[orderId], ...changes };
+  useDrafts.setState({ [orderId]: draft });
+  const { text, internal } = draft;
+  keepInHand(topicOf(orderId), text ? { text, internal } : null);
+}
+
+async function restoreDraft(orderId: string): Promise<void> {
+  const words = await workInHand<Partial<CommentInProgress>>(topicOf(orderId));
+  if (words && !useDrafts.getState()[orderId]) changeDraft(orderId, words);
+}
+
+/** What is being written on an order. Its words outlast a reload, and its photos a look at another screen. */
 export function useCommentDraft(
   orderId: string,
 ): [CommentInProgress, (changes: Partial<CommentInProgress>) => void] {
+  useEffect(() => void restoreDraft(orderId), [orderId]);
   return [
     useDrafts((drafts) => drafts[orderId] ?? blank),
-    (changes) =>
-      useDrafts.setState((drafts) => ({ [orderId]: { ...blank, ...drafts[orderId], ...changes } })),
+    (changes) => changeDraft(orderId, changes),
   ];
 }
 
-warnBeforeClosing(() => Object.values(useDrafts.getState()).some(saysSomething));
+warnBeforeClosing(() =>
+  Object.values(useDrafts.getState()).some(({ photos }) => photos.length > 0),
+);
 onMemberChange(() => useDrafts.setState({}, true));

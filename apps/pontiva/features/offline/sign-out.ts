@@ -3,12 +3,14 @@ import { askFirst } from '@/lib/feedback';
 import { counted } from '@/lib/format';
 import { leaveLogin } from '@/lib/login/actions';
 import { useLoginState } from '@/lib/login/state';
+import { forgetWorkInHand } from '@/lib/work-in-hand';
 import { outboxOf, ownOutbox } from './member-outbox';
 
 /** Signs out, and leaves nothing of the member on the device. */
 export async function clearDevice(): Promise<void> {
   const { identity } = useLoginState.getState();
   await Promise.all([
+    forgetWorkInHand(),
     leaveLogin(),
     forgetSavedReads(),
     identity && outboxOf(identity).discard(() => true),

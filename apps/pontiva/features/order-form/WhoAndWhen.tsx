@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import { ClientField } from './ClientField';
 import { ComingDays } from './ComingDays';
 import type { OrderFormState } from './order-values';
@@ -16,7 +16,7 @@ import { usePricedLines, type PricingBasis } from './use-priced-lines';
 
 export function WhoAndWhen({ form, ...basis }: PricingBasis & { form: OrderFormState }): ReactNode {
   const [{ today, weekday }, { lab, member }] = [useFormats(), useIdentity()];
-  const [wide, isClient] = [useIsWide(), member.role === 'client'];
+  const [phone, isClient] = [useIsPhone(), member.role === 'client'];
   const { field, fieldState } = useController({ control: form.control, name: 'dueDate' });
   const appointment = useWatch({ control: form.control, name: 'appointmentDate' });
   const leadDays = usePricedLines(basis).flatMap(({ service }) => service?.leadDays ?? []);
@@ -32,9 +32,9 @@ export function WhoAndWhen({ form, ...basis }: PricingBasis & { form: OrderFormS
   const clientField = !isClient && <ClientField {...basis} form={form} />;
   return (
     <>
-      {!wide && clientField}
+      {phone && clientField}
       <Row align="flex-start">
-        {wide && clientField}
+        {!phone && clientField}
         <FormText
           grow
           form={form}

@@ -6,7 +6,7 @@ import { useIdentity } from '@/lib/login/state';
 import { useIsWide } from '@/lib/theme';
 import { OrderPickerChips } from './OrderPickerChips';
 import { OrderSearch } from './OrderSearch';
-import { OrderViewChips, viewOf, type OrderChipsOptions } from './OrderViewChips';
+import { OrderViewChips, useOtherView, type OrderChipsOptions } from './OrderViewChips';
 
 /** The filters of the list and the board. A phone has the search here too, and folds the pickers away. */
 export function OrderFilterBar({
@@ -17,9 +17,15 @@ export function OrderFilterBar({
   const [{ member }, wide] = [useIdentity(), useIsWide()];
   const mine = filters.assigneeId === member.id;
   const { stageId, clientId, assigneeId, dueFrom, dueTo } = filters;
-  const picked = [stageId, clientId, !mine && assigneeId, dueFrom, dueTo, !viewOf(filters)].some(
-    Boolean,
-  );
+  const otherView = useOtherView(options);
+  const picked = [
+    stageId,
+    clientId,
+    !mine && assigneeId,
+    dueFrom,
+    dueTo,
+    !filters.q && otherView,
+  ].some(Boolean);
   const [unfolded, setUnfolded] = useState(picked);
 
   const pickers = <OrderPickerChips {...options} />;
@@ -33,10 +39,17 @@ export function OrderFilterBar({
           onPress={() => change({ assigneeId: mine ? undefined : member.id })}
         />
       )}
-      {wide && pickers}
     </ChipStrip>
   );
-  if (wide) return strip;
+  if (wide)
+    return (
+      <Row wrap gap={24} justify="space-between" style={{ rowGap: 0 }}>
+        {strip}
+        <Row wrap style={{ rowGap: 0, flexShrink: 1 }}>
+          {pickers}
+        </Row>
+      </Row>
+    );
   return (
     <Column gap={4}>
       <Row>

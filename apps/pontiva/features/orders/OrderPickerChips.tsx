@@ -6,16 +6,17 @@ import { useStages } from '../catalogue/use-catalogue';
 import { useClientChoices } from '../clients/use-client-choices';
 import { useStaffChoices } from '../team/use-staff-choices';
 import { DueRangeChip } from './DueRangeChip';
-import { OtherStatusChip, type OrderChipsOptions } from './OrderViewChips';
+import { OtherViewsChip, type OrderChipsOptions } from './OrderViewChips';
 
 /** The filters that open a list to choose from. */
-export function OrderPickerChips({ filtering, withoutStatuses }: OrderChipsOptions): ReactNode {
+export function OrderPickerChips(options: OrderChipsOptions): ReactNode {
+  const { filtering } = options;
   const { filters, change, narrowed, clear } = filtering;
   const [{ member }, stages] = [useIdentity(), useStages().data ?? []];
   const [clients, staff] = [useClientChoices({ archivedToo: true }), useStaffChoices()];
   return (
     <>
-      {!withoutStatuses && <OtherStatusChip filtering={filtering} />}
+      <OtherViewsChip {...options} />
       <ChoiceChip
         label="Stage"
         choices={stages.map(({ id, name }) => ({ value: id, label: name }))}

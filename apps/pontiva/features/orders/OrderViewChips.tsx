@@ -2,6 +2,7 @@ import { unfinishedStatuses } from '@pontiva/domain/vocabulary';
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { useIdentity } from '@/lib/login/state';
 import { statusNames } from './order-words';
 import type { ViewCounts } from './use-order-counts';
 import type { FilterChanges, OrderFiltering } from './use-order-filters';
@@ -24,66 +25,83 @@ const noView: FilterChanges = {
   needsDetails: undefined,
 };
 
-const views = {
-  open: { label: 'Open', sets: { open: 'true' } },
-  overdue: { label: 'Overdue', sets: { overdue: 'true' } },
-  dueSoon: { label: 'Due soon', sets: { dueSoon: 'true' } },
-  atRisk: { label: 'At risk', sets: { atRisk: 'true' } },
-  needsAttention: { label: 'Needs attention', sets: { needsAttention: 'true' } },
-  needsDetails: { label: 'Needs details', sets: { needsDetails: 'true' } },
-  ready: { label: 'Ready', sets: { status: 'ready' } },
-  all: { label: 'All', sets: { all: 'true' } },
-} satisfies Record<string, { label: string; sets: FilterChanges }>;
-type OrdersView = keyof typeof views;
+/** The views that a flag in the address stands for. Any other view is a list of statuses. */
+const flagNames = {
+  overdue: 'Overdue',
+  dueSoon: 'Due soon',
+  atRisk: 'At risk',
+  needsAttention: 'Needs attention',
+  needsDetails: 'Needs details',
+} as const;
+const flags = Object.keys(flagNames) as (keyof typeof flagNames)[];
 
-export function viewOf(filters: OrderFiltering['filters']): OrdersView | undefined {
-  const flags = ['overdue', 'dueSoon', 'atRisk', 'needsAttention', 'needsDetails'] as const;
-  const flag = flags.find((name) => filters[name]);
-  if (flag) return flag;
-  if (filters.status) return filters.status.join() === 'ready' ? 'ready' : undefined;
-  return filters.open ? 'open' : 'all';
+const statusViews = { [unfinishedStatuses.join()]: 'Not ready yet', ...statusNames, all: 'All' };
+const viewNames: Record<string, string> = { open: 'Open', ...flagNames, ...statusViews };
+
+function viewOf({ filters }: OrderFiltering): string {
+  const everything = filters.open ? 'open' : 'all';
+  return flags.find((flag) => filters[flag]) ?? filters.status?.join() ?? everything;
 }
 
-/** The usual selections of orders, of which one is chosen at a time. */
-export function OrderViewChips({
-  filtering,
-  counts,
-  withoutStatuses,
-}: OrderChipsOptions): ReactNode {
-  const chosen = viewOf(filtering.filters);
-  const offered: OrdersView[] = ['open'];
-  if (chosen === 'needsAttention') offered.push(chosen);
-  offered.push('overdue');
-  if (counts?.anyAtRisk || chosen === 'atRisk') offered.push('atRisk');
-  offered.push('dueSoon');
-  if (counts?.needsDetails || chosen === 'needsDetails') offered.push('needsDetails');
-  if (!withoutStatuses) offered.push('ready', 'all');
-  return offered.map((view) => (
+function show({ change }: OrderFiltering, view: string): void {
+  change({ ...noView, ...(view in noView ? { [view]: 'true' } : { status: view }) });
+}
+
+function countOf(view: string, counts: ViewCounts | undefined): number | undefined {
+  const count = counts?.[view as keyof ViewCounts];
+  return typeof count === 'number' ? count : undefined;
+}
+
+function useDailyViews({ filtering, counts, withoutStatuses }: OrderChipsOptions): string[] {
+  if (useIdentity().member.role === 'client') return ['open', 'ready', 'delivered', 'all'];
+  return [
+    'open',
+    'overdue',
+    ...(counts?.anyAtRisk || filtering.filters.atRisk ? ['atRisk'] : []),
+    withoutStatuses ? 'dueSoon' : 'ready',
+  ];
+}
+
+/** The few views that are wanted every day, of which one is chosen at a time. */
+export function OrderViewChips(options: OrderChipsOptions): ReactNode {
+  const { filtering, counts } = options;
+  return useDailyViews(options).map((view) => (
     <Chip
       key={view}
-      label={views[view].label}
-      count={view === 'all' || view === 'needsAttention' ? undefined : counts?.[view]}
-      chosen={view === chosen}
-      onPress={() => filtering.change({ ...noView, ...views[view].sets })}
+      label={viewNames[view] ?? view}
+      count={countOf(view, counts)}
+      chosen={view === viewOf(filtering)}
+      onPress={() => show(filtering, view)}
     />
   ));
 }
 
-const statusChoices = [
-  { value: unfinishedStatuses.join(), label: 'Not ready yet' },
-  ...Object.entries(statusNames)
-    .filter(([value]) => !(value in views))
-    .map(([value, label]) => ({ value, label })),
-];
+/** The chosen view, if it has no chip of its own. */
+export function useOtherView(options: OrderChipsOptions): string | undefined {
+  const view = viewOf(options.filtering);
+  return useDailyViews(options).includes(view) ? undefined : view;
+}
 
-/** The statuses that have no chip of their own. */
-export function OtherStatusChip({ filtering }: { filtering: OrderFiltering }): ReactNode {
+export function OtherViewsChip(options: OrderChipsOptions): ReactNode {
+  const { filtering, counts, withoutStatuses } = options;
+  const [daily, { role }] = [useDailyViews(options), useIdentity().member];
+  const offered = [
+    ...(role === 'client' ? ['overdue', 'dueSoon'] : flags),
+    ...(withoutStatuses ? [] : Object.keys(statusViews)),
+  ];
   return (
     <ChoiceChip
       label="Status"
-      choices={statusChoices}
-      value={viewOf(filtering.filters) === 'ready' ? undefined : filtering.filters.status?.join()}
-      onChange={(status) => filtering.change({ ...noView, status })}
+      noneLabel="Open"
+      choices={offered
+        .filter((view) => !daily.includes(view))
+        .map((view) => ({
+          value: view,
+          label: viewNames[view] ?? view,
+          detail: countOf(view, counts)?.toLocaleString(),
+        }))}
+      value={useOtherView(options)}
+      onChange={(view = 'open') => show(filtering, view)}
     />
   );
 }

@@ -9,7 +9,7 @@ import { paged } from '@/lib/cache/paging';
 import { itemsIn } from '@/lib/cache/reads';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
-import { useIsRoomy, useIsWide } from '@/lib/theme';
+import { useIsPhone, useIsRoomy, useIsWide } from '@/lib/theme';
 import { ImportButton } from '../imports/ImportButton';
 import { useAllWithQueuedMoves } from '../offline/moves';
 import { EveryOrderTick, OrderTick, SelectableCard } from '../selection/selection-ticks';
@@ -35,7 +35,7 @@ export function OrdersPage(): ReactNode {
   const selection = useOrderSelection(orders);
   const actions = useJointActions(selection.end);
   const isStaff = member.role !== 'client';
-  const selectButton = isStaff && (
+  const selectButton = useIsPhone() && isStaff && (
     <IconButton
       outlined
       label="Select orders"

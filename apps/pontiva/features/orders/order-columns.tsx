@@ -1,16 +1,28 @@
 import { runsLate } from '@pontiva/domain/deadlines';
 import type { Role } from '@pontiva/domain/vocabulary';
 import type { OrderSummary } from '@pontiva/queries/models';
+import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Flex';
 import type { TableColumn } from '@/components/ui/Table';
-import type { Formats } from '@/lib/format';
+import { dotted, type Formats } from '@/lib/format';
 import { RiskReason } from '../forecast/RiskReason';
 import { DueBadge, RushBadge } from './DueBadge';
 import { workInWords } from './order-words';
 import { OrderStatusBadge } from './OrderStatusBadge';
+
+function ClientAndWork({ order }: { order: OrderSummary }): ReactNode {
+  return (
+    <Column grow gap={0} style={{ paddingVertical: 4 }}>
+      <AppText numberOfLines={1}>{order.clientName}</AppText>
+      <AppText variant="caption" paint={order.rush ? 'alarm' : 'softInk'} numberOfLines={1}>
+        {dotted(order.rush && 'Rush', workInWords(order))}
+      </AppText>
+    </Column>
+  );
+}
 
 /** The columns of a table of orders, less those that the role is not sent or that lack room. */
 export function orderColumns(
@@ -29,7 +41,11 @@ export function orderColumns(
         </AppText>
       ),
     },
-    role !== 'client' && { title: 'Client', share: 4, cell: (order) => order.clientName },
+    role !== 'client' && {
+      title: 'Client',
+      share: roomy ? 4 : 6,
+      cell: (order) => (roomy ? order.clientName : <ClientAndWork order={order} />),
+    },
     {
       title: 'Patient ref',
       share: 3,
@@ -39,7 +55,7 @@ export function orderColumns(
         </AppText>
       ),
     },
-    roomy && {
+    (roomy || role === 'client') && {
       title: 'Work',
       share: 6,
       cell: (order) => (

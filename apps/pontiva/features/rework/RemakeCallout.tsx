@@ -6,8 +6,9 @@ import { useIdentity } from '@/lib/login/state';
 import type { SheetOpener } from '../orders/order-sheet';
 import { Callout } from './Callout';
 import { ChargeSheet, RemakeOrderSheet } from './remake-sheets';
+import { DeclineRemakeSheet } from './request-sheets';
 
-/** A request that no remake has followed, or a remake that has no charge yet. */
+/** A request that waits for the lab's answer, or a remake that has no charge yet. */
 export function RemakeCallout({
   order,
   opening,
@@ -24,7 +25,12 @@ export function RemakeCallout({
         title={`${role === 'client' ? 'Your' : 'The'} clinic asked for a remake`}
         text={remakeRequest.text}
       >
-        {role !== 'client' && <Button label="Remake" onPress={opening(RemakeOrderSheet)} />}
+        {role !== 'client' && (
+          <>
+            <Button label="Remake" onPress={opening(RemakeOrderSheet)} />
+            <Button kind="outlined" label="Decline" onPress={opening(DeclineRemakeSheet)} />
+          </>
+        )}
       </Callout>
     );
   const needsCharge = parentLink === 'remake' && chargePercent === null && !finalObstacle(status);

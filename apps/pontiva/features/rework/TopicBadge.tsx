@@ -6,6 +6,7 @@ const looks: Record<CommentTopic, ComponentProps<typeof Badge>> = {
   try_in_approved: { label: 'Try-in approved', tone: 'done', icon: 'checkmark' },
   try_in_needs_changes: { label: 'Try-in needs changes', tone: 'caution' },
   remake_request: { label: 'Remake request', tone: 'caution', icon: 'refresh' },
+  remake_declined: { label: 'No remake', tone: 'quiet' },
 };
 
 export function TopicBadge({ topic }: { topic: CommentTopic | null }): ReactNode {

@@ -4,7 +4,7 @@ import { totalOfLines } from '@pontiva/domain/pricing';
 import { chargedAt } from '@pontiva/domain/rework';
 import { remakeFaults } from '@pontiva/domain/vocabulary';
 import type { OrderLine } from '@pontiva/queries/models';
-import { askForRemake, chargeRemake, remakeOrder } from '@pontiva/queries/rework';
+import { chargeRemake, remakeOrder } from '@pontiva/queries/rework';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormNumber, FormSegments, FormText } from '@/components/form/fields';
@@ -145,32 +145,6 @@ export function ChargeSheet({ order, onClose }: OrderSheetOptions): ReactNode {
       onClose={onClose}
     >
       <FormNumber form={form} name="chargePercent" autoFocus {...chargeField} />
-    </SheetForm>
-  );
-}
-
-export function RemakeRequestSheet({ order, onClose }: OrderSheetOptions): ReactNode {
-  const form = useApiForm({
-    schema: api.askForRemake.body,
-    defaultValues: { text: '' },
-    send: (request) => askForRemake(order.id, request),
-    onDone: onClose,
-  });
-  return (
-    <SheetForm
-      title={`Ask for a remake of #${order.number}`}
-      form={form}
-      submitLabel="Send request"
-      onClose={onClose}
-    >
-      <FormText
-        form={form}
-        name="text"
-        label="What is wrong?"
-        hint="The lab gets this as a comment. You can add photos there."
-        multiline
-        autoFocus
-      />
     </SheetForm>
   );
 }

@@ -14,13 +14,14 @@ import { answerInWords } from './words';
 
 function AnswerButtons({ order }: { order: OrderSummary }): ReactNode {
   const [answer, setAnswer] = useState<TryInAnswer | null>(null);
+  const isStaff = useIdentity().member.role !== 'client';
   return (
     <>
-      {order.tryInAnswer ? (
+      {order.tryInAnswer || isStaff ? (
         <Button
           kind="outlined"
-          label="Change answer"
-          onPress={() => setAnswer(order.tryInAnswer)}
+          label={order.tryInAnswer ? 'Change answer' : 'Record answer'}
+          onPress={() => setAnswer(order.tryInAnswer ?? 'approved')}
         />
       ) : (
         <>
@@ -50,7 +51,7 @@ export function TryInCallout({ order }: { order: Order }): ReactNode {
       title="At the clinic for a try-in"
       text={`${expected} ${answer}${note}`}
     >
-      {isClinic && <AnswerButtons order={order} />}
+      <AnswerButtons order={order} />
     </Callout>
   );
 }

@@ -7,13 +7,14 @@ import {
 } from '@pontiva/domain/chart-layout';
 import { everyTooth, lowerArch, teethFromTo, teethInWords, upperArch } from '@pontiva/domain/teeth';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
-import { corner, touchTarget } from '@/constants/tokens';
+import { corner, gutter, touchTarget } from '@/constants/tokens';
+import { useIsWide } from '@/lib/theme';
 import { ArchDrawing } from './FdiChart';
 
 interface TeethPickerOptions {
@@ -27,17 +28,18 @@ interface KeyStroke {
 }
 
 const spot = 24;
+const largestScale = 1.25;
 
 const styles = StyleSheet.create({
-  chart: { ...chartSize, alignSelf: 'center' },
+  chart: { alignSelf: 'center' },
   untouchable: { pointerEvents: 'none' },
   tooth: { position: 'absolute', width: spot, height: spot, borderRadius: spot, outlineOffset: 4 },
   palate: {
     position: 'absolute',
-    top: 72,
-    bottom: 72,
-    left: 70,
-    right: 70,
+    top: '17%',
+    bottom: '17%',
+    left: '24%',
+    right: '24%',
     pointerEvents: 'box-none',
   },
   arch: {
@@ -48,8 +50,15 @@ const styles = StyleSheet.create({
   },
 });
 
+/** For fingers the chart grows as far as its card goes, over the card's padding. */
+function useChartScale(): number {
+  const room = useWindowDimensions().width - 2 * gutter - 6;
+  return useIsWide() ? 1 : Math.min(Math.max(room / chartSize.width, 1), largestScale);
+}
+
 /** The chart as a field. It is one tab stop: arrows move, Space picks, and Shift makes a range. */
 export function TeethPicker({ teeth, onChange }: TeethPickerOptions): ReactNode {
+  const scale = useChartScale();
   const [spots] = useState(() => new Map<number, View | null>());
   const [focused, setFocused] = useState(teeth[0] ?? 11);
   const [lastPicked, setLastPicked] = useState<number>();
@@ -88,12 +97,12 @@ export function TeethPicker({ teeth, onChange }: TeethPickerOptions): ReactNode 
       <View
         onStartShouldSetResponder={() => true}
         onResponderRelease={({ nativeEvent }) => {
-          const tooth = toothNear(nativeEvent.locationX, nativeEvent.locationY);
+          const tooth = toothNear(nativeEvent.locationX / scale, nativeEvent.locationY / scale);
           if (tooth) pick(tooth, ranging || holdsShift(nativeEvent));
         }}
       >
         <View style={styles.untouchable}>
-          <ArchDrawing teeth={teeth} />
+          <ArchDrawing teeth={teeth} width={chartSize.width * scale} />
         </View>
       </View>
       {chartedTeeth.map(({ tooth, x, y }) => (
@@ -107,7 +116,7 @@ export function TeethPicker({ teeth, onChange }: TeethPickerOptions): ReactNode 
           onFocus={() => setFocused(tooth)}
           onPress={({ nativeEvent }) => pick(tooth, ranging || holdsShift(nativeEvent))}
           {...{ onKeyDown: (stroke: KeyStroke) => answerKey(tooth, stroke) }}
-          style={[styles.tooth, { left: x - spot / 2, top: y - spot / 2 }]}
+          style={[styles.tooth, { left: x * scale - spot / 2, top: y * scale - spot / 2 }]}
         />
       ))}
       <Column align="center" justify="space-between" style={styles.palate}>

@@ -1,14 +1,16 @@
 import { obstacles, undoSeconds, type MoveStep } from '@pontiva/domain/order-flow';
 import type { OrderSummary } from '@pontiva/queries/models';
 import { useEffect, useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { flashToast } from '@/lib/feedback';
 import { plannedUndo, type NewMove, type QueuedChange } from '@/lib/outbox/changes';
+import { keepInHand, workInHand } from '@/lib/work-in-hand';
 import { ownOutbox, sayDeviceIsFull } from '../offline/member-outbox';
 import { useQueueMove } from '../offline/moves';
 
 export interface TicketInBatch {
-  order: OrderSummary;
+  order: Pick<OrderSummary, 'id' | 'number' | 'patientRef'>;
+  readAt: number;
   state: 'moved' | 'undone' | 'refused';
   move?: NewMove;
   /** Why the move, or the undoing of it, was turned down. */
@@ -30,8 +32,31 @@ function withRefusalsIn(changes: QueuedChange[], ticket: TicketInBatch): TicketI
   const [ofMove, ofUndo] = [ticket.move, plannedUndo(ticket.move)].map(
     ({ id }) => changes.find((change) => change.id === id)?.refusal,
   );
-  if (ofMove) return { order: ticket.order, state: 'refused', refusal: ofMove };
+  if (ofMove) return { ...ticket, move: undefined, state: 'refused', refusal: ofMove };
   return ofUndo ? { ...ticket, state: 'moved', settled: true, refusal: ofUndo } : ticket;
+}
+
+type BatchStore = StoreApi<{ tickets: TicketInBatch[] }>;
+
+/** After a longer pause, the same trays are back for their next stage. */
+const resumedWithinMs = 15 * 60 * 1000;
+
+function amend(store: BatchStore, move: NewMove, changes: Partial<TicketInBatch>): void {
+  store.setState(({ tickets }) => ({
+    tickets: tickets.map((ticket) => (ticket.move === move ? { ...ticket, ...changes } : ticket)),
+  }));
+}
+
+function settleInTime(store: BatchStore, { move, readAt }: TicketInBatch): void {
+  const undoableForMs = readAt + undoSeconds * 1000 - Date.now();
+  if (move) setTimeout(() => amend(store, move, { settled: true }), undoableForMs);
+}
+
+async function resume(store: BatchStore): Promise<void> {
+  const tickets = (await workInHand<TicketInBatch[]>('batch')) ?? [];
+  if (!tickets.some(({ readAt }) => Date.now() - readAt < resumedWithinMs)) return;
+  store.setState({ tickets });
+  for (const ticket of tickets) settleInTime(store, ticket);
 }
 
 /** A run of tickets, in which no order moves twice however often it is read. */
@@ -50,17 +75,18 @@ export function useBatch(): Batch {
     [store],
   );
 
-  function amend(move: NewMove, changes: Partial<TicketInBatch>): void {
-    store.setState(({ tickets }) => ({
-      tickets: tickets.map((ticket) => (ticket.move === move ? { ...ticket, ...changes } : ticket)),
-    }));
-  }
+  useEffect(() => {
+    void resume(store);
+    return store.subscribe(({ tickets }) => keepInHand('batch', tickets));
+  }, [store]);
 
   function attempt(order: OrderSummary, step: MoveStep): TicketInBatch {
     const move = queueMove(order, step);
-    if (typeof move === 'string') return { order, state: 'refused', refusal: obstacles[move] };
-    setTimeout(() => amend(move, { settled: true }), undoSeconds * 1000);
-    return { order, state: 'moved', move };
+    const { id, number, patientRef } = order;
+    const read = { order: { id, number, patientRef }, readAt: Date.now() };
+    return typeof move === 'string'
+      ? { ...read, state: 'refused', refusal: obstacles[move] }
+      : { ...read, state: 'moved', move };
   }
 
   return {
@@ -70,15 +96,15 @@ export function useBatch(): Batch {
       const earlier = tickets.find((ticket) => ticket.order.id === order.id);
       if (earlier?.state === 'moved')
         return flashToast({ text: `Order #${order.number} is already in this batch.` });
-      store.setState({
-        tickets: [attempt(order, step), ...tickets.filter((ticket) => ticket !== earlier)],
-      });
+      const latest = attempt(order, step);
+      settleInTime(store, latest);
+      store.setState({ tickets: [latest, ...tickets.filter((ticket) => ticket !== earlier)] });
     },
     undo(move) {
       ownOutbox()
         .takeBack(move)
         .then(
-          () => amend(move, { state: 'undone' }),
+          () => amend(store, move, { state: 'undone' }),
           () => sayDeviceIsFull(),
         );
     },

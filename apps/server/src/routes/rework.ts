@@ -4,7 +4,7 @@ import { wholeOrder } from '../features/orders/views';
 import { remakesPerClient, unitsPerTechnician } from '../features/production/output';
 import { onTimePerMonth, turnaroundPerService } from '../features/production/timeliness';
 import { jsonOrCsv } from '../features/reports/json-or-csv';
-import { remake, setCharge, takeRequest } from '../features/rework/remakes';
+import { declineRequest, remake, setCharge, takeRequest } from '../features/rework/remakes';
 import { split } from '../features/rework/splitting';
 import { sendToClinic, takeAnswer } from '../features/rework/try-ins';
 import { read, write, type Route } from '../http/route';
@@ -19,6 +19,9 @@ export const routes: Route[] = [
   write(api.chargeRemake, onOrder(setCharge)),
   write(api.askForRemake, (context, { params, body }) =>
     takeRequest(context, params.id, body.text),
+  ),
+  write(api.declineRemake, (context, { params, body }) =>
+    declineRequest(context, params.id, body.text),
   ),
   read(
     api.reportOnTime,

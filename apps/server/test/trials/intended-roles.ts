@@ -7,12 +7,15 @@ const intentions = [
   ['public', /^post \/auth\/(sign-|refresh|invite-offer|locked-out)/],
 
   [['admin'], / \/me\/test-mail|\/remake-charge/],
-  [['client'], /\/try-in\/answer|\/remake-request/],
+  [['client'], /\/remake-request/],
 
   [everyone, / \/(auth|me|notifications|notification-settings|push-token|files)(\/|$)/],
   [everyone, /^get \/(lab|lab\/logo|stages|services|clients\/:id)$/],
   [everyone, /^get \/orders(\/counts|\/:id|\/:id\/comments|\/:id\/device-statement\.pdf)?$/],
-  [everyone, /^post \/(orders|orders\/:id\/(comments|attachments|cancel)|order-drafts\/warnings)$/],
+  [
+    everyone,
+    /^post \/(orders|orders\/:id\/(comments|attachments|cancel|try-in\/answer)|order-drafts\/warnings)$/,
+  ],
 
   [['admin', 'client'], /^get \/finance\/(entries|payments|balances)($|\/:id)/],
   [['admin', 'client'], /^get \/(finance\/entries\/totals|clients\/:id\/statement)/],

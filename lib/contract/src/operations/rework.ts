@@ -9,7 +9,7 @@ import {
   requiredText,
 } from '../inputs';
 import { limits } from '../limits';
-import { admins, clientUsers, operation, staff } from '../operation';
+import { admins, clientUsers, everyRole, operation, staff } from '../operation';
 import { commentView } from '../schemas/comments';
 import { orderDraft, seenVersion } from '../schemas/order-inputs';
 import { orderView } from '../schemas/order-views';
@@ -39,8 +39,8 @@ export const sendForTryIn = operation({
 export const answerTryIn = operation({
   method: 'post',
   path: '/orders/{id}/try-in/answer',
-  summary: 'Say how the try-in went. The answer is also left as a comment',
-  roles: clientUsers,
+  summary: "Give the clinic's answer to a try-in, which is also left as a comment",
+  roles: everyRole,
   body: z
     .object({
       ...seenVersion,
@@ -98,6 +98,16 @@ export const askForRemake = operation({
   summary: 'Ask for a remake of a delivered order, in a comment that staff can act on',
   roles: clientUsers,
   body: z.object({ text: requiredText(2000, 'Say what is wrong with the work.') }),
+  result: commentView,
+  creates: true,
+});
+
+export const declineRemake = operation({
+  method: 'post',
+  path: '/orders/{id}/remake-decline',
+  summary: "Close the clinic's request without a remake, in a comment that says why",
+  roles: staff,
+  body: z.object({ text: requiredText(2000, 'Tell the clinic why.') }),
   result: commentView,
   creates: true,
 });

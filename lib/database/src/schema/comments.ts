@@ -15,7 +15,7 @@ export const orderComments = pgTable(
     text: text().notNull(),
     /** For staff only, with its photos. */
     internal: boolean().notNull(),
-    /** Set when it is the clinic's answer to a try-in, or its request for a remake. */
+    /** Set when it answers a try-in, or asks for or declines a remake. */
     topic: text({ enum: commentTopics }),
     /** What the sending device called it while it waited there. */
     draftId: text(),

@@ -24,6 +24,7 @@ const topicNews: Record<CommentTopic, string> = {
   try_in_approved: 'The clinic approved the try-in of',
   try_in_needs_changes: 'The clinic asks for changes after the try-in of',
   remake_request: 'The clinic asks for a remake of',
+  remake_declined: 'The lab answered the request for a remake of',
 };
 
 const newsOf = ({ topic, internal }: CommentDraft): string =>

@@ -15,6 +15,7 @@ import {
 } from '../orders/changes';
 import { orderingClient, receiveOrder } from '../orders/intake';
 import { linesOf, replaceLines, workOut } from '../orders/lines';
+import { wholeOrder } from '../orders/views';
 import { chosenLines, linkedTo } from './linking';
 
 async function deliveredOrder(context: WriteContext, id: string): Promise<OrderRecord> {
@@ -86,4 +87,15 @@ export async function takeRequest(
 ): Promise<ResultOf<typeof api.askForRemake>> {
   announceAround(context, await deliveredOrder(context, orderId));
   return storeComment(context, orderId, { text, internal: false, topic: 'remake_request' });
+}
+
+export async function declineRequest(
+  context: WriteContext,
+  orderId: string,
+  text: string,
+): Promise<ResultOf<typeof api.declineRemake>> {
+  if (!(await wholeOrder(context, orderId)).remakeRequest)
+    throw refuse.conflict('no_remake_request', 'No request for a remake is waiting on this order.');
+  announceAround(context, await orderById(context, orderId));
+  return storeComment(context, orderId, { text, internal: false, topic: 'remake_declined' });
 }

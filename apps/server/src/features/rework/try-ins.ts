@@ -30,8 +30,9 @@ export async function takeAnswer(
   await addToHistory(context, answered, 'try_in_answered', {
     note: answer === 'approved' ? 'Approved' : 'Needs changes',
   });
+  const fromClinic = context.member.role === 'client';
   await storeComment(context, order.id, {
-    text: note ?? 'Please finish the work.',
+    text: note ?? (fromClinic ? 'Please finish the work.' : 'Recorded for the clinic.'),
     internal: false,
     topic: `try_in_${answer}`,
   });

@@ -23,5 +23,7 @@ export const reworkOfOrder = {
     where orders.status = 'delivered' and asked.order_id = orders.id and asked.topic = 'remake_request'
       and not exists (select from orders kin
         where kin.parent_id = orders.id and kin.parent_link = 'remake' and kin.status <> 'cancelled' and kin.id > asked.id)
+      and not exists (select from order_comments reply
+        where reply.order_id = orders.id and reply.topic = 'remake_declined' and reply.id > asked.id)
     order by asked.id desc limit 1)`,
 };
