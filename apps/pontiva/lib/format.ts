@@ -14,6 +14,8 @@ export interface Formats {
   briefMoney: (amount: number) => string;
   /** 14 Jan, with the year unless it is this one */
   day: (day: Day) => string;
+  /** 14 Jan in any year, for a chart's axis */
+  briefDay: (day: Day) => string;
   /** Thu 14 Jan */
   weekday: (day: Day) => string;
   /** Thursday 14 January */
@@ -52,8 +54,8 @@ function formatsFor(currency: string, timeZone: string, today: Day): Formats {
     const thisYear = new Intl.DateTimeFormat(undefined, { timeZone: 'UTC', ...options });
     const otherYear = new Intl.DateTimeFormat(undefined, {
       timeZone: 'UTC',
-      ...options,
       year: 'numeric',
+      ...options,
     });
     return (value) =>
       (dayOf(value).startsWith(today.slice(0, 4)) ? thisYear : otherYear).format(new Date(value));
@@ -64,6 +66,7 @@ function formatsFor(currency: string, timeZone: string, today: Day): Formats {
     roundMoney: amounts(0),
     briefMoney: amounts(0, { notation: 'compact', maximumFractionDigits: 1 }),
     day: dates({ day: 'numeric', month: 'short' }),
+    briefDay: dates({ day: 'numeric', month: 'short', year: undefined }),
     weekday: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
     fullDay: dates({ weekday: 'long', day: 'numeric', month: 'long' }),
     month: dates({ month: 'long' }),

@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { gutter } from '@/constants/tokens';
 import { useFormats, type Formats } from '@/lib/format';
-import { Chip } from './Chip';
+import { Chip, WrappingChips } from './Chip';
 import { DayPicker } from './DayPicker';
-import { Row } from './Flex';
 import { Popover } from './Popover';
 
 interface DaySpan {
@@ -23,7 +22,6 @@ export interface DaysChipOptions extends DaySpan {
 
 const styles = StyleSheet.create({
   panel: { padding: gutter, paddingTop: 0, gap: 12 },
-  presets: { rowGap: 0 },
 });
 
 function daysInWords({ from, to }: DaySpan, { day }: Formats): string | undefined {
@@ -52,7 +50,7 @@ export function DaysChip({ label, presets, onChange, ...span }: DaysChipOptions)
     >
       {(close) => (
         <ScrollView contentContainerStyle={styles.panel}>
-          <Row wrap style={styles.presets}>
+          <WrappingChips>
             {[{ label: 'Any' }, ...presets].map((preset) => (
               <Chip
                 key={preset.label}
@@ -64,7 +62,7 @@ export function DaysChip({ label, presets, onChange, ...span }: DaysChipOptions)
                 }}
               />
             ))}
-          </Row>
+          </WrappingChips>
           <DayPicker
             label="From"
             value={from}

@@ -1,13 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { corner, gutter, touchTarget, wideGutter } from '@/constants/tokens';
 import { itemsIn, type CachedList } from '@/lib/cache/reads';
+import { useFormats } from '@/lib/format';
 import { themedStyles, useIsPhone, useIsWide } from '@/lib/theme';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 import { Column } from './Flex';
 import { Placeholder, Unloaded, type PlaceholderOptions, type Reading } from './Placeholder';
-import { TableHeadings, TableLine, type Sorting, type TableColumn } from './Table';
+import {
+  TableHeadings,
+  TableLine,
+  widenedForAmounts,
+  type Sorting,
+  type TableColumn,
+} from './Table';
 
 /** A generated infinite hook's result, or any read of a whole list. */
 export interface ListReading<Item> extends Reading<CachedList<Item>> {
@@ -35,12 +42,16 @@ interface RecordListOptions<Item> {
   empty: PlaceholderOptions;
 }
 
+/** A table of no more rows than this is drawn whole, and ends where they do. */
+const mostPlainRows = 20;
+
 const useStyles = themedStyles((palette) => ({
   narrow: { paddingHorizontal: gutter, paddingBottom: gutter },
   card: { paddingBottom: 8 },
   wide: { paddingHorizontal: wideGutter, paddingBottom: wideGutter },
+  filling: { flexGrow: 1, flexBasis: 0 },
   table: {
-    flex: 1,
+    flexShrink: 1,
     backgroundColor: palette.card,
     borderRadius: corner.card,
     borderWidth: 1,
@@ -72,6 +83,7 @@ export function RecordList<Item>({
   const [styles, wide, phone] = [useStyles(), useIsWide(), useIsPhone()];
   const margins = wide ? styles.wide : styles.narrow;
   const pulling = usePullToRefresh(query.refetch);
+  const formats = useFormats();
   const items = useMemo(() => itemsIn(query.data), [query.data]);
   const nothing =
     query.data === undefined ? <Unloaded query={query} /> : <Placeholder {...empty} />;
@@ -108,41 +120,50 @@ export function RecordList<Item>({
     );
   }
 
+  const fitted = columns.map((column) => widenedForAmounts(column, items, formats));
+  const lineOf = (item: Item): ReactElement => (
+    <TableLine
+      columns={fitted}
+      item={item}
+      marked={isMarked?.(item)}
+      onPress={onOpen && (() => onOpen(item))}
+      before={before && <View style={styles.start}>{before(item)}</View>}
+      // Keyed, so that a recycled row never keeps the open menu of another record.
+      after={
+        after && (
+          <View key={keyOf(item)} style={styles.end}>
+            {after(item)}
+          </View>
+        )
+      }
+    />
+  );
+  const long = query.hasNextPage || items.length > mostPlainRows;
   return (
     <Column grow style={margins}>
       {header}
-      <View style={styles.table}>
+      <View style={[styles.table, long && styles.filling]}>
         <TableHeadings
-          columns={columns}
+          columns={fitted}
           sorting={sorting}
           before={before && <View style={styles.start}>{beforeHeadings}</View>}
           after={after && <View style={styles.end} />}
         />
-        {items.length === 0 ? (
-          <ScrollView contentContainerStyle={{ padding: gutter }}>{nothing}</ScrollView>
-        ) : (
+        {long ? (
           <FlashList
             // Recycled rows would keep the old tab order and scroll position under a new sort or filter.
             key={[sorting?.value, query.isPlaceholderData].join()}
             {...paged}
-            renderItem={({ item }) => (
-              <TableLine
-                columns={columns}
-                item={item}
-                marked={isMarked?.(item)}
-                onPress={onOpen && (() => onOpen(item))}
-                before={before && <View style={styles.start}>{before(item)}</View>}
-                // Keyed, so that a recycled row never keeps the open menu of another record.
-                after={
-                  after && (
-                    <View key={keyOf(item)} style={styles.end}>
-                      {after(item)}
-                    </View>
-                  )
-                }
-              />
-            )}
+            {...pulling}
+            renderItem={({ item }) => lineOf(item)}
           />
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled">
+            {items.length === 0 && <View style={{ padding: gutter }}>{nothing}</View>}
+            {items.map((item) => (
+              <Fragment key={keyOf(item)}>{lineOf(item)}</Fragment>
+            ))}
+          </ScrollView>
         )}
       </View>
     </Column>

@@ -1,6 +1,8 @@
+import { noMoney, type Money } from '@pontiva/domain/money';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { gutter, touchTarget } from '@/constants/tokens';
+import type { Formats } from '@/lib/format';
 import { themedStyles } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -14,8 +16,27 @@ export interface TableColumn<Item> {
   width?: number;
   share?: number;
   numeric?: boolean;
+  /** In a RecordList, widens the column to fit the largest of these. */
+  amountOf?: (item: Item) => Money | null | undefined;
   /** Makes the heading sort by this name. A leading "-" on the chosen sort reverses it. */
   sortBy?: string;
+}
+
+/** The room that each character of an amount needs. */
+export const digitWidth = 9;
+
+export function widenedForAmounts<Item>(
+  column: TableColumn<Item>,
+  items: Item[],
+  { money }: Formats,
+): TableColumn<Item> {
+  const { amountOf, width = 0 } = column;
+  if (!amountOf) return column;
+  const longest = items.reduce((most, item) => {
+    const amount = amountOf(item) ?? noMoney;
+    return amount.length > most.length ? amount : most;
+  }, noMoney);
+  return { ...column, width: Math.max(width, digitWidth * money(longest).length) };
 }
 
 export interface Sorting {

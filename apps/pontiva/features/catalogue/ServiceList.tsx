@@ -1,16 +1,18 @@
 import { folded } from '@pontiva/domain/folding';
 import { noMoney } from '@pontiva/domain/money';
 import type { Service } from '@pontiva/queries/models';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { ArchiveChips } from '@/components/ui/ArchiveChips';
+import { FilterBar } from '@/components/ui/FilterBar';
+import { useUrlValues } from '@/lib/navigation';
+import { NextStepNotice } from '../dashboard/NextStepNotice';
 import { ImportButton } from '../imports/ImportButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
-import { SearchBox } from '@/components/ui/SearchBox';
 import { counted, useFormats } from '@/lib/format';
 import { useServices, useStages } from './use-catalogue';
 import { useStarterCatalogue } from './use-starter-catalogue';
@@ -23,7 +25,7 @@ interface ServiceListOptions {
 
 const noMatch: PlaceholderOptions = {
   icon: 'search-outline',
-  title: 'No services here',
+  title: 'Nothing matches',
   text: 'Try other words, or switch between archived and current services.',
 };
 
@@ -34,12 +36,11 @@ export function ServiceList({ header, onEdit }: ServiceListOptions): ReactNode {
     useFormats(),
     useStarterCatalogue(),
   ];
-  const [words, setWords] = useState<string>();
-  const [archived, setArchived] = useState(false);
+  const [{ q, ...url }, setUrl] = useUrlValues<'q' | 'archived'>();
+  const archived = Boolean(url.archived);
   const all = services.data ?? [];
   const matching = services.data?.filter(
-    (service) =>
-      service.archived === archived && folded(service.name).includes(folded(words ?? '')),
+    (service) => service.archived === archived && folded(service.name).includes(folded(q ?? '')),
   );
 
   const priceOf = ({ price = noMoney }: Service): string => money(price);
@@ -69,13 +70,20 @@ export function ServiceList({ header, onEdit }: ServiceListOptions): ReactNode {
       header={
         <Column style={{ paddingTop: 4 }}>
           {header}
+          <NextStepNotice after="service" />
           {all.length > 0 && (
-            <Row>
-              <SearchBox grow label="Search services" value={words} onSearch={setWords} />
-              {(archived || all.some((service) => service.archived)) && (
-                <Chip label="Archived" chosen={archived} onPress={() => setArchived(!archived)} />
-              )}
-            </Row>
+            <FilterBar
+              search={{
+                label: 'Service name',
+                value: q,
+                onSearch: (words) => setUrl({ q: words }),
+              }}
+            >
+              <ArchiveChips
+                archived={archived}
+                onChange={(chosen) => setUrl({ archived: chosen ? 'true' : undefined })}
+              />
+            </FilterBar>
           )}
         </Column>
       }
@@ -100,7 +108,11 @@ export function ServiceList({ header, onEdit }: ServiceListOptions): ReactNode {
         },
         { title: 'Lead time', width: 120, cell: leadTimeOf },
         { title: 'Price', width: 120, numeric: true, cell: priceOf },
-        { title: 'Per', width: 48, cell: ({ pricedPer }) => pricedPer },
+        {
+          title: '',
+          width: 64,
+          cell: ({ pricedPer }) => <AppText paint="softInk">per {pricedPer}</AppText>,
+        },
       ]}
       card={(service) => (
         <Card onPress={() => onEdit(service)}>

@@ -41,6 +41,7 @@ export function ServicesPage(): ReactNode {
     <AddButton label="Add stage" onPress={() => setSheet({ about: 'stage' })} />
   ) : (
     <>
+      <AddButton label="Add service" onPress={() => setSheet({ about: 'service' })} />
       <ActionMenu
         outlined={wide}
         actions={[
@@ -53,7 +54,6 @@ export function ServicesPage(): ReactNode {
           importAction('services', 'Import services'),
         ]}
       />
-      <AddButton label="Add service" onPress={() => setSheet({ about: 'service' })} />
     </>
   );
   return (

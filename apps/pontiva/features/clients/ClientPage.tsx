@@ -9,8 +9,9 @@ import { Loaded } from '@/components/ui/Placeholder';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { useIdentity } from '@/lib/login/state';
 import { useRecordId } from '@/lib/navigation';
-import { useIsWide } from '@/lib/theme';
-import { ClientLedger } from '../finance/ClientLedger';
+import { useIsPhone, useIsWide } from '@/lib/theme';
+import { ClientAccountCard } from '../finance/ClientAccountCard';
+import { MovementsCard } from '../finance/MovementsCard';
 import { ClientOpenWork } from '../orders/ClientOpenWork';
 import { ClientUsers } from '../team/ClientUsers';
 import { ClientActions } from './ClientActions';
@@ -60,15 +61,7 @@ function ClientCards({ client, isAdmin }: { client: Client; isAdmin: boolean }):
         />
       )}
       {isAdmin ? (
-        <TwoColumns>
-          <>
-            {details}
-            {work}
-            <OwnPrices client={client} />
-            <ClientUsers client={client} />
-          </>
-          <ClientLedger client={client} />
-        </TwoColumns>
+        <AdminCards {...{ client, details, work }} />
       ) : (
         <TwoColumns>
           {details}
@@ -76,5 +69,32 @@ function ClientCards({ client, isAdmin }: { client: Client; isAdmin: boolean }):
         </TwoColumns>
       )}
     </>
+  );
+}
+
+interface AdminCardsOptions {
+  client: Client;
+  details: ReactNode;
+  work: ReactNode;
+}
+
+/** The money has a column of its own. On a phone the balance leads, and its long ledger comes last. */
+function AdminCards({ client, details, work }: AdminCardsOptions): ReactNode {
+  const phone = useIsPhone();
+  const account = <ClientAccountCard clientId={client.id} />;
+  return (
+    <TwoColumns>
+      <>
+        {phone && account}
+        {details}
+        {work}
+        <OwnPrices client={client} />
+        <ClientUsers client={client} />
+      </>
+      <>
+        {!phone && account}
+        <MovementsCard clientId={client.id} />
+      </>
+    </TwoColumns>
   );
 }

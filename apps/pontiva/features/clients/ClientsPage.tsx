@@ -3,16 +3,16 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { AddButton } from '@/components/ui/AddButton';
+import { ArchiveChips } from '@/components/ui/ArchiveChips';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Flex';
+import { FilterBar } from '@/components/ui/FilterBar';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
-import { SearchBox } from '@/components/ui/SearchBox';
 import { paged } from '@/lib/cache/paging';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { useUrlValues } from '@/lib/navigation';
+import { NextStepNotice } from '../dashboard/NextStepNotice';
 import { ImportButton } from '../imports/ImportButton';
 import { ClinicCard, contactColumns, moneyColumns } from './client-rows';
 import { ClientSheet } from './ClientSheet';
@@ -21,13 +21,13 @@ const openClient = ({ id }: { id: string }): void => router.push(`/clients/${id}
 
 const noMatch: PlaceholderOptions = {
   icon: 'search-outline',
-  title: 'No clients here',
+  title: 'Nothing matches',
   text: 'Try other words, or switch between archived and current clients.',
 };
 
 export function ClientsPage(): ReactNode {
   const [formats, isAdmin] = [useFormats(), useIdentity().member.role === 'admin'];
-  const [{ q, archived }, setFilters] = useUrlValues<'q' | 'archived'>();
+  const [{ q, archived, add }, setUrl] = useUrlValues<'q' | 'archived' | 'add'>();
   const [adding, setAdding] = useState(false);
   const clients = useListClientsInfinite({ q, archived: Boolean(archived) }, paged);
   const noneYet: PlaceholderOptions = {
@@ -36,6 +36,10 @@ export function ClientsPage(): ReactNode {
     text: isAdmin ? 'Add the clinics that send you work.' : "The lab's admin adds the clinics.",
     action: isAdmin && <Button label="Add your first client" onPress={() => setAdding(true)} />,
   };
+  function closeSheet(): void {
+    setAdding(false);
+    if (add) setUrl({ add: undefined });
+  }
   return (
     <Page
       title="Clients"
@@ -54,26 +58,27 @@ export function ClientsPage(): ReactNode {
         keyOf={(client) => client.id}
         onOpen={openClient}
         header={
-          <Row>
-            <SearchBox
-              grow
-              label="Clinic or contact"
-
-              value={q}
-              onSearch={(words) => setFilters({ q: words })}
-            />
-            <Chip
-              label="Archived"
-              chosen={Boolean(archived)}
-              onPress={() => setFilters({ archived: archived ? undefined : 'true' })}
-            />
-          </Row>
+          <>
+            {isAdmin && <NextStepNotice after="client" />}
+            <FilterBar
+              search={{
+                label: 'Clinic or contact',
+                value: q,
+                onSearch: (words) => setUrl({ q: words }),
+              }}
+            >
+              <ArchiveChips
+                archived={Boolean(archived)}
+                onChange={(chosen) => setUrl({ archived: chosen ? 'true' : undefined })}
+              />
+            </FilterBar>
+          </>
         }
         columns={isAdmin ? [...contactColumns, ...moneyColumns(formats)] : contactColumns}
         card={(client) => <ClinicCard client={client} onPress={() => openClient(client)} />}
         empty={q || archived ? noMatch : noneYet}
       />
-      {adding && <ClientSheet onClose={() => setAdding(false)} />}
+      {isAdmin && (adding || add === 'true') && <ClientSheet onClose={closeSheet} />}
     </Page>
   );
 }

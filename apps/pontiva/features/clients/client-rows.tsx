@@ -81,10 +81,17 @@ export function moneyColumns({ money }: Formats): TableColumn<ListedClient>[] {
   return [
     {
       title: 'Credit limit',
+      amountOf: (client) => client.creditLimit,
       width: 130,
       numeric: true,
       cell: ({ creditLimit }) => (creditLimit ? money(creditLimit) : '–'),
     },
-    { title: 'Balance', width: 130, numeric: true, cell: (client) => <Owed client={client} /> },
+    {
+      title: 'Balance',
+      amountOf: (client) => client.balance,
+      width: 130,
+      numeric: true,
+      cell: (client) => <Owed client={client} />,
+    },
   ];
 }

@@ -11,32 +11,7 @@ import { StepDashes } from '@/components/ui/Progress';
 import { ItemRow } from '@/components/ui/Rows';
 import { gutter } from '@/constants/tokens';
 import { ImportButton } from '../imports/ImportButton';
-
-const setUpSteps = [
-  {
-    adds: 'service',
-    title: 'Add a service',
-    caption: 'Its price, lead time and stages',
-    icon: 'construct-outline',
-    path: '/services',
-  },
-  {
-    adds: 'client',
-    title: 'Add a client',
-    caption: 'A clinic that sends you work',
-    icon: 'business-outline',
-    path: '/clients',
-  },
-  {
-    adds: 'team',
-    title: 'Invite your team',
-    caption: 'Technicians and clinics join by code',
-    icon: 'people-outline',
-    path: '/team',
-  },
-] as const;
-
-const firstOrder = { title: 'Create your first order', path: '/orders/new' };
+import { firstOrder, setUpSteps, stepAfter } from './first-steps';
 
 export function FirstStepsCard({
   taken,
@@ -45,8 +20,7 @@ export function FirstStepsCard({
   taken: FirstSteps;
   style?: ViewStyle;
 }): ReactNode {
-  // A lab of one has nobody to invite, so that step never stands before the first order.
-  const next = setUpSteps.find(({ adds }) => adds !== 'team' && !taken[adds]) ?? firstOrder;
+  const next = stepAfter(taken);
   return (
     <Card style={style}>
       <Column gap={0}>

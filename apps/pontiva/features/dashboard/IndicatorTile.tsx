@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FittedFigure } from '@/components/ui/FittedFigure';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import type { Indicator } from './indicators';
 
 const styles = StyleSheet.create({
@@ -25,7 +25,7 @@ function Growth({ share }: { share: number }): ReactNode {
 }
 
 export function IndicatorTile({ brief, ...full }: Indicator): ReactNode {
-  const { label, figure, paint, note, growth, opens } = { ...full, ...(!useIsWide() && brief) };
+  const { label, figure, paint, note, growth, opens } = { ...full, ...(useIsPhone() && brief) };
   return (
     <Card onPress={() => router.push(opens)} style={styles.tile}>
       <AppText variant="label" paint="softInk">

@@ -7,7 +7,7 @@ import { Page } from '@/components/page/Page';
 import { Row } from '@/components/ui/Flex';
 import { Loaded } from '@/components/ui/Placeholder';
 import { useFormats } from '@/lib/format';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import { FirstStepsCard } from './FirstStepsCard';
 import { moneyIndicators, revenueIndicator, workIndicators, type Indicator } from './indicators';
 import { IndicatorTile } from './IndicatorTile';
@@ -73,7 +73,7 @@ export function OverviewPage(): ReactNode {
   const query = useReadDashboard({
     query: { refetchInterval: ({ state }) => state.data?.today !== today && minuteMs },
   });
-  const Arranged = useIsWide() ? OnWideScreen : OnPhone;
+  const Arranged = useIsPhone() ? OnPhone : OnWideScreen;
   return (
     <Page title="Dashboard" subtitle={fullDay(query.data?.today ?? today)}>
       <Loaded query={query}>{(overview) => <Arranged overview={overview} />}</Loaded>

@@ -6,7 +6,7 @@ import type { TimePlot } from '@/components/charts/plots';
 import { SeriesKey } from '@/components/charts/SeriesKey';
 import { Card } from '@/components/ui/Card';
 import { useFormats } from '@/lib/format';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 
 export function RunningRevenueCard({
   overview,
@@ -15,14 +15,14 @@ export function RunningRevenueCard({
   overview: LabOverview;
   style?: ViewStyle;
 }): ReactNode {
-  const { day, money, briefMoney } = useFormats();
+  const { briefDay, money, briefMoney } = useFormats();
   const { runningRevenue: days, revenueLast30Days, revenuePrevious30Days, stages } = overview;
   // Beside the stages it is as tall as they are, within reason.
-  const rows = useIsWide() ? Math.min(Math.max(stages.length, 7), 14) : 6;
+  const rows = useIsPhone() ? 6 : Math.min(Math.max(stages.length, 7), 14);
   const plot: TimePlot = {
     kind: 'lines',
     label: `Revenue adds up to ${money(revenueLast30Days)} over the last 30 days, against ${money(revenuePrevious30Days)} over the previous 30`,
-    steps: days.map(({ date }) => day(date)),
+    steps: days.map(({ date }) => briefDay(date)),
     series: [
       { name: 'Last 30 days', paint: 'brand', values: days.map(({ last }) => Number(last)) },
       {

@@ -1,4 +1,3 @@
-import { hourMs } from '@pontiva/domain/calendar';
 import type { DashboardStage } from '@pontiva/queries/models';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -12,8 +11,7 @@ import { Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
 import type { Paint } from '@/constants/palette';
 import { corner, touchTarget } from '@/constants/tokens';
-import { spanInWords } from '@/lib/format';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import { useMeasuredWidth } from '@/lib/use-measured-width';
 
 const fullHeadingsFrom = 460;
@@ -26,6 +24,10 @@ const styles = StyleSheet.create({
     borderRadius: corner.field,
   },
 });
+
+/** Always in hours, so that the stages compare at a glance. */
+const hoursInWords = (hours: number): string =>
+  `${hours.toLocaleString(undefined, { maximumFractionDigits: hours < 1 ? 1 : 0 })} h`;
 
 function barOf(
   { stageId, name, bottleneck }: DashboardStage,
@@ -51,7 +53,7 @@ function BottleneckFlag({ stage }: { stage: DashboardStage }): ReactNode {
       style={styles.flag}
       onPress={() => router.push(`/orders?stageId=${stage.stageId}`)}
     >
-      <Badge tone="caution" icon="warning" label={useIsWide() ? words : stage.name} />
+      <Badge tone="caution" icon="warning" label={useIsPhone() ? stage.name : words} />
     </Tappable>
   );
 }
@@ -81,12 +83,7 @@ export function StageLoadsCard({
     heading: roomy ? 'Average time, 30 days' : 'Average',
     namesShare: 0,
     bars: stages.map((stage) =>
-      barOf(
-        stage,
-        stage.averageHours,
-        stage.averageHours > 0 ? spanInWords(stage.averageHours * hourMs) : '0 h',
-        'brandSoft',
-      ),
+      barOf(stage, stage.averageHours, hoursInWords(stage.averageHours), 'brandSoft'),
     ),
   };
   return (

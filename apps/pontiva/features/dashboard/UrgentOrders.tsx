@@ -10,7 +10,7 @@ import { Unloaded } from '@/components/ui/Placeholder';
 import { ItemRow } from '@/components/ui/Rows';
 import { TableLine, type TableColumn } from '@/components/ui/Table';
 import { useFormats, type Formats } from '@/lib/format';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone, useIsRoomy } from '@/lib/theme';
 import { useAtRiskCount } from '../forecast/use-risk';
 import { openOrder } from '../orders/open-order';
 import { orderColumns } from '../orders/order-columns';
@@ -58,7 +58,7 @@ function ListLinks(): ReactNode {
 }
 
 export function UrgentOrders(): ReactNode {
-  const [formats, wide] = [useFormats(), useIsWide()];
+  const [formats, phone, roomy] = [useFormats(), useIsPhone(), useIsRoomy()];
   const firstFew = useListOrders({ ...pressing, sort: 'dueDate', limit: 5 });
   const urgentOrders = firstFew.data?.items;
   if (!urgentOrders) return <Unloaded query={firstFew} />;
@@ -73,8 +73,8 @@ export function UrgentOrders(): ReactNode {
       </Card>
     );
   }
-  const columns = urgentColumns(formats);
-  return wide ? (
+  const columns = roomy ? urgentColumns(formats) : orderColumns('technician', formats, false);
+  return !phone ? (
     <Card flush title={sectionTitle} action={<ListLinks />}>
       {urgentOrders.map((order) => (
         <TableLine key={order.id} columns={columns} item={order} onPress={() => openOrder(order)} />

@@ -47,7 +47,10 @@ export function workIndicators(overview: LabOverview): Indicator[] {
     {
       label: 'Due in 48 h',
       figure: dueSoonOrders.toLocaleString(),
-      ...(dueSoonOrders > 0 && { paint: 'caution', note: `${overview.dueTodayOrders} today` }),
+      ...(dueSoonOrders > 0 && {
+        paint: 'caution',
+        note: `${overview.dueTodayOrders || 'None'} today`,
+      }),
       opens: '/orders?dueSoon=true&sort=dueDate',
     },
   ];

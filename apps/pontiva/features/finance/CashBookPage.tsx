@@ -4,7 +4,6 @@ import { useTotalSettlements } from '@pontiva/queries/payments';
 import type { ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { Card } from '@/components/ui/Card';
-import { ChipStrip } from '@/components/ui/Chip';
 import { OneOfChips } from '@/components/ui/OneOfChips';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { Sums, type Sum } from '@/components/ui/Sums';
@@ -18,9 +17,9 @@ import { SettlementList } from './lists/SettlementList';
 
 const showChoices = [
   { value: 'all', label: 'All' },
-  { value: 'cash', label: 'Cash' },
-  { value: 'in', label: 'In' },
-  { value: 'out', label: 'Out' },
+  { value: 'cash', label: 'In and out' },
+  { value: 'in', label: 'Received' },
+  { value: 'out', label: 'Paid out' },
   { value: 'reductions', label: 'Credit notes and write-offs' },
   { value: 'reversed', label: 'Reversed' },
 ];
@@ -53,21 +52,20 @@ export function CashBookPage(): ReactNode {
             <ListTools
               searchLabel="Name or reference"
               csv={{ path: '/finance/payments', filters, name: 'payments' }}
-            />
-            <ChipStrip>
+            >
+              <OneOfChips
+                choices={showChoices}
+                value={filters.show ?? 'all'}
+                onChange={(show) => setUrl({ show })}
+              />
+              <ClientChip />
               <MonthsChip
                 label="Dated"
                 from={filters.from}
                 to={filters.to}
                 onChange={(days) => setUrl({ from: days.from, to: days.to })}
               />
-              <ClientChip />
-              <OneOfChips
-                choices={showChoices}
-                value={filters.show ?? 'all'}
-                onChange={(show) => setUrl({ show })}
-              />
-            </ChipStrip>
+            </ListTools>
           </>
         }
       />

@@ -6,7 +6,7 @@ export function sumsOfAccount(
 ): Sum[] {
   return [
     { label: 'Balance', amount: account?.balance },
-    { label: 'Of it overdue', amount: account?.overdue, paint: 'alarm' },
+    { label: 'Overdue', amount: account?.overdue, paint: 'alarm' },
     { label: 'Credit', amount: account?.credit, paint: 'done' },
   ];
 }

@@ -3,7 +3,7 @@ import { ChipStrip } from '@/components/ui/Chip';
 import type { Choice } from '@/components/ui/ChoiceList';
 import { OneOfChips } from '@/components/ui/OneOfChips';
 import { Segments } from '@/components/ui/Segments';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import { moneyReports, productionReports } from './report-choices';
 
 interface ReportChooserOptions {
@@ -13,7 +13,7 @@ interface ReportChooserOptions {
 
 /** The production reports share one tab, and have a row of their own under it. */
 export function ReportChooser({ name, onChoose }: ReportChooserOptions): ReactNode {
-  const wide = useIsWide();
+  const tabsFit = !useIsPhone();
   const inProduction = productionReports.some(({ value }) => value === name);
   const tabs = [
     ...moneyReports,
@@ -26,7 +26,7 @@ export function ReportChooser({ name, onChoose }: ReportChooserOptions): ReactNo
   );
   return (
     <>
-      {wide ? (
+      {tabsFit ? (
         <Segments label="Report" choices={tabs} value={name} onChange={onChoose} />
       ) : (
         chipsOf(tabs)

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ItemRow } from '@/components/ui/Rows';
 import { TableHeadings, TableLine, type TableColumn } from '@/components/ui/Table';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 
 export interface TotalledColumn<Item> extends TableColumn<Item> {
   /** What the last line shows. */
@@ -49,13 +49,13 @@ export function ReportRows<Item>({
   inBrief,
   opens,
 }: ReportRowsOptions<Item>): ReactNode {
-  const wide = useIsWide();
+  const asTable = !useIsPhone();
   const [shownCount, setShownCount] = useState(rowsAtFirst);
   const shownColumns = opens ? [...columns, arrowColumn] : columns;
 
   function lineOf(row: Item, index: number): ReactNode {
     const open = opens && ((): void => router.push(opens(row)));
-    if (wide) return <TableLine key={index} columns={shownColumns} item={row} onPress={open} />;
+    if (asTable) return <TableLine key={index} columns={shownColumns} item={row} onPress={open} />;
     const { figure, ...words } = inBrief(row);
     return (
       <ItemRow
@@ -71,10 +71,10 @@ export function ReportRows<Item>({
     );
   }
 
-  if (rows.length === 0 && !wide) return null;
+  if (rows.length === 0 && !asTable) return null;
   return (
     <Card flush>
-      {wide && <TableHeadings columns={shownColumns} />}
+      {asTable && <TableHeadings columns={shownColumns} />}
       {rows.slice(0, shownCount).map(lineOf)}
       {rows.length > shownCount && (
         <Button
@@ -83,7 +83,7 @@ export function ReportRows<Item>({
           onPress={() => setShownCount(Infinity)}
         />
       )}
-      {wide && <TotalsLine columns={shownColumns} />}
+      {asTable && <TotalsLine columns={shownColumns} />}
     </Card>
   );
 }

@@ -3,14 +3,12 @@ import { View } from 'react-native';
 import { Page } from '@/components/page/Page';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
 import { useUrlValues } from '@/lib/navigation';
-import { useIsWide } from '@/lib/theme';
 import { PeriodChooser } from './PeriodChooser';
 import { reportChoices } from './report-choices';
 import { ReportChooser } from './ReportChooser';
 import { useUrlPeriod } from './use-url-period';
 
 export function ReportingPage(): ReactNode {
-  const wide = useIsWide();
   const [{ report }, setUrl] = useUrlValues<'report'>();
   const {
     value: name,
@@ -26,7 +24,7 @@ export function ReportingPage(): ReactNode {
   return (
     <Page
       title="Reports"
-      actions={<SaveFileButton kind={wide ? 'outlined' : 'plain'} label="Export CSV" file={csv} />}
+      actions={<SaveFileButton iconOnPhones="plain" label="Export CSV" file={csv} />}
     >
       <ReportChooser name={name} onChoose={(chosen) => setUrl({ report: chosen })} />
       <View style={{ maxWidth: 610 }}>

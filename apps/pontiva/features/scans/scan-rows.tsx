@@ -25,8 +25,8 @@ export const scanColumns = ({ moment }: Formats): TableColumn<IncomingScan>[] =>
       </AppText>
     ),
   },
-  { title: 'Clinic ID', cell: (scan) => scan.scannerClinicId ?? '—' },
-  { title: 'Patient ref', cell: (scan) => scan.patientRef || '—' },
+  { title: 'Clinic ID', cell: (scan) => scan.scannerClinicId ?? '–' },
+  { title: 'Patient ref', cell: (scan) => scan.patientRef || '–' },
   { title: 'Received', cell: (scan) => moment(scan.receivedAt) },
   { title: 'Files', cell: filesInWords },
   { title: 'Status', width: 160, cell: (scan) => <ScanBadge scan={scan} /> },

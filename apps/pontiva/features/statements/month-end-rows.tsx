@@ -5,16 +5,17 @@ import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
-import type { TableColumn } from '@/components/ui/Table';
+import { digitWidth, type TableColumn } from '@/components/ui/Table';
 import { sidebarWidth } from '@/constants/tokens';
 import { useFormats } from '@/lib/format';
+import { useIsWide } from '@/lib/theme';
 import { MailStandingBadge } from './MailStandingBadge';
 import type { ClientStatement } from './use-month-end';
 
 export const sumLabels: [keyof AccountSums, string][] = [
   ['opening', 'Opening'],
   ['invoiced', 'Invoiced'],
-  ['settled', 'Paid, credited'],
+  ['settled', 'Settled'],
   ['closing', 'Closing'],
 ];
 
@@ -34,10 +35,9 @@ const mailColumn: TableColumn<ClientStatement> = {
   cell: (statement) => <MailStandingBadge statement={statement} />,
 };
 
-const digitWidth = 9;
 const narrowestSum = 108;
-/** The sidebar, the gutters, the client's name and the mail column. */
-const widthBesideSums = sidebarWidth + 480;
+/** The gutters, the client's name and the mail column. */
+const widthBesideSums = 480;
 
 /** As many of the sums as fit without cutting a digit. The closing balance always stays. */
 export function useMonthEndColumns(
@@ -47,7 +47,8 @@ export function useMonthEndColumns(
   const { money } = useFormats();
   const lengths = rows.flatMap((row) => sumLabels.map(([sum]) => money(row[sum]).length));
   const width = Math.max(narrowestSum, digitWidth * Math.max(...lengths));
-  const fitting = Math.floor((useWindowDimensions().width - widthBesideSums) / width);
+  const pageWidth = useWindowDimensions().width - (useIsWide() ? sidebarWidth : 0);
+  const fitting = Math.floor((pageWidth - widthBesideSums) / width);
   const sumColumns = sumLabels
     .slice(-Math.max(1, fitting))
     .map(([sum, title]): TableColumn<ClientStatement> => ({
@@ -78,7 +79,7 @@ export function ClientStatementCard({
         <Amount value={statement.closing} />
       </Row>
       <AppText variant="caption" paint="softInk">
-        Invoiced {money(statement.invoiced)} · paid, credited {money(statement.settled)}
+        Invoiced {money(statement.invoiced)} · settled {money(statement.settled)}
       </AppText>
       {showsMail && (
         <Row style={{ marginTop: 4 }}>

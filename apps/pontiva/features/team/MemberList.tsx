@@ -1,18 +1,17 @@
 import { staff } from '@pontiva/contract/operation';
 import { useListMembersInfinite } from '@pontiva/queries/members';
 import type { ListedMember, ListMembersParams } from '@pontiva/queries/models';
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
-import { Chip, ChipStrip } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
+import { FilterBar } from '@/components/ui/FilterBar';
 import { Row } from '@/components/ui/Flex';
 import { RecordList } from '@/components/ui/RecordList';
-import { SearchBox } from '@/components/ui/SearchBox';
 import type { TableColumn } from '@/components/ui/Table';
 import { paged } from '@/lib/cache/paging';
 import { useUrlValues } from '@/lib/navigation';
-import { useIsWide } from '@/lib/theme';
 import { MemberBadge, MemberLine } from './MemberLine';
 import { MemberSheet } from './MemberSheet';
 import { roleInWords } from './role-words';
@@ -38,30 +37,27 @@ const columns: TableColumn<ListedMember>[] = [
     ),
   },
   { title: 'Role', width: 140, cell: ({ role }) => roleInWords({ role }) },
-  { title: 'Clinic', cell: (member) => member.clinicName },
+  { title: 'Clinic', cell: (member) => member.clinicName ?? '–' },
   { title: 'E-mail', cell: (member) => member.email },
 ];
 
 export function MemberList({ tabs }: { tabs: ReactNode }): ReactNode {
   const [{ q, group }, setFilters] = useUrlValues<'q' | 'group'>();
-  const wide = useIsWide();
   const [opened, setOpened] = useState<ListedMember>();
   const members = useListMembersInfinite(
     { q, ...groups.find(({ name }) => name === group)?.filter },
     paged,
   );
-  const HeaderFrame = wide ? Row : Fragment;
   const header = (
-    <HeaderFrame>
+    <>
       {tabs}
-      <SearchBox
-        grow={wide}
-
-        label="Name or clinic"
-        value={q}
-        onSearch={(words) => setFilters({ q: words })}
-      />
-      <ChipStrip>
+      <FilterBar
+        search={{
+          label: 'Name or clinic',
+          value: q,
+          onSearch: (words) => setFilters({ q: words }),
+        }}
+      >
         {groups.map(({ name, label }) => (
           <Chip
             key={label}
@@ -70,8 +66,8 @@ export function MemberList({ tabs }: { tabs: ReactNode }): ReactNode {
             onPress={() => setFilters({ group: name })}
           />
         ))}
-      </ChipStrip>
-    </HeaderFrame>
+      </FilterBar>
+    </>
   );
   return (
     <>

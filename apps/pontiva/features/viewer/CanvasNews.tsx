@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Meter } from '@/components/ui/Progress';
 import { gutter } from '@/constants/tokens';
 import { sizeInWords } from '@/lib/format';
+import { usePalette } from '@/lib/theme';
 import type { OpenMesh } from './use-meshes';
 
 interface CanvasNewsOptions {
@@ -24,6 +25,21 @@ const styles = StyleSheet.create({
   card: { width: '100%', maxWidth: 340 },
 });
 
+/** A spinner, since that keeps turning while the page is busy reading a file. */
+function Preparing(): ReactNode {
+  return (
+    <>
+      <ActivityIndicator aria-label="Preparing the view" size="large" color={usePalette().brand} />
+      <AppText variant="medium" centred>
+        Preparing the view…
+      </AppText>
+      <AppText variant="caption" paint="softInk" centred>
+        A large scan takes a few seconds.
+      </AppText>
+    </>
+  );
+}
+
 function Arriving({ meshes }: { meshes: OpenMesh[] }): ReactNode {
   const total = meshes.reduce((sum, mesh) => sum + mesh.sizeBytes, 0);
   const arrived = meshes.reduce(
@@ -31,14 +47,13 @@ function Arriving({ meshes }: { meshes: OpenMesh[] }): ReactNode {
       sum + (progress.step === 'fetching' ? progress.bytes : sizeBytes),
     0,
   );
+  if (arrived >= total) return <Preparing />;
   return (
     <>
       <AppText variant="medium" centred>
-        {arrived < total
-          ? `Loading ${sizeInWords(arrived)} of ${sizeInWords(total)}`
-          : 'Preparing the view…'}
+        Loading {sizeInWords(arrived)} of {sizeInWords(total)}
       </AppText>
-      <Meter label="Loading the scans" share={arrived / Math.max(1, total)} />
+      <Meter label="Loading the scans" share={arrived / total} />
     </>
   );
 }

@@ -51,6 +51,10 @@ const fillsParent: CSSProperties = {
   cursor: 'grab',
 };
 
+/** Reading a large file holds the page still, so the words that say so are drawn first. */
+const nextPaint = (): Promise<void> =>
+  new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
+
 interface MeshInSceneProps extends CanvasMesh {
   scene: MeshScene;
   app: RefObject<MeshCanvasProps>;
@@ -71,7 +75,8 @@ function MeshInScene({
   useEffect(() => {
     let wanted = true;
     joinPieces(sizeBytes, (offset) => app.current.readPiece(id, offset))
-      .then((bytes) => {
+      .then(async (bytes) => {
+        await nextPaint();
         if (!wanted) return;
         const surface = readSurface(name, bytes);
         scene.add(id, name, surface);

@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Card } from '@/components/ui/Card';
-import { ChipStrip } from '@/components/ui/Chip';
 import { OneOfChips } from '@/components/ui/OneOfChips';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
@@ -61,14 +60,13 @@ export function BalancesTab(): ReactNode {
             <ListTools
               searchLabel="Client name"
               csv={{ path: '/finance/balances', filters: { ...filters, sort }, name: 'balances' }}
-            />
-            <ChipStrip>
+            >
               <OneOfChips
                 choices={showChoices}
                 value={filters.show}
                 onChange={(show) => setUrl({ show })}
               />
-            </ChipStrip>
+            </ListTools>
           </>
         }
       />

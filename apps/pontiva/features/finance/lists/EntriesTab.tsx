@@ -6,7 +6,7 @@ import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
 import { Sums, type Sum } from '@/components/ui/Sums';
 import { steadily } from '@/lib/cache/paging';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import { dotted } from '@/lib/format';
 import { useOpenEntry } from '../use-open-entry';
 import { EntryCard, useEntryColumns } from './entry-rows';
@@ -28,15 +28,15 @@ const nothingUnpaid: Record<EntryKind, PlaceholderOptions> = {
 };
 
 export function EntriesTab({ kind }: { kind: EntryKind }): ReactNode {
-  const [columns, wide, openEntry] = [useEntryColumns(kind), useIsWide(), useOpenEntry()];
+  const [columns, phone, openEntry] = [useEntryColumns(kind), useIsPhone(), useOpenEntry()];
   const { filters, status, narrowed, sorting, query } = useEntryList(kind);
   const totals = useTotalEntries(filters, steadily).data;
   const receivable = kind === 'receivable';
   const sums: Sum[] = [
     { label: receivable ? 'Left to receive' : 'Left to pay', amount: totals?.left },
-    { label: 'Of it overdue', amount: totals?.overdue, paint: 'alarm' },
+    { label: 'Overdue', amount: totals?.overdue, paint: 'alarm' },
     { label: receivable ? 'Invoiced' : 'Billed', amount: totals?.amount },
-    ...(wide ? [{ label: 'Settled', amount: totals?.paid }] : []),
+    ...(phone ? [] : [{ label: 'Already settled', amount: totals?.paid }]),
   ];
   return (
     <RecordList
@@ -64,8 +64,9 @@ export function EntriesTab({ kind }: { kind: EntryKind }): ReactNode {
               filters: { ...filters, sort: sorting.value },
               name: `${kind}s`,
             }}
-          />
-          <EntryChips kind={kind} status={status} />
+          >
+            <EntryChips kind={kind} status={status} />
+          </ListTools>
         </>
       }
     />

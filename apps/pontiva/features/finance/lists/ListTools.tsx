@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Row } from '@/components/ui/Flex';
+import { FilterBar } from '@/components/ui/FilterBar';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
-import { SearchBox } from '@/components/ui/SearchBox';
 import { useFormats } from '@/lib/format';
 import { useUrlValues } from '@/lib/navigation';
 
@@ -16,10 +15,12 @@ interface ListToolsOptions {
   searchLabel: string;
   /** The list's API path and filters, and the first word of its file's name. */
   csv: { path: string; filters: object; name: string };
+  /** The chips. */
+  children: ReactNode;
 }
 
-/** A list's search, and its export of exactly what the filters leave. */
-export function ListTools({ searchLabel, csv }: ListToolsOptions): ReactNode {
+/** A list's filters, and its export of exactly what they leave. */
+export function ListTools({ searchLabel, csv, children }: ListToolsOptions): ReactNode {
   const [{ q }, setUrl] = useUrlValues<'q'>();
   const { today } = useFormats();
   const file = {
@@ -28,15 +29,11 @@ export function ListTools({ searchLabel, csv }: ListToolsOptions): ReactNode {
     name: `${csv.name}-${today}.csv`,
   };
   return (
-    <Row>
-      <SearchBox
-        grow
-        label={searchLabel}
-
-        value={q}
-        onSearch={(words) => setUrl({ q: words })}
-      />
-      <SaveFileButton label="Export CSV" iconOnPhones="outlined" file={file} />
-    </Row>
+    <FilterBar
+      search={{ label: searchLabel, value: q, onSearch: (words) => setUrl({ q: words }) }}
+      action={<SaveFileButton label="Export CSV" iconOnPhones="outlined" file={file} />}
+    >
+      {children}
+    </FilterBar>
   );
 }

@@ -13,7 +13,7 @@ import { counted, useFormats } from '@/lib/format';
 function Flags({ account }: { account: ClientBalance }): ReactNode {
   return (
     <>
-      {account.overLimit && <Badge tone="caution" icon="warning" label="Over limit" />}
+      {account.overLimit && <Badge tone="alarm" icon="warning" label="Over limit" />}
       {account.archived && <Badge label="Archived" />}
     </>
   );
@@ -42,19 +42,27 @@ export const balanceColumns: TableColumn<ClientBalance>[] = [
   {
     ...figure,
     title: 'Limit',
+    amountOf: (account) => account.creditLimit,
     cell: ({ creditLimit }) =>
       creditLimit ? <Amount variant="body" paint="softInk" value={creditLimit} /> : '–',
   },
-  { ...figure, title: 'Credit', cell: (account) => ifAny(account.credit, 'done') },
+  {
+    ...figure,
+    title: 'Credit',
+    amountOf: (account) => account.credit,
+    cell: (account) => ifAny(account.credit, 'done'),
+  },
   {
     ...figure,
     title: 'Overdue',
+    amountOf: (account) => account.overdue,
     sortBy: 'overdue',
     cell: (account) => ifAny(account.overdue, 'alarm'),
   },
   {
     ...figure,
     title: 'Balance',
+    amountOf: (account) => account.balance,
     sortBy: 'balance',
     cell: (account) => <Amount value={account.balance} />,
   },

@@ -60,7 +60,7 @@ export function useEntryColumns(kind: TableKind): TableColumn<EntrySummary>[] {
     category: { title: 'Category', share: 2, cell: (entry) => entry.category },
     issued: {
       title: 'Issued',
-      width: 92,
+      width: 104,
       sortBy: 'issueDate',
       cell: (entry) => day(entry.issueDate),
     },
@@ -80,6 +80,7 @@ export function useEntryColumns(kind: TableKind): TableColumn<EntrySummary>[] {
       width: 108,
       numeric: true,
       sortBy: 'amount',
+      amountOf: (entry) => entry.amount,
       cell: (entry) => (
         <Amount variant="body" value={entry.amount} struck={entry.status === 'void'} />
       ),
@@ -88,6 +89,7 @@ export function useEntryColumns(kind: TableKind): TableColumn<EntrySummary>[] {
       title: 'Left',
       width: 108,
       numeric: true,
+      amountOf: (entry) => entry.left,
       cell: (entry) => <Amount value={entry.left} />,
     },
   };

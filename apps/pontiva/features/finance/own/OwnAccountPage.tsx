@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Page } from '@/components/page/Page';
 import { Card } from '@/components/ui/Card';
-import { ChipStrip } from '@/components/ui/Chip';
 import { OneOfChips } from '@/components/ui/OneOfChips';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
@@ -62,14 +61,13 @@ function OwnInvoices({ head }: { head: ReactNode }): ReactNode {
           <ListTools
             searchLabel="Invoice, order or patient"
             csv={{ path: '/finance/entries', filters, name: 'invoices' }}
-          />
-          <ChipStrip>
+          >
             <OneOfChips
               choices={entryStatusChoices}
               value={status}
               onChange={(chosen) => setUrl({ status: chosen })}
             />
-          </ChipStrip>
+          </ListTools>
         </>
       }
     />

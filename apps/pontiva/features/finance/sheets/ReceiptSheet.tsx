@@ -2,7 +2,7 @@ import { receiptDraft } from '@pontiva/contract/schemas/ledger-inputs';
 import { monthOpens } from '@pontiva/domain/calendar';
 import { addUp, isAboveZero, type Money } from '@pontiva/domain/money';
 import type { EntrySummary } from '@pontiva/queries/models';
-import { receiveOnAccount } from '@pontiva/queries/payments';
+import { receiveOnAccount, useListBalances } from '@pontiva/queries/payments';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormAmount, FormDay, FormPicker } from '@/components/form/fields';
@@ -17,6 +17,19 @@ import { HowPaidFields } from './HowPaidFields';
 import { SpreadFields } from './SpreadFields';
 import { useUnpaidInvoices } from './use-unpaid-invoices';
 import { useWhenRecorded } from './use-when-recorded';
+
+/** The clinics that owe the most, each one tap away. */
+function LikelyPayers({ onPick }: { onPick: (clientId: string) => void }): ReactNode {
+  const owing = useListBalances({ show: 'owing', sort: '-balance', limit: 6 }).data?.items ?? [];
+  if (owing.length === 0) return null;
+  return (
+    <ChipStrip>
+      {owing.map(({ clientId, clinicName }) => (
+        <Chip key={clientId} label={clinicName} onPress={() => onPick(clientId)} />
+      ))}
+    </ChipStrip>
+  );
+}
 
 /** The sums that a clinic most likely sent: everything, or what its last statement asked for. */
 function LikelyAmounts({
@@ -35,9 +48,9 @@ function LikelyAmounts({
   return (
     <ChipStrip>
       {isAboveZero(stated) && stated !== whole && (
-        <Chip label={`Before ${month(today)} ${money(stated)}`} onPress={() => onPick(stated)} />
+        <Chip label={`Before ${month(today)} · ${money(stated)}`} onPress={() => onPick(stated)} />
       )}
-      <Chip label={`All ${money(whole)}`} onPress={() => onPick(whole)} />
+      <Chip label={`All · ${money(whole)}`} onPress={() => onPick(whole)} />
     </ChipStrip>
   );
 }
@@ -74,6 +87,14 @@ export function ReceiptSheet({
         choices={clients}
         disabled={Boolean(spread)}
       />
+      {!clientId && (
+        <LikelyPayers
+          onPick={(id) => {
+            form.setValue('clientId', id, { shouldValidate: true });
+            form.setFocus('amount');
+          }}
+        />
+      )}
       <Row align="flex-start">
         <FormAmount grow form={form} name="amount" label="Amount" autoFocus={Boolean(preset)} />
         <FormDay grow form={form} name="date" label="Date" />

@@ -13,7 +13,6 @@ import { Sums } from '@/components/ui/Sums';
 import { useFormats } from '@/lib/format';
 import { useIsWide } from '@/lib/theme';
 import { sumsOfAccount } from './account-sums';
-import { MovementsCard } from './MovementsCard';
 import { OfflineNote } from './OfflineNote';
 import { useAccountActions } from './sheets/use-account-actions';
 
@@ -44,8 +43,8 @@ function AgainstLimit({ account }: { account: ClientBalance }): ReactNode {
   );
 }
 
-/** The money half of a client's page, for admins. */
-export function ClientLedger({ client: { id } }: { client: { id: string } }): ReactNode {
+/** What a client owes, against its limit, and what an admin can do about it. */
+export function ClientAccountCard({ clientId: id }: { clientId: string }): ReactNode {
   const wide = useIsWide();
   const [query, { actionsFor, sheet }] = [useReadBalance(id), useAccountActions()];
   const invoices = (
@@ -56,30 +55,27 @@ export function ClientLedger({ client: { id } }: { client: { id: string } }): Re
     />
   );
   return (
-    <>
-      <Card title="Account" action={invoices}>
-        <Loaded query={query}>
-          {(account) => (
-            <>
-              <Sums sums={sumsOfAccount(account)} />
-              <AgainstLimit account={account} />
-              <OfflineNote />
-              <Row wrap>
-                {actionsFor(account).map((action, index) => (
-                  <Button
-                    key={action.label}
-                    grow={!wide}
-                    kind={index === 0 ? 'primary' : 'outlined'}
-                    {...action}
-                  />
-                ))}
-              </Row>
-            </>
-          )}
-        </Loaded>
-        {sheet}
-      </Card>
-      <MovementsCard clientId={id} />
-    </>
+    <Card title="Account" action={invoices}>
+      <Loaded query={query}>
+        {(account) => (
+          <>
+            <Sums sums={sumsOfAccount(account)} />
+            <AgainstLimit account={account} />
+            <OfflineNote />
+            <Row wrap>
+              {actionsFor(account).map((action, index) => (
+                <Button
+                  key={action.label}
+                  grow={!wide}
+                  kind={index === 0 ? 'primary' : 'outlined'}
+                  {...action}
+                />
+              ))}
+            </Row>
+          </>
+        )}
+      </Loaded>
+      {sheet}
+    </Card>
   );
 }
