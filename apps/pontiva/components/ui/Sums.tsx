@@ -30,7 +30,7 @@ export function Sums({ sums }: { sums: Sum[] }): ReactNode {
             {label}
           </AppText>
           <AppText
-            variant={wide ? 'figure' : 'heading'}
+            variant={wide || sums.length < 3 ? 'figure' : 'heading'}
             paint={amount && isAboveZero(amount) ? paint : undefined}
           >
             {amount ? money(amount) : figure}

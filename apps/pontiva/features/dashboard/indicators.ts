@@ -19,9 +19,15 @@ export interface Indicator {
   opens: Href;
 }
 
-/** Cents show only when there are any, so the figure is short and still exact. */
-const exactly = (amount: Money, { money, roundMoney }: Formats): string =>
-  amount.endsWith('.00') ? roundMoney(amount) : money(amount);
+/** Cents show on all three figures or, where that is still exact, on none. */
+function exactlyFor(overview: LabOverview, { money, roundMoney }: Formats): Formats['money'] {
+  const isWhole = (amount: Money): boolean => amount.endsWith('.00');
+  const { receivablesDueThisMonth, payablesDueThisMonth, revenueLast30Days } = overview;
+  const allWhole = [receivablesDueThisMonth, payablesDueThisMonth, revenueLast30Days].every(
+    isWhole,
+  );
+  return (amount) => (allWhole && isWhole(amount) ? roundMoney(amount) : money(amount));
+}
 
 export function workIndicators(overview: LabOverview): Indicator[] {
   const { today, openOrders, receivedOrders, readyOrders, overdueOrders, dueSoonOrders } = overview;
@@ -58,22 +64,23 @@ export function workIndicators(overview: LabOverview): Indicator[] {
 
 export function moneyIndicators(overview: LabOverview, formats: Formats): Indicator[] {
   const { today, nextPayableDate } = overview;
+  const exactly = exactlyFor(overview, formats);
   const month = monthAround(today);
   const listOf = (tab: string): Href =>
     `/finance?tab=${tab}&dueFrom=${month.from}&dueTo=${month.to}`;
   const pastDue = (amount: Money): string | false =>
-    isAboveZero(amount) && `+ ${exactly(amount, formats)} past due`;
+    isAboveZero(amount) && `+ ${exactly(amount)} past due`;
   return [
     {
       label: 'Receivables this month',
-      figure: exactly(overview.receivablesDueThisMonth, formats),
+      figure: exactly(overview.receivablesDueThisMonth),
       note: pastDue(overview.receivablesFromEarlierMonths),
       brief: { label: `Receivables, ${formats.month(today)}` },
       opens: listOf('receivables'),
     },
     {
       label: 'Payables this month',
-      figure: exactly(overview.payablesDueThisMonth, formats),
+      figure: exactly(overview.payablesDueThisMonth),
       note:
         pastDue(overview.payablesFromEarlierMonths) ||
         (nextPayableDate && `Next on ${formats.day(nextPayableDate)}`),
@@ -85,16 +92,15 @@ export function moneyIndicators(overview: LabOverview, formats: Formats): Indica
 
 export function revenueIndicator(overview: LabOverview, formats: Formats): Indicator {
   const { revenueLast30Days: last, revenuePrevious30Days: previous } = overview;
+  const exactly = exactlyFor(overview, formats);
   const { from, to } = thirtyDaysTo(overview.today);
   return {
     label: 'Revenue, 30 days',
-    figure: exactly(last, formats),
+    figure: exactly(last),
     ...(isAboveZero(previous)
       ? { growth: Number(last) / Number(previous) - 1, note: 'on previous 30' }
       : {
-          note:
-            (last !== noMoney || previous !== noMoney) &&
-            `${exactly(previous, formats)} in previous 30`,
+          note: (last !== noMoney || previous !== noMoney) && `${exactly(previous)} in previous 30`,
         }),
     opens: `/reports/revenue?from=${from}&to=${to}`,
   };

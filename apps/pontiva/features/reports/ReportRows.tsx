@@ -33,6 +33,7 @@ const arrowColumn = {
 function TotalsLine<Item>({ columns }: { columns: TotalledColumn<Item>[] }): ReactNode {
   const totals = columns.map((column) => ({
     ...column,
+    amountOf: undefined,
     cell: () => (
       <AppText variant="strong" numeric={column.numeric}>
         {column.total}

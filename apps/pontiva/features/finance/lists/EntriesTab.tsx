@@ -36,7 +36,7 @@ export function EntriesTab({ kind }: { kind: EntryKind }): ReactNode {
     { label: receivable ? 'Left to receive' : 'Left to pay', amount: totals?.left },
     { label: 'Overdue', amount: totals?.overdue, paint: 'alarm' },
     { label: receivable ? 'Invoiced' : 'Billed', amount: totals?.amount },
-    ...(phone ? [] : [{ label: 'Already settled', amount: totals?.paid }]),
+    { label: 'Already settled', amount: totals?.paid },
   ];
   return (
     <RecordList
@@ -55,7 +55,7 @@ export function EntriesTab({ kind }: { kind: EntryKind }): ReactNode {
       header={
         <>
           <Card>
-            <Sums sums={sums} />
+            <Sums sums={phone ? sums.slice(0, 2) : sums} />
           </Card>
           <ListTools
             searchLabel={receivable ? 'Client, invoice or order' : 'Supplier or description'}
