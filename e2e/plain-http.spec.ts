@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { button, shown } from './support/gestures';
 import { labNetworkHost } from './support/hosts';
+import { orderEntry } from './support/orders';
 
 test("sign-in and writes work at a plain-HTTP address on the lab's network @phone", async ({
   server,
@@ -9,7 +10,12 @@ test("sign-in and writes work at a plain-HTTP address on the lab's network @phon
 }) => {
   const page = await openAs(lab.admin, `http://${labNetworkHost}:${server.port}/team`);
   expect(await page.evaluate(() => isSecureContext)).toBe(false);
-  await page.reload();
+  await page.addInitScript(() =>
+    addEventListener('securitypolicyviolation', ({ blockedURI }) => console.error(blockedURI)),
+  );
+  await page.goto(new URL('/orders', page.url()).href);
+  await expect(orderEntry(page, await lab.addOrder())).toBeVisible();
+  await page.goBack();
 
   await button(page, 'Invite someone').click();
   await button(page, 'Make a code').click();

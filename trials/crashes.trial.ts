@@ -148,7 +148,9 @@ test('after each of 20 cuts of the database, both servers are back within 5 seco
     );
     process.kill(pid, 'SIGCONT');
   }
-  expect(await Promise.all(servers.map((server) => server.signal('SIGTERM')))).toEqual([0, 0]);
+  expect(await servers[0].signal('SIGTERM')).toBe(0);
+  cable.cut();
+  expect(await servers[1].signal('SIGTERM'), 'without its database').toBe(0);
   printFigures({
     'Both take writes again after': medianAndMost(recoveries),
     'Events cross servers again after a cut of 5 s, within': `${recoveries.at(-1) + socketsBack} ms`,

@@ -110,6 +110,13 @@ test('SIGTERM finishes an upload and a job, and waits for no idle connection', a
   printFigures({ 'It exits after its last job within': `${lingered} ms` });
 });
 
+test('SIGTERM to npm stops the server that it started', async () => {
+  const site = await openSite();
+  const server = await site.launch({}, { command: 'npm start --no-update-notifier' });
+  await server.signal('SIGTERM');
+  expect(server.logged('Pontiva has stopped')).toHaveLength(1);
+});
+
 test('logs have request IDs, and no secret, patient reference or search text', async () => {
   const site = await openSite();
   const server = await site.launch();

@@ -20,10 +20,12 @@ export async function scratchFolder() {
 }
 
 /** The production build as a process of its own, with a heap of 512 MB. */
-function spawnServer(settings, { entry = 'apps/server/dist/main.js', mostBlocks = 'unlimited' }) {
-  const node = [process.execPath, '--max-old-space-size=512', entry];
-  const child = spawn('sh', ['-c', `ulimit -f ${mostBlocks} && exec "$@"`, 'sh', ...node], {
-    env: settings,
+function spawnServer(
+  settings,
+  { command = 'node apps/server/dist/main.js', mostBlocks = 'unlimited' },
+) {
+  const child = spawn('sh', ['-c', `ulimit -f ${mostBlocks} && exec ${command}`], {
+    env: { ...settings, NODE_OPTIONS: '--max-old-space-size=512' },
   });
   const server = {
     pid: child.pid,

@@ -20,7 +20,8 @@ export async function openSiteWithVendor() {
   onTestFinished(() => http.close().closeAllConnections());
 
   const site = await openSite({ VENDOR_URL: `http://127.0.0.1:${http.address().port}` });
-  const launch = (settings) => site.launch(settings, { entry: 'trials/support/own-entry.mjs' });
+  const launch = (settings) =>
+    site.launch(settings, { command: 'node trials/support/own-entry.mjs' });
   return { site: { ...site, launch }, vendor };
 }
 

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
 import type { ServerParts } from './core/context';
-import { redactingLog } from './core/logging';
+import { redactingLog, standardOutput } from './core/logging';
 import { exportedWebApp } from './http/web-app';
 import { wallClock } from './ports/clock';
 import { folderFileStore } from './ports/file-store';
@@ -14,6 +14,7 @@ import { threadPool } from './threads/pool';
 type OwnParts = Pick<ServerParts, 'pushSender' | 'scannerSourceFor'>;
 
 const stopGraceMs = 60_000;
+const firstParent = process.ppid;
 
 async function launchFromEnvironment(ownParts: OwnParts, log: Logger): Promise<RunningServer> {
   const environment = readEnvironment(process.env);
@@ -46,12 +47,17 @@ function stopOnSignal(server: RunningServer, log: Logger): void {
   }
   // Under npm, a signal to the process group arrives twice.
   let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (stopping ??= stop()));
+  const stopOnce = (): void => void (stopping ??= stop());
+  process.on('SIGTERM', stopOnce).on('SIGINT', stopOnce);
+
+  // A signal to npm alone reaches only its shell, and Debian's dies without passing it on.
+  if (process.env.npm_lifecycle_event === 'start')
+    setInterval(() => process.ppid !== firstParent && stopOnce(), 250);
 }
 
 /** Runs the production server as this process. An operator's own entry file may hand parts in. */
 export async function startPontiva(ownParts: OwnParts = {}): Promise<void> {
-  const log = redactingLog('info');
+  const log = redactingLog('info', standardOutput());
   // Node's own report would print a failed query's values.
   process.on('uncaughtException', (err) => {
     log.fatal({ err }, 'Pontiva crashed');

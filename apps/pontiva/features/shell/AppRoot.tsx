@@ -10,6 +10,7 @@ import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { z } from 'zod';
 import { FeedbackOutlet } from '@/components/ui/FeedbackOutlet';
 import { palettes } from '@/constants/palette';
 import { queryCache } from '@/lib/cache/client';
@@ -20,6 +21,8 @@ import { SchemeContext, useAppearance } from '@/lib/theme';
 import { DeviceRoot } from './DeviceRoot';
 
 void SplashScreen.preventAutoHideAsync();
+// The web app's content policy forbids the eval with which zod compiles schemas.
+z.config({ jitless: true });
 
 const fonts = {
   Inter_400Regular,
