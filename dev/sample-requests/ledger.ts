@@ -18,7 +18,7 @@ async function invoiceBesideCredit(lab: SampleLab): Promise<{ id: string; client
 
 const entrySamples = [
   sample(entries.listEntries, () => ({
-    query: { ...openReceivables, sort: 'dueDate' },
+    query: { ...openReceivables, sort: 'dueDate' as const },
     holds: ({ items }) => items.every(({ left }) => Number(left) > 0),
   })),
   sample(entries.totalEntries, () => ({ query: openReceivables })),

@@ -49,7 +49,7 @@ export async function encodeCall(stated: Operation, parts: CallParts): Promise<E
     encodeURIComponent(parts.params?.[name] ?? ''),
   );
   const given = Object.entries(parts.query ?? {}).filter(([, value]) => value !== undefined);
-  const query = stringify(Object.fromEntries(given) as ParsedUrlQueryInput);
+  const query = stringify(Object.fromEntries<ParsedUrlQueryInput[string]>(given));
   const [mediaType, content] = await contentOf(stated, parts);
   return {
     method: stated.method.toUpperCase(),

@@ -5,7 +5,7 @@ import { dayMs, daysAfter, type Day } from '@pontiva/domain/calendar';
 import { benchTime, historyDays } from '@pontiva/domain/forecast/bench-time';
 import { forecastFinishes, type Forecast } from '@pontiva/domain/forecast/finish';
 import { stagePaces } from '@pontiva/domain/forecast/stage-pace';
-import { and, eq, gt, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, gt, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope, scopePlaceholders } from '../../core/scope';
 import { sharedWithinLab } from '../../core/shared-reading';

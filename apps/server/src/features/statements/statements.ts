@@ -51,6 +51,12 @@ function debtsOn(
     .groupBy(clientId, dueDate);
 }
 
+function perClient<Row extends OfClient<unknown>>(rows: Row[]): Map<string | null, Row[]> {
+  const groups = new Map<string | null, Row[]>(rows.map(({ clientId }) => [clientId, []]));
+  for (const row of rows) groups.get(row.clientId)?.push(row);
+  return groups;
+}
+
 /** Every client's statement by name, or one client's. All of it is read at one moment, so it adds up. */
 export async function statementsFor(
   context: LabContext,
@@ -64,16 +70,17 @@ export async function statementsFor(
     debts: await debtsOn({ ...context, db }, to, onlyClient),
   }));
   const agedOn = ageingDay(to, context.today);
+  const [linesOf, debtsOf] = [perClient(lines), perClient(debts)];
   return accounts.map((account) => {
     const { id: clientId, clinicName: clientName } = account.client;
-    const isOwn = (row: { clientId: string | null }): boolean => row.clientId === clientId;
-    const ageing = byAge(debts.filter(isOwn), agedOn);
+    const ageing = byAge(debtsOf.get(clientId) ?? [], agedOn);
     return {
       ...account,
       ...{ clientId, clientName, from, to, agedOn, ageing },
-      lines: lines
-        .filter(isOwn)
-        .map((line) => ({ ...line, runningTotal: addUp([account.opening, line.runningTotal]) })),
+      lines: (linesOf.get(clientId) ?? []).map((line) => ({
+        ...line,
+        runningTotal: addUp([account.opening, line.runningTotal]),
+      })),
       credit: minus(addUp(ageing.map(({ amount }) => amount)), account.closing),
     };
   });
