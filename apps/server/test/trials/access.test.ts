@@ -4,8 +4,7 @@ import { signedIn } from '../../../../dev/sample-requests/fresh-people';
 import { callIn } from '../../../../dev/sample-requests/sample';
 import { sampleOfEachOperation } from '../../../../dev/sample-requests/samples';
 import { actorAt } from '../actor';
-import { useTestServer } from '../server';
-import { api, inEachFormat, send, wordsIn } from './calls';
+import { api, send, variantsOf, wordsIn } from './calls';
 import { fieldsOf, withValue } from './fields';
 import { intendedRoles } from './intended-roles';
 import {
@@ -16,8 +15,9 @@ import {
   rowsHolding,
   staffMark,
 } from './planted-lab';
+import { useTrialServer } from './trial-server';
 
-const server = useTestServer();
+const server = useTrialServer();
 let ours, theirs, neighbour, insiders, outsiders, listeners, strangeIds, rowsAtFirst;
 
 const ofOtherLab = /OTHERLAB|613\.57/;
@@ -181,7 +181,7 @@ test.for(sampleOfEachOperation())('$name', async (sample) => {
   const actsAsOwnPerson = parts.by !== ours.admin;
   for (const role of actsAsOwnPerson ? roles.slice(0, 1) : roles.toReversed()) {
     const by = actsAsOwnPerson ? parts.by : insiders[role];
-    for (const call of inEachFormat(stated, { ...parts, by })) {
+    for (const call of variantsOf(stated, { ...parts, by })) {
       const reply = await send(server, stated, call);
       const refusal = narrowed[name]?.[role];
       expect(reply.status, `${role}: ${reply.json?.detail}`).toBeOneOf(

@@ -9,7 +9,7 @@ import { callIn } from '../../../../dev/sample-requests/sample';
 import { smallSampleLab } from '../../../../dev/sample-requests/sample-lab';
 import { sampleOfEachOperation } from '../../../../dev/sample-requests/samples';
 import { useTestServer } from '../server';
-import { api, inEachFormat, send } from './calls';
+import { api, send, variantsOf } from './calls';
 import { fieldsOf, fitsContract, withValue } from './fields';
 import { awkwardText, filling } from './odd-values';
 
@@ -76,8 +76,13 @@ async function readEach(wanted, text, timeZone) {
   for (const { name, stated, prepare } of sampleOfEachOperation()) {
     if (!wanted(stated)) continue;
     const parts = await prepare(lab);
-    const query = { ...parts.query, ...aroundToday, ids: [lab.orders[0].id] };
-    for (const call of inEachFormat(stated, { ...parts, query }))
+    const { from, ids } = parts.query ?? {};
+    const query = {
+      ...parts.query,
+      ...(from && aroundToday),
+      ...(ids && { ids: [lab.orders[0].id] }),
+    };
+    for (const call of variantsOf(stated, { ...parts, query }))
       expect((await send(server, stated, call)).status, name).toBe(200);
   }
 }

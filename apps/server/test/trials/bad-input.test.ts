@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { smallSampleLab } from '../../../../dev/sample-requests/sample-lab';
 import { sampleOfEachOperation } from '../../../../dev/sample-requests/samples';
-import { useTestServer } from '../server';
 import { faultIn, send, trialDice } from './calls';
 import { fieldsOf, fitsContract, withValue } from './fields';
 import { oddValuesFor, unstorableTexts } from './odd-values';
+import { useTrialServer } from './trial-server';
 
-const server = useTestServer();
+const server = useTrialServer();
 
 /** How many values that the contract takes, and how many that it refuses, go to each field. */
 const valuesPerField = Number(process.env.ODD_VALUES ?? 1);

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { listedOperations } from '@pontiva/contract/catalogue';
 import { problemDetails } from '@pontiva/contract/outputs';
 import { seededDice } from '../../../../dev/dice';
@@ -25,9 +26,17 @@ export async function wordsIn({ mediaType, content }) {
   return /json|csv/.test(mediaType) ? content.toString() : '';
 }
 
-/** The call as it is, and for an operation that offers CSV, that too. */
-export const inEachFormat = ({ query }, parts) =>
-  query?.shape.format ? [parts, { ...parts, query: { ...parts.query, format: 'csv' } }] : [parts];
+/** The call as it is, and for a read, also without its optional filters, and as CSV if it has that. */
+export function variantsOf({ method, query: schema }, parts) {
+  if (method !== 'get' || !schema) return [parts];
+  const isNeeded = ([name]) => schema.shape[name]?.safeParse(undefined).success === false;
+  const query = Object.fromEntries(Object.entries(parts.query ?? {}).filter(isNeeded));
+  return [
+    { ...parts, query },
+    ...(isDeepStrictEqual(query, parts.query ?? {}) ? [] : [parts]),
+    ...(schema.shape.format ? [{ ...parts, query: { ...query, format: 'csv' } }] : []),
+  ];
+}
 
 /** What is wrong with a reply to bad input, if anything: it must succeed or be a plain refusal. */
 export function faultIn({ status, mediaType, json }) {

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
   freshInvite,
   freshLab,
@@ -39,20 +39,26 @@ const outsideTheTurn = `reviewOrderDraft grantExportPass switchLab sendTrialMail
 // Their first call ends the login, so the repeat is turned away.
 const endingTheLogin = ['closeOwnLab', 'requestDeletion'];
 
-test("every write waits for its lab's turn, and a POST sent twice is done once", async () => {
-  const lab = await smallSampleLab(server);
-  for (const { name, stated, prepare } of sampleOfEachOperation()) {
-    if (stated.method === 'get' || stated.roles === 'public') continue;
+describe("a write waits for its lab's turn, and a POST sent twice is done once", () => {
+  const writes = sampleOfEachOperation().filter(
+    ({ stated }) => stated.method !== 'get' && stated.roles !== 'public',
+  );
+  let lab;
+  beforeAll(async () => {
+    lab = await smallSampleLab(server);
+  });
+
+  test.for(writes)('$name', async ({ name, stated, prepare }) => {
     const parts = await prepare(lab);
     const call = await encodeCall(stated, parts);
     const { waited, replies } = await collide(parts.by.labId, [call, call]);
     const [first, repeat] = replies;
-    expect(waited, name).toBe(!outsideTheTurn.split(' ').includes(name));
-    expect(first.status, name).toBeLessThan(300);
-    if (endingTheLogin.includes(name)) expect(repeat.status, name).toBeOneOf([200, 401]);
-    else if (stated.method === 'post') expect(repeat, name).toEqual(first);
-    else expect(repeat.status, name).toBeLessThan(500);
-  }
+    expect(waited).toBe(!outsideTheTurn.split(' ').includes(name));
+    expect(first.status).toBeLessThan(300);
+    if (endingTheLogin.includes(name)) expect(repeat.status).toBeOneOf([200, 401]);
+    else if (stated.method === 'post') expect(repeat).toEqual(first);
+    else expect(repeat.status).toBeLessThan(500);
+  });
 });
 
 test.for(meetings)('every pair of writes on $place', async ({ scene, rivals }) => {

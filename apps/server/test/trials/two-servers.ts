@@ -1,7 +1,8 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { afterAll, beforeAll } from 'vitest';
 import { launchLocalServer } from '../../../../dev/local-server';
-import { useTestServer } from '../server';
 import { sendEncoded } from './calls';
+import { useTrialServer } from './trial-server';
 
 const waitersBehindUs =
   'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))';
@@ -17,8 +18,10 @@ export function holdTurn({ runtime }, labId) {
           let answered = false;
           unanswered += 1;
           request.finally(() => ([answered, unanswered] = [true, unanswered - 1]));
-          for (let waiting = 0; waiting < unanswered;)
+          for (let waiting = 0; waiting < unanswered;) {
+            await pause(2);
             waiting = (await $client.query(waitersBehindUs)).rowCount;
+          }
           return !answered;
         }
         resolve({ holdsUp, release });
@@ -29,7 +32,7 @@ export function holdTurn({ runtime }, labId) {
 
 /** Two servers on one database and one files folder. */
 export function useTwoServers() {
-  const [server, twin] = [useTestServer(), {}];
+  const [server, twin] = [useTrialServer(), {}];
   beforeAll(async () => {
     const { runtime, filesFolder } = server;
     Object.assign(twin, await launchLocalServer({ settings: runtime.settings, filesFolder }));
