@@ -3,7 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import getPort from 'get-port';
 import { spawnExpo } from '../scripts/expo';
 
-export interface Bundler {
+interface Bundler {
   url: string;
   process: ChildProcess;
   ready: Promise<void>;

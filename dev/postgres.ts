@@ -32,7 +32,7 @@ export async function queryOnce<Row extends pg.QueryResultRow>(
 }
 
 /** The address of a PostgreSQL login that may create databases. Throws the cure if there is none. */
-export async function findPostgres(given = process.env.DATABASE_URL): Promise<string> {
+async function findPostgres(given = process.env.DATABASE_URL): Promise<string> {
   const reasons: string[] = [];
   for (const address of given ? [given] : likelyAddresses()) {
     try {
@@ -58,7 +58,7 @@ export async function findPostgres(given = process.env.DATABASE_URL): Promise<st
   );
 }
 
-export interface OwnDatabase {
+interface OwnDatabase {
   name: string;
   url: string;
   drop: () => Promise<unknown>;

@@ -6,7 +6,7 @@ import type { ServerSettings } from '@pontiva/server/settings';
 import { launchLocalServer, type LocalServer, type LocalServerOptions } from './local-server';
 import { scratchDatabase } from './postgres';
 
-export interface ScratchOptions extends Pick<LocalServerOptions, 'webApp' | 'parts'> {
+interface ScratchOptions extends Pick<LocalServerOptions, 'webApp' | 'parts'> {
   settings?: Partial<ServerSettings>;
   /** A migrated database to copy, which is quicker than migrating. */
   template?: string;

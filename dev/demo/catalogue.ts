@@ -47,7 +47,7 @@ const sites = {
   none: { pricedPer: 'item', usualTeeth: [[]], shaded: false },
 } satisfies Record<string, Site>;
 
-export interface DemoService {
+interface DemoService {
   price: Money;
   leadDays: number;
   route: StageName[];

@@ -17,7 +17,7 @@ import { owner, type DemoLab } from './demo-lab';
 type Draft = NonNullable<CallTo<typeof placeOrder>['body']>;
 export type Station = 'received' | StageName | 'ready' | 'delivered';
 
-export interface JourneyPlan {
+interface JourneyPlan {
   /** Where the order stands in the end, and since when. */
   reaches: Station;
   since: Moment;

@@ -50,7 +50,7 @@ export interface CallTo<Stated extends Operation> {
   files?: File[];
 }
 
-export interface SampleCall<Stated extends Operation> extends CallTo<Stated> {
+interface SampleCall<Stated extends Operation> extends CallTo<Stated> {
   /** What must be true of the reply, beyond fitting its schema. */
   holds?: (reply: ReplyTo<Stated>) => unknown;
 }

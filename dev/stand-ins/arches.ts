@@ -1,6 +1,6 @@
 // Made-up jaws in millimetres: y is up, z is forward, and the teeth meet at y = 0.
 
-export type Jaw = 'upper' | 'lower';
+type Jaw = 'upper' | 'lower';
 type Triple = [number, number, number];
 
 export interface ArchMesh {

@@ -56,10 +56,7 @@ const fixedScans = [
 const writers = { stl: asBinaryStl, ply: asColouredPly };
 
 /** An upper and a lower jaw in occlusion. */
-export function archFiles(
-  format: keyof typeof writers = 'stl',
-  detail?: number,
-): OfferedScanFile[] {
+function archFiles(format: keyof typeof writers = 'stl', detail?: number): OfferedScanFile[] {
   return (['upper', 'lower'] as const).map((jaw) => ({
     name: `${jaw}.${format}`,
     open: () => Readable.from(writers[format](dentalArch(jaw, detail))),

@@ -6,7 +6,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { palettes, type Palette } from '@/constants/palette';
 import { roomyFrom, tabletFrom, wideFrom } from '@/constants/tokens';
 
-export type Scheme = keyof typeof palettes;
+type Scheme = keyof typeof palettes;
 
 export const useAppearance = create(
   persist<{ choice: Scheme | 'system' }>(() => ({ choice: 'system' }), {

@@ -2,7 +2,7 @@ import { daysAfter, type Day } from './calendar';
 import { addUp, type Money } from './money';
 
 /** What is owed on the invoices due from `dueFrom` to `dueTo`. Null is an open end. */
-export interface AgeBand {
+interface AgeBand {
   name: string;
   dueFrom: Day | null;
   dueTo: Day | null;

@@ -3,7 +3,7 @@ import { lowerArch, upperArch } from './teeth';
 
 type Point = readonly [x: number, y: number];
 
-export interface ChartedTooth {
+interface ChartedTooth {
   tooth: number;
   x: number;
   y: number;

@@ -10,7 +10,7 @@ import {
   type PanGesture,
 } from 'react-native-gesture-handler';
 import { useLatest } from '@/lib/use-latest';
-import type { DraggableOptions } from './Draggable';
+import type { DraggableOptions } from './grasp';
 import { useDragSurface } from './use-drag-surface';
 
 const longPressMs = 280;

@@ -13,7 +13,7 @@ const useStyles = themedStyles((palette) => ({
   },
 }));
 
-export function monogram(name: string): string {
+function monogram(name: string): string {
   const letters = name
     .replace(/^Dra?\.? /i, '')
     .split(/\s+/)

@@ -20,7 +20,7 @@ export function CloseLabPage(): ReactNode {
           labs.some(({ id, onlyAdmin }) => id === lab.id && onlyAdmin) ? (
             <FinalStep
               label="Close the lab"
-              send={closeOwnLab}
+              send={(confirmation) => closeOwnLab(confirmation)}
               farewell={`${lab.name} is closed`}
             />
           ) : (

@@ -22,7 +22,7 @@ export function FinalStep({ label, send, farewell }: FinalStepOptions): ReactNod
   const form = useApiForm({
     schema: contract.closeOwnLab.body,
     defaultValues: { password: '' },
-    send: (confirmation) => send(confirmation),
+    send,
     onDone: () => {
       void clearDevice();
       flashToast({ text: farewell });

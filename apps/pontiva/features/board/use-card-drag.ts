@@ -1,7 +1,7 @@
 import type { OrderSummary } from '@pontiva/queries/models';
 import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
 import { Animated, type ScrollView, type ScrollViewProps, type View } from 'react-native';
-import type { Grasp } from '@/components/drag/Draggable';
+import type { Grasp } from '@/components/drag/grasp';
 import { useKeyShortcut } from '@/lib/use-key-shortcut';
 import { useLatest } from '@/lib/use-latest';
 import { edgeScrollSpeed, laneAt, type LaneLayout } from './lane-geometry';

@@ -5,7 +5,7 @@ import { onMemberChange } from '@/lib/login/state';
 import { warnBeforeClosing } from '@/lib/unsaved-work';
 import { keepInHand, workInHand } from '@/lib/work-in-hand';
 
-export interface CommentInProgress {
+interface CommentInProgress {
   text: string;
   internal: boolean;
   photos: LocalFile[];

@@ -8,7 +8,7 @@ import { ItemRow } from '@/components/ui/Rows';
 import { TableHeadings, TableLine, type TableColumn } from '@/components/ui/Table';
 import { useIsPhone } from '@/lib/theme';
 
-export interface TotalledColumn<Item> extends TableColumn<Item> {
+interface TotalledColumn<Item> extends TableColumn<Item> {
   /** What the last line shows. */
   total?: string;
 }

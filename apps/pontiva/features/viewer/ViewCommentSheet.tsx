@@ -1,7 +1,7 @@
 import { commentDraft } from '@pontiva/contract/schemas/comments';
 import { useReadOrder } from '@pontiva/queries/orders';
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
+import { Image } from 'react-native';
 import { FormOnOff, FormText } from '@/components/form/fields';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Button } from '@/components/ui/Button';
@@ -74,9 +74,9 @@ function CommentForm({
       }
     >
       <Image
-        source={photo.uri}
-        accessibilityLabel="The view that will be posted"
-        contentFit="contain"
+        source={{ uri: photo.uri }}
+        aria-label="The view that will be posted"
+        resizeMode="contain"
         style={styles.photo}
       />
       <FormText form={form} name="text" label="Remark" placeholder="Optional" multiline />

@@ -5,9 +5,7 @@ import { readAsStringAsync } from 'expo-file-system/legacy';
 import { downloadFromApi } from '@/lib/files/download';
 import type { LocalFile } from '@/lib/files/local-file';
 import { randomKey } from '@/lib/requests';
-
-/** The bytes from `offset` on, or some of them. A string is base64. */
-export type PieceReader = (offset: number) => Promise<ArrayBuffer | string>;
+import type { PieceReader } from './scene/pieces';
 
 export interface MeshFetching {
   /** Ends the download, and lets go of what it fetched. */

@@ -1,8 +1,8 @@
 // In a browser the canvas is part of the page, so a file is handed over whole.
 import { sendRequest } from '@pontiva/queries/transport';
 import { fromBrowserFile, type LocalFile } from '@/lib/files/local-file';
-import { bytesOfBase64 } from './scene/pieces';
-import type { MeshFetching, PieceReader } from './transfer';
+import { bytesOfBase64, type PieceReader } from './scene/pieces';
+import type { MeshFetching } from './transfer';
 
 export async function fetchMesh(
   fileId: string,

@@ -3,7 +3,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { meshColours } from '@/constants/palette';
 import { explain } from '@/lib/problems';
 import type { CanvasMesh } from './MeshCanvas';
-import { fetchMesh, type PieceReader } from './transfer';
+import type { PieceReader } from './scene/pieces';
+import { fetchMesh } from './transfer';
 
 export type MeshProgress =
   | { step: 'fetching'; bytes: number }

@@ -24,7 +24,7 @@ export async function chooseDocuments(
   }));
 }
 
-export function hintAtSettings(what: 'camera' | 'photos'): void {
+function hintAtSettings(what: 'camera' | 'photos'): void {
   flashToast({
     text: `Pontiva may not use your ${what}, so nothing was attached. You can allow it in Settings.`,
     failed: true,

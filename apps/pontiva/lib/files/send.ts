@@ -2,7 +2,7 @@ import { sendRequest } from '@pontiva/queries/transport';
 import type { AxiosRequestConfig } from 'axios';
 import type { LocalFile } from './local-file';
 
-export interface FileSending extends Pick<
+interface FileSending extends Pick<
   AxiosRequestConfig<unknown>,
   'signal' | 'headers' | 'onBehalfOf'
 > {

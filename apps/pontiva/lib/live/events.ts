@@ -2,7 +2,7 @@ import type { LiveEvents } from '@pontiva/contract/events';
 import { useEffect } from 'react';
 import { useLatest } from '../use-latest';
 
-export type LiveListeners = { [Name in keyof LiveEvents]: (payload: LiveEvents[Name]) => void };
+type LiveListeners = { [Name in keyof LiveEvents]: (payload: LiveEvents[Name]) => void };
 
 const listeners: { [Name in keyof LiveEvents]: Set<LiveListeners[Name]> } = {
   'order:stage': new Set(),

@@ -52,7 +52,7 @@ export type QueuedChange = QueuedMove | QueuedComment;
 export type NewMove = Omit<QueuedMove, 'queuedAt'>;
 export type NewChange = NewMove | Omit<QueuedComment, 'queuedAt'>;
 
-export interface SeenOrder extends Placing {
+interface SeenOrder extends Placing {
   id: string;
   number: number;
   version: number;

@@ -12,7 +12,7 @@ export interface Parcel {
   photos?: QueuedPhoto[];
 }
 
-export interface CourierParts {
+interface CourierParts {
   post: <Reply>(parcel: Parcel) => Promise<Reply>;
   onMoved: (order: Order) => void;
   onCommented: (comment: OrderComment) => void;

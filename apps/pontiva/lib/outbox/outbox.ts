@@ -10,7 +10,7 @@ export interface OutboxState {
   failedRounds: number;
 }
 
-export interface OutboxParts {
+interface OutboxParts {
   shelf: Shelf;
   carry: (change: QueuedChange) => Promise<void>;
   maySend: () => boolean;

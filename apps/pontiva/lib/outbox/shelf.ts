@@ -1,7 +1,7 @@
 import type { QueuedChange } from './changes';
 
 /** The part of AsyncStorage that the outbox uses. */
-export interface KeyedStorage {
+interface KeyedStorage {
   getAllKeys: () => Promise<readonly string[]>;
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;

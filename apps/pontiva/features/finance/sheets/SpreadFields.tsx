@@ -17,7 +17,7 @@ import { ItemRow } from '@/components/ui/Rows';
 import { dotted, useFormats } from '@/lib/format';
 import { entryTitle } from '../words';
 
-export type ReceiptForm = ApiForm<z.input<typeof receiptDraft>, z.output<typeof receiptDraft>>;
+type ReceiptForm = ApiForm<z.input<typeof receiptDraft>, z.output<typeof receiptDraft>>;
 
 function Remainder({ amount, spent }: { amount: Money; spent: Money }): ReactNode {
   const { money } = useFormats();

@@ -1,4 +1,5 @@
-import type { PieceReader } from '../transfer';
+/** The bytes from `offset` on, or some of them. A string is base64. */
+export type PieceReader = (offset: number) => Promise<ArrayBuffer | string>;
 
 export function bytesOfBase64(base64: string): Uint8Array<ArrayBuffer> {
   const text = atob(base64);

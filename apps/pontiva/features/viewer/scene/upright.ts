@@ -1,7 +1,7 @@
 import { Matrix4, Quaternion, Vector3, type BufferGeometry } from 'three';
 import { boundsOf } from './surfaces';
 
-export interface NamedShape {
+interface NamedShape {
   name: string;
   geometry: BufferGeometry;
 }
