@@ -1,9 +1,8 @@
-import { transport } from '@pontiva/queries/transport';
-import { addressOf, routesByRole } from '../apps/pontiva/test/phone/routes';
 import { demoLogins, demoPassword } from '../dev/demo/logins';
 import { seedSmallLab } from '../dev/demo/seed';
 import { test as base, expect } from './support/fixtures';
 import { expectAccessible, shown } from './support/gestures';
+import { addressOf, routesByRole } from './support/routes';
 
 // A worker's fixture, so the lab is filled once and on a server that no other journey uses.
 const test = base.extend({
@@ -76,9 +75,8 @@ for (const [role, routes] of Object.entries(routesByRole))
   }) => {
     const person = demoLogins[role] && { email: demoLogins[role], password: demoPassword };
     const reader = person && (await server.signInAgain(person));
-    transport.defaults.adapter = async ({ url }) => ({ data: await reader.get(url) });
     const addresses = await Promise.all(
-      routes.map(([file, , address]) => addressOf(file, address)),
+      routes.map(([file, , address]) => addressOf(reader?.get, file, address)),
     );
     const start = person ? '/more' : '/nowhere';
     await Promise.all(

@@ -26,6 +26,8 @@ export interface Formats {
   briefMonth: (day: Day) => string;
   /** 14 Jan, 09:12 */
   moment: (instant: string) => string;
+  /** 14 Jan, 09:12 – 16:40 */
+  moments: (from: string, to: string) => string;
 }
 
 export const thousandsMark = (11111).toLocaleString().replace(/\p{N}/gu, '');
@@ -60,6 +62,10 @@ function formatsFor(currency: string, timeZone: string, today: Day): Formats {
     return (value) =>
       (dayOf(value).startsWith(today.slice(0, 4)) ? thisYear : otherYear).format(new Date(value));
   }
+  const dayOfInstant = (instant: string): Day => dayAt(new Date(instant), timeZone);
+  const clock = { timeZone, hour: 'numeric', minute: '2-digit' } as const;
+  const time = new Intl.DateTimeFormat(undefined, clock);
+  const moment = dates({ ...clock, day: 'numeric', month: 'short' }, dayOfInstant);
   return {
     today,
     money: amounts(2),
@@ -71,10 +77,11 @@ function formatsFor(currency: string, timeZone: string, today: Day): Formats {
     fullDay: dates({ weekday: 'long', day: 'numeric', month: 'long' }),
     month: dates({ month: 'long' }),
     briefMonth: dates({ month: 'short' }),
-    moment: dates(
-      { timeZone, day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
-      (instant) => dayAt(new Date(instant), timeZone),
-    ),
+    moment,
+    moments(from, to) {
+      const sameDay = dayOfInstant(from) === dayOfInstant(to);
+      return `${moment(from)} – ${sameDay ? time.format(new Date(to)) : moment(to)}`;
+    },
   };
 }
 

@@ -15,6 +15,7 @@ import { heldRefreshToken, holdRefreshToken } from '@/lib/login/device';
 import { useLoginState } from '@/lib/login/state';
 import '@/lib/requests';
 import { demoLogins, demoPassword } from '../../../dev/demo/logins';
+import { addressOf, lateOrder, routesByRole } from '../../../e2e/support/routes';
 import {
   become,
   launchAt,
@@ -27,7 +28,6 @@ import {
   type,
 } from './phone/gestures';
 import { network, serverUrl } from './phone/network';
-import { addressOf, lateOrder, routesByRole } from './phone/routes';
 
 const read = async (path) => (await transport.get(path)).data;
 const complaints = [];
@@ -55,7 +55,7 @@ describe.each(Object.entries(routesByRole))('%s', (role, routes) => {
   for (const [file, text, address] of routes)
     test(`${file} shows ${text}`, async () => {
       await become(role);
-      launchAt(await addressOf(file, address));
+      launchAt(await addressOf(read, file, address));
       await sees(text);
       await settle();
       expect(screen.queryByText(/ran into a problem|could not be loaded|^Not allowed/)).toBeNull();
@@ -164,7 +164,7 @@ test('a report goes to the share sheet as a CSV file', async () => {
 test('Back leads from a linked record to its list, and on Android closes the app only from home', async () => {
   await become('Technician');
   const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
-  launchAt(await lateOrder()());
+  launchAt(await lateOrder()(read));
   await sees(/next firing/);
   if (Platform.OS === 'ios') await tap('Back');
   else pressAndroidBack();
@@ -180,7 +180,7 @@ test('Back leads from a linked record to its list, and on Android closes the app
 
 test("the camera opens a ticket's order", async () => {
   await become('Technician');
-  const address = await lateOrder()();
+  const address = await lateOrder()(read);
   launchAt('/read-ticket');
   const camera = await waitFor(() => screen.UNSAFE_getByType('CameraView'));
   fireEvent(camera, 'barcodeScanned', { data: serverUrl + address });
@@ -189,7 +189,7 @@ test("the camera opens a ticket's order", async () => {
 
 test('a push that starts the app opens its order, whose scans are handed to the 3D view', async () => {
   await become('Dentist');
-  const data = { orderId: (await lateOrder()()).split('/').at(-1) };
+  const data = { orderId: (await lateOrder()(read)).split('/').at(-1) };
   getLastNotificationResponse.mockReturnValueOnce({
     notification: { request: { content: { data } } },
   });

@@ -114,7 +114,7 @@ export function Page({
           {children}
         </FieldScroller>
       ) : (
-        <Column gap={0} grow>
+        <Column gap={0} grow style={measure}>
           {children}
         </Column>
       )}

@@ -7,13 +7,13 @@ import { RecordList } from '@/components/ui/RecordList';
 import { paged } from '@/lib/cache/paging';
 import { itemsIn } from '@/lib/cache/reads';
 import { counted } from '@/lib/format';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import { useJointActions } from '../selection/use-joint-actions';
 import { StopButtons } from './StopButtons';
 import { StopCard } from './StopCard';
 
 export function RoundPage(): ReactNode {
-  const [wide, actions] = [useIsWide(), useJointActions()];
+  const [phone, actions] = [useIsPhone(), useJointActions()];
   const round = useListRoundStopsInfinite({}, paged);
   const [stayingIds, setStayingIds] = useState<string[]>([]);
 
@@ -39,12 +39,12 @@ export function RoundPage(): ReactNode {
           : 'Ready orders, by clinic'
       }
       scrolls={false}
-      actions={wide && forEveryStop}
+      actions={!phone && forEveryStop}
     >
       <RecordList
         query={round}
         keyOf={({ clientId }) => clientId}
-        header={!wide && forEveryStop}
+        header={phone && forEveryStop}
         card={(stop) => <StopCard {...{ stop, isGoing, setGoing, actions }} />}
         empty={{
           icon: 'car-outline',

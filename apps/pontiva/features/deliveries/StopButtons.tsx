@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
 import { useFormats } from '@/lib/format';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import { deliveryNotesOf } from '../selection/papers';
 import type { JointActions } from '../selection/use-joint-actions';
 
@@ -16,7 +16,7 @@ interface StopButtonsOptions {
 }
 
 export function StopButtons({ clinicName, orders, actions }: StopButtonsOptions): ReactNode {
-  const [grow, { today }, none] = [!useIsWide(), useFormats(), orders.length === 0];
+  const [grow, { today }, none] = [useIsPhone(), useFormats(), orders.length === 0];
   const deliver = `Deliver ${clinicName ? '' : 'all '}${orders.length}`;
   return (
     <Row>

@@ -10,7 +10,7 @@ import { TableLine, type TableColumn } from '@/components/ui/Table';
 import { TickBox } from '@/components/ui/Toggles';
 import { gutter } from '@/constants/tokens';
 import { counted, dotted, useFormats } from '@/lib/format';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import { RushBadge } from '../orders/DueBadge';
 import { openOrder } from '../orders/open-order';
 import { workInWords } from '../orders/order-words';
@@ -63,7 +63,7 @@ const columns: TableColumn<OrderSummary>[] = [
 /** One clinic's ready orders. Those that are unticked stay behind. */
 export function StopCard({ stop, isGoing, setGoing, actions }: StopCardOptions): ReactNode {
   const { clinicName, address, phone, orders, readyOrders } = stop;
-  const wide = useIsWide();
+  const phone = useIsPhone();
   const buttons = (
     <StopButtons clinicName={clinicName} orders={orders.filter(isGoing)} actions={actions} />
   );
@@ -79,7 +79,7 @@ export function StopCard({ stop, isGoing, setGoing, actions }: StopCardOptions):
             )}
           </AppText>
         </Column>
-        {wide && buttons}
+        {!phone && buttons}
       </Row>
       {orders.map((order) => (
         <TableLine
@@ -105,8 +105,8 @@ export function StopCard({ stop, isGoing, setGoing, actions }: StopCardOptions):
           caption="They will show once these are delivered."
         />
       )}
-      {!wide && <Rule />}
-      {!wide && <View style={styles.part}>{buttons}</View>}
+      {phone && <Rule />}
+      {phone && <View style={styles.part}>{buttons}</View>}
     </Card>
   );
 }

@@ -3,18 +3,18 @@ import type { ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { Column, Row } from '@/components/ui/Flex';
 import { useIdentity } from '@/lib/login/state';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone } from '@/lib/theme';
 import { OwnBalanceCard } from '../finance/OwnBalanceCard';
 import { UnansweredTryIns } from '../rework/try-in-callouts';
 import { UnpaidInvoicesCard } from './UnpaidInvoicesCard';
 import { WorkInTheLab } from './WorkInTheLab';
 
 export function ClinicHomePage(): ReactNode {
-  const [{ member, lab }, wide] = [useIdentity(), useIsWide()];
+  const [{ member, lab }, twoColumns] = [useIdentity(), !useIsPhone()];
   const clinic = useReadClient(member.clientId ?? '').data;
   return (
     <Page title={clinic?.clinicName ?? 'Home'} subtitle={`Your work at ${lab.name}`}>
-      {wide ? (
+      {twoColumns ? (
         <Row gap={24} align="flex-start">
           <Column grow>
             <UnansweredTryIns />

@@ -10,7 +10,7 @@ import { Placeholder, Unloaded, type PlaceholderOptions } from '@/components/ui/
 import { corner } from '@/constants/tokens';
 import { paged } from '@/lib/cache/paging';
 import { itemsIn } from '@/lib/cache/reads';
-import { useIsPhone, useIsRoomy, useIsWide } from '@/lib/theme';
+import { useIsRoomy, useIsWide } from '@/lib/theme';
 import { noOrdersYet } from '../orders/no-orders';
 import { startNewOrder } from '../orders/open-order';
 import { OrderCard } from '../orders/OrderCard';
@@ -39,8 +39,7 @@ function NoWork(): ReactNode {
 
 /** A clinic's open orders, the first due first. */
 export function WorkInTheLab(): ReactNode {
-  const [wide, roomy, twoColumns] = [useIsWide(), useIsRoomy(), !useIsPhone()];
-  const inPairs = wide ? roomy : twoColumns;
+  const [wide, roomy] = [useIsWide(), useIsRoomy()];
   const work = useListOrdersInfinite({ open: true, sort: 'dueDate' }, paged);
   const orders = itemsIn(work.data);
   return (
@@ -56,7 +55,7 @@ export function WorkInTheLab(): ReactNode {
       {work.data ? orders.length === 0 && <NoWork /> : <Unloaded query={work} />}
       <Row wrap gap={0} align="stretch" style={styles.grid}>
         {orders.map((order) => (
-          <View key={order.id} style={inPairs ? styles.half : styles.whole}>
+          <View key={order.id} style={roomy ? styles.half : styles.whole}>
             <OrderCard order={order} />
           </View>
         ))}

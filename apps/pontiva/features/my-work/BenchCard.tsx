@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
 import { corner, gutter } from '@/constants/tokens';
 import { dotted, useFormats } from '@/lib/format';
-import { useIsPhone } from '@/lib/theme';
+import { useIsPhone, useIsRoomy } from '@/lib/theme';
 import { RiskReason } from '../forecast/RiskReason';
 import { DueBadge, RushBadge } from '../orders/DueBadge';
 import { openOrder } from '../orders/open-order';
@@ -41,8 +41,8 @@ export function BenchCard({
   order: OrderSummary;
   action: ReactNode;
 }): ReactNode {
-  const twoColumns = !useIsPhone();
-  const styles = twoColumns ? sideBySide : onPhone;
+  const roomy = useIsRoomy();
+  const styles = useIsPhone() ? onPhone : sideBySide;
   return (
     <Card flush alarming={runsLate(order, useFormats().today)} style={styles.card}>
       <Tappable style={styles.about} onPress={() => openOrder(order)}>
@@ -67,7 +67,7 @@ export function BenchCard({
       <Row gap={16} style={styles.onward}>
         <Column grow gap={8}>
           <AppText variant="label" numberOfLines={2}>
-            {(!twoColumns && order.stageName) || progressInWords(order)}
+            {(!roomy && order.stageName) || progressInWords(order)}
           </AppText>
           <OrderDashes order={order} />
         </Column>

@@ -37,7 +37,6 @@ export function NoticeCard({
         </AppText>
       </Column>
       {!notice.read && <View role="img" aria-label="Unread" style={styles.dot} />}
-      <Icon name="chevron-forward" size={18} paint="softInk" />
     </Card>
   );
 }

@@ -5,10 +5,10 @@ import {
 } from '@pontiva/queries/notifications';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Page, usePageStyles } from '@/components/page/Page';
+import { Page } from '@/components/page/Page';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { Column, Row } from '@/components/ui/Flex';
+import { Row } from '@/components/ui/Flex';
 import { RecordList } from '@/components/ui/RecordList';
 import { paged } from '@/lib/cache/paging';
 import { useUrlValues } from '@/lib/navigation';
@@ -17,12 +17,7 @@ import { NoticeCard } from './NoticeCard';
 import { useOpenNotice } from './use-open-notice';
 
 export function NoticesPage(): ReactNode {
-  const [{ narrow }, wide, open, marking] = [
-    usePageStyles(),
-    useIsWide(),
-    useOpenNotice(),
-    useMarkSeen(),
-  ];
+  const [wide, open, marking] = [useIsWide(), useOpenNotice(), useMarkSeen()];
   const [{ unread }, setFilter] = useUrlValues<'unread'>();
   const notices = useListOwnNotificationsInfinite({ unread: Boolean(unread) }, paged);
   const count = useCountUnread().data?.count ?? 0;
@@ -60,19 +55,17 @@ export function NoticesPage(): ReactNode {
         />
       }
     >
-      <Column grow style={wide && narrow}>
-        <RecordList
-          query={notices}
-          keyOf={(notice) => notice.id}
-          header={header}
-          card={(notice) => <NoticeCard notice={notice} onPress={() => open(notice)} />}
-          empty={{
-            icon: unread ? 'checkmark-done-outline' : 'notifications-outline',
-            title: unread ? 'Nothing unread' : 'No notifications yet',
-            text: 'Comments and changes on your orders will show here.',
-          }}
-        />
-      </Column>
+      <RecordList
+        query={notices}
+        keyOf={(notice) => notice.id}
+        header={header}
+        card={(notice) => <NoticeCard notice={notice} onPress={() => open(notice)} />}
+        empty={{
+          icon: unread ? 'checkmark-done-outline' : 'notifications-outline',
+          title: unread ? 'Nothing unread' : 'No notifications yet',
+          text: 'Comments and changes on your orders will show here.',
+        }}
+      />
     </Page>
   );
 }

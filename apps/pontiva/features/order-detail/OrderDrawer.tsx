@@ -38,13 +38,11 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
     icon: 'chatbubble-outline',
     onPress: () => commentBox.current?.focus(),
   } as const;
-  const footer = nextStep ? (
-    <>
-      <IconButton outlined {...toComments} />
-      <Button grow {...nextStep} />
-    </>
-  ) : (
-    <Button grow kind="outlined" {...toComments} />
+  const footer = (
+    <Row grow style={twoColumns && { marginLeft: '50%', paddingLeft: 8 }}>
+      {nextStep && <IconButton outlined {...toComments} />}
+      {nextStep ? <Button grow {...nextStep} /> : <Button grow kind="outlined" {...toComments} />}
+    </Row>
   );
 
   const work = <WorkCard order={order} />;
@@ -65,7 +63,7 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
       subtitle={dotted(
         role !== 'client' && order.clientName,
         order.patientRef,
-        `due ${weekday(order.dueDate)}`,
+        wide && `due ${weekday(order.dueDate)}`,
       )}
       parent="/orders"
       badges={<OrderBadges order={order} />}

@@ -52,13 +52,13 @@ function Stop({ name, state, when, children }: StopOptions): ReactNode {
 }
 
 function Stay({ stay, present }: { stay: StageEvent; present: boolean }): ReactNode {
-  const { moment } = useFormats();
+  const { moment, moments } = useFormats();
   const { stageName, at, leftAt, byName } = stay;
   return (
     <Stop
       name={stageName}
       state={present ? 'present' : 'passed'}
-      when={leftAt ? `${moment(at)} – ${moment(leftAt)}` : `Since ${moment(at)}`}
+      when={leftAt ? moments(at, leftAt) : `Since ${moment(at)}`}
     >
       {leftAt ? (
         <AppText variant="caption" paint="softInk" numeric>

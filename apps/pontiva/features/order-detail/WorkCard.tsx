@@ -58,7 +58,7 @@ function Instruction({
 
 /** What is to be made. On a phone the chart is folded away, to keep the stages in view. */
 export function WorkCard({ order }: { order: Order }): ReactNode {
-  const [wide, twoColumns, { money }] = [useIsWide(), !useIsPhone(), useFormats()];
+  const [wide, twoColumns, { money, weekday }] = [useIsWide(), !useIsPhone(), useFormats()];
   const [unfolded, setUnfolded] = useState(false);
   const teeth = order.lines.flatMap((line) => line.teeth);
   const chartToggle = !twoColumns && teeth.length > 0 && (
@@ -75,6 +75,9 @@ export function WorkCard({ order }: { order: Order }): ReactNode {
       {!wide && (
         <Row wrap>
           <OrderBadges order={order} />
+          <AppText variant="caption" paint="softInk">
+            Due {weekday(order.dueDate)}
+          </AppText>
         </Row>
       )}
       {teeth.length > 0 && (twoColumns || unfolded) && <FdiChart teeth={teeth} />}
@@ -94,11 +97,7 @@ export function WorkCard({ order }: { order: Order }): ReactNode {
         </>
       )}
       <Instruction label="Notes" text={order.notes} tone="caution" />
-      <Instruction
-        label="The clinic's standing preferences"
-        text={order.clientPreferences}
-        tone="quiet"
-      />
+      <Instruction label="Standing preferences" text={order.clientPreferences} tone="quiet" />
     </Card>
   );
 }

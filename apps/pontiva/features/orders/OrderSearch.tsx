@@ -10,8 +10,7 @@ export function OrderSearch({ filtering }: { filtering: OrderFiltering }): React
     <View style={wide ? { width: 300 } : { flex: 1 }}>
       <SearchBox
         label="Order number or patient reference"
-        placeholder={wide ? 'Filter by number or reference' : 'Number or patient reference'}
-
+        placeholder={wide ? 'Filter by number or reference' : 'Number or reference'}
         value={filtering.typedSearch}
         onSearch={(q) => filtering.change({ q, open: undefined })}
       />

@@ -90,7 +90,7 @@ export function orderColumns(
       title: 'Total',
       width: 100,
       numeric: true,
-      cell: ({ total }) => total && money(total),
+      cell: ({ total, units }) => (total && units > 0 ? money(total) : null),
     },
   ];
   return columns.filter((column) => column !== false);

@@ -3,7 +3,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { corner } from '@/constants/tokens';
-import { themedStyles, useIsWide } from '@/lib/theme';
+import { themedStyles, useIsPhone } from '@/lib/theme';
 
 interface CalloutOptions {
   icon: Glyph;
@@ -20,11 +20,11 @@ const useStyles = themedStyles((palette) => ({
 
 /** A notice that waits for someone's decision. */
 export function Callout({ icon, title, text, children }: CalloutOptions): ReactNode {
-  const [styles, wide] = [useStyles(), useIsWide()];
-  const Frame = wide ? Row : Column;
+  const [styles, phone] = [useStyles(), useIsPhone()];
+  const Frame = phone ? Column : Row;
   return (
     <Frame gap={12} style={styles.ground}>
-      <Row grow={wide} align="flex-start">
+      <Row grow={!phone} align="flex-start">
         <Icon name={icon} size={18} paint="caution" />
         <Column grow gap={2}>
           <AppText variant="strong" paint="caution">
@@ -34,7 +34,7 @@ export function Callout({ icon, title, text, children }: CalloutOptions): ReactN
         </Column>
       </Row>
       {children ? (
-        <Row wrap={!wide} style={!wide && styles.underWords}>
+        <Row wrap={phone} style={phone && styles.underWords}>
           {children}
         </Row>
       ) : null}

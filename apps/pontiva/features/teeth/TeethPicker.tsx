@@ -29,6 +29,7 @@ interface KeyStroke {
 
 const spot = 24;
 const largestScale = 1.25;
+const fromCardEdge = 5;
 
 const styles = StyleSheet.create({
   chart: { alignSelf: 'center' },
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
 
 /** For fingers the chart grows as far as its card goes, over the card's padding. */
 function useChartScale(): number {
-  const room = useWindowDimensions().width - 2 * gutter - 6;
+  const room = useWindowDimensions().width - 2 * (gutter + fromCardEdge);
   return useIsWide() ? 1 : Math.min(Math.max(room / chartSize.width, 1), largestScale);
 }
 

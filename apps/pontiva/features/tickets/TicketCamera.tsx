@@ -8,6 +8,7 @@ import { corner } from '@/constants/tokens';
 import { themedStyles } from '@/lib/theme';
 import { useLatest } from '@/lib/use-latest';
 import { cameraHint, openCameraSettings, prepareDecoder } from './camera-access';
+import { CameraStarting } from './CameraStarting';
 
 interface TicketCameraOptions {
   height: number;
@@ -69,7 +70,7 @@ export default function TicketCamera(options: TicketCameraOptions): ReactNode {
   use(decoderPrepared);
   const [permission, askAgain] = useCameraPermissions({ request: true });
   const [failed, setFailed] = useState(false);
-  if (!permission) return <View style={{ height: options.height }} />;
+  if (!permission) return <CameraStarting height={options.height} />;
   if (permission.granted && !failed)
     return <Viewfinder {...options} onFailure={() => setFailed(true)} />;
 

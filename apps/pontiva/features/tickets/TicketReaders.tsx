@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { lazy, Suspense, useRef, useState, type ReactNode } from 'react';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { TextBox } from '@/components/ui/TextBox';
 import { useIsWide } from '@/lib/theme';
 import { useKeyShortcut } from '@/lib/use-key-shortcut';
+import { CameraStarting } from './CameraStarting';
 import { orderOnTicket, orderTypedAs, type Finding } from './find-order';
 
 const TicketCamera = lazy(() => import('./TicketCamera'));
@@ -28,7 +29,7 @@ export function TicketReaders({ onFound }: { onFound: (finding: Finding) => void
   return (
     <>
       {cameraOn && inFront && (
-        <Suspense fallback={<View style={{ height: cameraHeight }} />}>
+        <Suspense fallback={<CameraStarting height={cameraHeight} />}>
           <TicketCamera
             height={cameraHeight}
             onRead={(code) => void orderOnTicket(code).then(onFound)}

@@ -1,11 +1,10 @@
-import { transport } from '@pontiva/queries/transport';
-
+// The routes of the small demo lab, for the browser's walk and the phones' alike.
 const today = new Date().toISOString().slice(0, 10);
 const lately = `from=${Number(today.slice(0, 4)) - 1}-01-01&to=${today}`;
 
 /** The address of the first record that `list` gives. */
-const firstOf = (list, pattern) => async () => {
-  const [record] = (await transport.get(list)).data.items;
+const firstOf = (list, pattern) => async (read) => {
+  const [record] = (await read(list)).items;
   return pattern.replace(/{(\w+)}/, (_, field) => record[field]);
 };
 export const lateOrder = (rest = '') => firstOf('/orders?q=JM-2291', `/orders/{id}${rest}`);
@@ -39,8 +38,7 @@ export const routesByRole = {
     [
       '(lab)/finance/month-end',
       /Riverside Dental/,
-      async () =>
-        `/finance/month-end?month=${(await transport.get('/dashboard')).data.today.slice(0, 7)}`,
+      async (read) => `/finance/month-end?month=${(await read('/dashboard')).today.slice(0, 7)}`,
     ],
     [
       '(lab)/finance/entries/[id]',
@@ -87,6 +85,10 @@ export const routesByRole = {
   ],
 };
 
-export async function addressOf(file, address = `/${file.replace(/^\(lab\)\/|\/?index$/g, '')}`) {
-  return typeof address === 'function' ? address() : address;
+export async function addressOf(
+  read,
+  file,
+  address = `/${file.replace(/^\(lab\)\/|\/?index$/g, '')}`,
+) {
+  return typeof address === 'function' ? address(read) : address;
 }
