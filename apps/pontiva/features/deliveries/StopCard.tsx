@@ -63,7 +63,7 @@ const columns: TableColumn<OrderSummary>[] = [
 /** One clinic's ready orders. Those that are unticked stay behind. */
 export function StopCard({ stop, isGoing, setGoing, actions }: StopCardOptions): ReactNode {
   const { clinicName, address, phone, orders, readyOrders } = stop;
-  const phone = useIsPhone();
+  const stacked = useIsPhone();
   const buttons = (
     <StopButtons clinicName={clinicName} orders={orders.filter(isGoing)} actions={actions} />
   );
@@ -79,7 +79,7 @@ export function StopCard({ stop, isGoing, setGoing, actions }: StopCardOptions):
             )}
           </AppText>
         </Column>
-        {!phone && buttons}
+        {!stacked && buttons}
       </Row>
       {orders.map((order) => (
         <TableLine
@@ -105,8 +105,8 @@ export function StopCard({ stop, isGoing, setGoing, actions }: StopCardOptions):
           caption="They will show once these are delivered."
         />
       )}
-      {phone && <Rule />}
-      {phone && <View style={styles.part}>{buttons}</View>}
+      {stacked && <Rule />}
+      {stacked && <View style={styles.part}>{buttons}</View>}
     </Card>
   );
 }
