@@ -5,6 +5,21 @@ import pg from 'pg';
 
 const user = userInfo().username;
 
+const asksForPassword = 'it asks for a password';
+const exampleAddress = '  export DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/postgres';
+const cureByOwnUser = [
+  'Start the PostgreSQL server, then either let your user create databases:',
+  `  sudo -u postgres createuser --createdb ${user}`,
+  'or name a login that may:',
+  exampleAddress,
+];
+const cureByPassword = [
+  'Name a running server, and a login that may create databases:',
+  exampleAddress,
+  'To make such a login:',
+  '  sudo -u postgres createuser --createdb --pwprompt USER',
+];
+
 function likelyAddresses(): string[] {
   const login = encodeURIComponent(user);
   const sockets = ['/var/run/postgresql', '/tmp'].filter((folder) =>
@@ -44,18 +59,11 @@ async function findPostgres(given = process.env.DATABASE_URL): Promise<string> {
       reasons.push('the login may not create databases');
     } catch (error) {
       const { message, code } = error as NodeJS.ErrnoException;
-      reasons.push(message.startsWith('SASL') ? 'it asks for a password' : message || String(code));
+      reasons.push(message.startsWith('SASL') ? asksForPassword : message || String(code));
     }
   }
-  throw new Error(
-    [
-      `Pontiva cannot use PostgreSQL: ${reasons[0]}.`,
-      'Start the PostgreSQL server, then either let your user create databases:',
-      `  sudo -u postgres createuser --createdb ${user}`,
-      'or set DATABASE_URL to a login that may:',
-      '  postgres://USER:PASSWORD@localhost:5432/postgres',
-    ].join('\n'),
-  );
+  const cure = given || reasons[0] === asksForPassword ? cureByPassword : cureByOwnUser;
+  throw new Error([`Pontiva cannot use PostgreSQL: ${reasons[0]}.`, ...cure].join('\n'));
 }
 
 interface OwnDatabase {

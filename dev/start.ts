@@ -30,7 +30,7 @@ async function start(): Promise<void> {
     .find((face) => face?.family === 'IPv4' && !face.internal);
   const [publicUrl, phoneHost] = [
     `http://localhost:${port}`,
-    `${onNetwork?.address ?? 'localhost'}:${port}`,
+    `${process.env.PHONE_HOST ?? onNetwork?.address ?? 'localhost'}:${port}`,
   ];
 
   const filesFolder = path.join(dataFolder, 'files');

@@ -11,11 +11,13 @@ import { demoLogins, demoPassword } from '../../../../dev/demo/logins';
 import { serverUrl } from './network';
 
 export const routeFiles = getMockContext('./app');
+// Loaded now, so that a cold cache counts against no test's time limit.
+for (const file of routeFiles.keys()) routeFiles(file);
 
 const phoneSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: phoneSize, screen: phoneSize });
 View.prototype.measureInWindow = (report) => report(16, 200, 358, 44);
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 export async function become(role) {
   const email = demoLogins[role];

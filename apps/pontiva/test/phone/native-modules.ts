@@ -1,5 +1,12 @@
 // Stand-ins for what only a phone has.
 import 'react-native-gesture-handler/jestSetup';
+import NativeFormData from 'react-native/Libraries/Network/FormData';
+
+globalThis.FormData = NativeFormData;
+
+// The app's timers, some of them days long, must not keep Jest alive.
+const keepingAlive = setTimeout;
+globalThis.setTimeout = (...given) => keepingAlive(...given).unref();
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
@@ -37,6 +44,11 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (name) => void stored.delete(name),
   };
 });
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+  __esModule: true,
+  default: () => ({ url: 'http://localhost/' }),
+}));
+jest.mock('@expo/dom-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({

@@ -2,7 +2,6 @@
 import { transport } from '@pontiva/queries/transport';
 import { AxiosError } from 'axios';
 import { File } from 'expo-file-system';
-import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { transmit } from '../../../../dev/sample-requests/wire';
 
 export const serverUrl = process.env.LAB_SERVER_URL;
@@ -28,7 +27,7 @@ async function exchange(address, { method = 'get', headers, data }) {
   network.sent.push({ address, data });
   if (!network.up || !address.startsWith(`${serverUrl}/`)) return undefined;
   const call = { method, path: address.slice(serverUrl.length), headers, content: data };
-  if (data instanceof NativeFormData) {
+  if (data instanceof FormData) {
     headers['Content-Type'] = `multipart/form-data; boundary=${boundary}`;
     call.content = multipartOf(data);
   }
@@ -53,7 +52,6 @@ File.downloadFileAsync = async (address, target, { headers }) => {
   target.write(new Uint8Array(reply.content));
 };
 
-globalThis.FormData = NativeFormData;
 globalThis.FileReader = class {
   readAsDataURL({ mediaType, content }) {
     this.result = `data:${mediaType};base64,${content.toString('base64')}`;
