@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { launchLocalServer } from '../../../../../dev/local-server';
 import { booksOf, newBooks } from '../../../test/ledger/books';
 import { useTestServer } from '../../../test/server';
 import { repeatPayables } from '../../jobs/ledger';
@@ -110,6 +111,11 @@ test('monthly rent from 31 January comes once a month, however often the job run
     );
   }
   await runJobOn('2027-02-28');
+  const { runtime, filesFolder } = server;
+  const restarted = await launchLocalServer({ settings: runtime.settings, filesFolder });
+  onTestFinished(restarted.stop);
+  restarted.clock.set('2027-02-28T13:00:00Z');
+  await repeatPayables.run(restarted.runtime);
   await admin.patch(`/finance/entries/${first.id}`, { amount: '950', laterMonthsToo: true });
   await runJobOn('2027-04-01');
   await admin.post(`/finance/monthly-payables/${first.monthlyId}/stop`);

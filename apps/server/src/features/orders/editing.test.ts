@@ -21,6 +21,11 @@ test('lines that stay keep their price when the list price rises, through to the
   expect(
     await server.sql('select amount from finance_entries where order_id = $1', [order.id]),
   ).toEqual([{ amount: '300.00' }]);
+  const [{ issueDate }] = (await lab.admin.get('/finance/entries')).items;
+  for (const by of ['service', 'client']) {
+    const report = `/reports/revenue-by-${by}?from=${issueDate}&to=${issueDate}`;
+    expect((await lab.admin.get(report)).rows).toMatchObject([{ amount: '300.00' }]);
+  }
   await expect(edit(lab.admin, delivered, { notes: 'Late' })).rejects.toThrow('order_delivered');
 });
 
