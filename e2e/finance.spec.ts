@@ -18,8 +18,13 @@ test('a payment on account is spread by hand, and the clinic sees it @phone', as
 
   const page = await openAs(lab.admin, '/finance');
   await button(page, 'Receive payment').click();
-  await choose(page, 'From', 'Riverside Dental');
-  await field(page, 'Amount').fill('99,50');
+  await button(page, 'From: Choose').click();
+  await expect(page.getByRole('option')).toBeVisible();
+  await expectAccessible(page);
+  await button(dialog(page), 'Close').click();
+  await button(dialog(page), 'Riverside Dental').click();
+  await expect(field(page, 'Amount')).toBeFocused();
+  await page.keyboard.type('99,50');
   await expect(page.getByRole('region', { name: 'Goes to' })).toContainText(
     /50\.00In full.*49\.50In part/,
   );

@@ -38,5 +38,10 @@ test('acceptance check 1: a new lab starts at zero and is prompted to add a serv
   ])
     await expect(page.getByRole('button', { name })).toBeVisible();
   await button(page, 'Add a service').click();
-  await expect(page).toHaveURL(/\/services/);
+  await button(page, 'Start with common services').click();
+  await page.getByRole('button', { name: 'Next: add a client' }).click();
+  await field(page, 'Clinic name').fill('Riverside Dental');
+  await button(page, 'Save client').click();
+  await page.getByRole('button', { name: 'Next: create your first order' }).click();
+  await expect(page).toHaveURL('/orders/new');
 });

@@ -18,6 +18,8 @@ export interface Formats {
   briefDay: (day: Day) => string;
   /** Thu 14 Jan */
   weekday: (day: Day) => string;
+  /** Thu 14 Jan, or 14 Jan 2026: half a phone's width holds the weekday or the year */
+  dayInField: (day: Day) => string;
   /** Thursday 14 January */
   fullDay: (day: Day) => string;
   /** January */
@@ -66,14 +68,17 @@ function formatsFor(currency: string, timeZone: string, today: Day): Formats {
   const clock = { timeZone, hour: 'numeric', minute: '2-digit' } as const;
   const time = new Intl.DateTimeFormat(undefined, clock);
   const moment = dates({ ...clock, day: 'numeric', month: 'short' }, dayOfInstant);
+  const day = dates({ day: 'numeric', month: 'short' });
+  const weekday = dates({ weekday: 'short', day: 'numeric', month: 'short' });
   return {
     today,
     money: amounts(2),
     roundMoney: amounts(0),
     briefMoney: amounts(0, { notation: 'compact', maximumFractionDigits: 1 }),
-    day: dates({ day: 'numeric', month: 'short' }),
+    day,
     briefDay: dates({ day: 'numeric', month: 'short', year: undefined }),
-    weekday: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
+    weekday,
+    dayInField: (value) => (value.startsWith(today.slice(0, 4)) ? weekday : day)(value),
     fullDay: dates({ weekday: 'long', day: 'numeric', month: 'long' }),
     month: dates({ month: 'long' }),
     briefMonth: dates({ month: 'short' }),

@@ -41,8 +41,12 @@ export function choicesMatching<Value extends string>(
   return [...exact, ...partial, ...own];
 }
 
+export const searchPromptOf = ({ acceptsTyped }: { acceptsTyped?: boolean }): string =>
+  acceptsTyped ? 'Search, or type a new one' : 'Search';
+
 const useStyles = themedStyles((palette) => ({
   frame: { flexShrink: 1, padding: 8, paddingTop: 0, gap: 8 },
+  searchInSheet: { paddingHorizontal: 8 },
   list: { maxHeight: touchTarget * 7.5 },
   choice: {
     minHeight: touchTarget,
@@ -66,6 +70,8 @@ export function ChoiceList<Value extends string>(options: ChoiceListOptions<Valu
   const [active, setActive] = useState(0);
   const matching = choicesMatching(options, typed);
 
+  const whenEmpty = acceptsTyped ? 'Type the first one above.' : 'There is nothing to choose yet.';
+
   function step(key: string): void {
     if (key !== 'ArrowDown' && key !== 'ArrowUp') return;
     const next = Math.max(
@@ -79,30 +85,32 @@ export function ChoiceList<Value extends string>(options: ChoiceListOptions<Valu
   return (
     <View style={styles.frame}>
       {(wide || acceptsTyped || choices.length > fewChoices) && (
-        <TextBox
-          hideLabel
-          label="Search the list"
-          placeholder="Search"
-          role="combobox"
-          aria-expanded
-          aria-controls={id}
-          aria-activedescendant={matching[active] && `${id}-${active}`}
-          autoFocus={wide}
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={typed}
-          onChangeText={(words) => {
-            setTyped(words);
-            setActive(0);
-          }}
-          onKeyPress={({ nativeEvent }) => step(nativeEvent.key)}
-          onSubmitEditing={() => matching[active] && onChange(matching[active].value)}
-          leading={<Icon name="search-outline" size={18} paint="softInk" />}
-        />
+        <View style={!wide && styles.searchInSheet}>
+          <TextBox
+            hideLabel
+            label="Search the list"
+            placeholder={searchPromptOf(options)}
+            role="combobox"
+            aria-expanded
+            aria-controls={id}
+            aria-activedescendant={matching[active] && `${id}-${active}`}
+            autoFocus={wide || choices.length === 0}
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={typed}
+            onChangeText={(words) => {
+              setTyped(words);
+              setActive(0);
+            }}
+            onKeyPress={({ nativeEvent }) => step(nativeEvent.key)}
+            onSubmitEditing={() => matching[active] && onChange(matching[active].value)}
+            leading={<Icon name="search-outline" size={18} paint="softInk" />}
+          />
+        </View>
       )}
       {matching.length === 0 && (
         <AppText paint="softInk" centred>
-          {typed ? 'Nothing matches.' : 'There is nothing to choose yet.'}
+          {typed ? 'Nothing matches.' : whenEmpty}
         </AppText>
       )}
       <FlatList

@@ -68,7 +68,7 @@ export function DayPicker({
           style={[styles.box, { flex: 1 }, Boolean(field.error) && styles.wrong]}
         >
           <AppText grow paint={value ? 'ink' : 'softInk'}>
-            {value ? formats.weekday(value) : 'Choose'}
+            {value ? formats.dayInField(value) : 'Choose'}
           </AppText>
           <Icon name="calendar-outline" size={18} paint="softInk" />
         </Tappable>

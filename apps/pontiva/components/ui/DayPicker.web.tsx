@@ -13,7 +13,7 @@ const resting = StyleSheet.create({
 });
 
 export function DayPicker({ value, onChange, earliest, ...field }: DayPickerOptions): ReactNode {
-  const [styles, palette, { weekday }] = [useFieldStyles(), usePalette(), useFormats()];
+  const [styles, palette, { dayInField }] = [useFieldStyles(), usePalette(), useFormats()];
   // While a date is half typed the input reports none, and must not be overwritten.
   const [typed, setTyped] = useState<string>();
   const { fontFamily, fontSize } = textStyles.body;
@@ -55,11 +55,11 @@ export function DayPicker({ value, onChange, earliest, ...field }: DayPickerOpti
             fontSize,
           }}
         />
-        {typed === undefined && value && !field.disabled ? (
+        {typed === undefined && !field.disabled ? (
           // At rest it names the weekday, which a browser's own field leaves out.
           <View aria-hidden style={[styles.box, resting.cover]}>
-            <AppText grow numberOfLines={1}>
-              {weekday(value)}
+            <AppText grow numberOfLines={1} paint={value ? 'ink' : 'softInk'}>
+              {value ? dayInField(value) : 'Choose'}
             </AppText>
             <Icon name="calendar-outline" size={18} paint="softInk" />
           </View>

@@ -1,11 +1,11 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 import { palettes } from '@/constants/palette';
 import { corner, gutter, sidebarWidth, wideGutter } from '@/constants/tokens';
 import { dropToast, useFeedback } from '@/lib/feedback';
 import { SchemeContext, useIsWide } from '@/lib/theme';
+import { usePlaceInPile } from '@/lib/use-place-in-pile';
 import { AppText } from './AppText';
 import { useBottomBars } from './BottomBar';
 import { Button, IconButton } from './Button';
@@ -77,17 +77,9 @@ function OpenQuestion(): ReactNode {
   );
 }
 
-const useOutlets = create<{ mounted: string[] }>(() => ({ mounted: [] }));
-
 /** Where toasts and questions appear. Only the newest outlet shows them, so no sheet covers them. */
 export function FeedbackOutlet({ inFlow }: OutletOptions): ReactNode {
-  const id = useId();
-  useEffect(() => {
-    useOutlets.setState(({ mounted }) => ({ mounted: [...mounted, id] }));
-    return () =>
-      useOutlets.setState(({ mounted }) => ({ mounted: mounted.filter((other) => other !== id) }));
-  }, [id]);
-  if (!useOutlets(({ mounted }) => mounted.at(-1) === id)) return null;
+  if (usePlaceInPile('outlets') !== 'top') return null;
   return (
     <>
       <Toasts inFlow={inFlow} />

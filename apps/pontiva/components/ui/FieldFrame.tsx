@@ -29,6 +29,7 @@ export const useFieldStyles = themedStyles((palette) => ({
   },
   focused: { borderColor: palette.brand, boxShadow: `0 0 0 1px ${palette.brand}` },
   wrong: { borderColor: palette.alarm },
+  wrongAndFocused: { boxShadow: `0 0 0 1px ${palette.alarm}` },
   locked: { backgroundColor: palette.inset },
   words: { ...textStyles.body, color: palette.ink },
   faintWords: { ...textStyles.body, color: palette.softInk },

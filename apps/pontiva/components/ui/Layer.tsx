@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Modal, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useMayAppear } from '@/lib/closing-layers';
 import { usePalette } from '@/lib/theme';
+import { usePlaceInPile } from '@/lib/use-place-in-pile';
 import { AboveKeyboard } from './Keyboard';
 
 interface LayerOptions {
@@ -16,6 +17,8 @@ interface LayerOptions {
 /** Lies over the whole app and holds the focus. Sheets and menus are built on it. */
 export function Layer({ label, onClose, dimmed, style, children }: LayerOptions): ReactNode {
   const { scrim } = usePalette();
+  // A phone hides a covered modal from screen readers by itself.
+  const unread = usePlaceInPile('layers') === 'covered' && Platform.OS === 'web';
   return (
     <Modal
       visible={useMayAppear()}
@@ -23,6 +26,7 @@ export function Layer({ label, onClose, dimmed, style, children }: LayerOptions)
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={unread}
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}
     >

@@ -3,7 +3,7 @@ import { Dropdown } from 'react-native-element-dropdown';
 import { corner } from '@/constants/tokens';
 import { dotted } from '@/lib/format';
 import { usePalette } from '@/lib/theme';
-import { choicesMatching, type Choice, type ChoiceListOptions } from './ChoiceList';
+import { choicesMatching, searchPromptOf, type Choice, type ChoiceListOptions } from './ChoiceList';
 import { FieldFrame, useFieldStyles, type FieldOptions } from './FieldFrame';
 
 export interface PickerOptions<Value extends string>
@@ -48,7 +48,7 @@ export function Picker<Value extends string>(options: PickerOptions<Value>): Rea
         placeholder={placeholder}
         disable={disabled}
         search
-        searchPlaceholder="Search"
+        searchPlaceholder={searchPromptOf(options)}
         searchQuery={() => true}
         onChangeText={setTyped}
         onBlur={() => setTyped('')}

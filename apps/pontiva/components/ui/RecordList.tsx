@@ -4,7 +4,7 @@ import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { corner, gutter, touchTarget, wideGutter } from '@/constants/tokens';
 import { itemsIn, type CachedList } from '@/lib/cache/reads';
 import { useFormats } from '@/lib/format';
-import { themedStyles, useIsPhone, useIsWide } from '@/lib/theme';
+import { themedStyles, useIsPhone, useIsRoomy, useIsWide } from '@/lib/theme';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 import { Column } from './Flex';
 import { Placeholder, Unloaded, type PlaceholderOptions, type Reading } from './Placeholder';
@@ -46,12 +46,12 @@ interface RecordListOptions<Item> {
 const mostPlainRows = 20;
 
 const useStyles = themedStyles((palette) => ({
-  narrow: { paddingHorizontal: gutter, paddingBottom: gutter },
+  narrow: { padding: gutter, paddingTop: 4 },
   card: { paddingBottom: 8 },
-  wide: { paddingHorizontal: wideGutter, paddingBottom: wideGutter },
-  filling: { flexGrow: 1, flexBasis: 0 },
+  wide: { padding: wideGutter, paddingTop: 4 },
+  aroundTable: { flexGrow: 1, gap: 12 },
+  filling: { flexGrow: 1, flexBasis: 0, minHeight: 260 },
   table: {
-    flexShrink: 1,
     backgroundColor: palette.card,
     borderRadius: corner.card,
     borderWidth: 1,
@@ -83,7 +83,7 @@ export function RecordList<Item>({
   const [styles, wide, phone] = [useStyles(), useIsWide(), useIsPhone()];
   const margins = wide ? styles.wide : styles.narrow;
   const pulling = usePullToRefresh(query.refetch);
-  const formats = useFormats();
+  const [formats, roomy] = [useFormats(), useIsRoomy()];
   const items = useMemo(() => itemsIn(query.data), [query.data]);
   const nothing =
     query.data === undefined ? <Unloaded query={query} /> : <Placeholder {...empty} />;
@@ -120,7 +120,9 @@ export function RecordList<Item>({
     );
   }
 
-  const fitted = columns.map((column) => widenedForAmounts(column, items, formats));
+  const fitted = columns
+    .filter(({ lesser }) => roomy || !lesser)
+    .map((column) => widenedForAmounts(column, items, formats));
   const lineOf = (item: Item): ReactElement => (
     <TableLine
       columns={fitted}
@@ -140,7 +142,11 @@ export function RecordList<Item>({
   );
   const long = query.hasNextPage || items.length > mostPlainRows;
   return (
-    <Column grow style={margins}>
+    // In a low window the header scrolls away, so that the table keeps some rows.
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[margins, styles.aroundTable]}
+    >
       {header}
       <View style={[styles.table, long && styles.filling]}>
         <TableHeadings
@@ -155,17 +161,18 @@ export function RecordList<Item>({
             key={[sorting?.value, query.isPlaceholderData].join()}
             {...paged}
             {...pulling}
+            nestedScrollEnabled
             renderItem={({ item }) => lineOf(item)}
           />
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <>
             {items.length === 0 && <View style={{ padding: gutter }}>{nothing}</View>}
             {items.map((item) => (
               <Fragment key={keyOf(item)}>{lineOf(item)}</Fragment>
             ))}
-          </ScrollView>
+          </>
         )}
       </View>
-    </Column>
+    </ScrollView>
   );
 }

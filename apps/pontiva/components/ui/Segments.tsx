@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner, touchTarget } from '@/constants/tokens';
-import { themedStyles, useIsWide } from '@/lib/theme';
+import { themedStyles, useIsPhone } from '@/lib/theme';
 import { AppText } from './AppText';
 import type { Choice } from './ChoiceList';
 import { Tappable } from './Tappable';
@@ -44,9 +44,9 @@ export function Segments<Value extends string>({
   value,
   onChange,
 }: SegmentsOptions<Value>): ReactNode {
-  const [styles, wide] = [useStyles(), useIsWide()];
+  const [styles, phone] = [useStyles(), useIsPhone()];
   return (
-    <View role="group" aria-label={label} style={[styles.track, wide && styles.hugging]}>
+    <View role="group" aria-label={label} style={[styles.track, !phone && styles.hugging]}>
       {choices.map((choice) => {
         const chosen = choice.value === value;
         return (
@@ -54,7 +54,7 @@ export function Segments<Value extends string>({
             key={choice.value}
             aria-pressed={chosen}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, !wide && styles.narrowSegment, chosen && styles.chosen]}
+            style={[styles.segment, phone && styles.narrowSegment, chosen && styles.chosen]}
           >
             <AppText
               variant={chosen ? 'strong' : 'medium'}

@@ -16,6 +16,8 @@ export interface TableColumn<Item> {
   width?: number;
   share?: number;
   numeric?: boolean;
+  /** A RecordList shows it only where there is room. */
+  lesser?: boolean;
   /** In a RecordList, widens the column to fit the largest of these. */
   amountOf?: (item: Item) => Money | null | undefined;
   /** Makes the heading sort by this name. A leading "-" on the chosen sort reverses it. */

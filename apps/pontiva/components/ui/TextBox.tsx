@@ -44,7 +44,7 @@ export function TextBox({
         style={[
           field.box,
           focused && field.focused,
-          Boolean(error) && field.wrong,
+          Boolean(error) && [field.wrong, focused && field.wrongAndFocused],
           disabled && field.locked,
         ]}
       >

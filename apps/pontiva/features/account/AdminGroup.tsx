@@ -45,7 +45,7 @@ export function AdminGroup(): ReactNode {
     <Card flush title="Lab">
       <ItemRow
         icon="business-outline"
-        title="Lab details"
+        title="Lab settings"
         caption="Working days, logo and what invoices say"
         onPress={() => router.push('/settings/lab')}
       />

@@ -68,7 +68,7 @@ export function ServiceList({ header, onEdit }: ServiceListOptions): ReactNode {
       onOpen={onEdit}
       empty={all.length === 0 ? firstRun : noMatch}
       header={
-        <Column style={{ paddingTop: 4 }}>
+        <>
           {header}
           <NextStepNotice after="service" />
           {all.length > 0 && (
@@ -85,12 +85,12 @@ export function ServiceList({ header, onEdit }: ServiceListOptions): ReactNode {
               />
             </FilterBar>
           )}
-        </Column>
+        </>
       }
       columns={[
         {
           title: 'Service',
-          share: 2,
+          share: 3,
           cell: ({ name }) => (
             <AppText variant="strong" numberOfLines={1}>
               {name}
@@ -99,7 +99,8 @@ export function ServiceList({ header, onEdit }: ServiceListOptions): ReactNode {
         },
         {
           title: 'Stages',
-          share: 4,
+          share: 6,
+          lesser: true,
           cell: (service) => (
             <AppText paint="softInk" numberOfLines={1}>
               {routeOf(service)}
@@ -107,7 +108,13 @@ export function ServiceList({ header, onEdit }: ServiceListOptions): ReactNode {
           ),
         },
         { title: 'Lead time', width: 120, cell: leadTimeOf },
-        { title: 'Price', width: 120, numeric: true, cell: priceOf },
+        {
+          title: 'Price',
+          amountOf: ({ price }) => price,
+          width: 120,
+          numeric: true,
+          cell: priceOf,
+        },
         {
           title: '',
           width: 64,

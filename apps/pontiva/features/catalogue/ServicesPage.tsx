@@ -5,7 +5,7 @@ import { ActionMenu } from '@/components/ui/ActionMenu';
 import { AddButton } from '@/components/ui/AddButton';
 import { Segments } from '@/components/ui/Segments';
 import { useUrlValues } from '@/lib/navigation';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone, useIsWide } from '@/lib/theme';
 import { importAction } from '../imports/ImportButton';
 import { PriceRiseSheet } from './PriceRiseSheet';
 import { ServiceList } from './ServiceList';
@@ -25,7 +25,7 @@ type OpenSheet =
 export function ServicesPage(): ReactNode {
   const [{ tab }, setUrl] = useUrlValues<'tab'>();
   const [sheet, setSheet] = useState<OpenSheet>();
-  const [wide, starter] = [useIsWide(), useStarterCatalogue()];
+  const [wide, phone, starter] = [useIsWide(), useIsPhone(), useStarterCatalogue()];
   const onStages = tab === 'stages';
   const close = (): void => setSheet(undefined);
 
@@ -57,7 +57,7 @@ export function ServicesPage(): ReactNode {
     </>
   );
   return (
-    <Page title="Services and stages" scrolls={onStages} actions={actions}>
+    <Page title={phone ? 'Services' : 'Services and stages'} scrolls={onStages} actions={actions}>
       {onStages ? (
         <StageList header={switcher} onEdit={(stage) => setSheet({ about: 'stage', stage })} />
       ) : (

@@ -1,4 +1,4 @@
-import { exceeds } from '@pontiva/domain/money';
+import { exceeds, minus, noMoney } from '@pontiva/domain/money';
 import type { ListedClient } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
@@ -28,10 +28,14 @@ function Clinic({ client: { clinicName, contactName } }: { client: ListedClient 
   );
 }
 
-function Owed({ client: { balance, creditLimit } }: { client: ListedClient }): ReactNode {
+function Owed({
+  client: { balance, credit = noMoney, creditLimit },
+}: {
+  client: ListedClient;
+}): ReactNode {
   const { money } = useFormats();
   if (balance === undefined) return null;
-  const over = creditLimit ? exceeds(balance, creditLimit) : false;
+  const over = creditLimit ? exceeds(minus(balance, credit), creditLimit) : false;
   return (
     <Column gap={0}>
       <AppText numeric variant="strong" paint={over ? 'alarm' : 'ink'}>
@@ -39,7 +43,7 @@ function Owed({ client: { balance, creditLimit } }: { client: ListedClient }): R
       </AppText>
       {over && (
         <AppText numeric variant="caption" paint="alarm">
-          Over the limit
+          Over limit
         </AppText>
       )}
     </Column>
@@ -73,7 +77,7 @@ export const contactColumns: TableColumn<ListedClient>[] = [
       </Row>
     ),
   },
-  { title: 'Phone', cell: (client) => client.phone },
+  { title: 'Phone', width: 140, cell: (client) => client.phone },
   { title: 'E-mail', share: 1.6, cell: (client) => client.email },
 ];
 
@@ -81,6 +85,7 @@ export function moneyColumns({ money }: Formats): TableColumn<ListedClient>[] {
   return [
     {
       title: 'Credit limit',
+      lesser: true,
       amountOf: (client) => client.creditLimit,
       width: 130,
       numeric: true,

@@ -37,10 +37,11 @@ export function FirstStepsCard({
         underWay
       />
       <View style={{ marginHorizontal: -gutter, overflow: 'hidden', flexGrow: 1 }}>
-        {setUpSteps.map(({ adds, path, ...words }) => (
+        {setUpSteps.map(({ adds, path, caption, ...words }) => (
           <ItemRow
             key={adds}
             {...words}
+            caption={taken[adds] ? undefined : caption}
             trailing={taken[adds] && <Badge tone="done" icon="checkmark" label="Done" />}
             onPress={() => router.push(path)}
           />

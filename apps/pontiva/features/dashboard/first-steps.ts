@@ -26,7 +26,7 @@ export const setUpSteps = [
 
 export const firstOrder = {
   title: 'Create your first order',
-  caption: 'Choose the client, the work and the teeth',
+  caption: 'The client, the work and the teeth',
   icon: 'add-circle-outline',
   path: '/orders/new',
 } as const;

@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Flex';
 import { Segments } from '@/components/ui/Segments';
 import { useIsOnline } from '@/lib/connection';
 import { useUrlValues } from '@/lib/navigation';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone, useIsWide } from '@/lib/theme';
 import { importAction } from '../imports/ImportButton';
 import { WithinGutters } from './WithinGutters';
 import { BalancesTab } from './lists/BalancesTab';
@@ -41,7 +41,7 @@ const otherPages: MenuAction[] = [
 ];
 
 export function BooksPage(): ReactNode {
-  const [wide, online] = [useIsWide(), useIsOnline()];
+  const [wide, phone, online] = [useIsWide(), useIsPhone(), useIsOnline()];
   const [url, setUrl] = useUrlValues<'tab' | 'clientId'>();
   const [sheet, setSheet] = useState<'entry' | 'receipt' | 'monthly'>();
   const close = (): void => setSheet(undefined);
@@ -80,7 +80,7 @@ export function BooksPage(): ReactNode {
   );
   const tabs = (
     <WithinGutters>
-      {wide ? (
+      {!phone ? (
         <Row wrap justify="space-between">
           {segments}
           <Row>
@@ -104,7 +104,8 @@ export function BooksPage(): ReactNode {
       actions={
         <>
           {kind === 'receivable' && <AddButton {...adding} />}
-          {wide ? mainAction : <ActionMenu actions={links} />}
+          {wide && mainAction}
+          {phone && <ActionMenu actions={links} />}
         </>
       }
     >

@@ -67,7 +67,7 @@ export function ClientAccountCard({ clientId: id }: { clientId: string }): React
                 <Button
                   key={action.label}
                   grow={!wide}
-                  kind={index === 0 ? 'primary' : 'outlined'}
+                  kind={wide && index === 0 ? 'primary' : 'outlined'}
                   {...action}
                 />
               ))}

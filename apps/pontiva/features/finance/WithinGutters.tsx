@@ -6,7 +6,7 @@ import { useIsWide } from '@/lib/theme';
 /** The margins of a RecordList, for what shares a page with one. */
 export function WithinGutters({ children }: { children: ReactNode }): ReactNode {
   const style = useIsWide()
-    ? { paddingHorizontal: wideGutter, paddingBottom: 12 }
-    : { paddingHorizontal: gutter, paddingBottom: 8 };
+    ? { paddingHorizontal: wideGutter, paddingBottom: 8 }
+    : { paddingHorizontal: gutter, paddingBottom: 4 };
   return <Column style={style}>{children}</Column>;
 }

@@ -46,7 +46,7 @@ export function NextNumbersCard(): ReactNode {
             <ItemRow
               icon="list-outline"
               title="Continue your own numbers"
-              caption={`Next order #${next.order} · next invoice ${next.invoice}`}
+              caption={`Next order #${next.order} · next invoice #${next.invoice}`}
               onPress={() => setEditing(true)}
             />
             {editing && <NextNumbersSheet next={next} onClose={() => setEditing(false)} />}

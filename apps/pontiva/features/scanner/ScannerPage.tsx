@@ -9,7 +9,7 @@ import { ScannerAccountCard } from './ScannerAccountCard';
 export function ScannerPage(): ReactNode {
   const reading = useReadScannerLink();
   return (
-    <Page narrow title="Scanner" subtitle="How scans reach the lab" parent="/settings">
+    <Page narrow title="Scanner link" subtitle="How scans reach the lab" parent="/settings">
       <Loaded query={reading}>
         {(link) => (
           <>

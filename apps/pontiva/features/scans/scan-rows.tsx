@@ -28,7 +28,7 @@ export const scanColumns = ({ moment }: Formats): TableColumn<IncomingScan>[] =>
   { title: 'Clinic ID', cell: (scan) => scan.scannerClinicId ?? '–' },
   { title: 'Patient ref', cell: (scan) => scan.patientRef || '–' },
   { title: 'Received', cell: (scan) => moment(scan.receivedAt) },
-  { title: 'Files', cell: filesInWords },
+  { title: 'Files', lesser: true, cell: filesInWords },
   { title: 'Status', width: 160, cell: (scan) => <ScanBadge scan={scan} /> },
 ];
 

@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { RecordList } from '@/components/ui/RecordList';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
 import { Sums } from '@/components/ui/Sums';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone, useIsWide } from '@/lib/theme';
 import { MailAllButton } from './MailButtons';
 import { MailProgress } from './MailProgress';
 import { ClientStatementCard, sumLabels, useMonthEndColumns } from './month-end-rows';
@@ -18,7 +18,7 @@ const withoutMail =
   'Mail is not set up on this server. Print the statements, or download each and send it yourself.';
 
 export function MonthEndPage(): ReactNode {
-  const wide = useIsWide();
+  const [wide, phone] = [useIsWide(), useIsPhone()];
   const [month, setMonth] = useUrlMonth();
   const [previewed, setPreviewed] = useState<string>();
   const { figures, statements } = useMonthEnd(month);
@@ -61,7 +61,7 @@ export function MonthEndPage(): ReactNode {
             <MonthStepper month={month} onChange={setMonth} />
             <Sums
               sums={sumLabels
-                .slice(wide ? 0 : 1)
+                .slice(phone ? 1 : 0)
                 .map(([sum, label]) => ({ label, amount: figures?.totals[sum] }))}
             />
             {showsMail ? (

@@ -47,5 +47,5 @@ export const clientView = z
   .meta({ id: 'Client' });
 
 export const listedClientView = z
-  .object({ ...clientView.shape, balance: onlyFor(admins, money) })
+  .object({ ...clientView.shape, balance: onlyFor(admins, money), credit: onlyFor(admins, money) })
   .meta({ id: 'ListedClient' });

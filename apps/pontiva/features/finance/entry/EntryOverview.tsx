@@ -39,21 +39,23 @@ export function EntryOverview({ entry }: { entry: Entry }): ReactNode {
       <Fact label="Due" value={weekday(entry.dueDate)} />
       {entry.kind === 'receivable' && (
         <Row wrap>
-          <InvoicePdfButton entry={entry} />
           {orderId && (
             <Button
-              kind="plain"
+              grow
+              kind="outlined"
               label="Open order"
               onPress={() => router.push(`/orders/${orderId}`)}
             />
           )}
           {isAdmin && clientId && (
             <Button
-              kind="plain"
+              grow
+              kind="outlined"
               label="Open client"
               onPress={() => router.push(`/clients/${clientId}`)}
             />
           )}
+          <InvoicePdfButton grow entry={entry} />
         </Row>
       )}
     </Card>

@@ -35,7 +35,7 @@ export function SettlementList({ filters, header, empty }: SettlementListOptions
   const forLab = useIdentity().member.role === 'admin';
   const [openId, setOpenId] = useState<string>();
   const query = useListSettlementsInfinite(filters, paged);
-  const amountOf = ({ amount, cash, reversedAt }: SettlementSummary): ReactNode => (
+  const signedAmount = ({ amount, cash, reversedAt }: SettlementSummary): ReactNode => (
     <Amount
       value={forLab && cash === 'out' ? `-${amount}` : amount}
       paint={forLab && cash === 'in' ? 'done' : 'ink'}
@@ -55,14 +55,24 @@ export function SettlementList({ filters, header, empty }: SettlementListOptions
           ...(forLab ? [whoColumn] : []),
           { title: 'What', cell: settlementTitle },
           { title: 'How', cell: howItWasPaid },
-          { title: 'Amount', width: 140, numeric: true, cell: amountOf },
+          {
+            title: 'Amount',
+            amountOf: (row) => row.amount,
+            width: 140,
+            numeric: true,
+            cell: signedAmount,
+          },
         ]}
         card={(row) => (
           <Card flush>
             <ItemRow
               title={forLab ? row.counterparty : settlementTitle(row)}
-              caption={dotted(day(row.date), forLab && settlementTitle(row), howItWasPaid(row))}
-              trailing={amountOf(row)}
+              caption={dotted(
+                day(row.date),
+                forLab && (row.kind !== 'payment' || row.reversedAt) && settlementTitle(row),
+                howItWasPaid(row),
+              )}
+              trailing={signedAmount(row)}
               onPress={() => setOpenId(row.id)}
             />
           </Card>

@@ -38,10 +38,17 @@ export const balanceColumns: TableColumn<ClientBalance>[] = [
       </>
     ),
   },
-  { ...figure, title: 'Unpaid', width: 56, cell: (account) => account.unpaidInvoices },
+  {
+    ...figure,
+    title: 'Unpaid',
+    lesser: true,
+    width: 56,
+    cell: (account) => account.unpaidInvoices,
+  },
   {
     ...figure,
     title: 'Limit',
+    lesser: true,
     amountOf: (account) => account.creditLimit,
     cell: ({ creditLimit }) =>
       creditLimit ? <Amount variant="body" paint="softInk" value={creditLimit} /> : '–',

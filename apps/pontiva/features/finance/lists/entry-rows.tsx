@@ -9,7 +9,6 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import type { TableColumn } from '@/components/ui/Table';
 import { counted, useFormats } from '@/lib/format';
-import { useIsRoomy } from '@/lib/theme';
 import { EntryStatusBadge } from '../EntryStatusBadge';
 import { useOpenEntry } from '../use-open-entry';
 import { whatItIsFor } from '../words';
@@ -28,11 +27,8 @@ const columnsFor = {
 type TableKind = keyof typeof columnsFor;
 type ColumnName = (typeof columnsFor)[TableKind][number];
 
-const needRoom: ColumnName[] = ['issued', 'category', 'status'];
-
 export function useEntryColumns(kind: TableKind): TableColumn<EntrySummary>[] {
   const { day } = useFormats();
-  const roomy = useIsRoomy();
   const columns: Record<ColumnName, TableColumn<EntrySummary>> = {
     number: {
       title: 'Invoice',
@@ -57,27 +53,29 @@ export function useEntryColumns(kind: TableKind): TableColumn<EntrySummary>[] {
         </AppText>
       ),
     },
-    category: { title: 'Category', share: 2, cell: (entry) => entry.category },
+    category: { title: 'Category', lesser: true, share: 2, cell: (entry) => entry.category },
     issued: {
       title: 'Issued',
+      lesser: true,
       width: 104,
       sortBy: 'issueDate',
       cell: (entry) => day(entry.issueDate),
     },
     due: {
       title: 'Due',
-      width: 116,
+      width: 120,
       sortBy: 'dueDate',
       cell: ({ overdue, dueDate }) => (overdue ? <LateBadge dueDate={dueDate} /> : day(dueDate)),
     },
     status: {
       title: 'Status',
+      lesser: true,
       width: 60,
       cell: (entry) => <EntryStatusBadge status={entry.status} />,
     },
     amount: {
       title: 'Amount',
-      width: 108,
+      width: 88,
       numeric: true,
       sortBy: 'amount',
       amountOf: (entry) => entry.amount,
@@ -87,15 +85,13 @@ export function useEntryColumns(kind: TableKind): TableColumn<EntrySummary>[] {
     },
     left: {
       title: 'Left',
-      width: 108,
+      width: 88,
       numeric: true,
       amountOf: (entry) => entry.left,
       cell: (entry) => <Amount value={entry.left} />,
     },
   };
-  return columnsFor[kind]
-    .filter((name) => roomy || !needRoom.includes(name))
-    .map((name) => columns[name]);
+  return columnsFor[kind].map((name) => columns[name]);
 }
 
 export function EntryCard({ entry, title }: { entry: EntrySummary; title: string }): ReactNode {

@@ -11,7 +11,7 @@ import { found, refuse } from '../../core/refusal';
 import { idInScope, inScope } from '../../core/scope';
 import { mentions, postgresErrorOf, whenBreaking } from '../../core/sql-parts';
 import { roomOf } from '../../realtime/rooms';
-import { balanceOf } from '../ledger/balance-sql';
+import { balanceOf, creditOf } from '../ledger/balance-sql';
 
 export type ClientRecord = typeof clients.$inferSelect;
 
@@ -60,7 +60,7 @@ export async function shownClient({ db, scope }: LabContext, id: string): Promis
 export async function clientsPage(
   { db, scope }: LabContext,
   query: QueryOf<typeof api.listClients>,
-): Promise<Page<ClientRecord & { balance: Money }>> {
+): Promise<Page<ClientRecord & { balance: Money; credit: Money }>> {
   const { q, archived } = query;
   const page = keyset<ClientRecord>(query, [byClinicName]);
   const matching = and(
@@ -71,7 +71,11 @@ export async function clientsPage(
   );
   return page.toPage(
     await db
-      .select({ ...shownColumns, balance: balanceOf(scope.labId, clients.id) })
+      .select({
+        ...shownColumns,
+        balance: balanceOf(scope.labId, clients.id),
+        credit: creditOf(scope.labId, clients.id),
+      })
       .from(clients)
       .where(matching)
       .orderBy(...page.orderBy)
