@@ -34,8 +34,11 @@ export function holdTurn({ runtime }, labId) {
 export function useTwoServers() {
   const [server, twin] = [useTrialServer(), {}];
   beforeAll(async () => {
-    const { runtime, filesFolder } = server;
-    Object.assign(twin, await launchLocalServer({ settings: runtime.settings, filesFolder }));
+    const [{ filesFolder }, { settings, scannerSourceFor }] = [server, server.runtime];
+    Object.assign(
+      twin,
+      await launchLocalServer({ settings, filesFolder, parts: { scannerSourceFor } }),
+    );
   });
   afterAll(() => twin.stop());
 
