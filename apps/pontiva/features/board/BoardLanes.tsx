@@ -24,6 +24,9 @@ const useStyles = themedStyles((palette) => ({
   },
 }));
 
+/** Only these get their cards in the first frame, so that the board shows sooner. */
+const lanesInView = { wide: 5, phone: 2 };
+
 function welcomeFor(order: OrderSummary | undefined, column: string, over: boolean): Welcome {
   if (!order || columnOf(order) === column) return 'none';
   if (!stepInto(order, column)) return 'refuses';
@@ -82,6 +85,7 @@ export function BoardLanes({
             key={lane.column.id}
             {...lane}
             width={layout.laneWidth}
+            filled={frameWidth > 0 || index < (wide ? lanesInView.wide : lanesInView.phone)}
             welcome={welcomeFor(carried, lane.column.id, index === over)}
             liftedId={carried?.id}
             grip={grip}

@@ -18,6 +18,7 @@ interface LaneOptions extends CardActions {
   column: BoardColumn;
   orders: OrderSummary[];
   width: number;
+  filled: boolean;
   welcome: Welcome;
   liftedId: string | undefined;
   onEndReached: () => void;
@@ -58,6 +59,7 @@ export const Lane = memo(function Lane({
   column: { name, unlisted, averageHours },
   orders,
   width,
+  filled,
   welcome,
   liftedId,
   onEndReached,
@@ -86,33 +88,35 @@ export const Lane = memo(function Lane({
           </AppText>
         </View>
       )}
-      <FlashList
-        data={orders}
-        keyExtractor={(order) => order.id}
-        contentContainerStyle={styles.cards}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={unlisted > 0 ? onEndReached : undefined}
-        onEndReachedThreshold={1}
-        renderItem={({ item }) => (
-          <LaneCard order={item} lifted={item.id === liftedId} {...actions} />
-        )}
-        ListFooterComponent={
-          unlisted > 0 ? (
-            <Button
-              kind="plain"
-              label={`${unlisted.toLocaleString()} more`}
-              onPress={onEndReached}
-            />
-          ) : null
-        }
-        ListEmptyComponent={
-          welcome === 'takes' || unlisted > 0 ? null : (
-            <AppText variant="caption" paint="quiet" centred style={styles.empty}>
-              No orders
-            </AppText>
-          )
-        }
-      />
+      {filled && (
+        <FlashList
+          data={orders}
+          keyExtractor={(order) => order.id}
+          contentContainerStyle={styles.cards}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={unlisted > 0 ? onEndReached : undefined}
+          onEndReachedThreshold={1}
+          renderItem={({ item }) => (
+            <LaneCard order={item} lifted={item.id === liftedId} {...actions} />
+          )}
+          ListFooterComponent={
+            unlisted > 0 ? (
+              <Button
+                kind="plain"
+                label={`${unlisted.toLocaleString()} more`}
+                onPress={onEndReached}
+              />
+            ) : null
+          }
+          ListEmptyComponent={
+            welcome === 'takes' || unlisted > 0 ? null : (
+              <AppText variant="caption" paint="quiet" centred style={styles.empty}>
+                No orders
+              </AppText>
+            )
+          }
+        />
+      )}
     </View>
   );
 });

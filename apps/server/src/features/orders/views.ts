@@ -5,6 +5,7 @@ import { runsLate } from '@pontiva/domain/deadlines';
 import { and, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { LabContext } from '../../core/context';
+import { asOneValue } from '../../core/json-row';
 import { found } from '../../core/refusal';
 import { idInScope, inScope, scopePlaceholders } from '../../core/scope';
 import { attachmentsWhere } from '../files/attachment-views';
@@ -54,13 +55,13 @@ const {
   createdAt,
   updatedAt,
 } = orders;
-const summaryColumns = {
+const summary = asOneValue({
   ...{ id, labId, number, clientId, patientRef, status, stageId, route, assigneeId, dueDate },
   ...{ rush, total, units, source, tray, tryInReturnDate, version, createdAt, updatedAt },
   ...{ statusBeforeHold, tryInAnswer, parentLink, createdBy },
   ...orderNames,
   lines: linesWith<OrderSummaryView['lines'][number]>(lineFields),
-};
+});
 
 /** The caller's orders that meet `where`, as lists and cards show them. */
 export async function orderSummaries(
@@ -70,12 +71,12 @@ export async function orderSummaries(
   limit?: number,
 ): Promise<OrderSummaryView[]> {
   const matching = db
-    .select(summaryColumns)
+    .select({ order: summary })
     .from(orders)
     .where(and(inScope(orders, scope), where))
     .orderBy(...orderBy);
   const rows = await (limit === undefined ? matching : matching.limit(limit));
-  return rows.map((order) => Object.assign(order, { overdue: runsLate(order, today) }));
+  return rows.map(({ order }) => Object.assign(order, { overdue: runsLate(order, today) }));
 }
 
 const selectWholeOrder = statement('whole_order', (db) =>
