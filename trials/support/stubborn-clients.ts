@@ -43,7 +43,7 @@ export function startStubbornClients({ people, client, service, someServer }) {
       if (status < 500) throw new Error(`${address} answered ${status}: ${answer.detail}`);
       if (status === 500) tally.serverErrors.push(address);
       tally.retries += 1;
-      await pause(50);
+      await pause(100);
     }
     throw new Error(`${address} was never acknowledged`);
   }
