@@ -27,7 +27,7 @@ function visitorOf(page) {
 
   return async (address) => {
     await page.evaluate((url) => {
-      document.title = '';
+      if (new URL(url, origin).pathname !== location.pathname) document.title = '';
       history.pushState(null, '', url);
       dispatchEvent(new PopStateEvent('popstate'));
     }, address);
