@@ -36,7 +36,7 @@ test('no screen passes off another read as its own @desktop', async ({ lab, open
   const order = await lab.addOrder();
   const other = await lab.addClient({ clinicName: 'Quay Dental' });
   const page = await openAs(lab.admin, '/orders/counts');
-  await expect(shown(page, 'Not found')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Not found' })).toBeVisible();
 
   await page.goto('/finance?dueFrom=soon&clientId=1&clientId=2');
   await expect(shown(page, 'Nobody owes you anything')).toBeVisible();
