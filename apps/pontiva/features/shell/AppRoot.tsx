@@ -10,7 +10,6 @@ import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { z } from 'zod';
 import { FeedbackOutlet } from '@/components/ui/FeedbackOutlet';
 import { palettes } from '@/constants/palette';
 import { queryCache } from '@/lib/cache/client';
@@ -21,8 +20,6 @@ import { SchemeContext, useAppearance } from '@/lib/theme';
 import { DeviceRoot } from './DeviceRoot';
 
 void SplashScreen.preventAutoHideAsync();
-// The web app's content policy forbids the eval with which zod compiles schemas.
-z.config({ jitless: true });
 
 const fonts = {
   Inter_400Regular,
