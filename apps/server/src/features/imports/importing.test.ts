@@ -197,6 +197,31 @@ test('open orders are priced and routed like typed ones, and stay imported once 
   ]);
 });
 
+test('a dash for what is still owed is zero, and a credit that says paid is not doubled', async () => {
+  const lab = await server.newLab();
+  await lab.addClient({ clinicName: 'Elm' });
+  const file = csv('Client,Amount,Paid,Balance', 'Elm,500,,-', 'Elm,70,-,', 'Elm,-80,80,');
+  const read = await preview(lab, 'open-invoices', file);
+  expect(read.rows).toMatchObject([
+    { outcome: 'skipped' },
+    { outcome: 'added', detail: expect.stringContaining('70.00 owed') },
+  ]);
+  expect(causes(read)).toEqual([expect.stringContaining('C4 For a credit')]);
+});
+
+test('an order that only one of its rows calls delivered is skipped whole', async () => {
+  const lab = await server.newLab();
+  await lab.addClient({ clinicName: 'Elm' });
+  await lab.addService({ name: 'Crown' });
+  const file = csv(
+    'Order,Client,Patient,Service,Status',
+    ...['Delivered', ''].map((status) => `1,Elm,a,Crown,${status}`),
+    ...['Received', 'Cancelled', ''].map((status) => `2,Elm,b,Crown,${status}`),
+  );
+  expect((await commit(lab, 'open-orders', file)).counts).toMatchObject({ added: 1, skipped: 3 });
+  expect(await listOf(lab, '/orders')).toMatchObject([{ number: 2, lines: [{}, {}] }]);
+});
+
 test('a lab continues its own numbers, but never into ones that it has used', async () => {
   const lab = await server.newLab();
   expect(await lab.admin.get('/next-numbers')).toEqual({ order: 1, invoice: 1 });

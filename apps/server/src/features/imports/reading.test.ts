@@ -160,6 +160,25 @@ test('an error in a workbook does not pass for an empty cell', async () => {
   expect((await preview(lab, 'clients', vast)).status).toBe(413);
 });
 
+test("leading zeros that only a cell's format gives are kept", async () => {
+  const shown = (value, format) => ({ value, format });
+  const file = await workbook({
+    Clients: [
+      ['Clinic', 'Phone', 'Tax ID', 'Credit limit', 'Terms'],
+      [
+        'Elm',
+        shown(301234, '00000000'),
+        shown(1234567, '00\\-0000000'),
+        shown(900, '0.00'),
+        shown(7, '00'),
+      ],
+    ],
+  });
+  expect(added(await preview(lab, 'clients', file))).toEqual([
+    'Elm: Phone: 00301234 · Tax ID: 00-1234567 · Credit limit: 900.00 · Terms (days): 7',
+  ]);
+});
+
 test('a file past a limit, or that is no table, is refused with the reason', async () => {
   for (const [file, status, words] of [
     [Buffer.alloc(limits.importBytes + 1, 'a'), 413, '10 MB'],

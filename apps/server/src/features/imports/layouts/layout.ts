@@ -12,6 +12,8 @@ export interface Field {
   /** Text, unless this says otherwise. */
   holds?: Holds;
   whenEmpty?: unknown;
+  /** What a dash or "none" stands for, where that differs from an empty cell. */
+  whenNone?: unknown;
   /** Its cells in the template. Without them it is not in the template. */
   examples?: [string, string];
 }

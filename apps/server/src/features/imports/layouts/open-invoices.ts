@@ -57,6 +57,8 @@ export const openInvoicesLayout = layoutOf({
       label: 'Still owed',
       also: 'outstanding, amount due, balance due, open balance, open amount, amount outstanding, balance, left, owed, unpaid, remaining, offen, saldo, solde',
       holds: 'amount',
+      // Accountants write zero as a dash. Read as empty, it would leave the whole amount owed.
+      whenNone: noMoney,
     },
   },
 });

@@ -1,7 +1,7 @@
 import { newRecordId } from '@pontiva/database/columns';
 import { daysAfter } from '@pontiva/domain/calendar';
 import { folded } from '@pontiva/domain/folding';
-import { addUp, isAboveZero, minus, noMoney, type Money } from '@pontiva/domain/money';
+import { addUp, exceeds, isAboveZero, minus, noMoney, type Money } from '@pontiva/domain/money';
 import type { z } from 'zod';
 import type { ClientRecord } from '../../clients/clients';
 import { openInvoicesLayout } from '../layouts/open-invoices';
@@ -34,6 +34,15 @@ function balancesIn(planning: Planning): Balance[] {
   const [{ findings }, findClient] = [planning, clientFinder(planning)];
   return planning.records(openInvoicesLayout).flatMap((line) => {
     const { number, description = '', issueDate, dueDate, amount, paid, left } = line.values;
+    // Whether it was paid to the client or by them, the row does not say.
+    if (!left && amount && paid && exceeds(noMoney, amount) && isAboveZero(paid))
+      return (
+        findings.refuse(
+          line,
+          'paid',
+          'For a credit, enter only what is left of it as the amount.',
+        ) ?? []
+      );
     const owed = left ?? (amount && minus(amount, paid ?? noMoney));
     if (owed === noMoney) {
       findings.note(

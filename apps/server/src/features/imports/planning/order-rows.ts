@@ -1,4 +1,6 @@
 import { folded } from '@pontiva/domain/folding';
+import { finalObstacle } from '@pontiva/domain/order-flow';
+import type { OrderStatus } from '@pontiva/domain/vocabulary';
 import type { z } from 'zod';
 import type { ServiceRecord } from '../../catalogue/services';
 import type { ClientRecord } from '../../clients/clients';
@@ -30,23 +32,44 @@ const ofWholeOrder = [
   'rush',
 ] as const;
 
+/** Rows with the same key are lines of one order. */
+const orderKeyOf = ({ row, values }: Checked<Values>): string | number =>
+  values.number ? folded(values.number) : row;
+
+/** Many lists have one column for both, in which "Ready" stands among the stages. */
+function withStatusesApart({ held, records }: Planning): Checked<Values>[] {
+  const stageCalled = byName(held.stages, ({ name }) => name);
+  return records(openOrdersLayout).map((line) => {
+    const { stage, ...values } = line.values;
+    const status = stage && !stageCalled(stage) && readStatus(stage);
+    return status ? { ...line, values: { ...values, status: values.status ?? status } } : line;
+  });
+}
+
+/** What a row with no status or stage takes from the other rows of its order. An open one counts first. */
+function statusesOfOrders(lines: Checked<Values>[]): Map<string | number, OrderStatus> {
+  const statuses = new Map<string | number, OrderStatus>();
+  for (const line of lines) {
+    const [key, { status }] = [orderKeyOf(line), line.values];
+    if (status && !(statuses.has(key) && finalObstacle(status))) statuses.set(key, status);
+  }
+  return statuses;
+}
+
 function openRows(planning: Planning): OrderRow[] {
   const [findClient, findService] = [clientFinder(planning), serviceFinder(planning)];
-  const stageCalled = byName(planning.held.stages, ({ name }) => name);
-  return planning.records(openOrdersLayout).flatMap((line) => {
-    // Many lists have one column for both, in which "Ready" stands among the stages.
-    const { stage } = line.values;
-    const status = stage && !stageCalled(stage) && readStatus(stage);
-    const values = status
-      ? { ...line.values, stage: undefined, status: line.values.status ?? status }
-      : line.values;
-    if (values.status === 'delivered' || values.status === 'cancelled') {
+  const lines = withStatusesApart(planning);
+  const statuses = statusesOfOrders(lines);
+  return lines.flatMap((line) => {
+    const { values } = line;
+    const status = values.status ?? (values.stage ? undefined : statuses.get(orderKeyOf(line)));
+    if (status && finalObstacle(status)) {
       const title = joined(values.number, values.client, values.patientRef);
-      planning.findings.note(line, 'skipped', title, () => `Already ${values.status}`);
+      planning.findings.note(line, 'skipped', title, () => `Already ${status}`);
       return [];
     }
     const [client, service] = [findClient(line, values.client), findService(line, values.service)];
-    return client && service ? [{ ...line, values, client, service }] : [];
+    return client && service ? [{ ...line, client, service }] : [];
   });
 }
 
@@ -75,7 +98,7 @@ function markFor({ client, values }: OrderRow, rows: OrderRow[]): string {
 export function listedOrders(planning: Planning): ListedOrder[] {
   const groups = new Map<string | number, [OrderRow, ...OrderRow[]]>();
   for (const row of openRows(planning)) {
-    const key = row.values.number ? folded(row.values.number) : row.row;
+    const key = orderKeyOf(row);
     const group = groups.get(key);
     if (group) group.push(row);
     else groups.set(key, [row]);

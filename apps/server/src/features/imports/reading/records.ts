@@ -18,9 +18,10 @@ const longestCell = 20_000;
 const totalWord = /^((grand |sub-?)?totals?|sum|summe|gesamt):?$/i;
 
 function readCell(cell: Cell, field: Field, settled: Map<Convention, Settled>): Reading {
-  const { holds, whenEmpty } = field;
-  if (!isFilled(cell) || (holds && saysNothing(String(cell)))) return { value: whenEmpty };
+  const { holds, whenEmpty, whenNone = whenEmpty } = field;
+  if (!isFilled(cell)) return { value: whenEmpty };
   if (!holds) return { value: String(cell) };
+  if (saysNothing(String(cell))) return { value: whenNone };
   if (String(cell).length > longestCell) return { cause: `Use at most ${longestCell} characters.` };
   const convention = conventionOf(holds, cell);
   const [text, other] = (convention && settled.get(convention)?.readingsOf(cell)) ?? [String(cell)];

@@ -4,6 +4,7 @@ import readXlsxFile from 'read-excel-file/node';
 import { fromBufferPromise as openZip, type Entry } from 'yauzl';
 import { ZipFile } from 'yazl';
 import { FileFault, tidyText, type Cell, type Sheet } from './sheet';
+import { digitMasksIn, withErrorsAsText, withMaskedAsText } from './shown-text';
 
 const mostCells = 2 * limits.importRows * limits.importColumns;
 
@@ -33,17 +34,20 @@ async function measuredCopy(bytes: Buffer): Promise<Buffer> {
       `A workbook can unpack to at most ${limitInWords(limits.importUnpackedBytes)} in ${limits.zipEntries} parts. Save the one sheet as CSV.`,
       true,
     );
+  const xmlOf = async (part: Entry): Promise<string> =>
+    text(await original.openReadStreamPromise(part));
+  const styles = parts.find(({ fileName }) => fileName === 'xl/styles.xml');
+  const masks = styles ? digitMasksIn(await xmlOf(styles)) : [];
   let cells = 0;
   for (const part of parts) {
-    const xml = await text(await original.openReadStreamPromise(part));
+    const xml = await xmlOf(part);
     cells += cellsSpanned(xml);
     if (cells > mostCells)
       throw new FileFault(
         `A workbook can span at most ${mostCells.toLocaleString('en')} cells. Copy the table alone into a new one.`,
         true,
       );
-    // Typed as text, #N/A is refused in its row. As an error it would pass for an empty cell.
-    const content = xml.replace(/(\sr="[A-Z]+\d+"[^<>]{0,40}\st=)"e"/g, '$1"str"');
+    const content = withErrorsAsText(withMaskedAsText(xml, masks));
     copy.addBuffer(Buffer.from(content), part.fileName, { compress: false });
   }
   copy.end();
