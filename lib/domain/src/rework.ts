@@ -43,6 +43,12 @@ export function positionOfSplit(order: FlowingOrder, route: readonly string[]): 
   return stageId ? { status: 'in_production', stageId } : { status: 'ready', stageId: null };
 }
 
+/** A remake keeps its original's prices until an admin sets the charge. */
+export const awaitsCharge = (order: {
+  parentLink: string | null;
+  chargePercent?: number | null;
+}): boolean => order.parentLink === 'remake' && order.chargePercent === null;
+
 export function chargedAt<Line extends { unitPrice: Money }>(
   lines: readonly Line[],
   chargePercent: number,

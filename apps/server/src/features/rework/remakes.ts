@@ -1,7 +1,7 @@
 import type { BodyOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/rework';
 import { totalOfLines } from '@pontiva/domain/pricing';
-import { chargedAt } from '@pontiva/domain/rework';
+import { awaitsCharge, chargedAt } from '@pontiva/domain/rework';
 import type { WriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import { storeComment } from '../comments/comments';
@@ -68,7 +68,7 @@ export async function setCharge(
   order: OrderRecord,
   { chargePercent }: BodyOf<typeof api.chargeRemake>,
 ): Promise<OrderRecord> {
-  if (order.parentLink !== 'remake' || order.chargePercent !== null)
+  if (!awaitsCharge(order))
     throw refuse.conflict(
       'no_charge_to_set',
       'This order is not waiting for a charge. Edit its lines to change a price.',

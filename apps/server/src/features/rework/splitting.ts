@@ -1,6 +1,6 @@
 import type { BodyOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/rework';
-import { positionOfSplit } from '@pontiva/domain/rework';
+import { awaitsCharge, positionOfSplit } from '@pontiva/domain/rework';
 import type { WriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import { clientById } from '../clients/clients';
@@ -22,6 +22,12 @@ export async function split(
   order: OrderRecord,
   { lineIds, dueDate = order.dueDate }: BodyOf<typeof api.splitOrder>,
 ): Promise<OrderRecord> {
+  // The charge would miss the lines that had left, and they would be invoiced in full.
+  if (awaitsCharge(order))
+    throw refuse.conflict(
+      'remake_needs_charge',
+      "An admin must set this remake's charge before it can be split.",
+    );
   const lines = await linesOf(context, order);
   const leaving = chosenLines(lines, lineIds);
   const staying = lines.filter((line) => !leaving.includes(line));
