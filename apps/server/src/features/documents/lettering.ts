@@ -43,8 +43,14 @@ export interface TextColumn {
 
 const lineGap = 2;
 
+/** Inter has no glyph for a tab or a carriage return, and would print a box for each. */
+const plainlySpaced = (text: string): string =>
+  text.replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n').replaceAll('\t', ' ');
+
 /** pdfkit measures the rest of a word again for each line, which takes seconds for a very long one. */
 const breakable = (text: string): string => text.replace(/[^ \n]{80}/gu, '$&\u200B');
+
+const printable = (text: string): string => breakable(plainlySpaced(text));
 
 export function inLettering(pdf: Pdf, lettering: Lettering): Pdf {
   const { font, size, ink } = letterings[lettering];
@@ -55,7 +61,7 @@ export function heightOfParagraphs(pdf: Pdf, paragraphs: Paragraph[], width: num
   return paragraphs.reduce(
     (height, [lettering, text]) =>
       height +
-      (text ? inLettering(pdf, lettering).heightOfString(breakable(text), { width, lineGap }) : 0),
+      (text ? inLettering(pdf, lettering).heightOfString(printable(text), { width, lineGap }) : 0),
     0,
   );
 }
@@ -69,6 +75,6 @@ export function writeParagraphs(
 ): number {
   pdf.y = top;
   for (const [lettering, text] of paragraphs)
-    if (text) inLettering(pdf, lettering).text(breakable(text), x, pdf.y, { ...column, lineGap });
+    if (text) inLettering(pdf, lettering).text(printable(text), x, pdf.y, { ...column, lineGap });
   return pdf.y;
 }

@@ -12,7 +12,7 @@ test('a ticket says what to make and by when, with 48 at the lower far left and 
     service: await lab.addService({ name: 'Zirconia crown', price: '777.00' }),
     patientRef: 'JM-2291',
     dueDate: '2027-03-31',
-    notes: 'Match the translucency',
+    notes: 'Match\tthe\r\ntranslucency',
     tray: 'B7',
     rush: true,
   });
