@@ -32,9 +32,11 @@ test('a void invoice is in no total, and cannot be paid', async () => {
   expect([
     (await account()).balance,
     (await report('receivables-by-age')).total,
+    (await report('revenue-by-client')).total,
+    (await admin.get('/dashboard')).revenueLast30Days,
     (await admin.get('/dashboard')).receivablesDueThisMonth,
     (await admin.get('/finance/entries/totals')).amount,
-  ]).toEqual(Array(4).fill('200.00'));
+  ]).toEqual(Array(6).fill('200.00'));
   const { text } = await admin.send('get', '/finance/entries?format=csv');
   expect(
     text
