@@ -25,6 +25,12 @@ export const limits = {
   boardDepth: 5000,
 } as const;
 
+/** What a form, the server and an import all say past a limit. */
+export const pastLimit = {
+  orderLines: `An order has at most ${limits.orderLines} lines.`,
+  stages: `A lab has at most ${limits.stages} stages.`,
+};
+
 /** A byte limit as a refusal names it, such as "50 MB". */
 export function limitInWords(bytes: number): string {
   return bytes >= 1024 * megabyte ? `${bytes / 1024 / megabyte} GB` : `${bytes / megabyte} MB`;

@@ -12,6 +12,10 @@ export function totalOfLines(lines: readonly { qty: number; unitPrice: Money }[]
   return addUp(lines.map(({ qty, unitPrice }) => times(unitPrice, qty)));
 }
 
+export function unitsOfLines(lines: readonly { qty: number }[]): number {
+  return lines.reduce((sum, { qty }) => sum + qty, 0);
+}
+
 /** Rounds the price that results, half-up. A negative percentage lowers it. */
 export function raisedBy(price: Money, percent: number): Money {
   return lessPercent(price, -percent);

@@ -8,7 +8,7 @@ import {
   requiredText,
   wholeNumber,
 } from '../inputs';
-import { limits } from '../limits';
+import { limits, pastLimit } from '../limits';
 import { admins, adminsAndClients, staff } from '../operation';
 import { id, money, onlyFor } from '../outputs';
 
@@ -29,7 +29,7 @@ export const stageView = z
 
 export const stageList = z
   .array(reference())
-  .max(limits.stages, `A lab has at most ${limits.stages} stages.`)
+  .max(limits.stages, pastLimit.stages)
   .refine(allDifferent, 'List each stage once.');
 
 export const serviceDraft = z.object({

@@ -13,7 +13,7 @@ import {
   searchWords,
   wholeNumber,
 } from '../inputs';
-import { limits } from '../limits';
+import { limits, pastLimit } from '../limits';
 
 export const lineDraft = z.object({
   id: reference()
@@ -47,7 +47,7 @@ export const orderDraft = z.object({
   lines: z
     .array(lineDraft)
     .min(1, 'Add at least one service.')
-    .max(limits.orderLines, `An order has at most ${limits.orderLines} lines.`),
+    .max(limits.orderLines, pastLimit.orderLines),
 });
 
 export const seenVersion = {

@@ -1,7 +1,7 @@
 import { scanStates } from '@pontiva/domain/vocabulary';
 import { z } from 'zod';
 import { optionalNote, reference } from '../inputs';
-import { limits } from '../limits';
+import { limits, pastLimit } from '../limits';
 import { id, instant } from '../outputs';
 import { attachmentView } from './attachments';
 import { lineDraft, orderDraft } from './order-inputs';
@@ -22,10 +22,7 @@ export const scanDraft = z.object({
 
 export const scanConfirmation = z.object({
   ...orderDraft.pick({ patientRef: true, dueDate: true, notes: true }).partial().shape,
-  lines: z
-    .array(lineDraft)
-    .max(limits.orderLines, `An order has at most ${limits.orderLines} lines.`)
-    .optional(),
+  lines: z.array(lineDraft).max(limits.orderLines, pastLimit.orderLines).optional(),
 });
 
 export const scanView = z

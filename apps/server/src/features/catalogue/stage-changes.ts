@@ -1,4 +1,4 @@
-import { limits } from '@pontiva/contract/limits';
+import { limits, pastLimit } from '@pontiva/contract/limits';
 import type { BodyOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/stages';
 import { services, stages } from '@pontiva/database/schema/catalogue';
@@ -24,8 +24,7 @@ export async function storeStage(
   draft: BodyOf<typeof api.addStage>,
 ): Promise<StageRecord> {
   const others = await everyStage(context);
-  if (others.length >= limits.stages)
-    throw refuse.conflict('too_many_stages', `A lab has at most ${limits.stages} stages.`);
+  if (others.length >= limits.stages) throw refuse.conflict('too_many_stages', pastLimit.stages);
   if (draft.defaultAssigneeId)
     await ensureAssignable(context, draft.defaultAssigneeId, 'defaultAssigneeId');
   const stored = await context.db

@@ -3,11 +3,13 @@ import { stages } from '@pontiva/database/schema/catalogue';
 import { orders } from '@pontiva/database/schema/orders';
 import { bottleneckOf } from '@pontiva/domain/bottleneck';
 import type { Day } from '@pontiva/domain/calendar';
-import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { found } from '../../core/refusal';
 import { inScope } from '../../core/scope';
+import { countWhere } from '../../core/sql-parts';
 import { averageHoursByStage, toHundredths } from '../board/stage-hours';
+import { presentStages } from '../catalogue/stages';
 import { dueSoonOn, hasWorkLeft, isOpen, overdueOn } from '../orders/filters';
 
 type OrderIndicators = Pick<
@@ -15,9 +17,6 @@ type OrderIndicators = Pick<
   | `${'open' | 'received' | 'ready' | 'overdue' | 'dueSoon' | 'dueToday'}Orders`
   | 'oldestOverdueDate'
 >;
-
-const countWhere = (condition: SQL): SQL<number> =>
-  sql`count(*) filter (where ${condition})`.mapWith(Number);
 
 export async function orderIndicators({ db, scope, today }: LabContext): Promise<OrderIndicators> {
   return found(
@@ -44,7 +43,7 @@ export async function stageLoads(context: LabContext): Promise<Overview['stages'
       .select({ stageId: stages.id, name: stages.name, orders: count(orders.id) })
       .from(stages)
       .leftJoin(orders, and(inScope(orders, scope), isOpen, eq(orders.stageId, stages.id)))
-      .where(and(inScope(stages, scope), isNull(stages.deletedAt)))
+      .where(presentStages(scope))
       .groupBy(stages.id)
       .orderBy(stages.order, stages.id),
     averageHoursByStage(context),

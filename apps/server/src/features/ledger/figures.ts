@@ -5,6 +5,7 @@ import { financeEntries } from '@pontiva/database/schema/entries';
 import { allocations, settlements } from '@pontiva/database/schema/settlements';
 import type { Day } from '@pontiva/domain/calendar';
 import type { Money } from '@pontiva/domain/money';
+import type { Period } from '@pontiva/domain/periods';
 import type { SettlementKind, WayToPay } from '@pontiva/domain/vocabulary';
 import {
   and,
@@ -27,11 +28,6 @@ import { holdsCredit, isReceivable, isUnpaid, leftToPay, moneySum } from './bala
 
 type Reader = Pick<LabContext, 'db' | 'scope'>;
 
-interface Days {
-  from: Day;
-  to: Day;
-}
-
 const entries = financeEntries;
 const isInvoice = and(isReceivable, isNull(entries.voidedAt));
 const earns = and(isInvoice, not(entries.opening));
@@ -41,7 +37,7 @@ export const isReduction = sql`(${settlements.kind} in ('credit_note', 'write_of
 
 const invoice = { entryId: entries.id, clientId: entries.clientId, orderId: entries.orderId };
 
-const issued = ({ db, scope }: Reader, { from, to }: Days) =>
+const issued = ({ db, scope }: Reader, { from, to }: Period) =>
   db
     .select({
       ...invoice,
@@ -54,10 +50,10 @@ const issued = ({ db, scope }: Reader, { from, to }: Days) =>
     .where(and(inScope(entries, scope), earns, between(entries.issueDate, from, to)));
 
 /** Only the invoices of `revenueRows`, for large joins: a union hides statistics from the planner. */
-export const invoicedRows = (reader: Reader, days: Days) => issued(reader, days).as('invoiced');
+export const invoicedRows = (reader: Reader, days: Period) => issued(reader, days).as('invoiced');
 
 /** Invoices by issue date, and as negative rows their credit notes and write-offs by their own. */
-export const revenueRows = ({ db, scope }: Reader, { from, to }: Days) => {
+export const revenueRows = ({ db, scope }: Reader, { from, to }: Period) => {
   const reduced = db
     .select({
       ...invoice,
@@ -78,7 +74,7 @@ export const isCash = sql`(${settlements.kind} in ('payment', 'refund') and ${st
 export const comesIn = sql`((${settlements.kind} = 'payment') = (${settlements.side} = 'receivable'))`;
 
 /** Payments and refunds, by their own dates. */
-export const cashRows = ({ db, scope }: Reader, { from, to }: Days) =>
+export const cashRows = ({ db, scope }: Reader, { from, to }: Period) =>
   db
     .select({
       date: settlements.date,

@@ -8,6 +8,7 @@ import { found, refuse } from '../../core/refusal';
 import { clientById, type ClientRecord } from '../clients/clients';
 import { addToHistory, announceOrder, tellOfOrder, type OrderRecord } from './changes';
 import { ensureMaySetPrices, insertLines, workOut, type Work } from './lines';
+import { objections } from './objections';
 
 export type OrderParticulars = Partial<OrderRecord> & Pick<OrderRecord, 'clientId' | 'patientRef'>;
 
@@ -62,8 +63,7 @@ export async function orderingClient(
 ): Promise<ClientRecord> {
   if (!clientId) throw refuse.field('clientId', 'Choose a client.');
   const client = await clientById(context, clientId);
-  if (client.archived)
-    throw refuse.field('clientId', 'This client is archived, so it can have no new orders.');
+  if (client.archived) throw refuse.field('clientId', objections.archivedClient);
   return client;
 }
 

@@ -2,7 +2,7 @@ import type { lineDraft } from '@pontiva/contract/schemas/order-inputs';
 import { clientPrices, services, stages } from '@pontiva/database/schema/catalogue';
 import { orderLines } from '@pontiva/database/schema/orders';
 import { exceeds, largestAmount, type Money } from '@pontiva/domain/money';
-import { priceForClient, totalOfLines } from '@pontiva/domain/pricing';
+import { priceForClient, totalOfLines, unitsOfLines } from '@pontiva/domain/pricing';
 import { mergeRoutes } from '@pontiva/domain/route';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { z } from 'zod';
@@ -12,6 +12,7 @@ import { inScope } from '../../core/scope';
 import { presentStages } from '../catalogue/stages';
 import type { ClientRecord } from '../clients/clients';
 import type { OrderRecord } from './changes';
+import { objections } from './objections';
 
 export type DraftedLine = z.output<typeof lineDraft>;
 export type LineRecord = typeof orderLines.$inferSelect;
@@ -68,15 +69,14 @@ export async function workOut(
       'service',
     );
     if (service.archived && !draft.id)
-      throw refuse.field(`lines.${index}.serviceId`, 'That service is no longer offered.');
+      throw refuse.field(`lines.${index}.serviceId`, objections.archivedService);
     return {
       ...draft,
       unitPrice: draft.unitPrice ?? priceForClient(service, client.discountPercent),
     };
   });
   const total = totalOfLines(lines);
-  if (exceeds(total, largestAmount))
-    throw refuse.field('lines', "An order's total can be at most 9,999,999,999.99.");
+  if (exceeds(total, largestAmount)) throw refuse.field('lines', objections.totalTooHigh);
 
   const route = mergeRoutes(
     [...offered.map((service) => service.stageIds), presentStageId ? [presentStageId] : []],
@@ -85,7 +85,7 @@ export async function workOut(
   return {
     lines,
     leadDays: offered.map((service) => service.leadDays),
-    derived: { route, total, units: lines.reduce((sum, { qty }) => sum + qty, 0) },
+    derived: { route, total, units: unitsOfLines(lines) },
   };
 }
 

@@ -9,6 +9,7 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
+import { countWhere } from '../../core/sql-parts';
 import { moneySum } from '../ledger/balance-sql';
 import { invoicedRows, revenueRows } from '../ledger/figures';
 
@@ -69,7 +70,7 @@ export async function revenuePerClient(context: LabContext, period: Period): Pro
   const revenue = revenueRows(context, period);
   const id = revenue.clientId;
   const amount = moneySum(revenue.amount);
-  const count = sql`count(*) filter (where ${revenue.kind} = 'invoice')`.mapWith(Number);
+  const count = countWhere(sql`${revenue.kind} = 'invoice'`);
   return totalled(
     await context.db
       .select({ id, name: nameOrOther(clients.clinicName, clients.id, id), amount, count })

@@ -1,5 +1,6 @@
 import { newRecordId } from '@pontiva/database/columns';
 import { folded } from '@pontiva/domain/folding';
+import { unitsOfLines } from '@pontiva/domain/pricing';
 import type { Holdings } from '../holdings';
 import { dayInWords } from '../reading/conventions';
 import type { NewRow, Writes } from '../storing';
@@ -85,7 +86,7 @@ function newOrder(
     notes: notesOf(listed),
     route: work.route,
     total: work.total,
-    units: work.lines.reduce((sum, { qty }) => sum + qty, 0),
+    units: unitsOfLines(work.lines),
     createdBy: memberId,
     createdAt: work.receivedAt,
     updatedAt: now,

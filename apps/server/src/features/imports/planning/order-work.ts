@@ -1,10 +1,11 @@
-import { limits } from '@pontiva/contract/limits';
+import { limits, pastLimit } from '@pontiva/contract/limits';
 import { instantOn, type Day } from '@pontiva/domain/calendar';
 import { usualDueDate } from '@pontiva/domain/deadlines';
 import { exceeds, largestAmount, type Money } from '@pontiva/domain/money';
 import { priceForClient, totalOfLines } from '@pontiva/domain/pricing';
 import { mergeRoutes } from '@pontiva/domain/route';
 import { proposedQuantity } from '@pontiva/domain/teeth';
+import { objections } from '../../orders/objections';
 import type { NewRow } from '../storing';
 import type { ListedOrder, OrderRow } from './order-rows';
 import type { Planning } from './planning';
@@ -37,9 +38,8 @@ export function workPlanner({
   function priced(row: OrderRow, position: number): PricedLine {
     const { client, service } = row;
     const { teeth, shade, qty = proposedQuantity(teeth, service.pricedPer) } = row.values;
-    if (service.archived) findings.refuse(row, 'service', 'That service is no longer offered.');
-    if (position >= limits.orderLines)
-      findings.refuse(row, 'number', `An order has at most ${limits.orderLines} lines.`);
+    if (service.archived) findings.refuse(row, 'service', objections.archivedService);
+    if (position >= limits.orderLines) findings.refuse(row, 'number', pastLimit.orderLines);
     const offer = { price: service.price, ownPrice: ownPrices.get(client.id + service.id) ?? null };
     const unitPrice = row.values.unitPrice ?? priceForClient(offer, client.discountPercent);
     return { position, serviceId: service.id, qty, teeth, shade, unitPrice };
@@ -71,12 +71,10 @@ export function workPlanner({
   }
 
   return ({ line, rows }) => {
-    if (line.client.archived)
-      findings.refuse(line, 'client', 'This client is archived, so it can have no new orders.');
+    if (line.client.archived) findings.refuse(line, 'client', objections.archivedClient);
     const lines = rows.map(priced);
     const total = totalOfLines(lines);
-    if (exceeds(total, largestAmount))
-      findings.refuse(line, 'unitPrice', "An order's total can be at most 9,999,999,999.99.");
+    if (exceeds(total, largestAmount)) findings.refuse(line, 'unitPrice', objections.totalTooHigh);
     return { ...courseOf(rows), lines, total, receivedAt: arrivalOn(line.values.receivedDate) };
   };
 }

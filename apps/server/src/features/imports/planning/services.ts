@@ -1,4 +1,4 @@
-import { limits } from '@pontiva/contract/limits';
+import { limits, pastLimit } from '@pontiva/contract/limits';
 import { newRecordId } from '@pontiva/database/columns';
 import { folded } from '@pontiva/domain/folding';
 import { mergeRoutes } from '@pontiva/domain/route';
@@ -54,8 +54,7 @@ export function planServices(planning: Planning): Writes {
     const { name, stages: names, ...given } = line.values;
     if (!isFirst(line, folded(name))) return [];
     const route = names && stagesCalled(book, names);
-    if (names && !route)
-      return findings.refuse(line, 'stages', `A lab has at most ${limits.stages} stages.`) ?? [];
+    if (names && !route) return findings.refuse(line, 'stages', pastLimit.stages) ?? [];
     const before = known(name);
     const service = before ?? { id: newRecordId(), name, leadDays: usualLeadDays, stageIds: [] };
     const details = { leadDays: service.leadDays, ...given };
