@@ -18,6 +18,7 @@ export async function workInHand<Work>(topic: string): Promise<Work | null> {
   return JSON.parse((await AsyncStorage.getItem(keyOf(topic))) ?? 'null') as Work | null;
 }
 
+/** Call it while the member is still signed in. */
 export async function forgetWorkInHand(): Promise<void> {
   const prefix = keyOf('');
   const keys = await AsyncStorage.getAllKeys();

@@ -46,7 +46,7 @@ export function CardFace({
         )}
       </Row>
       <AppText variant="caption" paint="softInk" numberOfLines={1}>
-        {dotted(order.clientName, order.patientRef)}
+        {dotted(order.patientRef, order.clientName)}
       </AppText>
       <RiskReason order={order} />
       <Row gap={4} align="flex-end" style={[styles.foot, cornerTaken && styles.clearOfCorner]}>

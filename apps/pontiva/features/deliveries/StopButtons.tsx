@@ -23,7 +23,7 @@ export function StopButtons({ clinicName, orders, actions }: StopButtonsOptions)
       <SaveFileButton
         grow={grow}
         icon="print-outline"
-        label={clinicName ? 'Delivery note' : 'All notes'}
+        label={clinicName ? 'Delivery note' : 'Delivery notes'}
         aria-label={clinicName && `Delivery note for ${clinicName}`}
         disabled={none}
         file={deliveryNotesOf(orders, today)}

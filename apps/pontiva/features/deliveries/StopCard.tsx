@@ -11,7 +11,6 @@ import { TickBox } from '@/components/ui/Toggles';
 import { gutter } from '@/constants/tokens';
 import { counted, dotted, useFormats } from '@/lib/format';
 import { useIsPhone } from '@/lib/theme';
-import { RushBadge } from '../orders/DueBadge';
 import { openOrder } from '../orders/open-order';
 import { workInWords } from '../orders/order-words';
 import type { JointActions } from '../selection/use-joint-actions';
@@ -49,11 +48,10 @@ const columns: TableColumn<OrderSummary>[] = [
           <AppText grow variant="strong" numberOfLines={1}>
             {dotted(`#${order.number}`, order.patientRef)}
           </AppText>
-          <RushBadge order={order} />
           <WhenDue order={order} />
         </Row>
         <AppText variant="caption" paint="softInk" numberOfLines={2}>
-          {dotted(order.tray && `Tray ${order.tray}`, workInWords(order))}
+          {dotted(order.rush && 'Rush', order.tray && `Tray ${order.tray}`, workInWords(order))}
         </AppText>
       </Column>
     ),

@@ -14,12 +14,16 @@ interface FinishButtonOptions {
   onPress: () => void;
 }
 
+const longestOnButton = 20;
+const ifBrief = (name?: string | null): string | undefined =>
+  name && name.length <= longestOnButton ? name : undefined;
+
 /** Nothing shows for an order that can't move on, such as one on hold. */
 export function FinishButton({ order, ...button }: FinishButtonOptions): ReactNode {
   const [nameOf, next] = [useStageName(), afterStep(order, { kind: 'advance' })];
   if (typeof next === 'string') return null;
-  const opening = next.stageId ? `Start ${nameOf(next.stageId) ?? 'work'}` : 'Mark ready';
-  const label = order.stageId ? `Finish ${order.stageName ?? 'this stage'}` : opening;
+  const opening = next.stageId ? `Start ${ifBrief(nameOf(next.stageId)) ?? 'work'}` : 'Mark ready';
+  const label = order.stageId ? `Finish ${ifBrief(order.stageName) ?? 'this stage'}` : opening;
   return (
     <Button
       {...button}

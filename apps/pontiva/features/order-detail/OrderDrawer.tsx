@@ -61,8 +61,8 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
     <DrawerPage
       title={`#${order.number}`}
       subtitle={dotted(
-        role !== 'client' && order.clientName,
         order.patientRef,
+        role !== 'client' && order.clientName,
         wide && `due ${weekday(order.dueDate)}`,
       )}
       parent="/orders"

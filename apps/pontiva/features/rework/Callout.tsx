@@ -3,28 +3,28 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { corner } from '@/constants/tokens';
-import { themedStyles, useIsPhone } from '@/lib/theme';
+import { themedStyles } from '@/lib/theme';
 
 interface CalloutOptions {
   icon: Glyph;
   title: string;
   text: string;
-  /** Buttons, beside the words on wide screens and under them on phones. */
+  /** Buttons, beside the words if there is room, and otherwise under them. */
   children?: ReactNode;
 }
 
 const useStyles = themedStyles((palette) => ({
   ground: { backgroundColor: palette.cautionWash, borderRadius: corner.field, padding: 12 },
-  underWords: { marginLeft: 26 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  buttons: { flexShrink: 1, marginLeft: 26 },
 }));
 
 /** A notice that waits for someone's decision. */
 export function Callout({ icon, title, text, children }: CalloutOptions): ReactNode {
-  const [styles, phone] = [useStyles(), useIsPhone()];
-  const Frame = phone ? Column : Row;
+  const styles = useStyles();
   return (
-    <Frame gap={12} style={styles.ground}>
-      <Row grow={!phone} align="flex-start">
+    <Row wrap gap={12} style={styles.ground}>
+      <Row align="flex-start" style={styles.words}>
         <Icon name={icon} size={18} paint="caution" />
         <Column grow gap={2}>
           <AppText variant="strong" paint="caution">
@@ -34,10 +34,10 @@ export function Callout({ icon, title, text, children }: CalloutOptions): ReactN
         </Column>
       </Row>
       {children ? (
-        <Row wrap={phone} style={phone && styles.underWords}>
+        <Row wrap style={styles.buttons}>
           {children}
         </Row>
       ) : null}
-    </Frame>
+    </Row>
   );
 }

@@ -4,6 +4,7 @@ import { queryCache } from '../cache/client';
 import { forgetSavedReads } from '../cache/saved';
 import { dropFeedback, flashToast } from '../feedback';
 import { problemOf } from '../problems';
+import { forgetWorkInHand } from '../work-in-hand';
 import { heldRefreshToken, holdRefreshToken, refreshCookie } from './device';
 import { onMemberChange, useLoginState } from './state';
 
@@ -63,8 +64,10 @@ export async function moveToServer(serverUrl: string): Promise<void> {
 function heedRefusal(error: unknown): void {
   const problem = problemOf(error);
   if (problem?.status !== 401) return;
+  const ended = problem.code === 'access_ended';
+  if (ended) void forgetWorkInHand();
   useLoginState.setState({ identity: null });
-  if (problem.code !== 'access_ended') return;
+  if (!ended) return;
   void forgetSavedReads();
   flashToast({ text: problem.detail });
 }
