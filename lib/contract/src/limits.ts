@@ -4,6 +4,7 @@ export const limits = {
   jsonBytes: megabyte,
   jsonValues: 30_000,
   orderLines: 50,
+  patientRefLength: 40,
   pageSize: 200,
   searchLength: 100,
   ordersAtOnce: 200,

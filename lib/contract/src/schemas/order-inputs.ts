@@ -37,7 +37,10 @@ export const orderDraft = z.object({
   clientId: reference('Choose a client.')
     .optional()
     .meta({ description: "A client user's own, if they leave it out." }),
-  patientRef: requiredText(40, "Enter a reference for the patient, not the patient's name."),
+  patientRef: requiredText(
+    limits.patientRefLength,
+    "Enter a reference for the patient, not the patient's name.",
+  ),
   dueDate: calendarDay.optional(),
   notes: optionalNote(4000),
   rush: z.boolean().optional(),

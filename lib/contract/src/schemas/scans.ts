@@ -6,7 +6,6 @@ import { id, instant } from '../outputs';
 import { attachmentView } from './attachments';
 import { lineDraft, orderDraft } from './order-inputs';
 
-export const longestPatientRef = 40;
 export const longestScannerId = 200;
 
 export const scanDraft = z.object({
@@ -14,7 +13,7 @@ export const scanDraft = z.object({
     description: 'Unique within the lab. Without it, the scan is identified by its content.',
   }),
   scannerClinicId: optionalNote(longestScannerId),
-  patientRef: optionalNote(longestPatientRef),
+  patientRef: optionalNote(limits.patientRefLength),
   clientId: reference('Choose a client.')
     .optional()
     .meta({ description: 'Only a signed-in admin may pick the client.' }),

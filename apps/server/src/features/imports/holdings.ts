@@ -11,6 +11,7 @@ import { inScope, type Scope } from '../../core/scope';
 import type { ServiceRecord } from '../catalogue/services';
 import type { StageRecord } from '../catalogue/stages';
 import type { ClientRecord } from '../clients/clients';
+import { isAssignable } from '../orders/assignment';
 import { lastNumberGiven, numberedTables, type Series } from './next-numbers';
 
 /** What the lab already has, as far as one kind of import depends on it. */
@@ -56,7 +57,7 @@ export async function holdingsFor({ db, scope }: LabContext, kind: ImportKind): 
     'services', ${rowsOf(services, readBy(services, 'services', 'client-prices'), services.id)},
     'stages', ${rowsOf(stages, sql`${readBy(stages, 'services')} and ${stages.deletedAt} is null`, stages.order, stages.id)},
     'assignable', array(select ${members.id} from ${members}
-      where ${readBy(members)} and ${members.active} and ${members.role} <> 'client' order by 1),
+      where ${readBy(members)} and ${isAssignable} order by 1),
     'prices', ${rowsOf(clientPrices, readBy(clientPrices, 'client-prices'), clientPrices.clientId, clientPrices.serviceId)},
     'numbering', ${series ? numberingOf(series, scope) : sql`null`}
   )::text as holdings`);

@@ -1,23 +1,26 @@
 import { members } from '@pontiva/database/schema/people';
+import { sql } from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
 import { found, refuse } from '../../core/refusal';
 import { idInScope } from '../../core/scope';
 import { tell } from '../notifications/tell';
 import { addToHistory, saveOrder, type OrderRecord } from './changes';
 
+export const isAssignable = sql<boolean>`(${members.active} and ${members.role} <> 'client')`;
+
 export async function ensureAssignable(
   { db, scope }: LabContext,
   memberId: string,
   field: string,
 ): Promise<void> {
-  const { active, role } = found(
+  const { assignable } = found(
     await db
-      .select()
+      .select({ assignable: isAssignable })
       .from(members)
       .where(idInScope(members, scope, memberId)),
     'member',
   );
-  if (!active || role === 'client') throw refuse.field(field, 'Choose an active member of staff.');
+  if (!assignable) throw refuse.field(field, 'Choose an active member of staff.');
 }
 
 export async function noteAssignment(context: LabWriteContext, order: OrderRecord): Promise<void> {

@@ -5,26 +5,19 @@ import { stages } from '@pontiva/database/schema/catalogue';
 import { orderHistory, stageEvents } from '@pontiva/database/schema/orders';
 import { members } from '@pontiva/database/schema/people';
 import { undoSeconds, type MoveStep } from '@pontiva/domain/order-flow';
-import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { WriteContext } from '../../core/context';
 import { found, refuse } from '../../core/refusal';
 import { idInScope } from '../../core/scope';
 import { retractMoveNews } from '../notifications/tell';
-import { noteAssignment } from './assignment';
+import { isAssignable, noteAssignment } from './assignment';
 import { addToHistory, positionAfter, saveOrder, tellOfOrder, type OrderRecord } from './changes';
 
 const selectStageAndTaker = statement('stage_and_taker', (db) =>
   db
     .select({ id: stages.id, name: stages.name, takerId: members.id })
     .from(stages)
-    .leftJoin(
-      members,
-      and(
-        eq(members.id, stages.defaultAssigneeId),
-        eq(members.active, true),
-        ne(members.role, 'client'),
-      ),
-    )
+    .leftJoin(members, and(eq(members.id, stages.defaultAssigneeId), isAssignable))
     .where(eq(stages.id, sql.placeholder('stageId'))),
 );
 

@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { requiredText } from '@pontiva/contract/inputs';
 import { limits } from '@pontiva/contract/limits';
-import { longestPatientRef, longestScannerId, scanDraft } from '@pontiva/contract/schemas/scans';
+import { longestScannerId, scanDraft } from '@pontiva/contract/schemas/scans';
 import { incomingScans } from '@pontiva/database/schema/scans';
 import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
@@ -19,7 +19,7 @@ import { fileTooLarge, keepFile, removeFiles, unpackZips } from './zips';
 // Nobody can correct what a source offers, so a long reference is cut where a form would refuse it.
 const cutToFit = (reference: unknown): unknown =>
   typeof reference === 'string'
-    ? reference.slice(0, longestPatientRef).replace(/\p{Surrogate}$/u, '')
+    ? reference.slice(0, limits.patientRefLength).replace(/\p{Surrogate}$/u, '')
     : reference;
 
 const soundOffer = z.object({
