@@ -46,7 +46,8 @@ export async function launchLocalServer({
       clock,
       log: redactingLog('error'),
       files: folderFileStore(filesFolder),
-      threads: threadPool(new URL('thread-entry.js', import.meta.url)),
+      // A thread that compiles TypeScript is slow to start, so it is kept longer.
+      threads: threadPool(new URL('thread-entry.js', import.meta.url), 30_000),
       mailer: smtpMailer(mail.url, 'Pontiva <pontiva@lab.example>'),
       pushSender: push,
       scannerSourceFor: scanner.sourceFor,

@@ -3,7 +3,7 @@ import * as statements from '@pontiva/contract/operations/statements';
 import { monthsAfter } from '@pontiva/domain/calendar';
 import { addUp } from '@pontiva/domain/money';
 import { monthAround } from '@pontiva/domain/periods';
-import { freshEntry, someYear } from './fresh-records';
+import { freshClient, freshEntry, someYear } from './fresh-records';
 import { sample, type SampleLab } from './sample';
 
 const lastMonth = ({ today }: SampleLab): { month: string } => ({
@@ -45,9 +45,10 @@ export const reportSamples = [
     return { query: lastMonth(lab) };
   }),
   sample(statements.mailMonthEnd, async (lab) => {
-    const { clientId } = await freshEntry(lab, { issueDate: monthsAfter(lab.today, -1) });
+    const { id: clientId } = await freshClient(lab);
+    await freshEntry(lab, { clientId, issueDate: monthsAfter(lab.today, -1) });
     return {
-      body: { ...lastMonth(lab), clientId: String(clientId) },
+      body: { ...lastMonth(lab), clientId },
       holds: ({ queued }) => queued === 1,
     };
   }),

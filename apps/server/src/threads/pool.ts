@@ -11,13 +11,13 @@ export interface Threads {
 }
 
 /** `entry` is where this build keeps threads/entry. */
-export function threadPool(entry: URL): Threads {
-  // Idle threads end, so that their memory goes back.
+export function threadPool(entry: URL, idleMs = 3000): Threads {
+  // Idle threads end soon, since each holds 40 to 70 MiB.
   const pool = new Piscina({
     filename: entry.href,
     minThreads: 0,
     maxThreads: 2,
-    idleTimeout: 30_000,
+    idleTimeout: idleMs,
   });
   return {
     run: (name, input) => pool.run({ name, input }) as ReturnType<ThreadTasks[typeof name]>,
