@@ -1,5 +1,6 @@
-import * as api from '@pontiva/contract/operations/bench';
 import { listRoundStops, printDeliveryNotes } from '@pontiva/contract/operations/deliveries';
+import * as api from '@pontiva/contract/operations/selections';
+import { printTicket, printTickets } from '@pontiva/contract/operations/tickets';
 import { freshOrder, idOf, readyOrder, startedOrder, type SampleOrder } from './fresh-records';
 import { hasItems, sample, type SampleLab } from './sample';
 
@@ -16,8 +17,8 @@ async function selected(
 const holds = ({ done }: { done: unknown[] }): boolean => done.length === selectionSize;
 
 export const selectionSamples = [
-  sample(api.printTicket, ({ dice, orders }) => ({ params: idOf(dice.pick(orders)) })),
-  sample(api.printTickets, ({ dice, orders }) => ({
+  sample(printTicket, ({ dice, orders }) => ({ params: idOf(dice.pick(orders)) })),
+  sample(printTickets, ({ dice, orders }) => ({
     query: { ids: [...new Set(Array.from({ length: 10 }, () => dice.pick(orders).id))] },
   })),
   sample(api.assignSelection, async (lab) => ({

@@ -3,7 +3,6 @@ import { reference } from './inputs';
 import { pathPlaceholder, type Operation } from './operation';
 import * as account from './operations/account';
 import * as auth from './operations/auth';
-import * as bench from './operations/bench';
 import * as board from './operations/board';
 import * as clients from './operations/clients';
 import * as comments from './operations/comments';
@@ -27,15 +26,16 @@ import * as reports from './operations/reports';
 import * as rework from './operations/rework';
 import * as scanner from './operations/scanner';
 import * as scans from './operations/scans';
+import * as selections from './operations/selections';
 import * as services from './operations/services';
 import * as stages from './operations/stages';
 import * as statements from './operations/statements';
 import * as system from './operations/system';
+import * as tickets from './operations/tickets';
 
 const resources: Record<string, Record<string, Operation>> = {
   account,
   auth,
-  bench,
   board,
   clients,
   comments,
@@ -59,10 +59,12 @@ const resources: Record<string, Record<string, Operation>> = {
   rework,
   scanner,
   scans,
+  selections,
   services,
   stages,
   statements,
   system,
+  tickets,
 };
 
 export interface ListedOperation {

@@ -4,7 +4,7 @@ import {
   deliverSelection,
   moveSelection,
   undoSelectionMove,
-} from '@pontiva/queries/bench';
+} from '@pontiva/queries/selections';
 import type { OrderSummary, SelectionOutcome } from '@pontiva/queries/models';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';

@@ -1,7 +1,6 @@
 import type { Route } from '../http/route';
 import { routes as account } from './account';
 import { routes as auth } from './auth';
-import { routes as bench } from './bench';
 import { routes as board } from './board';
 import { routes as clients } from './clients';
 import { routes as comments } from './comments';
@@ -25,15 +24,16 @@ import { routes as reports } from './reports';
 import { routes as rework } from './rework';
 import { routes as scanner } from './scanner';
 import { routes as scans } from './scans';
+import { routes as selections } from './selections';
 import { routes as services } from './services';
 import { routes as stages } from './stages';
 import { routes as statements } from './statements';
 import { routes as system } from './system';
+import { routes as tickets } from './tickets';
 
 export const everyRoute: Route[] = [
   account,
   auth,
-  bench,
   board,
   clients,
   comments,
@@ -57,8 +57,10 @@ export const everyRoute: Route[] = [
   rework,
   scanner,
   scans,
+  selections,
   services,
   stages,
   statements,
   system,
+  tickets,
 ].flat();

@@ -1,23 +1,6 @@
 import { reference } from '../inputs';
 import { operation, staff } from '../operation';
-import { ordersAsSeen, ordersToPrint, selectionOutcome } from '../schemas/selections';
-
-export const printTicket = operation({
-  method: 'get',
-  path: '/orders/{id}/ticket.pdf',
-  summary: "An order's work ticket",
-  roles: staff,
-  downloads: ['application/pdf'],
-});
-
-export const printTickets = operation({
-  method: 'get',
-  path: '/selection/tickets.pdf',
-  summary: 'The work tickets of several orders, as one file',
-  roles: staff,
-  query: ordersToPrint,
-  downloads: ['application/pdf'],
-});
+import { ordersAsSeen, selectionOutcome } from '../schemas/selections';
 
 const onEach = {
   method: 'post',

@@ -1,14 +1,11 @@
-import * as api from '@pontiva/contract/operations/bench';
+import * as api from '@pontiva/contract/operations/selections';
 import { assign } from '../features/orders/assignment';
 import { move, moveToStage, undoMove } from '../features/orders/moves';
 import { deliver } from '../features/orders/statuses';
 import { onEachOrder } from '../features/selections/selections';
-import { ticketsFile } from '../features/tickets/tickets';
-import { read, write, type Route } from '../http/route';
+import { write, type Route } from '../http/route';
 
 export const routes: Route[] = [
-  read(api.printTicket, (context, { params }) => ticketsFile(context, [params.id])),
-  read(api.printTickets, (context, { query }) => ticketsFile(context, query.ids)),
   write(
     api.assignSelection,
     onEachOrder((context, order, { assigneeId }) => assign(context, order, assigneeId)),
