@@ -1,4 +1,5 @@
 import { finalObstacle } from '@pontiva/domain/order-flow';
+import { awaitsCharge } from '@pontiva/domain/rework';
 import type { Order } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -17,7 +18,7 @@ export function RemakeCallout({
   opening: SheetOpener;
 }): ReactNode {
   const { role } = useIdentity().member;
-  const { remakeRequest, parentLink, chargePercent, status } = order;
+  const { remakeRequest, status } = order;
   if (remakeRequest)
     return (
       <Callout
@@ -33,7 +34,7 @@ export function RemakeCallout({
         )}
       </Callout>
     );
-  const needsCharge = parentLink === 'remake' && chargePercent === null && !finalObstacle(status);
+  const needsCharge = awaitsCharge(order) && !finalObstacle(status);
   if (role !== 'admin' || !needsCharge) return null;
   return (
     <Callout
