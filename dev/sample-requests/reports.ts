@@ -1,3 +1,4 @@
+import * as production from '@pontiva/contract/operations/production';
 import * as reports from '@pontiva/contract/operations/reports';
 import * as statements from '@pontiva/contract/operations/statements';
 import { monthsAfter } from '@pontiva/domain/calendar';
@@ -28,6 +29,7 @@ export const reportSamples = [
   sample(reports.listRevenueLines, (lab) => ({
     query: { ...someYear(lab), serviceId: lab.dice.favouring(lab.serviceIds) },
   })),
+  ...Object.values(production).map((stated) => sample(stated, (lab) => ({ query: someYear(lab) }))),
 
   sample(statements.printEntry, ({ dice, invoiceIds }) => ({
     params: { id: dice.pick(invoiceIds) },

@@ -2,15 +2,7 @@ import * as materials from '@pontiva/contract/operations/materials';
 import * as api from '@pontiva/contract/operations/rework';
 import { daysAfter } from '@pontiva/domain/calendar';
 import { freshMember, uniqueWord } from './fresh-people';
-import {
-  deliveredOrder,
-  freshOrder,
-  idOf,
-  orderBody,
-  someYear,
-  startedOrder,
-  stepOn,
-} from './fresh-records';
+import { deliveredOrder, freshOrder, idOf, orderBody, startedOrder, stepOn } from './fresh-records';
 import { callIn, sample, type CallTo, type SampleLab } from './sample';
 
 async function tryIn(lab: SampleLab): Promise<CallTo<typeof api.sendForTryIn>> {
@@ -62,9 +54,6 @@ export const reworkSamples = [
     await callIn(lab, api.askForRemake, { by, params: { id }, body: { text: 'It is high.' } });
     return { params: { id }, body: { text: 'Adjusted at the chair.' } };
   }),
-  ...[api.reportOnTime, api.reportTurnaround, api.reportUnits, api.reportRemakes].map((stated) =>
-    sample(stated, (lab) => ({ query: someYear(lab) })),
-  ),
 
   sample(materials.recordMaterial, lotUsed),
   sample(materials.strikeMaterial, async (lab) => ({

@@ -22,6 +22,7 @@ import * as notifications from './operations/notifications';
 import * as orders from './operations/orders';
 import * as payments from './operations/payments';
 import * as prices from './operations/prices';
+import * as production from './operations/production';
 import * as reports from './operations/reports';
 import * as rework from './operations/rework';
 import * as scanner from './operations/scanner';
@@ -55,6 +56,7 @@ const resources: Record<string, Record<string, Operation>> = {
   orders,
   payments,
   prices,
+  production,
   reports,
   rework,
   scanner,

@@ -1,6 +1,6 @@
 import type { Period } from '@pontiva/domain/periods';
 import type { RemakesByClient, UnitsByTechnician } from '@pontiva/queries/models';
-import { useReportRemakes, useReportUnits } from '@pontiva/queries/rework';
+import { useReportRemakes, useReportUnits } from '@pontiva/queries/production';
 import type { ReactNode } from 'react';
 import { Loaded } from '@/components/ui/Placeholder';
 import { steadily } from '@/lib/cache/paging';

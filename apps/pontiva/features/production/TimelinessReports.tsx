@@ -1,6 +1,6 @@
 import type { Period } from '@pontiva/domain/periods';
 import type { OnTimeByMonth, TurnaroundByService } from '@pontiva/queries/models';
-import { useReportOnTime, useReportTurnaround } from '@pontiva/queries/rework';
+import { useReportOnTime, useReportTurnaround } from '@pontiva/queries/production';
 import type { ReactNode } from 'react';
 import { Loaded } from '@/components/ui/Placeholder';
 import { steadily } from '@/lib/cache/paging';

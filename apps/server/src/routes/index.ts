@@ -20,6 +20,7 @@ import { routes as notifications } from './notifications';
 import { routes as orders } from './orders';
 import { routes as payments } from './payments';
 import { routes as prices } from './prices';
+import { routes as production } from './production';
 import { routes as reports } from './reports';
 import { routes as rework } from './rework';
 import { routes as scanner } from './scanner';
@@ -53,6 +54,7 @@ export const everyRoute: Route[] = [
   orders,
   payments,
   prices,
+  production,
   reports,
   rework,
   scanner,
