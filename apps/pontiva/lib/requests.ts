@@ -1,4 +1,5 @@
 // Teaches the generated hooks' transport the server's address, the login and Idempotency-Key.
+import { minuteMs } from '@pontiva/domain/calendar';
 import { transport } from '@pontiva/queries/transport';
 import { CanceledError, isAxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { getRandomBytes } from 'expo-crypto';
@@ -31,7 +32,9 @@ export const randomKey = (): string =>
 export const apiRoot = (): string => `${useLoginState.getState().serverUrl ?? ''}/api`;
 
 /** A write keeps its key until the server answers, so a double tap or a retry does nothing twice. */
-const keysAwaitingAnswer = new Map<string, string>();
+const keysAwaitingAnswer = new Map<string, { key: string; lastTried: number }>();
+/** Later than this, the same write is a new one that only looks alike. */
+const retriedWithinMs = 30 * minuteMs;
 
 function addIdempotencyKey({
   method,
@@ -44,13 +47,15 @@ function addIdempotencyKey({
   if (data instanceof FormData || !onBehalfOf)
     return void headers.set('Idempotency-Key', randomKey());
   const write = JSON.stringify([url, data]);
-  const key = keysAwaitingAnswer.get(write) ?? randomKey();
-  keysAwaitingAnswer.set(write, key);
+  const earlier = keysAwaitingAnswer.get(write);
+  const key =
+    earlier && Date.now() - earlier.lastTried < retriedWithinMs ? earlier.key : randomKey();
+  keysAwaitingAnswer.set(write, { key, lastTried: Date.now() });
   headers.set('Idempotency-Key', key);
 }
 
 function markAnswered({ headers }: InternalAxiosRequestConfig): void {
-  for (const [write, key] of keysAwaitingAnswer)
+  for (const [write, { key }] of keysAwaitingAnswer)
     if (key === headers.get('Idempotency-Key')) keysAwaitingAnswer.delete(write);
 }
 

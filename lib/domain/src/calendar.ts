@@ -1,7 +1,10 @@
 // @date-fns/tz needs a part of Intl that phones lack, so only hourAt and instantOn, which the app
 // never calls, may use it.
 import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
 
 /** A calendar date, "YYYY-MM-DD". Such strings sort and compare in date order. */
 export type Day = string;
@@ -16,8 +19,9 @@ export const minuteMs = 60_000;
 export const hourMs = 60 * minuteMs;
 export const dayMs = 24 * hourMs;
 
-// Arithmetic happens at midnight UTC, where every day has 24 hours whatever the machine's zone.
-const dayOf = (milliseconds: number): Day => new Date(milliseconds).toISOString().slice(0, 10);
+// date-fns works in the machine's zone. No clock change moves noon to another day.
+const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
+const dayOf = (noon: Date): Day => formatISO(noon, { representation: 'date' });
 
 const wallCalendars = new Map<string, Intl.DateTimeFormat>();
 const inDigits = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
@@ -50,18 +54,17 @@ export function instantOn(day: Day, timeZone: string, hour = 0): Date {
 }
 
 export function daysAfter(day: Day, count: number): Day {
-  return dayOf(Date.parse(day) + count * dayMs);
+  return dayOf(addDays(noonOf(day), count));
 }
 
 /** Positive when `to` is later. */
 export function daysFromTo(from: Day, to: Day): number {
-  return (Date.parse(to) - Date.parse(from)) / dayMs;
+  return differenceInCalendarDays(noonOf(to), noonOf(from));
 }
 
 /** Keeps the day of the month, or takes the last day of a shorter month. */
 export function monthsAfter(day: Day, count: number): Day {
-  const noon = addMonths(new Date(`${day}T12:00:00`), count);
-  return dayOf(noon.getTime() - noon.getTimezoneOffset() * minuteMs);
+  return dayOf(addMonths(noonOf(day), count));
 }
 
 export function monthOpens(day: Day): Day {
@@ -73,9 +76,7 @@ export function monthCloses(day: Day): Day {
 }
 
 export function isWorkingDay(day: Day, calendar: WorkingCalendar): boolean {
-  return (
-    calendar.workingDays.includes(new Date(day).getUTCDay()) && !calendar.closedDates.includes(day)
-  );
+  return calendar.workingDays.includes(noonOf(day).getDay()) && !calendar.closedDates.includes(day);
 }
 
 /** The `count`th working day after `day`, or before it when `count` is negative. */
