@@ -3,13 +3,13 @@ import type { Day } from '@pontiva/domain/calendar';
 import { getListCommentsInfiniteQueryKey } from '@pontiva/queries/comments';
 import type { Order, OrderComment } from '@pontiva/queries/models';
 import { getReadOrderQueryKey } from '@pontiva/queries/orders';
-import type { InfiniteData } from '@tanstack/react-query';
+import { notifyManager, type InfiniteData } from '@tanstack/react-query';
 import { queryCache } from '@/lib/cache/client';
 import { cacheOrder, listedOrder } from '@/lib/cache/orders';
 import { markStale } from '@/lib/cache/staleness';
 import { followOrder } from '@/lib/live/order-changes';
 
-export function cacheOwnMove(order: Order, today: Day): void {
+export async function cacheOwnMove(order: Order, today: Day): Promise<void> {
   const { id, version, status, stageId, stageName, assigneeId, assigneeName } = order;
 
   const known = listedOrder(id) ?? queryCache.getQueryData<Order>(getReadOrderQueryKey(id));
@@ -19,6 +19,8 @@ export function cacheOwnMove(order: Order, today: Day): void {
     followOrder({ ...fields, change: 'moved', before: known }, today);
   }
   cacheOrder(order);
+  // Screens hear of it a task later. Until then, a tap would move on from the stage before.
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
 }
 
 export function cacheOwnComment(comment: OrderComment): void {

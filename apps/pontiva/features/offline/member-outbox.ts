@@ -62,7 +62,9 @@ export function outboxOf({ member, lab }: Identity): Outbox {
       maySend: () => onlineManager.isOnline() && stillHere(),
       carry: courier({
         post: (parcel) => postAs(member.id, parcel),
-        onMoved: (order) => stillHere() && cacheOwnMove(order, dayAt(new Date(), lab.timeZone)),
+        onMoved: async (order) => {
+          if (stillHere()) await cacheOwnMove(order, dayAt(new Date(), lab.timeZone));
+        },
         onCommented: (comment) => stillHere() && cacheOwnComment(comment),
       }),
       release: async (change) => {

@@ -8,6 +8,8 @@ import type { DeferredScreens } from './deferred';
 const useDownload = create<{ screens?: DeferredScreens; failure?: Error }>(() => ({}));
 
 async function download(): Promise<void> {
+  // Rendering every screen again in the middle of a key press would lose that press.
+  if (useDownload.getState().screens) return;
   useDownload.setState({ screens: await import('./deferred-screens') });
 }
 

@@ -14,7 +14,7 @@ export interface Parcel {
 
 interface CourierParts {
   post: <Reply>(parcel: Parcel) => Promise<Reply>;
-  onMoved: (order: Order) => void;
+  onMoved: (order: Order) => Promise<void>;
   onCommented: (comment: OrderComment) => void;
 }
 
@@ -48,7 +48,7 @@ export function courier({
       if (confirmed.has(id)) continue;
       const { kind, ...target } = step;
       const path = `/orders/${move.orderId}/${kind}`;
-      onMoved(await post({ id, path, body: { version, ...target } }));
+      await onMoved(await post({ id, path, body: { version, ...target } }));
       confirmed.add(id);
     }
   }
