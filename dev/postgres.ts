@@ -47,7 +47,7 @@ export async function queryOnce<Row extends pg.QueryResultRow>(
 }
 
 /** The address of a PostgreSQL login that may create databases. Throws the cure if there is none. */
-async function findPostgres(given = process.env.DATABASE_URL): Promise<string> {
+export async function findPostgres(given = process.env.DATABASE_URL): Promise<string> {
   const reasons: string[] = [];
   for (const address of given ? [given] : likelyAddresses()) {
     try {
