@@ -10,6 +10,7 @@ interface ChoiceChipOptions<Value extends string> {
   onChange: (value: Value | undefined) => void;
   /** The choice that clears it. */
   noneLabel?: string;
+  count?: number;
 }
 
 /** A filter that opens a list, and shows what was chosen. */
@@ -19,6 +20,7 @@ export function ChoiceChip<Value extends string>({
   value,
   onChange,
   noneLabel = 'Any',
+  count,
 }: ChoiceChipOptions<Value>): ReactNode {
   const chosen = choices.find((choice) => choice.value === value);
   return (
@@ -29,6 +31,7 @@ export function ChoiceChip<Value extends string>({
           {...opener}
           aria-label={`${label}: ${chosen?.label ?? noneLabel}`}
           label={chosen?.label ?? label}
+          count={count}
           chosen={Boolean(value)}
           endIcon="chevron-down"
         />

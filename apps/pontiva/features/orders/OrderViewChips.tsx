@@ -85,6 +85,7 @@ export function useOtherView(options: OrderChipsOptions): string | undefined {
 export function OtherViewsChip(options: OrderChipsOptions): ReactNode {
   const { filtering, counts, withoutStatuses } = options;
   const [daily, { role }] = [useDailyViews(options), useIdentity().member];
+  const chosen = useOtherView(options);
   const offered = [
     ...(role === 'client' ? ['overdue', 'dueSoon'] : flags),
     ...(withoutStatuses ? [] : Object.keys(statusViews)),
@@ -100,7 +101,8 @@ export function OtherViewsChip(options: OrderChipsOptions): ReactNode {
           label: viewNames[view] ?? view,
           detail: countOf(view, counts)?.toLocaleString(),
         }))}
-      value={useOtherView(options)}
+      value={chosen}
+      count={chosen ? countOf(chosen, counts) : undefined}
       onChange={(view = 'open') => show(filtering, view)}
     />
   );
