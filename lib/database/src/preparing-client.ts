@@ -9,7 +9,11 @@ const mostValues = 40;
 const isSearch = (text: string): boolean => text.includes('like ');
 
 const worthPreparing = ({ text, name }: Partial<pg.QueryConfig>, values: unknown): boolean =>
-  Array.isArray(values) && values.length <= mostValues && !name && text !== undefined && !isSearch(text);
+  Array.isArray(values) &&
+  values.length <= mostValues &&
+  !name &&
+  text !== undefined &&
+  !isSearch(text);
 
 /** Names each query by its text, so that PostgreSQL parses it once and may keep its plan. */
 export class PreparingClient extends pg.Client {

@@ -60,12 +60,9 @@ export const signIn = operation({
   body: z.object({
     email: emailAddress,
     password: currentPassword,
-    reopenLab: z
-      .boolean()
-      .optional()
-      .meta({
-        description: 'Undoes the closing that a refusal with the code lab_can_reopen told of.',
-      }),
+    reopenLab: z.boolean().optional().meta({
+      description: 'Undoes the closing that a refusal with the code lab_can_reopen told of.',
+    }),
     ...cookieChoice,
   }),
   result: loginView,

@@ -96,7 +96,9 @@ export const financeEntries = pgTable(
     // Holds all that the revenue figures read.
     index('finance_entries_earning')
       .on(entry.labId, entry.issueDate, entry.orderId, entry.clientId, entry.amount)
-      .where(sql`${entry.kind} = 'receivable' and ${entry.voidedAt} is null and not ${entry.opening}`),
+      .where(
+        sql`${entry.kind} = 'receivable' and ${entry.voidedAt} is null and not ${entry.opening}`,
+      ),
     index('finance_entries_by_amount').on(entry.labId, entry.kind, entry.amount, entry.id),
     index('finance_entries_by_due').on(entry.labId, entry.kind, entry.dueDate, entry.id),
     index('finance_entries_by_last_paid').on(entry.labId, entry.lastPaidOn, entry.issueDate),

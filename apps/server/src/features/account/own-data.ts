@@ -54,14 +54,24 @@ const rowsPerRead = 1000;
 /** The JSON of an object, left open for more fields. */
 const opened = (fields: object): string => JSON.stringify(fields, null, 2).slice(0, -2);
 
-async function* rowsOfTrace(db: Db, { member, lab }: Seat, { table, by, fields }: Trace): AsyncGenerator<string> {
+async function* rowsOfTrace(
+  db: Db,
+  { member, lab }: Seat,
+  { table, by, fields }: Trace,
+): AsyncGenerator<string> {
   let reached: unknown;
   do {
     const rows = await db
       .select({ id: table.id, orderNumber: orders.number, ...fields })
       .from(table)
       .leftJoin(orders, eq(orders.id, table.orderId))
-      .where(and(eq(table.labId, lab.id), eq(by, member.id), reached ? gt(table.id, reached) : undefined))
+      .where(
+        and(
+          eq(table.labId, lab.id),
+          eq(by, member.id),
+          reached ? gt(table.id, reached) : undefined,
+        ),
+      )
       .orderBy(table.id)
       .limit(rowsPerRead);
     if (reached && rows.length > 0) yield ',';
@@ -72,7 +82,10 @@ async function* rowsOfTrace(db: Db, { member, lab }: Seat, { table, by, fields }
 
 async function* storyOf(db: Db, seat: Seat): AsyncGenerator<string> {
   const { id, displayName, role, active } = seat.member;
-  const [notificationChoices] = await db.select().from(hearingChoices).where(eq(hearingChoices.memberId, id));
+  const [notificationChoices] = await db
+    .select()
+    .from(hearingChoices)
+    .where(eq(hearingChoices.memberId, id));
   yield opened({ lab: seat.lab.name, displayName, role, active, notificationChoices });
   for (const [name, trace] of Object.entries(traces)) {
     yield `,\n  "${name}": [`;
