@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from './dev/chromium';
 import { labNetworkHost } from './e2e/support/hosts';
@@ -9,7 +10,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: Math.max(2, Math.min(4, availableParallelism() - 1)),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
