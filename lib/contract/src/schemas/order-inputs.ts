@@ -77,6 +77,9 @@ export const orderFilters = z.object({
   atRisk: queryFlag.optional().meta({ description: 'As GET /forecast has it, so for staff only.' }),
   needsAttention: queryFlag.optional().meta({ description: 'Overdue, due soon or at risk.' }),
   needsDetails: queryFlag.optional(),
+  needsCharge: queryFlag
+    .optional()
+    .meta({ description: 'An open remake whose charge is not set. For staff only.' }),
   awaitsAnswer: queryFlag
     .optional()
     .meta({ description: 'Out for a try-in that the clinic has not answered.' }),
@@ -84,4 +87,9 @@ export const orderFilters = z.object({
   dueTo: calendarDay.optional(),
 });
 
-export const orderSort = z.enum(['number', '-number', 'dueDate', '-dueDate']);
+export const orderSort = z.enum(
+  (['number', 'dueDate', 'clientName', 'patientRef', 'total'] as const).flatMap((field) => [
+    field,
+    `-${field}` as const,
+  ]),
+);

@@ -50,6 +50,7 @@ export const orderSummary = z
     tryInReturnDate: day.nullable(),
     tryInAnswer: z.enum(tryInAnswers).nullable(),
     parentLink: z.enum(orderLinks).nullable(),
+    needsCharge: onlyFor(staff, z.boolean()),
     version: z.int(),
     createdBy: onlyFor(staff, id.nullable()),
     createdAt: instant,

@@ -91,6 +91,8 @@ export const orders = pgTable(
     unique('orders_number').on(order.labId, order.number),
     index('orders_by_client').on(order.clientId, order.number),
     index('orders_by_due_date').on(order.labId, order.dueDate, order.number),
+    index('orders_by_patient').on(order.labId, sql`folded(${order.patientRef})`, order.number),
+    index('orders_by_total').on(order.labId, order.total, order.number),
     index('orders_open')
       .on(order.labId, order.dueDate, order.number)
       .where(sql`${order.status} not in ('delivered', 'cancelled')`),

@@ -74,6 +74,8 @@ export const logins = pgTable(
     userAgent: text().notNull(),
     createdAt: instantColumn().notNull(),
     refreshedAt: instantColumn().notNull(),
+    /** When the device showed that it got the latest refresh token. Null until it does. */
+    refreshArrivedAt: instantColumn(),
     expiresAt: instantColumn().notNull(),
   },
   (login) => [index('logins_member').on(login.memberId)],

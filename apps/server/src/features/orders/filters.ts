@@ -10,6 +10,8 @@ import { containingPattern } from '../../core/sql-parts';
 // Written with literals, as the index of open orders is, so that PostgreSQL can use that index.
 export const isOpen = sql`(${orders.status} not in ('delivered', 'cancelled'))`;
 export const hasWorkLeft = sql`(${isOpen} and ${orders.status} <> 'ready')`;
+export const lacksDetails = sql`(${isOpen} and ${orders.units} = 0)`;
+export const lacksCharge = sql<boolean>`(${isOpen} and ${orders.parentLink} is not distinct from 'remake' and ${orders.chargePercent} is null)`;
 export const overdueOn = (today: Day): SQL =>
   sql`(${hasWorkLeft} and ${orders.dueDate} < ${today})`;
 export const dueSoonOn = (today: Day): SQL =>
@@ -33,8 +35,8 @@ export function ordersMatching(
   const { q, status, stageId, clientId, source, dueFrom, dueTo } = filters;
   const flagged = (wanted: boolean | undefined, condition: SQL): SQL | undefined =>
     wanted === undefined ? undefined : wanted ? condition : not(condition);
-  // A client user is not told who works on an order, by a filter either.
-  const assigneeId = scope.ownClientId ? undefined : filters.assigneeId;
+  // What a client user is not told, they can't find out by a filter either.
+  const { assigneeId, needsCharge }: typeof filters = scope.ownClientId ? {} : filters;
   return and(
     q ? searchFor(q, filters.exact) : undefined,
     status && inArray(orders.status, status),
@@ -49,7 +51,8 @@ export function ordersMatching(
     flagged(filters.open, isOpen),
     flagged(filters.overdue, overdueOn(today)),
     flagged(filters.dueSoon, dueSoonOn(today)),
-    flagged(filters.needsDetails, sql`(${isOpen} and ${orders.units} = 0)`),
+    flagged(filters.needsDetails, lacksDetails),
+    flagged(needsCharge, lacksCharge),
     flagged(
       filters.awaitsAnswer,
       sql`(${orders.tryInReturnDate} is not null and ${orders.tryInAnswer} is null)`,

@@ -56,6 +56,32 @@ test('each filter finds its orders, and the counts agree', async () => {
   expect((await (await server.newLab()).admin.get('/orders/counts')).everOrdered).toBe(false);
 });
 
+test('orders sort by client, reference and total across pages, but for a technician not by total', async () => {
+  const lab = await server.newLab();
+  const [birch, ash] = [
+    await lab.addClient({ clinicName: 'Birch' }),
+    await lab.addClient({ clinicName: 'ásh' }),
+  ];
+  for (const [client, patientRef, price] of [
+    [birch, 'b', '100.00'],
+    [ash, 'C', '9.00'],
+    [birch, 'A', '20.00'],
+  ])
+    await lab.addOrder({ client, patientRef, service: await lab.addService({ price }) });
+
+  const expected = { clientName: [2, 1, 3], '-patientRef': [2, 1, 3], total: [2, 3, 1] };
+  for (const [sort, numbers] of Object.entries(expected)) {
+    const first = await lab.admin.get(`/orders?sort=${sort}&limit=2`);
+    const second = await lab.admin.get(`/orders?sort=${sort}&cursor=${first.nextCursor}`);
+    expect(
+      [...first.items, ...second.items].map(({ number }) => number),
+      sort,
+    ).toEqual(numbers);
+  }
+  const technician = await lab.addMember('technician');
+  expect((await technician.refused('get', '/orders?sort=-total')).status).toBe(403);
+});
+
 test('the oldest of 5,000 orders is found when overdue, and pages miss none', async () => {
   const lab = await server.newLab();
   await lab.addOrder({ dueDate: '2020-01-01' });
@@ -63,6 +89,7 @@ test('the oldest of 5,000 orders is found when overdue, and pages miss none', as
 
   expect((await lab.admin.get('/orders?overdue=true')).items).toMatchObject([{ number: 1 }]);
   expect(await lab.admin.get('/orders/counts')).toMatchObject({ open: 5000, overdue: 1 });
+  expect(await lab.admin.get('/dashboard')).toMatchObject({ openOrders: 5000, overdueOrders: 1 });
 
   const numbers = [];
   for (let cursor = ''; cursor !== null;) {

@@ -1,8 +1,9 @@
 import type { orderSummary, orderView } from '@pontiva/contract/schemas/order-views';
 import { statement } from '@pontiva/database/connection';
+import { clients } from '@pontiva/database/schema/clients';
 import { orders } from '@pontiva/database/schema/orders';
 import { runsLate } from '@pontiva/domain/deadlines';
-import { and, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { LabContext } from '../../core/context';
 import { asOneValue } from '../../core/json-row';
@@ -10,6 +11,7 @@ import { found } from '../../core/refusal';
 import { idInScope, inScope, scopePlaceholders } from '../../core/scope';
 import { attachmentsWhere } from '../files/attachment-views';
 import { reworkOfOrder } from '../rework/view-parts';
+import { lacksCharge } from './filters';
 
 export type OrderSummaryView = z.input<typeof orderSummary>;
 export type OrderView = z.input<typeof orderView>;
@@ -60,6 +62,7 @@ const summary = asOneValue({
   ...{ rush, total, units, source, tray, tryInReturnDate, version, createdAt, updatedAt },
   ...{ statusBeforeHold, tryInAnswer, parentLink, createdBy },
   ...orderNames,
+  needsCharge: lacksCharge,
   lines: linesWith<OrderSummaryView['lines'][number]>(lineFields),
 });
 
@@ -73,6 +76,8 @@ export async function orderSummaries(
   const matching = db
     .select({ order: summary })
     .from(orders)
+    // PostgreSQL leaves the join out unless the list is sorted by it.
+    .leftJoin(clients, eq(clients.id, clientId))
     .where(and(inScope(orders, scope), where))
     .orderBy(...orderBy);
   const rows = await (limit === undefined ? matching : matching.limit(limit));
@@ -84,6 +89,7 @@ const selectWholeOrder = statement('whole_order', (db) =>
     .select({
       ...getTableColumns(orders),
       ...orderNames,
+      needsCharge: lacksCharge,
       clientPreferences: sql<
         string | null
       >`(select preferences from clients where clients.id = orders.client_id)`,

@@ -187,8 +187,11 @@ test('a clinic asks, a technician remakes, and only an admin sets the charge', a
   expect((await reread(order)).remakeRequest).toBeNull();
   expect(await newsFor(lab.admin)).toContain('Order #2 is a remake that needs its charge.');
   expect(await reread(remade)).toMatchObject({ total: order.total, chargePercent: null });
+  const uncharged = async (actor) => (await actor.get('/orders?needsCharge=true')).items;
+  expect(await uncharged(technician)).toMatchObject([{ id: remade.id, needsCharge: true }]);
   const charged = await step(lab.admin, remade, 'remake-charge', { chargePercent: 50 });
   expect(charged).toMatchObject({ total: '237.69', chargePercent: 50 });
+  expect(await uncharged(lab.admin)).toEqual([]);
   expect(
     (await refusedStep(lab.admin, charged, 'remake-charge', { chargePercent: 50 })).status,
   ).toBe(409);

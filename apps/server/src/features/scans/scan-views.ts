@@ -4,7 +4,6 @@ import type * as api from '@pontiva/contract/operations/scans';
 import { clients } from '@pontiva/database/schema/clients';
 import { orders } from '@pontiva/database/schema/orders';
 import { incomingScans as scans, scannerClinics } from '@pontiva/database/schema/scans';
-import { openStatuses } from '@pontiva/domain/vocabulary';
 import { and, desc, eq, getTableColumns, inArray, not, sql, type SQL } from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
 import { keyset, type Page } from '../../core/paging';
@@ -12,10 +11,10 @@ import { found } from '../../core/refusal';
 import { inScope } from '../../core/scope';
 import { roomOf } from '../../realtime/rooms';
 import { attachmentsWhere } from '../files/attachment-views';
+import { lacksDetails } from '../orders/filters';
 
 export type ScanView = ResultOf<typeof api.readScan>;
 
-const lacksDetails = and(eq(orders.units, 0), inArray(orders.status, openStatuses));
 const needsDetails = sql<boolean>`(${orders.id} is not null and ${lacksDetails})`;
 // A waiting scan follows its clinic ID, so matching or unlinking that ID settles all of its scans.
 const clientId = sql<
