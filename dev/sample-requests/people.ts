@@ -60,10 +60,12 @@ const accountSamples = [
     const by = await freshMember(lab);
     return { by, body: { password: by.password, newPassword: `password-${uniqueWord()}` } };
   }),
-  sample(account.editOwnEmail, async (lab) => {
-    const by = await freshMember(lab);
-    return { by, body: { password: by.password, email: `${uniqueWord()}@lab.example` } };
-  }),
+  ...[account.askForEmailCode, account.editOwnEmail].map((stated) =>
+    sample(stated, async (lab) => {
+      const by = await freshMember(lab);
+      return { by, body: { password: by.password, email: `${uniqueWord()}@lab.example` } };
+    }),
+  ),
   sample(account.listDevices, () => ({ holds: hasItems })),
   sample(account.dismissDevice, async (lab) => {
     const by = await signedIn(lab.server, lab.admin);

@@ -6,7 +6,6 @@ import {
   hash,
   hkdfSync,
   randomBytes,
-  randomInt,
   type KeyObject,
 } from 'node:crypto';
 import jwt from 'jsonwebtoken';
@@ -18,7 +17,12 @@ const nonceBytes = 12;
 const tagBytes = 16;
 const lettersWithoutLookAlikes = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
-const claimsSchema = z.object({ loginId: z.string(), labId: z.string() });
+const claimsSchema = z.object({
+  loginId: z.string(),
+  labId: z.string(),
+  /** The digest of the refresh token that came in the same reply. */
+  cameWith: z.string().optional(),
+});
 export type AccessClaims = z.output<typeof claimsSchema>;
 
 /** Everything that depends on TOKEN_SECRET. Each use has its own key derived from it. */
@@ -37,11 +41,13 @@ export interface Secrets {
 export const digestOf = (text: string): string => hash('sha256', text, 'base64url');
 export const unguessableToken = (): string => randomBytes(32).toString('base64url');
 
-/** Eight characters that a person can read out and type. */
-export function typeableCode(): string {
+/** Eight characters that a person can read out and type. One seed always gives the same. */
+export function typeableCode(seed = unguessableToken()): string {
+  const digest = hash('sha256', seed, 'buffer');
   return Array.from(
     { length: 8 },
-    () => lettersWithoutLookAlikes[randomInt(lettersWithoutLookAlikes.length)],
+    (_, place) =>
+      lettersWithoutLookAlikes[digest.readUInt32BE(4 * place) % lettersWithoutLookAlikes.length],
   ).join('');
 }
 

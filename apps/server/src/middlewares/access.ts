@@ -23,7 +23,13 @@ const inOpenLab = and(
 
 const holderOfLogin = statement('holder_of_login', (db) =>
   db
-    .select({ member: members, lab: labs })
+    .select({
+      member: members,
+      lab: labs,
+      awaited: sql<
+        string | null
+      >`case when ${logins.refreshArrivedAt} is null then ${logins.refreshHash} end`,
+    })
     .from(logins)
     .innerJoin(members, eq(members.id, logins.memberId))
     .innerJoin(labs, inOpenLab)
@@ -61,6 +67,21 @@ export async function credentialOf(
   return key;
 }
 
+/** Using an access token shows that the reply which held it arrived. */
+async function callerWith(
+  { clock }: Runtime,
+  db: Db,
+  claims: AccessClaims,
+): Promise<Pick<ReadContext, 'member' | 'lab'>[]> {
+  const holders = await holderOfLogin(db).execute(claims);
+  if (claims.cameWith && claims.cameWith === holders[0]?.awaited)
+    await db
+      .update(logins)
+      .set({ refreshArrivedAt: clock.now() })
+      .where(eq(logins.refreshHash, claims.cameWith));
+  return holders;
+}
+
 /** Looks the caller up on every request, so that a sign-out or a new role takes effect at once. */
 export async function admit(
   runtime: Runtime,
@@ -69,7 +90,9 @@ export async function admit(
   roles: readonly Role[],
 ): Promise<ReadContext> {
   const loginId = 'loginId' in credential ? credential.loginId : null;
-  const [caller] = await (loginId ? holderOfLogin : makerOfIntakeKey)(db).execute(credential);
+  const [caller] = await ('loginId' in credential
+    ? callerWith(runtime, db, credential)
+    : makerOfIntakeKey(db).execute(credential));
   if (!caller) throw refuse.signedOut();
   if (!roles.includes(caller.member.role)) throw refuse.notAllowed();
   return { ...contextOf(runtime, db, caller.lab, caller.member), loginId };

@@ -2,9 +2,10 @@ import * as api from '@pontiva/contract/operations/account';
 import { prepareClosing, reopen } from '../features/account/closing';
 import { callErasureOff, planErasure, planOwnErasure } from '../features/account/deletion';
 import { devicesPage, signDeviceOut, signOtherDevicesOut } from '../features/account/devices';
+import { prepareEmailCode, prepareNewEmail } from '../features/account/email-change';
 import { ownDataFile } from '../features/account/own-data';
 import { ownLabsPage } from '../features/account/own-labs';
-import { prepareNewEmail, prepareNewPassword, renameSelf } from '../features/account/profile';
+import { prepareNewPassword, renameSelf } from '../features/account/profile';
 import { mailOwnAddress } from '../features/account/trial-mail';
 import { joinSignedIn } from '../features/auth/joining';
 import { provenAccount } from '../features/auth/passwords';
@@ -15,6 +16,7 @@ import { visitorOf } from '../middlewares/visitor';
 export const routes: Route[] = [
   write(api.editOwnName, (context, { body }) => renameSelf(context, body.displayName)),
   preparedWrite(api.editOwnPassword, (context, { body }) => prepareNewPassword(context, body)),
+  preparedWrite(api.askForEmailCode, (context, { body }) => prepareEmailCode(context, body)),
   preparedWrite(api.editOwnEmail, (context, { body }) => prepareNewEmail(context, body)),
   forAccount(api.sendTrialMail, (context, _input, visit) =>
     mailOwnAddress(context, visitorOf(visit)),

@@ -3,7 +3,7 @@ import { emailAddress, paging } from '../inputs';
 import { admins, everyRole, operation } from '../operation';
 import { instant, pageOf } from '../outputs';
 import { deviceView, ownLabView } from '../schemas/account';
-import { currentPassword, inviteCodeInput, newPassword } from '../schemas/auth';
+import { currentPassword, inviteCodeInput, newPassword, typedCode } from '../schemas/auth';
 import { memberView, personName } from '../schemas/members';
 
 const plannedErasure = z.object({ erasesAt: instant }).meta({ id: 'PlannedErasure' });
@@ -25,12 +25,26 @@ export const editOwnPassword = operation({
   body: z.object({ password: currentPassword, newPassword }),
 });
 
+const emailChange = z.object({ email: emailAddress, password: currentPassword });
+
+export const askForEmailCode = operation({
+  method: 'post',
+  path: '/me/email-code',
+  summary: 'Mail a code to the address that the person wants to change to',
+  roles: everyRole,
+  body: emailChange,
+});
+
 export const editOwnEmail = operation({
   method: 'post',
   path: '/me/email',
-  summary: 'Change the e-mail address, which ends all other logins',
+  summary: 'Change the e-mail address, which ends all other logins and is told to the old one',
   roles: everyRole,
-  body: z.object({ email: emailAddress, password: currentPassword }),
+  body: emailChange.extend({
+    code: typedCode('Enter the code from the mail.').optional().meta({
+      description: 'With it, the change is made only if it is the code mailed to this address.',
+    }),
+  }),
 });
 
 export const listDevices = operation({

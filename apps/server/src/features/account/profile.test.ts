@@ -1,3 +1,4 @@
+import { minuteMs } from '@pontiva/domain/calendar';
 import { expect, test, vi } from 'vitest';
 import { useTestServer } from '../../../test/server';
 
@@ -25,6 +26,31 @@ test.each([
   expect((await admin.get('/me')).member).toEqual(admin.member);
   await expect(server.signInAgain(admin)).rejects.toThrow('401');
   await server.signInAgain({ ...admin, ...signsInWith });
+});
+
+test('a new address is confirmed by the code that it was mailed, and the old one is told', async () => {
+  const { admin } = await server.newLab();
+  const change = { email: 'new@lab.example', password: admin.password };
+  async function mailedCode() {
+    await admin.post('/me/email-code', change);
+    await server.jobsSettled();
+    return /code is (\w{8})/.exec(server.mail.to(change.email).at(-1).text)[1];
+  }
+  const refusedFields = async (more) =>
+    Object.keys((await admin.refused('post', '/me/email', { ...change, ...more })).errors);
+
+  const stale = await mailedCode();
+  server.clock.advance(21 * minuteMs);
+  expect(await refusedFields({ code: stale })).toEqual(['code']);
+  const code = await mailedCode();
+  expect(await refusedFields({ code, email: 'nwe@lab.example' })).toEqual(['code']);
+  expect((await admin.get('/me')).account.email).toBe(admin.email);
+
+  server.clock.advance(9 * minuteMs);
+  await admin.post('/me/email', { ...change, code });
+  expect((await admin.get('/me')).account.email).toBe(change.email);
+  await server.jobsSettled();
+  expect(server.mail.to(admin.email).at(-1).text).toContain(`now uses ${change.email}`);
 });
 
 test("another account's address is refused at its field", async () => {

@@ -1,5 +1,6 @@
 import { dayMs, minuteMs } from '@pontiva/domain/calendar';
 import { expect, test } from 'vitest';
+import { actorAt } from '../../../test/actor';
 import { useTestServer } from '../../../test/server';
 
 const server = useTestServer();
@@ -32,9 +33,30 @@ test('two tabs may trade in one refresh token, and a later use of it ends the lo
   expect(first.body.refreshToken).not.toBe(refreshToken);
   expect(second.body.refreshToken).toBe(first.body.refreshToken);
 
-  server.clock.advance(6 * minuteMs);
+  await actorAt(server.url, first.body).get('/me');
+  server.clock.advance(4 * minuteMs);
+  expect((await post('refresh', { refreshToken })).status).toBe(200);
+  server.clock.advance(2 * minuteMs);
   expect((await post('refresh', { refreshToken })).status).toBe(401);
   expect((await post('refresh', first.body)).status).toBe(401);
+});
+
+test('a device that never got the reply to its refresh stays signed in, however long it is away', async () => {
+  const { admin } = await server.newLab();
+  await admin.refresh();
+  await post('refresh', { refreshToken: admin.refreshToken }).expect(200);
+  await admin.request('get', '/me').expect(200);
+  server.clock.advance(3 * dayMs);
+  expect((await admin.get('/me')).member).toEqual(admin.member);
+});
+
+test("a thief who has traded a token in many times is signed out by the owner's next try", async () => {
+  const { admin: owner } = await server.newLab();
+  const thief = actorAt(server.url, { refreshToken: owner.refreshToken });
+  const [{ id }] = (await owner.get('/me/devices')).items;
+  await post('refresh', { refreshToken: `${id}.made.up` }).expect(401);
+  expect([await thief.refresh(), await thief.refresh()]).toEqual([true, true]);
+  expect([await owner.refresh(), await thief.refresh()]).toEqual([false, false]);
 });
 
 test('an access token lasts 15 minutes, and an unused login 60 days', async () => {

@@ -1,7 +1,8 @@
+import { newRecordId } from '@pontiva/database/columns';
 import type { Db } from '@pontiva/database/connection';
 import { accounts, logins, members } from '@pontiva/database/schema/people';
 import { dayMs, minuteMs } from '@pontiva/domain/calendar';
-import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { ReadContext, Runtime } from '../../core/context';
 import { found, Refusal, refuse } from '../../core/refusal';
 import { digestOf, unguessableToken } from '../../core/secrets';
@@ -11,7 +12,7 @@ import { enterable, ownAccountId, seatsOf, seatsWhere, type Seat } from './seats
 import { inTurnOf, type AccountWrite } from './turns';
 
 const idleLifeMs = 60 * dayMs;
-/** A second tab, or a retry after a lost reply, may bring the token that was just traded in. */
+/** A second tab may bring the token that the first has just traded in. */
 const rotationGraceMs = 5 * minuteMs;
 
 type Access = Seat & { accessToken: string };
@@ -27,14 +28,30 @@ export const loginsBesides = (accountId: string, keptId: string | null): SQL =>
 const holding = (refreshToken: string): SQL =>
   sql`${digestOf(refreshToken)} in (${logins.refreshHash}, ${logins.previousRefreshHash})`;
 
+/** Every refresh token of a login starts with this, so that one of any age still names it. */
+const lineageOf = ({ secrets }: Runtime, loginId: string): string =>
+  `${loginId}.${secrets.fingerprintOf(`login ${loginId}`)}.`;
+
+function everHolding(runtime: Runtime, refreshToken: string): SQL {
+  const [loginId = ''] = refreshToken.split('.');
+  return refreshToken.startsWith(lineageOf(runtime, loginId))
+    ? eq(logins.id, loginId)
+    : holding(refreshToken);
+}
+
 const renewedAt = (now: Date): { refreshedAt: Date; expiresAt: Date } => ({
   refreshedAt: now,
   expiresAt: new Date(now.getTime() + idleLifeMs),
 });
 
-const accessTo = ({ secrets }: Runtime, seat: Seat, loginId: string): Access => ({
+const accessTo = (
+  { secrets }: Runtime,
+  seat: Seat,
+  loginId: string,
+  cameWith?: string,
+): Access => ({
   ...seat,
-  accessToken: secrets.accessTokenFor({ loginId, labId: seat.lab.id }),
+  accessToken: secrets.accessTokenFor({ loginId, labId: seat.lab.id, cameWith }),
 });
 
 async function rememberLab(db: Db, { account, lab }: Seat): Promise<void> {
@@ -46,19 +63,18 @@ export async function grantLogin(
   seat: Seat,
   { userAgent }: Visitor,
 ): Promise<GrantedLogin> {
-  const refreshToken = unguessableToken();
-  const stored = await db
-    .insert(logins)
-    .values({
-      memberId: seat.member.id,
-      refreshHash: digestOf(refreshToken),
-      userAgent,
-      createdAt: now,
-      ...renewedAt(now),
-    })
-    .returning();
+  const id = newRecordId();
+  const refreshToken = lineageOf(runtime, id) + unguessableToken();
+  await db.insert(logins).values({
+    id,
+    memberId: seat.member.id,
+    refreshHash: digestOf(refreshToken),
+    userAgent,
+    createdAt: now,
+    ...renewedAt(now),
+  });
   await rememberLab(db, seat);
-  return { ...accessTo(runtime, seat, found(stored, 'login').id), refreshToken };
+  return { ...accessTo(runtime, seat, id), refreshToken };
 }
 
 /** Signs devices out, and closes their sockets. */
@@ -77,38 +93,50 @@ export async function endHeldLogin(
 ): Promise<void> {
   const which = or(
     loginId ? eq(logins.id, loginId) : undefined,
-    refreshToken ? holding(refreshToken) : undefined,
+    refreshToken ? everHolding(runtime, refreshToken) : undefined,
   );
   if (!which) throw refuse.signedOut();
   await inTurnOf(runtime, [], (write) => endLogins(write, which));
 }
 
+/** A token that was traded in works until its successor has arrived, since a reply can be lost. */
+function stillAccepting(refreshToken: string, now: Date): SQL | undefined {
+  const graceBegan = new Date(now.getTime() - rotationGraceMs);
+  return and(
+    holding(refreshToken),
+    or(
+      eq(logins.refreshHash, digestOf(refreshToken)),
+      isNull(logins.refreshArrivedAt),
+      gt(logins.refreshArrivedAt, graceBegan),
+    ),
+    gt(logins.expiresAt, now),
+  );
+}
+
 export async function renewLogin(runtime: Runtime, presented: string): Promise<GrantedLogin> {
   const [{ db }, now] = [runtime.database, runtime.clock.now()];
-  const [login] = await db
-    .select()
-    .from(logins)
-    .where(and(holding(presented), gt(logins.expiresAt, now)));
-  if (!login) throw refuse.signedOut();
+  const [login] = await db.select().from(logins).where(stillAccepting(presented, now));
+  if (!login) {
+    // A token that is used after its time has been copied, so nobody keeps its login.
+    await endHeldLogin(runtime, { refreshToken: presented });
+    throw refuse.signedOut();
+  }
   const [seat] = await seatsWhere(db, and(eq(members.id, login.memberId), enterable));
   if (!seat) throw new Refusal(401, 'access_ended', 'Your access to this lab has ended.');
 
-  const refreshToken = runtime.secrets.successorOf(presented);
-  if (login.refreshHash === digestOf(presented)) {
-    await db
-      .update(logins)
-      .set({
-        refreshHash: digestOf(refreshToken),
-        previousRefreshHash: login.refreshHash,
-        ...renewedAt(now),
-      })
-      .where(eq(logins.refreshHash, login.refreshHash));
-  } else if (now.getTime() - login.refreshedAt.getTime() > rotationGraceMs) {
-    // A token that was traded in long ago has been copied, so nobody keeps this login.
-    await endHeldLogin(runtime, { loginId: login.id });
-    throw refuse.signedOut();
-  }
-  return { ...accessTo(runtime, seat, login.id), refreshToken };
+  const refreshToken = lineageOf(runtime, login.id) + runtime.secrets.successorOf(presented);
+  const [previousRefreshHash, refreshHash] = [digestOf(presented), digestOf(refreshToken)];
+  await db
+    .update(logins)
+    .set({
+      refreshHash,
+      previousRefreshHash,
+      // A repeat must not prolong the old token's grace.
+      refreshArrivedAt: sql`case when ${logins.refreshHash} = ${refreshHash} then ${logins.refreshArrivedAt} end`,
+      ...renewedAt(now),
+    })
+    .where(holding(presented));
+  return { ...accessTo(runtime, seat, login.id, refreshHash), refreshToken };
 }
 
 /** The access tokens and sockets of the lab that is left stop working. */

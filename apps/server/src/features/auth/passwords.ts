@@ -68,6 +68,9 @@ export function confirmed(account: AccountRecord | undefined): AccountRecord {
   return account;
 }
 
+export const addressOfAnother = (): Refusal =>
+  refuse.conflict('email_in_use', 'Another account has this address.', 'email');
+
 /** Changes the account, and ends its unused code and every login but `keptLoginId`. */
 export async function changeAndSignOut(
   write: AccountWrite,
@@ -81,11 +84,7 @@ export async function changeAndSignOut(
     .update(accounts)
     .set(changes)
     .where(eq(accounts.id, id))
-    .catch(
-      whenBreaking('accounts_email', () =>
-        refuse.conflict('email_in_use', 'Another account has this address.', 'email'),
-      ),
-    );
+    .catch(whenBreaking('accounts_email', addressOfAnother));
   await db.delete(signInCodes).where(eq(signInCodes.accountId, id));
   await endLogins(write, loginsBesides(id, keptLoginId));
 }
