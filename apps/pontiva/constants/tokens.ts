@@ -5,7 +5,17 @@ export const wideGutter = 24;
 export const touchTarget = 44;
 export const corner = { badge: 6, field: 12, card: 16, sheet: 20, pill: 999 } as const;
 
-/** From this window width on, lists are tables and cards sit side by side. */
+/** Text follows the device's setting up to this multiple. */
+export const largestTextScale = 2;
+/** Titles and figures start large, and stop at this size. */
+export const largestFontSize = 36;
+/** What can't wrap grows less: icons, drawings and the tabs' names. */
+export const modestTextScale = 1.4;
+
+// Window widths at the usual text size. With text twice as large, a window counts as half as wide.
+/** Under this window width, rows wrap. Only large text leads there. */
+export const crampedBelow = 290;
+/** From this one on, lists are tables and cards sit side by side. */
 export const tabletFrom = 744;
 /** From this one on, the app has a sidebar and dialogs. */
 export const wideFrom = 1000;

@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createContext, use, useSyncExternalStore } from 'react';
-import { Dimensions, StyleSheet } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { palettes, type Palette } from '@/constants/palette';
-import { roomyFrom, tabletFrom, wideFrom } from '@/constants/tokens';
 
 type Scheme = keyof typeof palettes;
 
@@ -32,28 +31,16 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-function onResize(listener: () => void): () => void {
-  const subscription = Dimensions.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-/** A phone on its side is as wide as a tablet, but too low for a table under its filters. */
-const lowestTablet = 600;
-
-function isPhone(): boolean {
-  const [{ width }, screen] = [Dimensions.get('window'), Dimensions.get('screen')];
-  return width < (Math.min(screen.width, screen.height) < lowestTablet ? wideFrom : tabletFrom);
-}
+/** How much the window holds at the person's text size. `constants/tokens.ts` has the widths. */
+export const RoomContext = createContext({
+  textScale: 1,
+  cramped: false,
+  phone: true,
+  wide: false,
+  roomy: false,
+});
 
 /** False on a tablet too, which has a phone's tabs around a wide screen's content. */
-export function useIsPhone(): boolean {
-  return useSyncExternalStore(onResize, isPhone);
-}
-
-export function useIsWide(): boolean {
-  return useSyncExternalStore(onResize, () => Dimensions.get('window').width >= wideFrom);
-}
-
-export function useIsRoomy(): boolean {
-  return useSyncExternalStore(onResize, () => Dimensions.get('window').width >= roomyFrom);
-}
+export const useIsPhone = (): boolean => use(RoomContext).phone;
+export const useIsWide = (): boolean => use(RoomContext).wide;
+export const useIsRoomy = (): boolean => use(RoomContext).roomy;

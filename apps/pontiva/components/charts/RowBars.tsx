@@ -8,8 +8,10 @@ import type { PlotSize, RowsPlot } from './plots';
 
 const { body, label: figure, overline } = textStyles;
 
-/** A letter's usual width, as a share of its size. */
-const letterWidth = 0.56;
+/** Usual widths, as shares of the font's size. */
+const [letterWidth, digitWidth] = [0.56, 0.6];
+/** What the chart keeps free beside the names and at its right edge. */
+const margins = 32;
 /** The chart keeps this room for a value axis even when that is hidden. The frame crops it. */
 const axisHeight = 34;
 const longestName = 30;
@@ -43,20 +45,15 @@ export function RowBars({
   height,
 }: RowsPlot & PlotSize): ReactNode {
   const palette = usePalette();
-  const nameLetters = Math.floor((width * namesShare) / (body.fontSize * letterWidth));
+  const longest = (texts: string[]): number => Math.max(...texts.map(({ length }) => length));
+  const textRoom = longest(bars.map(({ text }) => text)) * figure.fontSize * digitWidth;
+  const nameRoom = Math.min(width * namesShare, width - textRoom - 2 * margins);
+  const nameLetters = Math.max(0, Math.floor(nameRoom / (body.fontSize * letterWidth)));
   const names = bars.map(({ name }) => shortened(name, Math.min(nameLetters, longestName)));
-  const widthOf = (texts: string[], size: number): number =>
-    Math.max(...texts.map(({ length }) => length)) * size * letterWidth;
 
   // The scale runs on past the longest bar, to leave room for the text at its end.
-  const textShare = Math.min(
-    0.9,
-    widthOf(
-      bars.map(({ text }) => `${text} `),
-      figure.fontSize,
-    ) /
-      (width - widthOf(names, body.fontSize)),
-  );
+  const plotWidth = width - longest(names) * body.fontSize * letterWidth - margins;
+  const textShare = Math.min(0.9, textRoom / plotWidth);
   const values = bars.map(({ value }) => value);
   const lowest = Math.min(0, ...values);
   const span = Math.max(0, ...values) - lowest || 1;

@@ -15,7 +15,7 @@ const marks = StyleSheet.create({
 export function SeriesKey({ plot }: { plot: TimePlot }): ReactNode {
   const palette = usePalette();
   return (
-    <Row gap={12}>
+    <Row gap={12} style={{ flexShrink: 1, rowGap: 0 }}>
       {plot.series.map(({ name, paint, dashed }) => {
         const mark = (
           <View

@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { gutter } from '@/constants/tokens';
 import { goBackOr } from '@/lib/navigation';
+import { useTextScale } from '@/lib/text-size';
 import { themedStyles, useIsWide } from '@/lib/theme';
 import { useKeyShortcut } from '@/lib/use-key-shortcut';
 import { AppText, Heading } from '../ui/AppText';
@@ -57,7 +58,7 @@ function Drawer({
   width = 800,
   children,
 }: DrawerPageOptions): ReactNode {
-  const [styles, page] = [useStyles(), usePageStyles()];
+  const [styles, page, scale] = [useStyles(), usePageStyles(), useTextScale()];
   const panel = useRef<View>(null);
   const close = (): void => goBackOr(parent);
   useWindowTitle(title);
@@ -72,7 +73,7 @@ function Drawer({
         onStartShouldSetResponder={() => true}
         onResponderRelease={close}
       />
-      <View ref={panel} tabIndex={-1} style={[styles.drawer, { width }]}>
+      <View ref={panel} tabIndex={-1} style={[styles.drawer, { width: width * scale }]}>
         <Row style={styles.head}>
           <Column gap={2} grow>
             <Row wrap>

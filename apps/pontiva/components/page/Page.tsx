@@ -3,6 +3,7 @@ import { createContext, use, type ReactNode, type Ref } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { corner, gutter, wideGutter } from '@/constants/tokens';
 import { goBackOr } from '@/lib/navigation';
+import { useIsCramped, useTextScale } from '@/lib/text-size';
 import { themedStyles, useIsWide } from '@/lib/theme';
 import { AppText, Heading } from '../ui/AppText';
 import { BottomBar } from '../ui/BottomBar';
@@ -37,10 +38,15 @@ export const usePageStyles = themedStyles((palette) => ({
   head: { paddingLeft: gutter, paddingRight: 8, paddingTop: 12, paddingBottom: 8, minHeight: 64 },
   headAfterButton: { paddingLeft: 4 },
   wideHead: { paddingHorizontal: wideGutter, paddingTop: 20, paddingBottom: 12, minHeight: 76 },
+  title: { flex: 1 },
+  // Under large text the actions move below a title that needs the line, and the subtitle joins the content.
+  wholeTitle: { maxWidth: '100%' },
+  words: { flexShrink: 1 },
+  actions: { marginLeft: 'auto' },
+  caption: { paddingHorizontal: gutter },
   content: { padding: gutter, paddingTop: 4, gap: 12 },
   wideContent: { padding: wideGutter, paddingTop: 4, gap: 16 },
-  narrow: { width: '100%', maxWidth: 640, alignSelf: 'center' },
-  wideNarrow: { maxWidth: 800 },
+  centred: { width: '100%', alignSelf: 'center' },
   scroller: { outlineOffset: -2, borderRadius: corner.badge },
   foot: {
     paddingHorizontal: gutter,
@@ -74,33 +80,40 @@ export function Page({
 }: PageOptions): ReactNode {
   const [styles, wide, { bell, banner }] = [usePageStyles(), useIsWide(), use(PhoneChrome)];
   useWindowTitle(title);
-  const measure = narrow && (wide ? styles.wideNarrow : styles.narrow);
+  const maxWidth = (wide ? 800 : 640) * useTextScale();
+  const measure = narrow && [!wide && styles.centred, { maxWidth }];
   const way =
     leading ??
     (parent && <IconButton label="Back" icon="chevron-back" onPress={() => goBackOr(parent)} />);
+  const [cramped, gap] = [useIsCramped(), wide ? 8 : 0] as const;
+  const caption = subtitle ? (
+    <AppText variant={wide ? 'body' : 'caption'} paint="softInk" numberOfLines={2}>
+      {subtitle}
+    </AppText>
+  ) : null;
   return (
     <View style={styles.page}>
       <Row
-        gap={wide ? 8 : 0}
+        gap={gap}
         style={[
           wide ? styles.wideHead : styles.head,
           Boolean(way) && styles.headAfterButton,
           measure,
         ]}
       >
-        {way}
-        <Column gap={0} grow>
-          <Heading level={1} numberOfLines={2}>
-            {title}
-          </Heading>
-          {subtitle ? (
-            <AppText variant={wide ? 'body' : 'caption'} paint="softInk" numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          ) : null}
-        </Column>
-        {actions}
-        {!way && bell}
+        <Row gap={gap} wrap={false} style={cramped ? styles.wholeTitle : styles.title}>
+          {way}
+          <Column gap={0} style={styles.words}>
+            <Heading level={1} numberOfLines={2}>
+              {title}
+            </Heading>
+            {!cramped && caption}
+          </Column>
+        </Row>
+        <Row gap={gap} wrap={false} style={styles.actions}>
+          {actions}
+          {!way && bell}
+        </Row>
       </Row>
       {banner}
       {scrolls ? (
@@ -111,10 +124,12 @@ export function Page({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[wide ? styles.wideContent : styles.content, measure]}
         >
+          {cramped && caption}
           {children}
         </FieldScroller>
       ) : (
         <Column gap={0} grow style={measure}>
+          {cramped && <View style={styles.caption}>{caption}</View>}
           {children}
         </Column>
       )}

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Paint } from '@/constants/palette';
-import { textStyles } from '@/constants/tokens';
+import { largestFontSize, largestTextScale, textStyles } from '@/constants/tokens';
+import { enlargedInBrowser, useTextScale } from '@/lib/text-size';
 import { usePalette } from '@/lib/theme';
+import { useGrowing } from './Flex';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
@@ -12,15 +14,19 @@ export interface AppTextProps extends TextProps {
   /** Takes the room that is left in its row. */
   grow?: boolean;
   centred?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 const styles = StyleSheet.create({
   ...textStyles,
   base: { flexShrink: 1 },
+  enlarged: { maxWidth: '100%' },
   numeric: { fontVariant: ['tabular-nums'], textAlign: 'right', flexShrink: 0 },
-  grow: { flex: 1 },
   centred: { textAlign: 'center' },
 });
+
+export const largestScaleOf = (variant: keyof typeof textStyles): number =>
+  Math.min(largestTextScale, largestFontSize / textStyles[variant].fontSize);
 
 export function AppText({
   variant = 'body',
@@ -29,20 +35,28 @@ export function AppText({
   grow,
   centred,
   style,
+  numberOfLines,
+  maxFontSizeMultiplier = largestScaleOf(variant),
   ...rest
 }: AppTextProps): ReactNode {
-  const color = usePalette()[paint];
+  const [color, growing] = [usePalette()[paint], useGrowing()];
+  const scale = Math.min(useTextScale(), maxFontSizeMultiplier);
   return (
     <Text
       {...rest}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      // Larger text gets more lines, so that it says as much.
+      numberOfLines={numberOfLines && numberOfLines * Math.round(scale)}
       style={[
         styles.base,
         styles[variant],
+        scale > 1 && styles.enlarged,
         numeric && styles.numeric,
-        grow && styles.grow,
+        grow && growing,
         centred && styles.centred,
         { color },
         style,
+        enlargedInBrowser([styles[variant], style], scale),
       ]}
     />
   );

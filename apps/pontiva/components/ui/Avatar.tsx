@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner } from '@/constants/tokens';
+import { useModestScale } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
 import { AppText } from './AppText';
 
@@ -22,13 +23,14 @@ function monogram(name: string): string {
 }
 
 export function Avatar({ name, size = 24 }: { name: string; size?: number }): ReactNode {
+  const side = size * useModestScale();
   return (
-    <View role="img" aria-label={name} style={[useStyles().disc, { width: size, height: size }]}>
+    <View role="img" aria-label={name} style={[useStyles().disc, { width: side, height: side }]}>
       <AppText
         variant="label"
         paint="brand"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.4, lineHeight: size }}
+        maxFontSizeMultiplier={1}
+        style={{ fontSize: side * 0.4, lineHeight: side }}
       >
         {monogram(name)}
       </AppText>

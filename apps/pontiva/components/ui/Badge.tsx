@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/palette';
-import { corner } from '@/constants/tokens';
+import { corner, modestTextScale } from '@/constants/tokens';
 import { usePalette } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Icon, type Glyph } from './Icon';
@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingHorizontal: 8,
     paddingVertical: 2,
-    borderRadius: corner.pill,
+    borderRadius: corner.sheet,
     maxWidth: '100%',
   },
   count: { minWidth: 18, paddingHorizontal: 4, paddingVertical: 1, borderRadius: corner.pill },
@@ -44,7 +44,7 @@ export function CountBubble({ count }: { count: number }): ReactNode {
   if (count === 0) return null;
   return (
     <View style={[styles.count, { backgroundColor: brand }]}>
-      <AppText variant="label" paint="onBrand" centred>
+      <AppText variant="label" paint="onBrand" centred maxFontSizeMultiplier={modestTextScale}>
         {count > 99 ? '99+' : count}
       </AppText>
     </View>

@@ -1,5 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { Row } from './Flex';
 
@@ -9,7 +8,10 @@ const addHeight = (more: number): void =>
   useBottomBars.setState(({ height }) => ({ height: height + more }));
 
 /** Tabs or a page's main action. Toasts keep clear of it while it is in view. */
-export function BottomBar({ inView = true, ...rest }: ViewProps & { inView?: boolean }): ReactNode {
+export function BottomBar({
+  inView = true,
+  ...rest
+}: ComponentProps<typeof Row> & { inView?: boolean }): ReactNode {
   const [height, setHeight] = useState(0);
   useEffect(() => {
     if (!inView) return;

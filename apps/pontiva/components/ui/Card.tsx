@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { corner, gutter } from '@/constants/tokens';
+import { useIsCramped } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
 import { Heading } from './AppText';
 import { Row } from './Flex';
@@ -33,8 +34,9 @@ const useStyles = themedStyles((palette) => ({
   alarming: { borderColor: palette.alarmLine },
   flush: { padding: 0, gap: 0, overflow: 'hidden' },
   flushHead: { padding: gutter },
+  action: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
   // The action keeps its full touch target without making the title's row taller.
-  action: { marginVertical: -12, flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  inTitleRow: { marginVertical: -12 },
 }));
 
 export function Card({
@@ -46,7 +48,7 @@ export function Card({
   style,
   children,
 }: CardOptions): ReactNode {
-  const styles = useStyles();
+  const [styles, cramped] = [useStyles(), useIsCramped()];
   const look = [styles.card, alarming && styles.alarming, flush && styles.flush, style];
   if (onPress)
     return (
@@ -59,7 +61,9 @@ export function Card({
       {title !== undefined && (
         <Row justify="space-between" style={flush && styles.flushHead}>
           <Heading>{title}</Heading>
-          <View style={styles.action}>{action}</View>
+          {action ? (
+            <View style={[styles.action, !cramped && styles.inTitleRow]}>{action}</View>
+          ) : null}
         </Row>
       )}
       {children}

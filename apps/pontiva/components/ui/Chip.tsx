@@ -1,6 +1,7 @@
 import { createContext, use, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { corner, gutter, touchTarget } from '@/constants/tokens';
+import { useModestScale } from '@/lib/text-size';
 import { themedStyles, useIsPhone } from '@/lib/theme';
 import { useMeasuredWidth } from '@/lib/use-measured-width';
 import { AppText } from './AppText';
@@ -17,12 +18,13 @@ interface ChipOptions extends Omit<TappableProps, 'children'> {
   endIcon?: Glyph;
 }
 
+const widest = 260;
+
 const useStyles = themedStyles((palette) => ({
   target: {
     minHeight: touchTarget,
     justifyContent: 'center',
     borderRadius: corner.pill,
-    maxWidth: 260,
     flexShrink: 1,
   },
   chip: {
@@ -31,7 +33,7 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    borderRadius: corner.pill,
+    borderRadius: touchTarget / 2,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.card,
@@ -51,9 +53,10 @@ export function Chip({ label, count, chosen, leading, endIcon, ...rest }: ChipOp
   useEffect(() => {
     if (chosen && pill.current) reveal?.(pill.current);
   }, [chosen, label, count, reveal]);
+  const maxWidth = widest * useModestScale();
   const paint = chosen ? 'onBrand' : 'ink';
   return (
-    <Tappable aria-pressed={chosen} {...rest} style={styles.target}>
+    <Tappable aria-pressed={chosen} {...rest} style={[styles.target, { maxWidth }]}>
       <View ref={pill} style={[styles.chip, chosen && styles.chosen]}>
         {leading}
         <AppText variant="medium" paint={paint} numberOfLines={1}>

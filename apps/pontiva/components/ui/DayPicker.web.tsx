@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { textStyles, touchTarget } from '@/constants/tokens';
 import { useFormats } from '@/lib/format';
+import { useTextScale } from '@/lib/text-size';
 import { usePalette } from '@/lib/theme';
 import { AppText } from './AppText';
 import type { DayPickerOptions } from './DayPicker';
@@ -16,7 +17,7 @@ export function DayPicker({ value, onChange, earliest, ...field }: DayPickerOpti
   const [styles, palette, { dayInField }] = [useFieldStyles(), usePalette(), useFormats()];
   // While a date is half typed the input reports none, and must not be overwritten.
   const [typed, setTyped] = useState<string>();
-  const { fontFamily, fontSize } = textStyles.body;
+  const [{ fontFamily, fontSize, lineHeight }, scale] = [textStyles.body, useTextScale()];
   return (
     <FieldFrame {...field}>
       <View
@@ -45,14 +46,14 @@ export function DayPicker({ value, onChange, earliest, ...field }: DayPickerOpti
           style={{
             flex: 1,
             minWidth: 0,
-            height: touchTarget - 2,
+            height: touchTarget - 2 + lineHeight * (scale - 1),
             padding: 0,
             border: 0,
             outline: 0,
             background: 'none',
             color: palette.ink,
             fontFamily,
-            fontSize,
+            fontSize: fontSize * scale,
           }}
         />
         {typed === undefined && !field.disabled ? (

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palettes } from '@/constants/palette';
 import { corner, gutter, sidebarWidth, wideGutter } from '@/constants/tokens';
 import { dropToast, useFeedback } from '@/lib/feedback';
+import { useTextScale } from '@/lib/text-size';
 import { SchemeContext, useIsWide } from '@/lib/theme';
 import { usePlaceInPile } from '@/lib/use-place-in-pile';
 import { AppText } from './AppText';
@@ -18,15 +19,20 @@ interface OutletOptions {
   inFlow?: boolean;
 }
 
+const toastWidth = 368;
+
 function Toasts({ inFlow }: OutletOptions): ReactNode {
   const toasts = useFeedback((feedback) => feedback.toasts);
   const bottom = useSafeAreaInsets().bottom + useBottomBars().height;
-  const floating = [useIsWide() ? styles.besideSidebar : styles.acrossScreen, { bottom }];
+  const scale = useTextScale();
+  const floating = useIsWide()
+    ? [styles.besideSidebar, { bottom, left: sidebarWidth * scale }]
+    : [styles.acrossScreen, { bottom }];
   return (
     <SchemeContext value="dark">
       <View role="status" aria-live="polite" style={[styles.toasts, !inFlow && floating]}>
         {toasts.map(({ id, text, failed, action }) => (
-          <Row key={id} style={styles.toast}>
+          <Row key={id} justify="flex-end" style={[styles.toast, { maxWidth: toastWidth * scale }]}>
             {failed && <Icon name="alert-circle" paint="alarm" />}
             <AppText grow style={styles.words}>
               {text}
@@ -98,7 +104,6 @@ const styles = StyleSheet.create({
   acrossScreen: { position: 'absolute', left: 0, right: 0 },
   besideSidebar: {
     position: 'absolute',
-    left: sidebarWidth,
     right: 0,
     alignItems: 'flex-start',
     paddingHorizontal: wideGutter,
@@ -106,7 +111,7 @@ const styles = StyleSheet.create({
   },
   toast: {
     width: '100%',
-    maxWidth: 368,
+    rowGap: 0,
     marginBottom: 8,
     paddingLeft: gutter,
     borderRadius: corner.field,

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useTextScale } from '@/lib/text-size';
 import { useIsRoomy } from '@/lib/theme';
 import { ChipStrip } from './Chip';
 import { Column, Row } from './Flex';
@@ -13,15 +14,16 @@ interface FilterBarOptions {
   children: ReactNode;
 }
 
-const styles = StyleSheet.create({ search: { width: 260 } });
+const searchWidth = 260;
 
 /** A list's chips and search: on one line where there is room, and else the search above. */
 export function FilterBar({ search, action, children }: FilterBarOptions): ReactNode {
   const chips = <ChipStrip>{children}</ChipStrip>;
+  const width = searchWidth * useTextScale();
   return useIsRoomy() ? (
     <Row align="flex-start">
       <Column grow>{chips}</Column>
-      <View style={styles.search}>
+      <View style={{ width }}>
         <SearchBox {...search} />
       </View>
       {action}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Paint } from '@/constants/palette';
 import { textStyles } from '@/constants/tokens';
+import { useTextScale } from '@/lib/text-size';
 import { useMeasuredWidth } from '@/lib/use-measured-width';
-import { AppText } from './AppText';
+import { AppText, largestScaleOf } from './AppText';
 
 /** A tabular digit's width, as a share of its size. */
 const digitWidth = 0.64;
@@ -11,8 +12,8 @@ const digitWidth = 0.64;
 /** A large figure that gets smaller rather than lose a digit. */
 export function FittedFigure({ text, paint }: { text: string; paint?: Paint }): ReactNode {
   const [width, onLayout] = useMeasuredWidth();
-  const fitting =
-    (width || Infinity) / (text.length * digitWidth * useWindowDimensions().fontScale);
+  const scale = Math.min(useTextScale(), largestScaleOf('figure'));
+  const fitting = (width || Infinity) / (text.length * digitWidth * scale);
   return (
     <View onLayout={onLayout}>
       <AppText

@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import type { Paint } from '@/constants/palette';
+import { useModestScale } from '@/lib/text-size';
 import { usePalette } from '@/lib/theme';
 
 export type Glyph = keyof typeof Ionicons.glyphMap;
@@ -15,5 +16,7 @@ export function Icon({
   size?: number;
   paint?: Paint;
 }): ReactNode {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[paint]} />;
+  return (
+    <Ionicons aria-hidden name={name} size={size * useModestScale()} color={usePalette()[paint]} />
+  );
 }

@@ -1,51 +1,29 @@
 import { useState, type ReactNode } from 'react';
 import { Dropdown } from 'react-native-element-dropdown';
 import { corner } from '@/constants/tokens';
-import { dotted } from '@/lib/format';
 import { usePalette } from '@/lib/theme';
 import { choicesMatching, searchPromptOf, type Choice, type ChoiceListOptions } from './ChoiceList';
 import { FieldFrame, useFieldStyles, type FieldOptions } from './FieldFrame';
-
-export interface PickerOptions<Value extends string>
-  extends FieldOptions, ChoiceListOptions<Value> {
-  placeholder?: string;
-}
+import { choiceInWords, faceOf, type PickerOptions } from './picker-face';
 
 /** A field that chooses one of many, with search. */
 export function Picker<Value extends string>(options: PickerOptions<Value>): ReactNode {
-  const {
-    label,
-    choices,
-    value,
-    onChange,
-    placeholder = 'Choose',
-    acceptsTyped,
-    error,
-    disabled,
-  } = options;
+  const { value, onChange, error, disabled } = options;
+  const { choices, words, spoken } = faceOf(options);
   const [styles, palette] = [useFieldStyles(), usePalette()];
   const [typed, setTyped] = useState('');
-  const unlisted =
-    acceptsTyped && value && !choices.some((choice) => choice.value === value)
-      ? [{ value, label: value }]
-      : [];
-  const all = [...unlisted, ...choices];
-  const chosen = all.find((choice) => choice.value === value);
-  const offered = choicesMatching({ ...options, choices: all }, typed);
+  const offered = choicesMatching({ ...options, choices }, typed);
   return (
     <FieldFrame {...options}>
       <Dropdown
-        accessibilityLabel={`${label}: ${chosen?.label ?? placeholder}`}
+        accessibilityLabel={spoken}
         searchPlaceholderTextColor={palette.softInk}
-        data={offered.map((choice) => ({
-          value: choice.value,
-          label: dotted(choice.label, choice.detail),
-        }))}
+        data={offered.map((choice) => ({ value: choice.value, label: choiceInWords(choice) }))}
         labelField="label"
         valueField="value"
         value={value}
         onChange={(choice: Choice<Value>) => onChange(choice.value)}
-        placeholder={placeholder}
+        placeholder={words}
         disable={disabled}
         search
         searchPlaceholder={searchPromptOf(options)}

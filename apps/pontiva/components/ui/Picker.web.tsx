@@ -1,28 +1,17 @@
 import type { ReactNode } from 'react';
-import { dotted } from '@/lib/format';
 import { AppText } from './AppText';
 import { ChoiceList } from './ChoiceList';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 import { Icon } from './Icon';
-import type { PickerOptions } from './Picker';
+import { faceOf, type PickerOptions } from './picker-face';
 import { Popover } from './Popover';
 import { Tappable } from './Tappable';
 
 // The phone's dropdown has no roles or arrow keys in a browser.
 export function Picker<Value extends string>(options: PickerOptions<Value>): ReactNode {
-  const {
-    label,
-    choices,
-    value,
-    onChange,
-    placeholder = 'Choose',
-    acceptsTyped,
-    error,
-    disabled,
-  } = options;
+  const { label, onChange, error, disabled } = options;
+  const { choices, filled, words, spoken } = faceOf(options);
   const styles = useFieldStyles();
-  const chosen = choices.find((choice) => choice.value === value);
-  const shown = chosen ? dotted(chosen.label, chosen.detail) : acceptsTyped && value;
   return (
     <FieldFrame {...options}>
       <Popover
@@ -31,12 +20,12 @@ export function Picker<Value extends string>(options: PickerOptions<Value>): Rea
           <Tappable
             {...opener}
             aria-haspopup="listbox"
-            aria-label={`${label}: ${shown || placeholder}`}
+            aria-label={spoken}
             disabled={disabled}
             style={[styles.box, Boolean(error) && styles.wrong, disabled && styles.locked]}
           >
-            <AppText grow numberOfLines={1} paint={shown ? 'ink' : 'softInk'}>
-              {shown || placeholder}
+            <AppText grow numberOfLines={1} paint={filled ? 'ink' : 'softInk'}>
+              {words}
             </AppText>
             <Icon name="chevron-down" size={16} paint="softInk" />
           </Tappable>
@@ -45,6 +34,7 @@ export function Picker<Value extends string>(options: PickerOptions<Value>): Rea
         {(close) => (
           <ChoiceList
             {...options}
+            choices={choices}
             onChange={(next) => {
               close();
               onChange(next);

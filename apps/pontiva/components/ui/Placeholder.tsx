@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner } from '@/constants/tokens';
 import { explain, isWithdrawn, problemOf } from '@/lib/problems';
+import { useTextScale } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
 import { AppText, Heading } from './AppText';
 import { Button } from './Button';
@@ -16,11 +17,12 @@ export interface PlaceholderOptions {
   action?: ReactNode;
 }
 
+const widest = 440;
+
 const useStyles = themedStyles((palette) => ({
   frame: {
     paddingVertical: 40,
     paddingHorizontal: 16,
-    maxWidth: 440,
     width: '100%',
     alignSelf: 'center',
   },
@@ -38,9 +40,9 @@ const useStyles = themedStyles((palette) => ({
 
 /** Stands where there is nothing to show. */
 export function Placeholder({ icon, title, text, action }: PlaceholderOptions): ReactNode {
-  const styles = useStyles();
+  const [styles, maxWidth] = [useStyles(), widest * useTextScale()];
   return (
-    <Column gap={8} align="center" style={styles.frame}>
+    <Column gap={8} align="center" style={[styles.frame, { maxWidth }]}>
       <View style={styles.tile}>
         <Icon name={icon} size={28} paint="brand" />
       </View>

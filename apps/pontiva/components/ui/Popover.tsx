@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { corner, gutter } from '@/constants/tokens';
+import { useTextScale } from '@/lib/text-size';
 import { themedStyles, useIsWide } from '@/lib/theme';
 import { Layer } from './Layer';
 import { SheetFrame } from './SheetFrame';
@@ -65,7 +66,7 @@ export function Popover({ title, opener, children }: PopoverOptions): ReactNode 
 
 function Anchored({ to, children }: { to: LayoutRectangle; children: ReactNode }): ReactNode {
   const window = useWindowDimensions();
-  const width = Math.max(to.width, narrowest);
+  const width = Math.max(to.width, narrowest * useTextScale());
   const left = to.x + width + gutter > window.width ? to.x + to.width - width : to.x;
   const [above, below] = [to.y - gutter, window.height - to.y - to.height - gutter];
   const place =

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner, gutter } from '@/constants/tokens';
+import { useIsCramped } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
@@ -32,6 +33,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.faintLine,
     outlineOffset: -3,
   },
+  content: { rowGap: 4 },
   tile: {
     width: 40,
     height: 40,
@@ -51,10 +53,10 @@ export function ItemRow({
   trailing,
   onPress,
 }: ItemRowOptions): ReactNode {
-  const styles = useStyles();
+  const [styles, cramped] = [useStyles(), useIsCramped()];
   const content = (
-    <>
-      {icon ? (
+    <Row grow gap={12} style={styles.content}>
+      {icon && !cramped ? (
         <View style={styles.tile}>
           <Icon name={icon} paint="brand" />
         </View>
@@ -70,7 +72,7 @@ export function ItemRow({
         ) : null}
       </Column>
       {trailing}
-    </>
+    </Row>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
@@ -85,14 +87,14 @@ export function ItemRow({
 export function Fact({ label, value }: { label: string; value: ReactNode }): ReactNode {
   if (value === null || value === undefined || value === '') return null;
   return (
-    <Row justify="space-between" align="flex-start" gap={16}>
-      <AppText paint="softInk" style={{ flexShrink: 0 }}>
+    <Row justify="space-between" align="flex-start" gap={16} style={{ rowGap: 0 }}>
+      <AppText paint="softInk" style={{ flexShrink: 0, maxWidth: '100%' }}>
         {label}
       </AppText>
       {typeof value === 'object' ? (
         value
       ) : (
-        <AppText selectable style={{ textAlign: 'right' }}>
+        <AppText selectable style={{ textAlign: 'right', marginLeft: 'auto' }}>
           {value}
         </AppText>
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner, touchTarget } from '@/constants/tokens';
+import { useIsCramped } from '@/lib/text-size';
 import { themedStyles, useIsPhone } from '@/lib/theme';
 import { AppText } from './AppText';
 import type { Choice } from './ChoiceList';
@@ -23,6 +24,7 @@ const useStyles = themedStyles((palette) => ({
     maxWidth: '100%',
   },
   hugging: { alignSelf: 'flex-start' },
+  wrapping: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
@@ -44,9 +46,13 @@ export function Segments<Value extends string>({
   value,
   onChange,
 }: SegmentsOptions<Value>): ReactNode {
-  const [styles, phone] = [useStyles(), useIsPhone()];
+  const [styles, phone, cramped] = [useStyles(), useIsPhone(), useIsCramped()];
   return (
-    <View role="group" aria-label={label} style={[styles.track, !phone && styles.hugging]}>
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.track, !phone && styles.hugging, cramped && styles.wrapping]}
+    >
       {choices.map((choice) => {
         const chosen = choice.value === value;
         return (

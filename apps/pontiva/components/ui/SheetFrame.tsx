@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, gutter, wideGutter } from '@/constants/tokens';
+import { useTextScale } from '@/lib/text-size';
 import { themedStyles, useIsWide } from '@/lib/theme';
 import { Heading } from './AppText';
 import { IconButton } from './Button';
@@ -23,6 +24,8 @@ export interface SheetOptions {
   children: ReactNode;
 }
 
+const widestSheet = 640;
+
 const useStyles = themedStyles((palette) => ({
   // Reversed, so that toasts stand above the sheet and still come after it for the keyboard.
   atBottom: { flexDirection: 'column-reverse', alignItems: 'center' },
@@ -30,7 +33,6 @@ const useStyles = themedStyles((palette) => ({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 640,
     backgroundColor: palette.card,
     borderTopLeftRadius: corner.sheet,
     borderTopRightRadius: corner.sheet,
@@ -53,6 +55,7 @@ export function SheetFrame({
   above,
 }: SheetOptions & { above?: ReactNode }): ReactNode {
   const [styles, wide, insets] = [useStyles(), useIsWide(), useSafeAreaInsets()];
+  const maxWidth = (wide ? width : widestSheet) * useTextScale();
   return (
     <Layer
       dimmed
@@ -64,7 +67,8 @@ export function SheetFrame({
         style={[
           styles.sheet,
           tall && styles.tall,
-          wide ? [styles.dialog, { maxWidth: width }] : { paddingBottom: insets.bottom },
+          wide ? styles.dialog : { paddingBottom: insets.bottom },
+          { maxWidth },
         ]}
       >
         <Row style={styles.head}>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { gutter, touchTarget } from '@/constants/tokens';
 import type { Formats } from '@/lib/format';
+import { useTextScale } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -12,7 +13,7 @@ export interface TableColumn<Item> {
   title: string;
   /** A string is set as one line of text. */
   cell: (item: Item) => ReactNode;
-  /** A fixed width. Without one it shares the rest by `share`. */
+  /** A fixed width, at the usual text size. Without one it shares the rest by `share`. */
   width?: number;
   share?: number;
   numeric?: boolean;
@@ -68,9 +69,12 @@ const useStyles = themedStyles((palette) => ({
   marked: { backgroundColor: palette.inset },
 }));
 
-function sizeOf<Item>({ width, share = 1, numeric }: TableColumn<Item>): ViewStyle {
+function sizeOf<Item>(
+  { width, share = 1, numeric }: TableColumn<Item>,
+  textScale: number,
+): ViewStyle {
   return {
-    ...(width ? { width } : { flex: share, minWidth: 0 }),
+    ...(width ? { width: width * textScale } : { flex: share, minWidth: 0 }),
     justifyContent: numeric ? 'flex-end' : 'flex-start',
   };
 }
@@ -88,7 +92,7 @@ export function TableHeadings<Item>({
   before,
   after,
 }: LineOptions<Item> & { sorting?: Sorting }): ReactNode {
-  const styles = useStyles();
+  const [styles, scale] = [useStyles(), useTextScale()];
   return (
     <View style={[styles.line, styles.head]}>
       {before}
@@ -102,7 +106,7 @@ export function TableHeadings<Item>({
           );
           if (!sorting || !sortBy)
             return (
-              <View key={index} style={[styles.cell, sizeOf(column)]}>
+              <View key={index} style={[styles.cell, sizeOf(column, scale)]}>
                 {words}
               </View>
             );
@@ -113,7 +117,7 @@ export function TableHeadings<Item>({
               aria-label={`Sort by ${title}`}
               aria-pressed={rising || falling}
               onPress={() => sorting.onChange(rising ? `-${sortBy}` : sortBy)}
-              style={[styles.cell, sizeOf(column)]}
+              style={[styles.cell, sizeOf(column, scale)]}
             >
               {words}
               {(rising || falling) && (
@@ -136,11 +140,11 @@ export function TableLine<Item>({
   before,
   after,
 }: LineOptions<Item> & { item: Item; onPress?: () => void; marked?: boolean }): ReactNode {
-  const styles = useStyles();
+  const [styles, scale] = [useStyles(), useTextScale()];
   const cells = columns.map((column, index) => {
     const content = column.cell(item);
     return (
-      <View key={index} style={[styles.cell, sizeOf(column)]}>
+      <View key={index} style={[styles.cell, sizeOf(column, scale)]}>
         {typeof content === 'string' || typeof content === 'number' ? (
           <AppText numeric={column.numeric} numberOfLines={1}>
             {content}

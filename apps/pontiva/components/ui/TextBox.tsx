@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { touchTarget } from '@/constants/tokens';
+import { largestTextScale, touchTarget } from '@/constants/tokens';
+import { enlargedInBrowser, useTextScale } from '@/lib/text-size';
 import { usePalette } from '@/lib/theme';
 import { IconButton } from './Button';
 import { FieldFrame, useFieldStyles, type FieldOptions } from './FieldFrame';
@@ -35,7 +36,7 @@ export function TextBox({
   onBlur,
   ...input
 }: TextBoxOptions): ReactNode {
-  const [field, palette] = [useFieldStyles(), usePalette()];
+  const [field, palette, scale] = [useFieldStyles(), usePalette(), useTextScale()];
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   return (
@@ -55,6 +56,7 @@ export function TextBox({
           readOnly={disabled}
           placeholderTextColor={palette.softInk}
           secureTextEntry={secureTextEntry && !revealed}
+          maxFontSizeMultiplier={largestTextScale}
           {...input}
           onFocus={(event) => {
             setFocused(true);
@@ -64,7 +66,13 @@ export function TextBox({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[field.words, styles.input, input.multiline && styles.tall, style]}
+          style={[
+            field.words,
+            styles.input,
+            input.multiline && styles.tall,
+            style,
+            enlargedInBrowser([field.words, style], scale),
+          ]}
         />
         {secureTextEntry && (
           <IconButton

@@ -8,15 +8,15 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { use, useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { FeedbackOutlet } from '@/components/ui/FeedbackOutlet';
 import { palettes } from '@/constants/palette';
 import { queryCache } from '@/lib/cache/client';
 import { watchConnection } from '@/lib/connection';
 import { useLoginState } from '@/lib/login/state';
 import { installRelease } from '@/lib/release';
-import { SchemeContext, useAppearance } from '@/lib/theme';
+import { SchemeContext } from '@/lib/theme';
+import { Appearance } from './Appearance';
 import { DeviceRoot } from './DeviceRoot';
 
 void SplashScreen.preventAutoHideAsync();
@@ -29,6 +29,22 @@ const fonts = {
   ...Ionicons.font,
 };
 
+function RootStack(): ReactNode {
+  const scheme = use(SchemeContext);
+  return (
+    <>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: 'none',
+          contentStyle: { backgroundColor: palettes[scheme].page },
+        }}
+      />
+    </>
+  );
+}
+
 export function AppRoot(): ReactNode {
   const [fontsLoaded, fontError] = useFonts(fonts);
   const loginLoaded = useSyncExternalStore(
@@ -36,8 +52,6 @@ export function AppRoot(): ReactNode {
     useLoginState.persist.hasHydrated,
   );
   const ready = loginLoaded && (fontsLoaded || fontError !== null);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = useAppearance(({ choice }) => (choice === 'system' ? system : choice));
 
   useEffect(() => {
     if (!ready) return;
@@ -49,20 +63,13 @@ export function AppRoot(): ReactNode {
 
   if (!ready) return null;
   return (
-    <SchemeContext value={scheme}>
+    <Appearance>
       <QueryClientProvider client={queryCache}>
         <DeviceRoot>
-          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <Stack
-            screenOptions={{
-              headerShown: false,
-              animation: 'none',
-              contentStyle: { backgroundColor: palettes[scheme].page },
-            }}
-          />
+          <RootStack />
           <FeedbackOutlet />
         </DeviceRoot>
       </QueryClientProvider>
-    </SchemeContext>
+    </Appearance>
   );
 }

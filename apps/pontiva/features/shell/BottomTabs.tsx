@@ -5,7 +5,9 @@ import { AppText } from '@/components/ui/AppText';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
+import { modestTextScale } from '@/constants/tokens';
 import { useIdentity } from '@/lib/login/state';
+import { useIsCramped } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
 import { DestinationCount } from './DestinationCount';
 import { behindMore, goToDestination, isWithin, menuFor } from './destinations';
@@ -18,21 +20,24 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.line,
   },
   tab: {
-    flex: 1,
     minHeight: 56,
+    paddingVertical: 4,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     outlineOffset: -2,
   },
+  even: { flex: 1 },
+  asWideAsItsName: { flexGrow: 1, flexShrink: 1 },
   label: { fontSize: 11 },
   count: { position: 'absolute', top: 2, left: '55%' },
 }));
 
 export function BottomTabs(): ReactNode {
   const [styles, pathname, { role }] = [useStyles(), usePathname(), useIdentity().member];
+  const cramped = useIsCramped();
   return (
-    <BottomBar role="navigation" aria-label="Main" style={styles.bar}>
+    <BottomBar role="navigation" aria-label="Main" wrap={false} style={styles.bar}>
       {menuFor[role].tabs.map((tab) => {
         const leadsTo = tab.path === '/more' ? [tab, ...behindMore(role)] : [tab];
         const current = leadsTo.some((destination) => isWithin(pathname, destination));
@@ -42,14 +47,14 @@ export function BottomTabs(): ReactNode {
             key={tab.path}
             aria-current={current && 'page'}
             onPress={() => goToDestination(tab)}
-            style={styles.tab}
+            style={[styles.tab, cramped ? styles.asWideAsItsName : styles.even]}
           >
             <Icon name={current ? tab.icon : `${tab.icon}-outline`} size={22} paint={paint} />
             <AppText
               variant={current ? 'label' : 'caption'}
               paint={paint}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={modestTextScale}
               style={styles.label}
             >
               {tab.label}

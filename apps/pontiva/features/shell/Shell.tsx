@@ -32,7 +32,7 @@ export function Shell(): ReactNode {
         paddingRight: insets.right,
       }}
     >
-      <Row grow gap={0} align="stretch">
+      <Row grow wrap={false} gap={0} align="stretch">
         {wide && <Sidebar />}
         <Column grow gap={0}>
           {wide && <TopBar />}

@@ -8,14 +8,15 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { sidebarWidth, topBarHeight, touchTarget } from '@/constants/tokens';
 import { useIdentity } from '@/lib/login/state';
+import { useTextScale } from '@/lib/text-size';
 import { SchemeContext, themedStyles } from '@/lib/theme';
 import { BrandMark } from './BrandMark';
 import { DestinationCount } from './DestinationCount';
 import { goToDestination, isWithin, menuFor, type Destination } from './destinations';
 
 const useStyles = themedStyles((palette) => ({
-  sidebar: { width: sidebarWidth, backgroundColor: palette.sidebar },
-  brand: { height: topBarHeight, paddingHorizontal: 20 },
+  sidebar: { backgroundColor: palette.sidebar },
+  brand: { minHeight: topBarHeight, paddingHorizontal: 20 },
   entries: { paddingHorizontal: 12, paddingVertical: 4 },
   entry: {
     minHeight: touchTarget,
@@ -65,11 +66,12 @@ function Entry({ destination }: { destination: Destination }): ReactNode {
 export function Sidebar(): ReactNode {
   const [styles, { member, lab }] = [useStyles(), useIdentity()];
   const { daily, setup, name } = menuFor[member.role];
+  const width = sidebarWidth * useTextScale();
   const entryFor = (destination: Destination): ReactNode => (
     <Entry key={destination.path} destination={destination} />
   );
   return (
-    <View role="navigation" aria-label="Main" style={styles.sidebar}>
+    <View role="navigation" aria-label="Main" style={[styles.sidebar, { width }]}>
       <SchemeContext value="dark">
         <Row style={styles.brand}>
           <BrandMark size={28} />

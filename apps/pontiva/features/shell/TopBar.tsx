@@ -4,10 +4,13 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { topBarHeight, wideGutter } from '@/constants/tokens';
+import { useTextScale } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
 import { Bell } from '../notifications/Bell';
 import { ReadTicketButton } from '../tickets/ReadTicketButton';
 import { OrderFinder } from './OrderFinder';
+
+const finderWidth = 420;
 
 const useStyles = themedStyles((palette) => ({
   bar: {
@@ -17,14 +20,14 @@ const useStyles = themedStyles((palette) => ({
     borderBottomWidth: 1,
     borderColor: palette.line,
   },
-  finder: { width: 420, flexShrink: 1, marginRight: 'auto' },
+  finder: { flexShrink: 1, marginRight: 'auto' },
 }));
 
 export function TopBar(): ReactNode {
-  const styles = useStyles();
+  const [styles, width] = [useStyles(), finderWidth * useTextScale()];
   return (
     <Row role="banner" style={styles.bar}>
-      <View style={styles.finder}>
+      <View style={[styles.finder, { width }]}>
         <OrderFinder />
       </View>
       <ReadTicketButton />

@@ -132,7 +132,7 @@ export function TeethPicker({ teeth, onChange }: TeethPickerOptions): ReactNode 
           >
             {ranging ? prompt : teethInWords(teeth) || 'Pick the teeth'}
           </AppText>
-          <Row gap={4}>
+          <Row gap={4} justify="center">
             <Chip label="Range" chosen={ranging} onPress={() => setRanging(!ranging)} />
             {teeth.length > 0 && <Button kind="plain" label="Clear" onPress={() => onChange([])} />}
           </Row>
