@@ -11,8 +11,7 @@ const moduleAt = (file) => path.relative(root, file).replace(/([/\\]index)?(\.we
 
 // The linter keeps imports between packages running one way, so only those within one are followed.
 function importsOf(file) {
-  const withoutTypeImports = readFileSync(file, 'utf8').replace(/^import type [^;]*;/gm, '');
-  return ts.preProcessFile(withoutTypeImports).importedFiles.flatMap(({ fileName }) => {
+  return ts.preProcessFile(readFileSync(file, 'utf8')).importedFiles.flatMap(({ fileName }) => {
     if (fileName.startsWith('@/')) return path.join(root, 'apps/pontiva', fileName.slice(2));
     return fileName.startsWith('.') ? path.join(path.dirname(file), fileName) : [];
   });
@@ -35,7 +34,7 @@ test('a cycle is found, and a module that two others share is none', () => {
   expect(cyclesIn({ a: ['b', 'd'], b: ['c', 'd'], c: ['a'] })).toEqual(['a → b → c → a']);
 });
 
-test('no module of the apps or libraries loads itself through others', () => {
+test('no module of the apps or libraries imports itself through others, not even for a type', () => {
   const files = ts.sys.readDirectory(
     root,
     ['.ts', '.tsx'],

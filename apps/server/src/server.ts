@@ -12,7 +12,8 @@ import { httpApp } from './http/app';
 import { connectionDrain } from './http/draining';
 import { runJobs } from './jobs/runner';
 import { answerUnparsed } from './middlewares/problems';
-import { admitSockets, liveOver } from './realtime/live';
+import { admitSockets } from './realtime/admission';
+import { liveOver } from './realtime/live';
 import { relayThrough } from './realtime/relay';
 
 export interface RunningServer {
@@ -73,7 +74,7 @@ export async function launchServer(
       drainConnections();
       await closing;
       socketsClosed.abort();
-      await Promise.all([parts.threads.close(), database.pool.end()]);
+      await Promise.all([parts.threads.destroy(), database.pool.end()]);
     },
   };
 }

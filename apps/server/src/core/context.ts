@@ -3,6 +3,7 @@ import type { labs } from '@pontiva/database/schema/labs';
 import type { members } from '@pontiva/database/schema/people';
 import type { Day } from '@pontiva/domain/calendar';
 import type { Logger } from 'pino';
+import type { Piscina } from 'piscina';
 import type { Clock } from '../ports/clock';
 import type { FileStore } from '../ports/file-store';
 import type { Mailer } from '../ports/mailer';
@@ -10,7 +11,6 @@ import type { PushSender } from '../ports/push-sender';
 import type { ScannerSourceFor } from '../ports/scanner-source';
 import type { Live } from '../realtime/live';
 import type { ServerSettings } from '../settings';
-import type { Threads } from '../threads/pool';
 import type { Scope } from './scope';
 import type { Secrets } from './secrets';
 
@@ -23,7 +23,7 @@ export interface ServerParts {
   clock: Clock;
   log: Logger;
   files: FileStore;
-  threads: Threads;
+  threads: Piscina;
   mailer?: Mailer;
   pushSender?: PushSender;
   scannerSourceFor?: ScannerSourceFor;

@@ -1,4 +1,4 @@
-import type { BodyOf, Operation, ParamsOf, QueryOf, ResultOf } from '@pontiva/contract/operation';
+import type { Operation, ResultOf } from '@pontiva/contract/operation';
 import type { Role } from '@pontiva/domain/vocabulary';
 import type { Request, Response } from 'express';
 import type { ReadContext, Runtime, WriteContext } from '../core/context';
@@ -7,16 +7,11 @@ import { Refusal } from '../core/refusal';
 import { admit, credentialOf } from '../middlewares/access';
 import { onlyOnce } from '../middlewares/idempotency';
 import { receiveFiles, type ReceivedFile } from '../middlewares/uploads';
-import { inputReader } from '../middlewares/validation';
+import { inputReader, type InputOf } from '../middlewares/validation';
 import type { FileStore } from '../ports/file-store';
 import { Download } from './download';
 import { presenter } from './presenter';
-
-export interface InputOf<Stated extends Operation> {
-  params: ParamsOf<Stated>;
-  query: QueryOf<Stated>;
-  body: BodyOf<Stated>;
-}
+import type { Visit } from './visit';
 
 type JsonAnswer<Stated extends Operation> = Stated extends { result: unknown }
   ? ResultOf<Stated>
@@ -33,12 +28,6 @@ export interface Route {
   stated: Operation;
   /** Resolves to a file, to JSON text, or to an empty text for no content. */
   answer: (runtime: Runtime, request: Request, response: Response) => Promise<Download | string>;
-}
-
-export interface Visit {
-  runtime: Runtime;
-  request: Request;
-  response: Response;
 }
 
 /** Needs no login. A handler that writes opens its own transaction. */

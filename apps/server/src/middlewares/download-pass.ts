@@ -1,6 +1,6 @@
 import { minuteMs } from '@pontiva/domain/calendar';
 import type { Request } from 'express';
-import type { Visit } from '../http/route';
+import type { Visit } from '../http/visit';
 import { cookieRules } from './refresh-cookie';
 
 const cookieName = 'pontiva_pass';

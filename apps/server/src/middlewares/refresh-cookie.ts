@@ -1,7 +1,7 @@
 import { dayMs } from '@pontiva/domain/calendar';
 import type { CookieOptions } from 'express';
 import type { GrantedLogin } from '../features/auth/logins';
-import type { Visit } from '../http/route';
+import type { Visit } from '../http/visit';
 
 const cookieName = 'pontiva_refresh';
 /** The longest that browsers allow. The login's row decides when it really ends. */

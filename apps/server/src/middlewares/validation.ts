@@ -1,10 +1,15 @@
 import { paramsSchemaOf } from '@pontiva/contract/catalogue';
 import { limits } from '@pontiva/contract/limits';
-import type { Operation } from '@pontiva/contract/operation';
+import type { BodyOf, Operation, ParamsOf, QueryOf } from '@pontiva/contract/operation';
 import type { Request } from 'express';
 import type { z } from 'zod';
 import { Refusal, refuse, type FieldMessages } from '../core/refusal';
-import type { InputOf } from '../http/route';
+
+export interface InputOf<Stated extends Operation> {
+  params: ParamsOf<Stated>;
+  query: QueryOf<Stated>;
+  body: BodyOf<Stated>;
+}
 
 const mostFieldsNamed = 100;
 

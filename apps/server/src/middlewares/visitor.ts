@@ -1,6 +1,6 @@
 import type { Db } from '@pontiva/database/connection';
 import type { Runtime } from '../core/context';
-import type { Visit } from '../http/route';
+import type { Visit } from '../http/visit';
 import { onlyOnce } from './idempotency';
 
 /** A caller as operations see them before, or apart from, any one lab. */

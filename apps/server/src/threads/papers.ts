@@ -1,7 +1,8 @@
-import type { NotesToDraw } from '../features/deliveries/notes';
-import type { DeviceToDraw } from '../features/materials/device-statement';
-import type { InvoiceToDraw, StatementsToDraw } from '../features/statements/printing';
-import type { TicketsToDraw } from '../features/tickets/tickets';
+import type { NotesToDraw } from '../features/deliveries/note-paper';
+import type { DeviceToDraw } from '../features/materials/device-paper';
+import type { InvoiceToDraw } from '../features/statements/invoice-paper';
+import type { StatementsToDraw } from '../features/statements/statement-paper';
+import type { TicketsToDraw } from '../features/tickets/ticket-paper';
 
 export const tasks = {
   drawInvoice: async (invoice: InvoiceToDraw): Promise<Uint8Array> =>

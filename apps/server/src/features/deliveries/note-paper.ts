@@ -1,13 +1,26 @@
+import type { Day } from '@pontiva/domain/calendar';
 import { addUp, noMoney } from '@pontiva/domain/money';
 import { teethInWords } from '@pontiva/domain/teeth';
 import { drawBooklet } from '../documents/booklet';
 import { drawSignatureLines, drawSums } from '../documents/closing-blocks';
 import { drawAddressee, drawLetterhead } from '../documents/letterhead';
 import type { Pdf } from '../documents/lettering';
+import type { Addressee, Stationery } from '../documents/stationery';
 import { drawGrid, type PrintedColumn } from '../documents/tables';
 import { printedAmount, printedDay, printedMoney } from '../documents/wording';
 import type { OrderSummaryView } from '../orders/views';
-import type { ClinicNote, NotesToDraw } from './notes';
+
+interface ClinicNote {
+  client: Addressee;
+  orders: OrderSummaryView[];
+}
+
+export interface NotesToDraw {
+  lab: Stationery;
+  date: Day;
+  withAmounts: boolean;
+  notes: ClinicNote[];
+}
 
 const columns: PrintedColumn[] = [
   { title: 'Order' },

@@ -1,30 +1,12 @@
 import { clients } from '@pontiva/database/schema/clients';
-import type { Day } from '@pontiva/domain/calendar';
 import { and, inArray, sql } from 'drizzle-orm';
 import type { ReadContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import { inScope } from '../../core/scope';
 import type { Download } from '../../http/download';
-import {
-  pdfDownload,
-  stationeryOf,
-  type Addressee,
-  type Stationery,
-} from '../documents/stationery';
-import type { OrderSummaryView } from '../orders/views';
+import { inThread } from '../../threads/run';
+import { pdfDownload, stationeryOf } from '../documents/stationery';
 import { selectedOrders } from '../selections/selections';
-
-export interface ClinicNote {
-  client: Addressee;
-  orders: OrderSummaryView[];
-}
-
-export interface NotesToDraw {
-  lab: Stationery;
-  date: Day;
-  withAmounts: boolean;
-  notes: ClinicNote[];
-}
 
 export async function deliveryNotesFile(context: ReadContext, ids: string[]): Promise<Download> {
   const { db, scope, member, today, runtime } = context;
@@ -38,7 +20,7 @@ export async function deliveryNotesFile(context: ReadContext, ids: string[]): Pr
     .from(clients)
     .where(and(inScope(clients, scope), inArray(clients.id, clientIds)))
     .orderBy(sql`folded(${clients.clinicName})`);
-  const drawn = await runtime.threads.run('drawDeliveryNotes', {
+  const drawn = await inThread(runtime, 'drawDeliveryNotes', {
     lab: stationeryOf(context),
     date: today,
     withAmounts: member.role === 'admin',

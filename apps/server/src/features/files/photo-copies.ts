@@ -4,6 +4,7 @@ import { attachments } from '@pontiva/database/schema/attachments';
 import { eq, sql } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { found, refuse } from '../../core/refusal';
+import { inThread } from '../../threads/run';
 import type { FileRecord } from './file-access';
 
 type CopyKeys = Record<PhotoCopy, string>;
@@ -15,13 +16,13 @@ async function makeCopies(
   { db, runtime }: LabContext,
   { fileKey, mime }: FileRecord,
 ): Promise<CopyKeys> {
-  const { files, threads, log } = runtime;
-  const made = await threads
-    .run('copyPhoto', { path: files.pathOf(fileKey), mime })
-    .catch((error: unknown) => {
+  const { files, log } = runtime;
+  const made = await inThread(runtime, 'copyPhoto', { path: files.pathOf(fileKey), mime }).catch(
+    (error: unknown) => {
       log.warn({ err: error }, 'photo could not be decoded');
       throw refuse.conflict('photo_unreadable', 'This photo cannot be shown. Download it instead.');
-    });
+    },
+  );
   const keep = async (bytes: Uint8Array): Promise<string> =>
     (await files.write(Readable.from([bytes]))).key;
   const [thumbnail, viewing] = await Promise.all([keep(made.thumbnail), keep(made.viewing)]);

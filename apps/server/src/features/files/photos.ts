@@ -4,6 +4,7 @@ import { limitInWords, limits } from '@pontiva/contract/limits';
 import type { Runtime } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import type { ReceivedFile } from '../../middlewares/uploads';
+import { inThread } from '../../threads/run';
 
 // How each format's files begin, as Latin-1.
 const openings = {
@@ -28,7 +29,7 @@ export async function admitAsPhoto(runtime: Runtime, file: ReceivedFile): Promis
   if (!(await photoMimeOf(runtime, file.key))) return false;
   if (file.sizeBytes > limits.photoBytes)
     throw refuse.tooLarge(`A photo can be at most ${limitInWords(limits.photoBytes)}.`);
-  const pixels = await runtime.threads.run('countPixels', runtime.files.pathOf(file.key));
+  const pixels = await inThread(runtime, 'countPixels', runtime.files.pathOf(file.key));
   if (pixels === null) return false;
   if (pixels > limits.photoPixels)
     throw refuse.tooLarge(`A photo can have at most ${limits.photoPixels / 1e6} megapixels.`);

@@ -3,6 +3,7 @@ import type { ImportKind } from '@pontiva/domain/vocabulary';
 import type { ReadContext, WriteContext } from '../../core/context';
 import { Refusal, refuse } from '../../core/refusal';
 import type { ReceivedFile } from '../../middlewares/uploads';
+import { inThread } from '../../threads/run';
 import { announceToLab } from '../catalogue/announcing';
 import { holdingsFor } from './holdings';
 import type { Plan } from './planning/plan';
@@ -32,7 +33,7 @@ const showingImports = [
 async function planFor(context: ReadContext, sent: Sent, holdings: string): Promise<Plan> {
   const { runtime, lab, member, now, today } = context;
   const occasion = { lab, memberId: member.id, now, today };
-  const plan = await runtime.threads.run('planImport', { ...sent, holdings, occasion });
+  const plan = await inThread(runtime, 'planImport', { ...sent, holdings, occasion });
   if ('preview' in plan) return plan;
   throw plan.overLimit ? refuse.tooLarge(plan.fault) : refuse.field('file', plan.fault);
 }

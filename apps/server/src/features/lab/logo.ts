@@ -4,6 +4,7 @@ import type { LabContext, LabRecord, LabWriteContext } from '../../core/context'
 import { refuse } from '../../core/refusal';
 import { Download } from '../../http/download';
 import type { ReceivedFile } from '../../middlewares/uploads';
+import { inThread } from '../../threads/run';
 import { changeLab } from './lab-settings';
 
 export function logoDownload({ lab, runtime }: LabContext): Download {
@@ -13,11 +14,11 @@ export function logoDownload({ lab, runtime }: LabContext): Download {
 
 /** Only the redrawn picture is ever kept, so documents can trust it. */
 export async function redrawAsLogo(
-  { runtime: { files, threads } }: LabContext,
+  { runtime }: LabContext,
   upload: ReceivedFile,
 ): Promise<Uint8Array> {
-  const png = await threads.run('redrawLogo', files.pathOf(upload.key));
-  await files.remove(upload.key);
+  const png = await inThread(runtime, 'redrawLogo', runtime.files.pathOf(upload.key));
+  await runtime.files.remove(upload.key);
   if (png) return png;
   throw refuse.field(
     'file',

@@ -13,10 +13,9 @@ import { entrySummaries } from './entry-lists';
 import { nameOfMember, partyOf } from './records';
 import { settlementSummaries } from './settlement-views';
 
-export async function entryById(
-  context: LabContext,
-  id: string,
-): Promise<ResultOf<typeof api.readEntry>> {
+export type EntryView = ResultOf<typeof api.readEntry>;
+
+export async function entryById(context: LabContext, id: string): Promise<EntryView> {
   const { db, scope } = context;
   const entry = found(
     await entrySummaries(context, { where: idInScope(financeEntries, scope, id) }),

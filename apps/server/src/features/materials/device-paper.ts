@@ -1,13 +1,20 @@
-import { dayAt } from '@pontiva/domain/calendar';
+import { dayAt, type Day } from '@pontiva/domain/calendar';
 import { teethInWords } from '@pontiva/domain/teeth';
 import { drawBooklet } from '../documents/booklet';
 import { drawCaption, drawRemark, drawSignatureLines } from '../documents/closing-blocks';
 import { drawAddressee, drawLetterhead } from '../documents/letterhead';
 import type { Pdf } from '../documents/lettering';
+import type { Addressee, Stationery } from '../documents/stationery';
 import { drawGrid } from '../documents/tables';
 import { printedDay } from '../documents/wording';
 import type { OrderView } from '../orders/views';
-import type { DeviceToDraw } from './device-statement';
+
+export interface DeviceToDraw {
+  lab: Stationery;
+  client: Addressee;
+  order: OrderView;
+  today: Day;
+}
 
 // It claims conformity with no regulation: that is for each lab to declare in its own wording.
 const plainWording =

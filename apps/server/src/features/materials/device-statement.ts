@@ -1,23 +1,11 @@
-import type { Day } from '@pontiva/domain/calendar';
 import { hasDeviceStatement } from '@pontiva/domain/rework';
 import type { ReadContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import type { Download } from '../../http/download';
+import { inThread } from '../../threads/run';
 import { clientById } from '../clients/clients';
-import {
-  pdfDownload,
-  stationeryOf,
-  type Addressee,
-  type Stationery,
-} from '../documents/stationery';
-import { wholeOrder, type OrderView } from '../orders/views';
-
-export interface DeviceToDraw {
-  lab: Stationery;
-  client: Addressee;
-  order: OrderView;
-  today: Day;
-}
+import { pdfDownload, stationeryOf } from '../documents/stationery';
+import { wholeOrder } from '../orders/views';
 
 export async function deviceStatementFile(
   context: ReadContext,
@@ -33,7 +21,7 @@ export async function deviceStatementFile(
   const client = await clientById(context, order.clientId);
   return pdfDownload(
     `device-statement-${order.number}`,
-    await runtime.threads.run('drawDeviceStatement', {
+    await inThread(runtime, 'drawDeviceStatement', {
       lab: stationeryOf(context),
       client,
       order,

@@ -5,10 +5,18 @@ import { drawBooklet } from '../documents/booklet';
 import { drawRemark, drawSums, type Sum } from '../documents/closing-blocks';
 import { drawAddressee, drawLetterhead } from '../documents/letterhead';
 import type { Paragraph, Pdf } from '../documents/lettering';
+import type { Addressee, Stationery } from '../documents/stationery';
 import { drawGrid } from '../documents/tables';
 import { printedAmount, printedDay, printedMoney } from '../documents/wording';
+import type { EntryView } from '../ledger/entry-view';
 import type { OrderView } from '../orders/views';
-import type { InvoiceToDraw } from './printing';
+
+export interface InvoiceToDraw {
+  lab: Stationery;
+  client: Addressee;
+  entry: EntryView;
+  order: OrderView | null;
+}
 
 function drawWork(pdf: Pdf, { lines }: OrderView): void {
   drawGrid(

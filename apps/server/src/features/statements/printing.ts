@@ -2,33 +2,17 @@ import type { Period } from '@pontiva/domain/periods';
 import type { LabContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import type { Download } from '../../http/download';
+import { inThread } from '../../threads/run';
 import { clientById } from '../clients/clients';
-import {
-  pdfDownload,
-  stationeryOf,
-  type Addressee,
-  type Stationery,
-} from '../documents/stationery';
+import { pdfDownload, stationeryOf } from '../documents/stationery';
 import { entryById } from '../ledger/entry-view';
-import { wholeOrder, type OrderView } from '../orders/views';
+import { wholeOrder } from '../orders/views';
 import { periodOfMonth } from './month-end';
 import { statementOf, statementsFor, type AddressedStatement } from './statements';
 
-export interface InvoiceToDraw {
-  lab: Stationery;
-  client: Addressee;
-  entry: Awaited<ReturnType<typeof entryById>>;
-  order: OrderView | null;
-}
-
-export interface StatementsToDraw {
-  lab: Stationery;
-  statements: AddressedStatement[];
-}
-
 export async function invoiceFile(context: LabContext, entryId: string): Promise<Download> {
-  const { database, threads } = context.runtime;
-  const entry = await database.inSnapshot((db) => entryById({ ...context, db }, entryId));
+  const { runtime } = context;
+  const entry = await runtime.database.inSnapshot((db) => entryById({ ...context, db }, entryId));
   if (entry.kind !== 'receivable') throw refuse.missing('invoice');
   const [client, order] = await Promise.all([
     entry.clientId ? clientById(context, entry.clientId) : { clinicName: entry.counterparty },
@@ -36,7 +20,7 @@ export async function invoiceFile(context: LabContext, entryId: string): Promise
   ]);
   return pdfDownload(
     `invoice-${entry.number}`,
-    await threads.run('drawInvoice', { lab: stationeryOf(context), client, entry, order }),
+    await inThread(runtime, 'drawInvoice', { lab: stationeryOf(context), client, entry, order }),
   );
 }
 
@@ -44,7 +28,7 @@ export function statementsInPrint(
   context: LabContext,
   statements: AddressedStatement[],
 ): Promise<Uint8Array> {
-  return context.runtime.threads.run('drawStatements', { lab: stationeryOf(context), statements });
+  return inThread(context.runtime, 'drawStatements', { lab: stationeryOf(context), statements });
 }
 
 export async function statementFile(

@@ -7,8 +7,12 @@ import type { Pdf } from '../documents/lettering';
 import type { Stationery } from '../documents/stationery';
 import { drawGrid } from '../documents/tables';
 import { printedAmount, printedDay, printedMoney, printedPeriod } from '../documents/wording';
-import type { StatementsToDraw } from './printing';
 import type { AddressedStatement } from './statements';
+
+export interface StatementsToDraw {
+  lab: Stationery;
+  statements: AddressedStatement[];
+}
 
 /** They share a page, so that the total never stands alone on the last one. */
 const ageingAndOutcomeHeight = 112;

@@ -1,3 +1,4 @@
+import type { Day } from '@pontiva/domain/calendar';
 import { teethInWords } from '@pontiva/domain/teeth';
 import { drawBooklet, makeRoom, pageMargin, widthWithinMargins } from '../documents/booklet';
 import { drawCaption } from '../documents/closing-blocks';
@@ -8,9 +9,24 @@ import {
   type Paragraph,
   type Pdf,
 } from '../documents/lettering';
+import type { Stationery } from '../documents/stationery';
 import { printedDay, printedWeekday } from '../documents/wording';
+import type { OrderSummaryView } from '../orders/views';
 import { drawArches, drawQrCode, drawTickBox } from './ticket-pictures';
-import type { TicketsToDraw, WorkTicket } from './tickets';
+
+export interface WorkTicket extends Omit<OrderSummaryView, 'total'> {
+  code: string;
+  steps: { name: string; done: boolean }[];
+  notes?: string | null;
+  dentist?: string | null;
+  appointmentDate?: Day | null;
+  preferences?: string | null;
+}
+
+export interface TicketsToDraw {
+  lab: Stationery;
+  tickets: WorkTicket[];
+}
 
 const [codeWidth, chartWidth, gap, inset] = [112, 190, 20, 12];
 

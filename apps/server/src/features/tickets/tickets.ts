@@ -1,30 +1,16 @@
 import { clients } from '@pontiva/database/schema/clients';
 import { orders } from '@pontiva/database/schema/orders';
 import { stagesBehind } from '@pontiva/domain/board';
-import type { Day } from '@pontiva/domain/calendar';
 import { ticketCode } from '@pontiva/domain/tickets';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
 import type { Download } from '../../http/download';
+import { inThread } from '../../threads/run';
 import { everyStage } from '../catalogue/stages';
-import { pdfDownload, stationeryOf, type Stationery } from '../documents/stationery';
-import type { OrderSummaryView } from '../orders/views';
+import { pdfDownload, stationeryOf } from '../documents/stationery';
 import { selectedOrders } from '../selections/selections';
-
-export interface WorkTicket extends Omit<OrderSummaryView, 'total'> {
-  code: string;
-  steps: { name: string; done: boolean }[];
-  notes?: string | null;
-  dentist?: string | null;
-  appointmentDate?: Day | null;
-  preferences?: string | null;
-}
-
-export interface TicketsToDraw {
-  lab: Stationery;
-  tickets: WorkTicket[];
-}
+import type { WorkTicket } from './ticket-paper';
 
 async function ticketsOf(context: LabContext, ids: string[]): Promise<WorkTicket[]> {
   const { db, scope, runtime } = context;
@@ -53,6 +39,6 @@ export async function ticketsFile(context: LabContext, ids: string[]): Promise<D
   const tickets = await ticketsOf(context, ids);
   return pdfDownload(
     tickets.length > 1 ? 'tickets' : `ticket-${tickets[0]?.number}`,
-    await context.runtime.threads.run('drawTickets', { lab: stationeryOf(context), tickets }),
+    await inThread(context.runtime, 'drawTickets', { lab: stationeryOf(context), tickets }),
   );
 }
