@@ -25,13 +25,16 @@ export function stepInto(order: FlowingOrder, column: string): MoveStep | undefi
   return typeof outcome !== 'string' && columnOf(outcome) === column ? step : undefined;
 }
 
-interface Urgency {
+interface Promised {
   dueDate: Day;
   rush: boolean;
-  number: number;
+}
+type Numbered = Promised & { number: number };
+
+export function byDeadline(first: Promised, second: Promised): number {
+  if (first.dueDate !== second.dueDate) return first.dueDate < second.dueDate ? -1 : 1;
+  return Number(second.rush) - Number(first.rush);
 }
 
-export function byUrgency(first: Urgency, second: Urgency): number {
-  if (first.dueDate !== second.dueDate) return first.dueDate < second.dueDate ? -1 : 1;
-  return Number(second.rush) - Number(first.rush) || first.number - second.number;
-}
+export const byUrgency = (first: Numbered, second: Numbered): number =>
+  byDeadline(first, second) || first.number - second.number;

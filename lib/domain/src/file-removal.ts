@@ -1,4 +1,5 @@
-import { openStatuses, type OrderStatus, type Role } from './vocabulary';
+import { finalObstacle } from './order-flow';
+import type { OrderStatus, Role } from './vocabulary';
 
 /** What a scanner sent stays. Once an order is final, only an admin takes a file off it. */
 export function mayRemoveFile(
@@ -8,5 +9,5 @@ export function mayRemoveFile(
 ): boolean {
   if (file.scanId !== null) return false;
   if (role === 'admin') return true;
-  return openStatuses.some((open) => open === status) && (role !== 'client' || file.fromClinic);
+  return !finalObstacle(status) && (role !== 'client' || file.fromClinic);
 }

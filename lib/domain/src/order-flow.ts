@@ -1,4 +1,4 @@
-import type { OrderStatus } from './vocabulary';
+import type { OrderStatus, Role } from './vocabulary';
 
 export interface Position {
   status: OrderStatus;
@@ -74,6 +74,10 @@ export function afterStep(order: FlowingOrder, step: FlowStep): Position | Obsta
 
 export const mayTake = (order: FlowingOrder, step: FlowStep): boolean =>
   typeof afterStep(order, step) !== 'string';
+
+/** A clinic may cancel only until the lab has started. */
+export const mayCancel = (role: Role, status: OrderStatus): boolean =>
+  role === 'client' ? status === 'received' : !finalObstacle(status);
 
 /** How long a move can be taken back. */
 export const undoSeconds = 60;

@@ -1,3 +1,4 @@
+import { reference } from '@pontiva/contract/inputs';
 import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { refuse } from './refusal';
@@ -16,6 +17,13 @@ export interface SortPart<Row> {
   /** Sorts text without regard to case and accents. */
   folded?: true;
 }
+
+/** Ids are unique, and rise with time. */
+export const byId = (column: SQLWrapper): SortPart<{ id: string }> => ({
+  column,
+  valueOf: ({ id }) => id,
+  schema: reference(),
+});
 
 export interface Keyset<Row> {
   /** Add it to the query's conditions. */

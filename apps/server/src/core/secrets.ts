@@ -52,10 +52,14 @@ export function typeableCode(seed = unguessableToken()): string {
 }
 
 export function deriveSecrets(tokenSecret: string, clock: Clock): Secrets {
-  const keyFor = (use: string): KeyObject =>
+  const derivedKey = (use: string): KeyObject =>
     createSecretKey(Buffer.from(hkdfSync('sha256', tokenSecret, '', use, 32)));
-  const [accessKey, refreshKey, sealKey] = [keyFor('access'), keyFor('refresh'), keyFor('seal')];
-  const fingerprintKey = keyFor('fingerprint');
+  const [accessKey, refreshKey, sealKey] = [
+    derivedKey('access'),
+    derivedKey('refresh'),
+    derivedKey('seal'),
+  ];
+  const fingerprintKey = derivedKey('fingerprint');
   const nowSeconds = (): number => Math.floor(clock.now().getTime() / 1000);
 
   return {

@@ -3,10 +3,11 @@ import type { Role } from '@pontiva/domain/vocabulary';
 import type { Request, Response } from 'express';
 import type { ReadContext, Runtime, WriteContext } from '../core/context';
 import { takeTurn } from '../core/lab-write';
+import { removeFiles, type ReceivedFile } from '../core/received-files';
 import { Refusal } from '../core/refusal';
 import { admit, credentialOf } from '../middlewares/access';
 import { onlyOnce } from '../middlewares/idempotency';
-import { receiveFiles, type ReceivedFile } from '../middlewares/uploads';
+import { receiveFiles } from '../middlewares/uploads';
 import { inputReader, type InputOf } from '../middlewares/validation';
 import type { FileStore } from '../ports/file-store';
 import { Download } from './download';
@@ -136,7 +137,7 @@ export function preparedWrite<Stated extends Guarded>(
         if (error instanceof Refusal) unusedFiles = files;
         throw error;
       } finally {
-        await Promise.all(unusedFiles.map((file) => runtime.files.remove(file.key)));
+        await removeFiles(runtime.files, unusedFiles);
       }
     },
   };

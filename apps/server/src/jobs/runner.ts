@@ -8,7 +8,7 @@ import {
   type WorkerEvents,
 } from 'graphile-worker';
 import type { Runtime } from '../core/context';
-import { eraseBytes } from '../features/files/order-files';
+import { eraseBytes } from '../features/files/erasing';
 import { jobs as accounts } from './accounts';
 import type { Job } from './job';
 import { jobs as ledger } from './ledger';

@@ -1,38 +1,18 @@
 import { unescape } from 'node:querystring';
 import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
-import { limitInWords, limits } from '@pontiva/contract/limits';
+import { limits } from '@pontiva/contract/limits';
 import { encodedNamesHeader, type UploadRule } from '@pontiva/contract/operation';
 import type { Request, Response } from 'express';
 import multer from 'multer';
+import { fileTooLarge, tidyFileName, type ReceivedFile } from '../core/received-files';
 import { refuse, type Refusal } from '../core/refusal';
-import type { FileStore, KeptBytes } from '../ports/file-store';
-
-export interface ReceivedFile extends KeptBytes {
-  name: string;
-  /** As the sender claimed it. */
-  mime: string;
-}
-
-/** A name that is safe to store and show, with its ending kept. */
-export function tidyFileName(name: string): string {
-  return (
-    Array.from(
-      name
-        .normalize()
-        .replace(/[\p{Cc}\p{Surrogate}]/gu, '')
-        .trim(),
-    )
-      .slice(-200)
-      .join('') || 'file'
-  );
-}
+import type { FileStore } from '../ports/file-store';
 
 function refusalFor(error: unknown, rule: UploadRule): Refusal {
   if (!(error instanceof multer.MulterError))
     return refuse.field(rule.field, 'The upload did not arrive whole. Send it again.');
-  if (error.code === 'LIMIT_FILE_SIZE')
-    return refuse.tooLarge(`A file can be at most ${limitInWords(rule.maxBytes)}.`);
+  if (error.code === 'LIMIT_FILE_SIZE') return fileTooLarge(rule.maxBytes);
   return refuse.field(
     rule.field,
     `${error.message}. Send at most ${rule.maxFiles} in the field "${rule.field}".`,
@@ -46,9 +26,8 @@ export async function receiveFiles(
   request: Request,
   response: Response,
 ): Promise<ReceivedFile[]> {
-  if (Number(request.get('content-length')) > rule.maxBytes * rule.maxFiles + limits.jsonBytes) {
-    throw refusalFor(new multer.MulterError('LIMIT_FILE_SIZE'), rule);
-  }
+  if (Number(request.get('content-length')) > rule.maxBytes * rule.maxFiles + limits.jsonBytes)
+    throw fileTooLarge(rule.maxBytes);
   const writes: Promise<ReceivedFile>[] = [];
   const streams: Readable[] = [];
   response.once('close', () => streams.forEach((stream) => stream.destroy()));

@@ -1,9 +1,10 @@
 import * as api from '@pontiva/contract/operations/entries';
+import { pageOrSpreadsheet } from '../core/paged-csv';
 import { changeEntry, storeEntry } from '../features/ledger/entries';
 import { entriesPage, entriesTotalled } from '../features/ledger/entry-lists';
 import { entryById } from '../features/ledger/entry-view';
 import { monthlyPage, stopMonthly } from '../features/ledger/monthly';
-import { entriesSheet, pageOrSpreadsheet } from '../features/ledger/spreadsheets';
+import { entriesSheet } from '../features/ledger/spreadsheets';
 import { suggestionsFor } from '../features/ledger/suggestions';
 import { makeVoid } from '../features/ledger/undoing';
 import { read, write, type Route } from '../http/route';

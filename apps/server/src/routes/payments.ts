@@ -1,4 +1,5 @@
 import * as api from '@pontiva/contract/operations/payments';
+import { pageOrSpreadsheet } from '../core/paged-csv';
 import {
   balanceOfClient,
   balancesPage,
@@ -14,11 +15,7 @@ import {
 import { entryById } from '../features/ledger/entry-view';
 import { payOneEntry, reduceInvoice, takeOnAccount } from '../features/ledger/paying';
 import { cashTotalled, settlementById, settlementsPage } from '../features/ledger/settlement-views';
-import {
-  balancesSheet,
-  pageOrSpreadsheet,
-  settlementsSheet,
-} from '../features/ledger/spreadsheets';
+import { balancesSheet, settlementsSheet } from '../features/ledger/spreadsheets';
 import { reverseWhole } from '../features/ledger/undoing';
 import { read, write, type Route } from '../http/route';
 

@@ -8,7 +8,7 @@ import { lineDraft, orderDraft } from './order-inputs';
 /** It has no total: the server prices the lines, so nobody can search for a client's limit. */
 export const unfinishedOrder = orderDraft.pick({ clientId: true, tray: true }).extend({
   orderId: reference().optional().meta({ description: 'The order that is being edited.' }),
-  patientRef: optionalNote(40),
+  patientRef: optionalNote(limits.patientRefLength),
   lines: z.array(lineDraft).max(limits.orderLines),
 });
 

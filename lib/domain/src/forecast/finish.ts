@@ -1,3 +1,4 @@
+import { byDeadline } from '../board';
 import type { Day } from '../calendar';
 import type { BenchTime } from './bench-time';
 import type { StagePace } from './stage-pace';
@@ -46,9 +47,6 @@ function startOf({ heldUntil }: OrderInHand, time: BenchTime): number {
   return start;
 }
 
-const byUrgency = (first: OrderInHand, second: OrderInHand): number =>
-  first.dueDate.localeCompare(second.dueDate) || Number(second.rush) - Number(first.rush);
-
 /**
  * Walks the orders through their remaining stages, the most urgent first. In each stage an order
  * has a quick stay, or a longer one if more urgent work has used up the stage's days.
@@ -89,5 +87,5 @@ export function forecastFinishes(
     };
   }
 
-  return new Map([...orders].sort(byUrgency).map((order) => [order.id, walk(order)]));
+  return new Map([...orders].sort(byDeadline).map((order) => [order.id, walk(order)]));
 }

@@ -1,11 +1,10 @@
-import { reference } from '@pontiva/contract/inputs';
 import type { QueryOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/account';
 import { logins } from '@pontiva/database/schema/people';
 import Bowser from 'bowser';
 import { and, gt, sql } from 'drizzle-orm';
 import type { ReadContext, WriteContext } from '../../core/context';
-import { keyset } from '../../core/paging';
+import { byId, keyset } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { endLogins, loginsBesides, loginsOfAccount } from '../auth/logins';
 import { ownAccountId } from '../auth/seats';
@@ -22,11 +21,7 @@ export async function devicesPage(
   query: QueryOf<typeof api.listDevices>,
 ): Promise<ResultOf<typeof api.listDevices>> {
   const { db, now, loginId } = context;
-  const page = keyset<{ id: string }>(
-    query,
-    [{ column: logins.id, valueOf: (login) => login.id, schema: reference() }],
-    'desc',
-  );
+  const page = keyset(query, [byId(logins.id)], 'desc');
   const rows = await db
     .select()
     .from(logins)

@@ -61,7 +61,7 @@ function eraseLab(runtime: Runtime, id: string, closedBy: Date): Promise<void> {
       if ((await seatsOf(write.db, seat.account.id)).length === 0)
         await removeAccount(write, seat.account);
     }
-    if (seats.length > 0) await anonymiseLab(write, id);
+    if (seats.length > 0) await anonymiseLab(write.db, id);
   });
 }
 

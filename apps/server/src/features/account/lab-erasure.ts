@@ -1,3 +1,4 @@
+import type { Db } from '@pontiva/database/connection';
 import { attachments } from '@pontiva/database/schema/attachments';
 import { clients } from '@pontiva/database/schema/clients';
 import { orderComments } from '@pontiva/database/schema/comments';
@@ -6,31 +7,23 @@ import { orderHistory, orders } from '@pontiva/database/schema/orders';
 import { invites } from '@pontiva/database/schema/people';
 import { incomingScans, scannerAccounts } from '@pontiva/database/schema/scans';
 import { eq } from 'drizzle-orm';
-import type { AccountWrite } from '../auth/turns';
+import { eraseAfterCommit } from '../files/erasing';
 
-async function removeFiles(
-  { runtime, db, afterCommit }: AccountWrite,
-  labId: string,
-): Promise<void> {
+async function removeFiles(db: Db, labId: string): Promise<void> {
   const { fileKey, thumbnailKey, viewingKey } = attachments;
   const removed = await db
     .delete(attachments)
     .where(eq(attachments.labId, labId))
     .returning({ fileKey, thumbnailKey, viewingKey });
-  async function removeBytes(): Promise<void> {
-    for (const key of removed.flatMap((keys) => Object.values(keys)))
-      if (key) await runtime.files.remove(key);
-  }
-  afterCommit(
-    () =>
-      void removeBytes().catch((err: unknown) => runtime.log.error({ err }, 'files not removed')),
+  await eraseAfterCommit(
+    db,
+    removed.flatMap((keys) => Object.values(keys)),
   );
 }
 
 /** Leaves a closed lab its ledger and the order lines behind it, and nothing about any person. */
-export async function anonymiseLab(write: AccountWrite, labId: string): Promise<void> {
-  const { db } = write;
-  await removeFiles(write, labId);
+export async function anonymiseLab(db: Db, labId: string): Promise<void> {
+  await removeFiles(db, labId);
   for (const table of [
     orderComments,
     orderHistory,

@@ -1,11 +1,10 @@
 import type { QueryOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/board';
-import { stages } from '@pontiva/database/schema/catalogue';
 import { orders } from '@pontiva/database/schema/orders';
 import { and, asc, count, desc, sql, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
-import { presentStages } from '../catalogue/stages';
+import { everyStage } from '../catalogue/stages';
 import { matchingForecast } from '../forecast/filters';
 import { isOpen, ordersMatching } from '../orders/filters';
 import { orderSummaries } from '../orders/views';
@@ -34,18 +33,14 @@ export async function boardOf(
     await matchingForecast(context, filters),
   );
   const [labStages, tallies, hours, items] = await Promise.all([
-    db
-      .select({ id: stages.id, stageId: stages.id, name: stages.name })
-      .from(stages)
-      .where(presentStages(scope))
-      .orderBy(stages.order, stages.id),
+    everyStage(context),
     db.select({ id: column, orders: count() }).from(orders).where(onBoard).groupBy(column),
     averageHoursByStage(context),
     orderSummaries(context, mostUrgentOfEachColumn(onBoard, depth), urgency),
   ]);
   const columns = [
     { id: 'received', stageId: null, name: 'Received' },
-    ...labStages,
+    ...labStages.map(({ id, name }) => ({ id, stageId: id, name })),
     { id: 'ready', stageId: null, name: 'Ready' },
   ].map((head) => {
     const held = tallies.find(({ id }) => id === head.id)?.orders ?? 0;

@@ -1,13 +1,14 @@
 import { stageEvents } from '@pontiva/database/schema/orders';
-import { daysAfter, instantOn } from '@pontiva/domain/calendar';
+import { instantOn } from '@pontiva/domain/calendar';
+import { thirtyDaysTo } from '@pontiva/domain/periods';
 import { and, gte, sql } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
+import { sharedWithinLab } from '../../core/shared-reading';
 
 export const toHundredths = (hours: number): number => Math.round(hours * 100) / 100;
 
-/** By stage id, over the stays that ended in the last 30 days. A stage with none is left out. */
-export async function averageHoursByStage({
+async function readAverageHours({
   db,
   scope,
   lab,
@@ -21,8 +22,14 @@ export async function averageHoursByStage({
     })
     .from(stageEvents)
     .where(
-      and(inScope(stageEvents, scope), gte(leftAt, instantOn(daysAfter(today, -29), lab.timeZone))),
+      and(
+        inScope(stageEvents, scope),
+        gte(leftAt, instantOn(thirtyDaysTo(today).from, lab.timeZone)),
+      ),
     )
     .groupBy(toStageId);
   return new Map(rows.map(({ stageId, hours }) => [stageId, hours]));
 }
+
+/** By stage id, over the stays that ended in the last 30 days. A stage with none is left out. */
+export const averageHoursByStage = sharedWithinLab(readAverageHours);

@@ -1,15 +1,15 @@
 import type { BodyOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/prices';
 import { clientPrices, services } from '@pontiva/database/schema/catalogue';
-import type { Money } from '@pontiva/domain/money';
-import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { exceeds, largestAmount, type Money } from '@pontiva/domain/money';
+import { raisedBy } from '@pontiva/domain/pricing';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { LabWriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import { inScope } from '../../core/scope';
-import { postgresErrorOf } from '../../core/sql-parts';
+import { announceToLab } from '../../realtime/announcing';
 import { roomOf } from '../../realtime/rooms';
 import { clientById } from '../clients/clients';
-import { announceToLab } from './announcing';
 import { serviceById } from './services';
 
 export async function storeOwnPrice(
@@ -31,11 +31,22 @@ export async function storeOwnPrice(
   });
 }
 
-const numericOverflow = '22003';
-
-function tooHigh(error: unknown): never {
-  if (postgresErrorOf(error)?.code !== numericOverflow) throw error;
-  throw refuse.field('percent', 'That would take a price above 9,999,999,999.99.');
+/** By the rule that the app's preview uses. Resolves to the number of prices set. */
+async function scale(
+  { db }: LabWriteContext,
+  table: typeof services | typeof clientPrices,
+  which: SQL | undefined,
+  percent: number,
+): Promise<number> {
+  const rows = await db.select({ price: table.price }).from(table).where(which);
+  const scaled = Object.fromEntries(rows.map(({ price }) => [price, raisedBy(price, percent)]));
+  if (Object.values(scaled).some((price) => exceeds(price, largestAmount)))
+    throw refuse.field('percent', 'That would take a price above 9,999,999,999.99.');
+  await db
+    .update(table)
+    .set({ price: sql`(${JSON.stringify(scaled)}::jsonb ->> ${table.price}::text)::numeric` })
+    .where(which);
+  return rows.length;
 }
 
 /** Resolves to the number of services whose list price it set. */
@@ -43,24 +54,10 @@ export async function scalePrices(
   context: LabWriteContext,
   { percent, clientPricesToo }: BodyOf<typeof api.changePriceList>,
 ): Promise<number> {
-  const { db, scope } = context;
-  const scaled = (price: SQLWrapper): SQL =>
-    sql`round(${price} * (100 + ${percent}::numeric) * 0.01, 2)`;
-  const onOffer = and(inScope(services, scope), eq(services.archived, false));
-  const changed = await db
-    .update(services)
-    .set({ price: scaled(services.price) })
-    .where(onOffer)
-    .returning({ id: services.id })
-    .catch(tooHigh);
-  if (clientPricesToo) {
-    const offered = db.select({ id: services.id }).from(services).where(onOffer);
-    await db
-      .update(clientPrices)
-      .set({ price: scaled(clientPrices.price) })
-      .where(inArray(clientPrices.serviceId, offered))
-      .catch(tooHigh);
-  }
+  const onOffer = and(inScope(services, context.scope), eq(services.archived, false));
+  const offered = context.db.select({ id: services.id }).from(services).where(onOffer);
+  if (clientPricesToo)
+    await scale(context, clientPrices, inArray(clientPrices.serviceId, offered), percent);
   announceToLab(context, '/services');
-  return changed.length;
+  return scale(context, services, onOffer, percent);
 }

@@ -10,8 +10,8 @@ import { keyset } from '../../core/paging';
 import { found, refuse } from '../../core/refusal';
 import { idInScope, inScope } from '../../core/scope';
 import { whenBreaking } from '../../core/sql-parts';
+import { announceToLab } from '../../realtime/announcing';
 import { clientById } from '../clients/clients';
-import { announceToLab } from './announcing';
 import { presentStages } from './stages';
 
 export type ServiceRecord = typeof services.$inferSelect;

@@ -8,9 +8,9 @@ import type { LabWriteContext } from '../../core/context';
 import { found, refuse } from '../../core/refusal';
 import { inScope } from '../../core/scope';
 import { whenBreaking } from '../../core/sql-parts';
+import { announceToLab } from '../../realtime/announcing';
 import { ensureAssignable } from '../orders/assignment';
 import { isOpen } from '../orders/filters';
-import { announceToLab } from './announcing';
 import { everyStage, presentStages, type StageRecord } from './stages';
 
 const showingStages = ['/stages', '/services', '/orders', '/board', '/dashboard'];

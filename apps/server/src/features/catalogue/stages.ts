@@ -1,10 +1,10 @@
-import { reference, wholeNumber } from '@pontiva/contract/inputs';
+import { wholeNumber } from '@pontiva/contract/inputs';
 import type { QueryOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/stages';
 import { stages } from '@pontiva/database/schema/catalogue';
 import { and, isNull, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
-import { keyset, type Page } from '../../core/paging';
+import { byId, keyset, type Page } from '../../core/paging';
 import { inScope, type Scope } from '../../core/scope';
 
 export type StageRecord = typeof stages.$inferSelect;
@@ -22,7 +22,7 @@ export async function stagesPage(
 ): Promise<Page<StageRecord>> {
   const page = keyset<StageRecord>(query, [
     { column: stages.order, valueOf: (stage) => stage.order, schema: wholeNumber(0, 1_000_000) },
-    { column: stages.id, valueOf: (stage) => stage.id, schema: reference() },
+    byId(stages.id),
   ]);
   return page.toPage(
     await db

@@ -3,7 +3,7 @@ import type { Money } from '@pontiva/domain/money';
 import type { PricingUnit } from '@pontiva/domain/vocabulary';
 import { and, sql } from 'drizzle-orm';
 import type { LabWriteContext } from '../../core/context';
-import { announceToLab } from './announcing';
+import { announceToLab } from '../../realtime/announcing';
 import { storeStage } from './stage-changes';
 import { presentStages } from './stages';
 

@@ -7,9 +7,9 @@ import type { CommentTopic } from '@pontiva/domain/vocabulary';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ReadContext, WriteContext } from '../../core/context';
-import { keyset, type Page } from '../../core/paging';
+import { byId, keyset, type Page } from '../../core/paging';
+import type { ReceivedFile } from '../../core/received-files';
 import { found, refuse } from '../../core/refusal';
-import type { ReceivedFile } from '../../middlewares/uploads';
 import { roomOf } from '../../realtime/rooms';
 import { attachmentsWhere, type AttachmentView } from '../files/attachment-views';
 import { storeAttachment } from '../files/attachments';
@@ -40,11 +40,7 @@ export async function commentsPage(
   query: QueryOf<typeof listComments>,
 ): Promise<Page<CommentView>> {
   await orderById(context, orderId);
-  const page = keyset<{ id: string }>(
-    query,
-    [{ column: orderComments.id, valueOf: (comment) => comment.id, schema: z.guid() }],
-    query.newestFirst ? 'desc' : 'asc',
-  );
+  const page = keyset(query, [byId(orderComments.id)], query.newestFirst ? 'desc' : 'asc');
   const rows = await context.db
     .select({
       ...getTableColumns(orderComments),

@@ -2,34 +2,20 @@ import { attachments } from '@pontiva/database/schema/attachments';
 import { mayRemoveFile } from '@pontiva/domain/file-removal';
 import { eq } from 'drizzle-orm';
 import type { WriteContext } from '../../core/context';
+import type { ReceivedFile } from '../../core/received-files';
 import { refuse } from '../../core/refusal';
-import { queueJob, type Job } from '../../jobs/job';
-import type { ReceivedFile } from '../../middlewares/uploads';
-import { roomOf } from '../../realtime/rooms';
-import { orderById, type OrderRecord } from '../orders/changes';
+import { announceAround, orderById } from '../orders/changes';
 import type { AttachmentView } from './attachment-views';
 import { storeAttachment } from './attachments';
+import { eraseAfterCommit } from './erasing';
 import { readableFile } from './file-access';
-
-export const eraseBytes: Job<{ keys: string[] }> = {
-  name: 'erase_bytes',
-  async run({ files }, { keys }) {
-    await Promise.all(keys.map(files.remove));
-  },
-};
-
-function announceFiles({ announce }: WriteContext, order: OrderRecord): void {
-  announce([roomOf.staff(order.labId), roomOf.client(order.clientId)], 'records:changed', {
-    paths: [`/orders/${order.id}`],
-  });
-}
 
 export async function addFileToOrder(
   context: WriteContext,
   orderId: string,
   file: ReceivedFile,
 ): Promise<AttachmentView> {
-  announceFiles(context, await orderById(context, orderId));
+  announceAround(context, await orderById(context, orderId));
   return storeAttachment(context, file, { orderId });
 }
 
@@ -41,8 +27,7 @@ export async function takeFileOffOrder(context: WriteContext, id: string): Promi
     throw refuse.notAllowed('You are not allowed to remove this file.');
 
   await db.delete(attachments).where(eq(attachments.id, id));
-  announceFiles(context, order);
+  announceAround(context, order);
   if ((await db.$count(attachments, eq(attachments.fileKey, file.fileKey))) > 0) return;
-  const keys = [file.fileKey, file.thumbnailKey, file.viewingKey].filter((key) => key !== null);
-  await queueJob(db, eraseBytes, { keys });
+  await eraseAfterCommit(db, [file.fileKey, file.thumbnailKey, file.viewingKey]);
 }

@@ -2,8 +2,8 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { limitInWords, limits } from '@pontiva/contract/limits';
 import type { Runtime } from '../../core/context';
+import type { ReceivedFile } from '../../core/received-files';
 import { refuse } from '../../core/refusal';
-import type { ReceivedFile } from '../../middlewares/uploads';
 import { inThread } from '../../threads/run';
 
 // How each format's files begin, as Latin-1.

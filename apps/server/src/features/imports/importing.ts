@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import type { ImportKind } from '@pontiva/domain/vocabulary';
 import type { ReadContext, WriteContext } from '../../core/context';
+import type { ReceivedFile } from '../../core/received-files';
 import { Refusal, refuse } from '../../core/refusal';
-import type { ReceivedFile } from '../../middlewares/uploads';
+import { announceToLab } from '../../realtime/announcing';
 import { inThread } from '../../threads/run';
-import { announceToLab } from '../catalogue/announcing';
 import { holdingsFor } from './holdings';
 import type { Plan } from './planning/plan';
 import type { CellPlace, Choices, Preview } from './preview';

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import type { LabContext, LabRecord, LabWriteContext } from '../../core/context';
 import { found, refuse } from '../../core/refusal';
 import { inScope } from '../../core/scope';
-import { announceToLab } from '../catalogue/announcing';
+import { announceToLab } from '../../realtime/announcing';
 
 export async function hasRecordedMoney({ db, scope }: LabContext): Promise<boolean> {
   const records = await db

@@ -1,10 +1,11 @@
 import { Readable } from 'node:stream';
 import { limits } from '@pontiva/contract/limits';
 import type { LabContext, LabRecord, LabWriteContext } from '../../core/context';
+import type { ReceivedFile } from '../../core/received-files';
 import { refuse } from '../../core/refusal';
 import { Download } from '../../http/download';
-import type { ReceivedFile } from '../../middlewares/uploads';
 import { inThread } from '../../threads/run';
+import { eraseAfterCommit } from '../files/erasing';
 import { changeLab } from './lab-settings';
 
 export function logoDownload({ lab, runtime }: LabContext): Download {
@@ -30,14 +31,8 @@ export async function keepLogo(
   context: LabWriteContext,
   png: Uint8Array | null,
 ): Promise<LabRecord> {
-  const { files, log } = context.runtime;
-  const former = context.lab.logoKey;
-  const kept = png && (await files.write(Readable.from([png])));
-  if (former)
-    context.afterCommit(() => {
-      files
-        .remove(former)
-        .catch((err: unknown) => log.warn({ err }, 'An old logo was left behind'));
-    });
+  const { db, lab, runtime } = context;
+  const kept = png && (await runtime.files.write(Readable.from([png])));
+  await eraseAfterCommit(db, [lab.logoKey]);
   return changeLab(context, { logoKey: kept?.key ?? null });
 }

@@ -5,7 +5,7 @@ import { noMoney, type Money } from '@pontiva/domain/money';
 import { and, eq, gt, not, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { LabContext } from '../../core/context';
-import { keyset, readSort, type Page, type SortPart } from '../../core/paging';
+import { byId, keyset, readSort, type Page, type SortPart } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { mentions } from '../../core/sql-parts';
 import { clientById } from '../clients/clients';
@@ -100,10 +100,7 @@ export async function movementsPage(
   const { id, kind, date, amount, number, description, method } = rows;
   const page = keyset<MovementView>(
     query,
-    [
-      { column: date, valueOf: (row) => row.date, schema: calendarDay },
-      { column: id, valueOf: (row) => row.id, schema: reference() },
-    ],
+    [{ column: date, valueOf: (row) => row.date, schema: calendarDay }, byId(id)],
     'desc',
   );
   // The cursor drops only later lines, so the total still runs over everything before each line.

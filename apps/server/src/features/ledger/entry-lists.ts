@@ -1,4 +1,4 @@
-import { calendarDay, priceInput, reference } from '@pontiva/contract/inputs';
+import { calendarDay, priceInput } from '@pontiva/contract/inputs';
 import type { QueryOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/entries';
 import { clients } from '@pontiva/database/schema/clients';
@@ -7,11 +7,12 @@ import { orders } from '@pontiva/database/schema/orders';
 import type { Money } from '@pontiva/domain/money';
 import { and, count, eq, getTableColumns, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
-import { keyset, readSort, type Page, type SortPart } from '../../core/paging';
+import { byId, keyset, readSort, type Page, type SortPart } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { isUnpaidAndLate, leftToPay, moneySum } from './balance-sql';
 import { entriesMatching, type EntryFilters } from './entry-filters';
 import { leftOn } from './figures';
+import { counterpartyOf } from './records';
 
 export type EntrySummaryView = ResultOf<typeof api.listEntries>['items'][number];
 
@@ -25,7 +26,7 @@ const sortParts = {
     schema: calendarDay,
   },
   amount: { column: entries.amount, valueOf: (entry) => entry.amount, schema: priceInput },
-  id: { column: entries.id, valueOf: (entry) => entry.id, schema: reference() },
+  id: byId(entries.id),
 } satisfies Record<string, SortPart<EntrySummaryView>>;
 
 interface Selection {
@@ -42,7 +43,7 @@ export function entrySummaries(
   return db
     .select({
       ...getTableColumns(entries),
-      counterparty: sql<string>`coalesce(${clients.clinicName}, ${entries.counterparty})`,
+      counterparty: counterpartyOf(entries),
       orderNumber: orders.number,
       patientRef: orders.patientRef,
       left,

@@ -1,4 +1,3 @@
-import { reference } from '@pontiva/contract/inputs';
 import type { QueryOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/entries';
 import { monthlyPayables } from '@pontiva/database/schema/entries';
@@ -14,7 +13,7 @@ import {
 import { and, eq, isNull, lte } from 'drizzle-orm';
 import type { LabContext, LabWriteContext, Runtime } from '../../core/context';
 import { writeForLab } from '../../core/lab-write';
-import { keyset, type Page } from '../../core/paging';
+import { byId, keyset, type Page } from '../../core/paging';
 import { found, refuse } from '../../core/refusal';
 import { idInScope, inScope } from '../../core/scope';
 import { issueEntry } from './invoicing';
@@ -104,9 +103,7 @@ export async function monthlyPage(
   { db, scope }: LabContext,
   query: QueryOf<typeof api.listMonthlyPayables>,
 ): Promise<Page<MonthlyRecord>> {
-  const page = keyset<MonthlyRecord>(query, [
-    { column: monthlyPayables.id, valueOf: ({ id }) => id, schema: reference() },
-  ]);
+  const page = keyset(query, [byId(monthlyPayables.id)]);
   return page.toPage(
     await db
       .select()

@@ -1,3 +1,4 @@
+import { clients } from '@pontiva/database/schema/clients';
 import { financeEntries } from '@pontiva/database/schema/entries';
 import { members } from '@pontiva/database/schema/people';
 import { settlements } from '@pontiva/database/schema/settlements';
@@ -34,6 +35,10 @@ export function madeIn({
 }: LabContext): Pick<EntryRecord, 'labId' | 'createdBy' | 'createdAt'> {
   return { labId: lab.id, createdBy: member?.id ?? null, createdAt: now };
 }
+
+/** A client goes by its present name, so the query must join `clients`. */
+export const counterpartyOf = ({ counterparty }: { counterparty: SQLWrapper }): SQL<string> =>
+  sql`coalesce(${clients.clinicName}, ${counterparty})`;
 
 export function nameOfMember(memberId: SQLWrapper): SQL<string | null> {
   const isTheOne = sql`${members.id} = ${memberId}`;

@@ -1,4 +1,4 @@
-import { calendarDay, reference } from '@pontiva/contract/inputs';
+import { calendarDay } from '@pontiva/contract/inputs';
 import type { QueryOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/payments';
 import { clients } from '@pontiva/database/schema/clients';
@@ -18,14 +18,14 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
-import { keyset, type Page } from '../../core/paging';
+import { byId, keyset, type Page } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { inScope } from '../../core/scope';
 import { containingPattern, mentions } from '../../core/sql-parts';
 import { moneySum } from './balance-sql';
 import { ofClientCalled, withinDays } from './entry-filters';
 import { comesIn, isCash, isReduction } from './figures';
-import { nameOfMember } from './records';
+import { counterpartyOf, nameOfMember } from './records';
 
 export type SettlementView = ResultOf<typeof api.readSettlement>;
 export type SettlementSummaryView = ResultOf<typeof api.listSettlements>['items'][number];
@@ -48,7 +48,7 @@ export function settlementSummaries(
   const rows = db
     .select({
       ...getTableColumns(settlements),
-      counterparty: sql<string>`coalesce(${clients.clinicName}, ${settlements.counterparty})`,
+      counterparty: counterpartyOf(settlements),
       cash: sql<
         'in' | 'out' | null
       >`case when ${shownBy.in} then 'in' when ${isCash} then 'out' end`,
@@ -89,7 +89,7 @@ export async function settlementsPage(
     query,
     [
       { column: settlements.date, valueOf: ({ date }) => date, schema: calendarDay },
-      { column: settlements.id, valueOf: ({ id }) => id, schema: reference() },
+      byId(settlements.id),
     ],
     'desc',
   );

@@ -1,17 +1,9 @@
-import { Readable } from 'node:stream';
 import { entryStatusNames, settlementNames, wayToPayNames } from '@pontiva/domain/ledger';
 import { minus } from '@pontiva/domain/money';
-import { byteOrderMark, csvLines, csvMediaType, type CsvCell } from '../../core/csv';
-import type { Page } from '../../core/paging';
-import { Download } from '../../http/download';
+import type { Spreadsheet } from '../../core/paged-csv';
 import type { BalanceView } from './balances';
 import type { EntrySummaryView } from './entry-lists';
 import type { SettlementSummaryView } from './settlement-views';
-
-interface Spreadsheet<Item> {
-  name: string;
-  cells: Record<string, (item: Item) => CsvCell>;
-}
 
 // What is void or reversed has a column of its own, so that adding up any column gives a true total.
 export const entriesSheet: Spreadsheet<EntrySummaryView> = {
@@ -58,28 +50,3 @@ export const balancesSheet: Spreadsheet<BalanceView> = {
     'Credit limit': (row) => row.creditLimit,
   },
 };
-
-const rowsPerRead = 1000;
-
-/** One page of a list, or with `format=csv` all of it, streamed a page at a time. */
-export function pageOrSpreadsheet<
-  Item,
-  Query extends { format?: string; cursor?: string; limit: number },
->(
-  { name, cells }: Spreadsheet<Item>,
-  query: Query,
-  readPage: (query: Query) => Promise<Page<Item>>,
-): Promise<Page<Item>> | Download {
-  if (query.format !== 'csv') return readPage(query);
-  async function* lines(): AsyncGenerator<string> {
-    yield byteOrderMark + csvLines([Object.keys(cells)]);
-    let cursor: string | undefined;
-    do {
-      const { items, nextCursor } = await readPage({ ...query, cursor, limit: rowsPerRead });
-      if (items.length > 0)
-        yield csvLines(items.map((item) => Object.values(cells).map((cell) => cell(item))));
-      cursor = nextCursor ?? undefined;
-    } while (cursor);
-  }
-  return new Download(name, csvMediaType, Readable.from(lines()));
-}

@@ -5,18 +5,18 @@ import { orderMaterials } from '@pontiva/database/schema/materials';
 import { orders } from '@pontiva/database/schema/orders';
 import { dayAt } from '@pontiva/domain/calendar';
 import { and, desc, eq, ilike, or, sql, type SQL } from 'drizzle-orm';
-import { Readable } from 'node:stream';
 import { z } from 'zod';
 import type { LabContext } from '../../core/context';
-import { byteOrderMark, csvLines, csvMediaType } from '../../core/csv';
-import { keyset, type Page } from '../../core/paging';
+import type { Spreadsheet } from '../../core/paged-csv';
+import { byId, keyset, type Page } from '../../core/paging';
 import { inScope } from '../../core/scope';
 import { containingPattern } from '../../core/sql-parts';
-import { Download } from '../../http/download';
 import { orderNames } from '../orders/views';
 
+type LotUse = z.input<typeof lotUse>;
+
 const { id, orderId, material, lot } = orderMaterials;
-const [suggestedFrom, mostSuggestions, csvBatch] = [500, 6, 2000];
+const [suggestedFrom, mostSuggestions] = [500, 6];
 
 function matching({ scope }: LabContext, words?: string): SQL | undefined {
   const pattern = words && containingPattern(words);
@@ -49,14 +49,10 @@ export async function recentLots(
 export async function lotUsesPage(
   context: LabContext,
   query: QueryOf<typeof api.listLotUses>,
-): Promise<Page<z.input<typeof lotUse>>> {
+): Promise<Page<LotUse>> {
   const { number, status, patientRef, dentist, deliveredAt } = orders;
   const { clientName } = orderNames;
-  const page = keyset<{ id: string }>(
-    query,
-    [{ column: id, valueOf: (use) => use.id, schema: z.guid() }],
-    'desc',
-  );
+  const page = keyset(query, [byId(id)], 'desc');
   return page.toPage(
     await context.db
       .select({
@@ -79,25 +75,16 @@ export async function lotUsesPage(
   );
 }
 
-async function* lotUsesInCsv(context: LabContext, q?: string): AsyncGenerator<string> {
-  yield (
-    byteOrderMark +
-    csvLines([
-      ['Lot', 'Material', 'Order', 'Client', 'Dentist', 'Patient reference', 'Status', 'Delivered'],
-    ])
-  );
-  let cursor: string | undefined;
-  do {
-    const { items, nextCursor } = await lotUsesPage(context, { q, cursor, limit: csvBatch });
-    const rows = items.map((use) => [
-      ...[use.lot, use.material, use.number, use.clientName, use.dentist, use.patientRef],
-      use.status,
-      use.deliveredAt && dayAt(new Date(use.deliveredAt), context.lab.timeZone),
-    ]);
-    if (rows.length > 0) yield csvLines(rows);
-    cursor = nextCursor ?? undefined;
-  } while (cursor);
-}
-
-export const lotUsesFile = (context: LabContext, words?: string): Download =>
-  new Download('orders-by-lot.csv', csvMediaType, Readable.from(lotUsesInCsv(context, words)));
+export const lotUsesSheet = ({ lab }: LabContext): Spreadsheet<LotUse> => ({
+  name: 'orders-by-lot.csv',
+  cells: {
+    Lot: (use) => use.lot,
+    Material: (use) => use.material,
+    Order: (use) => use.number,
+    Client: (use) => use.clientName,
+    Dentist: (use) => use.dentist,
+    'Patient reference': (use) => use.patientRef,
+    Status: (use) => use.status,
+    Delivered: (use) => use.deliveredAt && dayAt(new Date(use.deliveredAt), lab.timeZone),
+  },
+});

@@ -7,7 +7,7 @@ import { orders } from '@pontiva/database/schema/orders';
 import { and, eq, getTableColumns, inArray, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ReadContext, WriteContext } from '../../core/context';
-import { keyset, type Page } from '../../core/paging';
+import { byId, keyset, type Page } from '../../core/paging';
 import { roomOf } from '../../realtime/rooms';
 
 const { id, memberId, orderId, entryId, read } = memberNotifications;
@@ -19,11 +19,7 @@ export async function ownNoticesPage(
   context: ReadContext,
   query: { unread?: boolean; cursor?: string; limit: number },
 ): Promise<Page<z.input<typeof notificationView>>> {
-  const page = keyset<{ id: string }>(
-    query,
-    [{ column: id, valueOf: (notice) => notice.id, schema: z.guid() }],
-    'desc',
-  );
+  const page = keyset(query, [byId(id)], 'desc');
   return page.toPage(
     await context.db
       .select({ ...getTableColumns(memberNotifications), clientName: clients.clinicName })

@@ -4,10 +4,11 @@ import { orders } from '@pontiva/database/schema/orders';
 import type { Day } from '@pontiva/domain/calendar';
 import { runsLate } from '@pontiva/domain/deadlines';
 import { lastRemindedDay } from '@pontiva/domain/hearing';
-import { unfinishedStatuses } from '@pontiva/domain/vocabulary';
-import { and, between, eq, inArray, lte, notExists, or } from 'drizzle-orm';
+import { and, between, eq, lte, notExists, or } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
+import { isUnpaid } from '../ledger/balance-sql';
+import { hasWorkLeft } from '../orders/filters';
 import type { News } from './notices';
 
 const dayFormat = new Intl.DateTimeFormat('en-GB', {
@@ -22,13 +23,7 @@ export async function orderReminders({ db, scope, lab, today }: LabContext): Pro
   const pressing = await db
     .select({ id, number, status, dueDate, assigneeId })
     .from(orders)
-    .where(
-      and(
-        inScope(orders, scope),
-        inArray(status, unfinishedStatuses),
-        lte(dueDate, lastRemindedDay(today, lab)),
-      ),
-    )
+    .where(and(inScope(orders, scope), hasWorkLeft, lte(dueDate, lastRemindedDay(today, lab))))
     .orderBy(dueDate, number);
   return pressing.map((order) => {
     const late = runsLate(order, today);
@@ -43,7 +38,7 @@ export async function orderReminders({ db, scope, lab, today }: LabContext): Pro
 
 /** A payment is mentioned twice: when its date comes near, and on the day. */
 export async function paymentReminders({ db, scope, lab, today }: LabContext): Promise<News[]> {
-  const { id, kind, number, status, dueDate, clientId } = financeEntries;
+  const { id, kind, number, dueDate, clientId } = financeEntries;
   const earlierMention = db
     .select({ id: memberNotifications.id })
     .from(memberNotifications)
@@ -54,7 +49,7 @@ export async function paymentReminders({ db, scope, lab, today }: LabContext): P
     .where(
       and(
         inScope(financeEntries, scope),
-        inArray(status, ['open', 'partial']),
+        isUnpaid,
         between(dueDate, today, lastRemindedDay(today, lab)),
         or(eq(dueDate, today), notExists(earlierMention)),
       ),

@@ -7,12 +7,13 @@ import {
   finalObstacle,
   obstacles,
   type FlowStep,
+  type Obstacle,
   type Position,
 } from '@pontiva/domain/order-flow';
 import type { NotificationKind, OrderHistoryKind } from '@pontiva/domain/vocabulary';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
-import { found, refuse } from '../../core/refusal';
+import { found, refuse, type Refusal } from '../../core/refusal';
 import { idInScope, scopePlaceholders } from '../../core/scope';
 import { roomOf } from '../../realtime/rooms';
 import { tell } from '../notifications/tell';
@@ -31,6 +32,14 @@ export async function orderById({ db, scope }: LabContext, id: string): Promise<
   return found(await selectOrder(db).execute({ ...scope, id }), 'order');
 }
 
+export const obstructedBy = (obstacle: Obstacle, field?: string): Refusal =>
+  refuse.conflict(obstacle, obstacles[obstacle], field);
+
+export function ensureNotFinal({ status }: OrderRecord, field?: string): void {
+  const final = finalObstacle(status);
+  if (final) throw obstructedBy(final, field);
+}
+
 /** The order, if it is not final and is still as the caller saw it. */
 export async function changeableOrder(
   context: LabWriteContext,
@@ -38,8 +47,7 @@ export async function changeableOrder(
   seenVersion: number,
 ): Promise<OrderRecord> {
   const order = await orderById(context, id);
-  const final = finalObstacle(order.status);
-  if (final) throw refuse.conflict(final, obstacles[final]);
+  ensureNotFinal(order);
   if (order.version !== seenVersion)
     throw refuse.conflict(
       'stale_version',
@@ -50,7 +58,7 @@ export async function changeableOrder(
 
 export function positionAfter(order: OrderRecord, step: FlowStep): Position {
   const outcome = afterStep(order, step);
-  if (typeof outcome === 'string') throw refuse.conflict(outcome, obstacles[outcome]);
+  if (typeof outcome === 'string') throw obstructedBy(outcome);
   return outcome;
 }
 

@@ -1,5 +1,5 @@
 import type { lineDraft } from '@pontiva/contract/schemas/order-inputs';
-import { clientPrices, services, stages } from '@pontiva/database/schema/catalogue';
+import { clientPrices, services } from '@pontiva/database/schema/catalogue';
 import { orderLines } from '@pontiva/database/schema/orders';
 import { exceeds, largestAmount, type Money } from '@pontiva/domain/money';
 import { priceForClient, totalOfLines, unitsOfLines } from '@pontiva/domain/pricing';
@@ -9,7 +9,7 @@ import type { z } from 'zod';
 import type { LabContext, LabWriteContext } from '../../core/context';
 import { found, refuse } from '../../core/refusal';
 import { inScope } from '../../core/scope';
-import { presentStages } from '../catalogue/stages';
+import { everyStage } from '../catalogue/stages';
 import type { ClientRecord } from '../clients/clients';
 import type { OrderRecord } from './changes';
 import { objections } from './objections';
@@ -29,11 +29,12 @@ export interface Work {
  * A line with an id was ordered before, so its service may since have been archived.
  */
 export async function workOut(
-  { db, scope }: LabContext,
+  context: LabContext,
   client: ClientRecord,
   drafts: DraftedLine[],
   presentStageId: string | null = null,
 ): Promise<Work> {
+  const { db, scope } = context;
   const offered = await db
     .select({
       id: services.id,
@@ -57,11 +58,7 @@ export async function workOut(
         ),
       ),
     );
-  const labOrder = await db
-    .select({ id: stages.id })
-    .from(stages)
-    .where(presentStages(scope))
-    .orderBy(stages.order, stages.id);
+  const labOrder = await everyStage(context);
 
   const lines = drafts.map((draft, index) => {
     const service = found(

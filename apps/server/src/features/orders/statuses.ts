@@ -1,3 +1,4 @@
+import { mayCancel } from '@pontiva/domain/order-flow';
 import type { WriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import { invoiceDelivery } from '../ledger/invoicing';
@@ -54,7 +55,7 @@ export async function cancel(
   reason?: string | null,
 ): Promise<OrderRecord> {
   const position = positionAfter(order, { kind: 'cancel' });
-  if (context.member.role === 'client' && order.status !== 'received') {
+  if (!mayCancel(context.member.role, order.status)) {
     throw refuse.conflict(
       'order_started',
       'The lab has started on this order. Ask them in a comment to cancel it.',

@@ -1,4 +1,4 @@
-import { calendarDay, reference } from '@pontiva/contract/inputs';
+import { calendarDay } from '@pontiva/contract/inputs';
 import type { QueryOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/reports';
 import { services } from '@pontiva/database/schema/catalogue';
@@ -8,11 +8,12 @@ import { orderLines } from '@pontiva/database/schema/orders';
 import type { Money } from '@pontiva/domain/money';
 import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
-import { keyset } from '../../core/paging';
+import { byId, keyset } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { idInScope } from '../../core/scope';
 import { moneySum } from '../ledger/balance-sql';
 import { revenueRows } from '../ledger/figures';
+import { counterpartyOf } from '../ledger/records';
 import { billsOrderLines, lineAmount, otherRowName, type Revenue } from './revenue';
 
 type Asked = QueryOf<typeof api.listRevenueLines>;
@@ -66,14 +67,11 @@ export async function revenueLines(context: LabContext, query: Asked): Promise<R
   );
   const page = keyset<RevenueLines['items'][number]>(
     query,
-    [
-      { column: date, valueOf: (line) => line.date, schema: calendarDay },
-      { column: id, valueOf: (line) => line.id, schema: reference() },
-    ],
+    [{ column: date, valueOf: (line) => line.date, schema: calendarDay }, byId(id)],
     'desc',
   );
   const { number, description } = financeEntries;
-  const counterparty = sql<string>`coalesce(${clients.clinicName}, ${financeEntries.counterparty})`;
+  const counterparty = counterpartyOf(financeEntries);
   const [lines, sums, subject] = await Promise.all([
     db
       .select({ id, entryId, kind, date, number, counterparty, description, amount })

@@ -1,11 +1,10 @@
 import type { BodyOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/rework';
-import { obstacles } from '@pontiva/domain/order-flow';
 import { plainTryInReason } from '@pontiva/domain/rework';
 import type { WriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import { storeComment } from '../comments/comments';
-import { addToHistory, saveOrder, type OrderRecord } from '../orders/changes';
+import { addToHistory, obstructedBy, saveOrder, type OrderRecord } from '../orders/changes';
 import { hold } from '../orders/statuses';
 
 export async function sendToClinic(
@@ -13,8 +12,7 @@ export async function sendToClinic(
   order: OrderRecord,
   { returnDate, dueDate, note }: BodyOf<typeof api.sendForTryIn>,
 ): Promise<OrderRecord> {
-  if (order.units === 0)
-    throw refuse.conflict('order_needs_details', obstacles.order_needs_details);
+  if (order.units === 0) throw obstructedBy('order_needs_details');
   if (returnDate < context.today) throw refuse.field('returnDate', 'Choose today or a later date.');
   return hold(context, order, note ?? plainTryInReason, { dueDate, tryInReturnDate: returnDate });
 }

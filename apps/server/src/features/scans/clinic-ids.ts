@@ -10,7 +10,7 @@ import { keyset } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { idInScope, inScope } from '../../core/scope';
 import type { ClientRecord } from '../clients/clients';
-import { announceScans } from './scan-views';
+import { announceScans } from './news';
 
 export async function clientOfClinicId(
   { db, scope }: LabContext,

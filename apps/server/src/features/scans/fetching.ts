@@ -8,13 +8,13 @@ import { z } from 'zod';
 import type { Runtime } from '../../core/context';
 import { writeForLab } from '../../core/lab-write';
 import { withinTime } from '../../core/patience';
+import { fileTooLarge, keepFile, removeFiles, type ReceivedFile } from '../../core/received-files';
 import { Refusal } from '../../core/refusal';
-import type { ReceivedFile } from '../../middlewares/uploads';
 import { checked } from '../../middlewares/validation';
 import type { FileStore } from '../../ports/file-store';
 import type { OfferedScan, OfferedScanFile } from '../../ports/scanner-source';
 import { takeScanIn } from './arrival';
-import { fileTooLarge, keepFile, removeFiles, unpackZips } from './zips';
+import { unpackZips } from './zips';
 
 // Nobody can correct what a source offers, so a long reference is cut where a form would refuse it.
 const cutToFit = (reference: unknown): unknown =>

@@ -1,14 +1,20 @@
 import { incomingScans } from '@pontiva/database/schema/scans';
-import { finalObstacle, obstacles } from '@pontiva/domain/order-flow';
 import { eq } from 'drizzle-orm';
 import type { WriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
-import { announceOrder, orderById, tellOfOrder, type OrderRecord } from '../orders/changes';
+import {
+  announceOrder,
+  ensureNotFinal,
+  orderById,
+  tellOfOrder,
+  type OrderRecord,
+} from '../orders/changes';
 import { orderingClient } from '../orders/intake';
 import { cancel } from '../orders/statuses';
 import { rememberClinicId } from './clinic-ids';
 import { convertToOrder, putOnOrder, type Confirmation } from './conversion';
-import { announceScans, scanById, type ScanView } from './scan-views';
+import { announceScans } from './news';
+import { scanById, type ScanView } from './scan-views';
 
 const stateObstacles: Record<ScanView['state'], string> = {
   pending: 'This scan is already waiting in the inbox.',
@@ -89,8 +95,7 @@ export async function attachToOpenOrder(
     throw refuse.conflict('scan_converted', stateObstacles.converted);
   if (order.clientId !== matchedClientId(scan))
     throw refuse.field('orderId', "Choose an order of the scan's own client.");
-  const final = finalObstacle(order.status);
-  if (final) throw refuse.conflict(final, obstacles[final], 'orderId');
+  ensureNotFinal(order, 'orderId');
 
   await putOnOrder(context, scan.id, orderId);
   if (scan.orderId) await leaveOrder(context, scan.orderId, order);

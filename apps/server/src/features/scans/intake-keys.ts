@@ -1,14 +1,13 @@
-import { reference } from '@pontiva/contract/inputs';
 import type { QueryOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/scanner';
 import { intakeKeys } from '@pontiva/database/schema/intake-keys';
 import { and, isNull } from 'drizzle-orm';
 import type { LabContext, WriteContext } from '../../core/context';
-import { keyset, type Page } from '../../core/paging';
+import { byId, keyset, type Page } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { idInScope, inScope } from '../../core/scope';
 import { digestOf, unguessableToken } from '../../core/secrets';
-import { announceScanner } from './scan-views';
+import { announceScanner } from './news';
 
 type IntakeKey = typeof intakeKeys.$inferSelect;
 
@@ -16,9 +15,7 @@ export async function intakeKeysPage(
   { db, scope }: LabContext,
   query: QueryOf<typeof api.listIntakeKeys>,
 ): Promise<Page<IntakeKey>> {
-  const page = keyset<IntakeKey>(query, [
-    { column: intakeKeys.id, valueOf: (key) => key.id, schema: reference() },
-  ]);
+  const page = keyset(query, [byId(intakeKeys.id)]);
   const working = and(inScope(intakeKeys, scope), isNull(intakeKeys.revokedAt), page.afterCursor);
   return page.toPage(
     await db

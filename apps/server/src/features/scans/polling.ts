@@ -8,7 +8,7 @@ import { writeForLab } from '../../core/lab-write';
 import { Refusal } from '../../core/refusal';
 import type { OfferedScan, ScannerSource } from '../../ports/scanner-source';
 import { storeOffer, unlessStalled } from './fetching';
-import { announceScanner } from './scan-views';
+import { announceScanner } from './news';
 
 type Account = typeof accounts.$inferSelect;
 

@@ -1,15 +1,13 @@
-import { reference } from '@pontiva/contract/inputs';
 import type { QueryOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/scans';
 import { clients } from '@pontiva/database/schema/clients';
 import { orders } from '@pontiva/database/schema/orders';
 import { incomingScans as scans, scannerClinics } from '@pontiva/database/schema/scans';
 import { and, desc, eq, getTableColumns, inArray, not, sql, type SQL } from 'drizzle-orm';
-import type { LabContext, LabWriteContext } from '../../core/context';
-import { keyset, type Page } from '../../core/paging';
+import type { LabContext } from '../../core/context';
+import { byId, keyset, type Page } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { inScope } from '../../core/scope';
-import { roomOf } from '../../realtime/rooms';
 import { attachmentsWhere } from '../files/attachment-views';
 import { lacksDetails } from '../orders/filters';
 
@@ -66,11 +64,7 @@ export async function scansPage(
   context: LabContext,
   query: QueryOf<typeof api.listScans>,
 ): Promise<Page<ScanView>> {
-  const page = keyset<ScanView>(
-    query,
-    [{ column: scans.id, valueOf: (scan) => scan.id, schema: reference() }],
-    'desc',
-  );
+  const page = keyset(query, [byId(scans.id)], 'desc');
   const matching = and(
     query.state && eq(scans.state, query.state),
     query.scannerClinicId ? eq(scans.scannerClinicId, query.scannerClinicId) : undefined,
@@ -94,12 +88,4 @@ export async function scanCounts({
     db.$count(scans, inArray(scans.orderId, bareOrders)),
   ]);
   return { pending, needDetails };
-}
-
-export function announceScans({ announce, lab }: LabWriteContext): void {
-  announce([roomOf.admins(lab.id)], 'records:changed', { paths: ['/scans', '/scanner'] });
-}
-
-export function announceScanner({ announce, lab }: LabWriteContext): void {
-  announce([roomOf.admins(lab.id)], 'records:changed', { paths: ['/scanner'] });
 }

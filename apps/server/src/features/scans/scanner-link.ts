@@ -8,7 +8,7 @@ import { inScope } from '../../core/scope';
 import { digestOf } from '../../core/secrets';
 import { queueJob } from '../../jobs/job';
 import { pollOneScanner } from '../../jobs/scans';
-import { announceScanner } from './scan-views';
+import { announceScanner } from './news';
 
 type ScannerLink = ResultOf<typeof api.readScannerLink>;
 

@@ -1,10 +1,9 @@
 import path from 'node:path';
-import { Readable } from 'node:stream';
 import { crc32 } from 'node:zlib';
 import { limitInWords, limits } from '@pontiva/contract/limits';
 import { openPromise as openZip, type Entry, type ZipFile } from 'yauzl';
+import { fileTooLarge, keepFile, removeFiles, type ReceivedFile } from '../../core/received-files';
 import { Refusal, refuse } from '../../core/refusal';
-import { tidyFileName, type ReceivedFile } from '../../middlewares/uploads';
 import type { FileStore } from '../../ports/file-store';
 
 /** What the ZIPs of one scan hold between them. */
@@ -14,22 +13,6 @@ interface Tally {
 }
 
 const foldersAndLitter = /\/$|(^|\/)(__MACOSX\/|\.DS_Store$|Thumbs\.db$)/;
-
-export const fileTooLarge = (): Refusal =>
-  refuse.tooLarge(`A file can be at most ${limitInWords(limits.fileBytes)}.`);
-
-export async function keepFile(
-  store: FileStore,
-  name: string,
-  chunks: AsyncIterable<Buffer>,
-): Promise<ReceivedFile> {
-  const kept = await store.write(Readable.from(chunks, { objectMode: false }));
-  return { ...kept, name: tidyFileName(name), mime: 'application/octet-stream' };
-}
-
-export async function removeFiles(store: FileStore, files: ReceivedFile[]): Promise<void> {
-  await Promise.all(files.map((file) => store.remove(file.key)));
-}
 
 /** Goes by the sizes that the ZIP states, so nothing is unpacked first. yauzl holds it to them. */
 async function entriesWithinLimits(zip: ZipFile, tally: Tally): Promise<Entry[]> {

@@ -1,4 +1,3 @@
-import { reference } from '@pontiva/contract/inputs';
 import type { BodyOf, QueryOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/invites';
 import { newRecordId } from '@pontiva/database/columns';
@@ -8,7 +7,7 @@ import { inviteLifeDays } from '@pontiva/domain/accounts';
 import { dayMs } from '@pontiva/domain/calendar';
 import { and, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
 import type { LabContext, WriteContext } from '../../core/context';
-import { keyset, type Page } from '../../core/paging';
+import { byId, keyset, type Page } from '../../core/paging';
 import { found, refuse } from '../../core/refusal';
 import { inScope } from '../../core/scope';
 import { typeableCode } from '../../core/secrets';
@@ -46,11 +45,7 @@ export async function invitesPage(
   context: LabContext,
   query: QueryOf<typeof api.listInvites>,
 ): Promise<Page<ShownInvite>> {
-  const page = keyset<ShownInvite>(
-    query,
-    [{ column: invites.id, valueOf: (invite) => invite.id, schema: reference() }],
-    'desc',
-  );
+  const page = keyset(query, [byId(invites.id)], 'desc');
   const ofClient = query.clientId ? eq(invites.clientId, query.clientId) : undefined;
   return page.toPage(
     await invitesWhere(context, and(outstanding, ofClient, page.afterCursor), page),

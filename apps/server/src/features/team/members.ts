@@ -1,11 +1,11 @@
-import { reference, textUpTo } from '@pontiva/contract/inputs';
+import { textUpTo } from '@pontiva/contract/inputs';
 import type { BodyOf, QueryOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/members';
 import { clients } from '@pontiva/database/schema/clients';
 import { accounts, logins, members } from '@pontiva/database/schema/people';
 import { and, eq, getTableColumns, inArray, isNotNull, or, type SQL } from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
-import { keyset, type Page } from '../../core/paging';
+import { byId, keyset, type Page } from '../../core/paging';
 import { found, refuse } from '../../core/refusal';
 import { idInScope, inScope } from '../../core/scope';
 import { mentions } from '../../core/sql-parts';
@@ -48,7 +48,7 @@ export async function membersPage(
       valueOf: (member) => member.displayName,
       schema: textUpTo(80),
     },
-    { column: members.id, valueOf: (member) => member.id, schema: reference() },
+    byId(members.id),
   ]);
   const matching = and(
     q ? or(mentions(members.displayName, q), mentions(clients.clinicName, q)) : undefined,

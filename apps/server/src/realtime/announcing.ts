@@ -1,5 +1,5 @@
-import type { LabWriteContext } from '../../core/context';
-import { wholeLab } from '../../realtime/rooms';
+import type { LabWriteContext } from '../core/context';
+import { wholeLab } from './rooms';
 
 /** Tells every open app of the lab that its reads under these API paths are out of date. */
 export function announceToLab({ announce, lab }: LabWriteContext, ...paths: string[]): void {
