@@ -11,3 +11,6 @@ export const phonePhoto = (background = 'tan') =>
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
     .jpeg()
     .toBuffer();
+
+/** Whether the bytes hold the seconds of `phonePhoto`'s latitude, 3230/100. */
+export const tellsPlace = (bytes) => bytes.includes('9e0c000064000000', 0, 'hex');

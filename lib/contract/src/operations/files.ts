@@ -16,7 +16,7 @@ export const attachFile = operation({
 export const fetchStoredFile = operation({
   method: 'get',
   path: '/files/{id}',
-  summary: "A file's bytes, or an upright copy of a photo without its metadata",
+  summary: "A file's bytes, less a photo's location, or with `copy` an upright JPEG of a photo",
   roles: everyRole,
   query: z.object({ copy: z.enum(photoCopies).optional() }),
   downloads: ['application/octet-stream'],

@@ -13,5 +13,5 @@ export const pathInZip = sql`('files/'
 
 export const fileList: Listing = {
   table: attachments,
-  columns: { key: attachments.fileKey, path: pathInZip },
+  columns: { key: attachments.fileKey, path: pathInZip, photo: attachments.photo },
 };

@@ -3,9 +3,10 @@ import { open } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import type { Db } from '@pontiva/database/connection';
 import { sql } from 'drizzle-orm';
-import type { LabContext } from '../../core/context';
+import type { LabContext, Runtime } from '../../core/context';
 import { byteOrderMark, csvLines } from '../../core/csv';
 import { Download } from '../../http/download';
+import { originalPhoto } from '../files/photos';
 import { exportedTables } from './exported-tables';
 import { fileList } from './file-list';
 import { rowsOf, type Listing, type TextRow } from './listing';
@@ -64,16 +65,22 @@ function unlessGone(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;
 }
 
+async function contentOf(runtime: Runtime, key: string, isPhoto: boolean): Promise<Readable> {
+  return isPhoto
+    ? Readable.from(await originalPhoto(runtime, key))
+    : (await open(runtime.files.pathOf(key))).createReadStream();
+}
+
 async function addFiles(
   { runtime, lab }: LabContext,
   add: AddEntry,
   named: TextRow[],
 ): Promise<void> {
   const gone: string[] = [];
-  for (const [key, path] of [[lab.logoKey, 'files/logo.png'], ...named]) {
+  for (const [key, path, photo] of [[lab.logoKey, 'files/logo.png'], ...named]) {
     if (!key || !path) continue;
-    const file = await open(runtime.files.pathOf(key)).catch(unlessGone);
-    if (file) await add(path, file.createReadStream());
+    const content = await contentOf(runtime, key, photo === 'true').catch(unlessGone);
+    if (content) await add(path, content);
     else gone.push(path);
   }
   if (gone.length > 0)

@@ -8,7 +8,7 @@ import { Download } from '../../http/download';
 import type { AttachmentView } from './attachment-views';
 import { readableFile } from './file-access';
 import { keyOfCopy } from './photo-copies';
-import { photoMimeOf } from './photos';
+import { originalPhoto, photoMimeOf } from './photos';
 
 interface FileOwner {
   orderId?: string | null;
@@ -53,8 +53,12 @@ export async function fileDownload(
 ): Promise<Download> {
   const { pathOf } = context.runtime.files;
   const file = await readableFile(context, id);
-  if (!copy) return new Download(file.name, file.mime, { path: pathOf(file.fileKey) });
-  return new Download(`${copy}.jpg`, 'image/jpeg', {
-    path: pathOf(await keyOfCopy(context, file, copy)),
-  });
+  if (copy)
+    return new Download(`${copy}.jpg`, 'image/jpeg', {
+      path: pathOf(await keyOfCopy(context, file, copy)),
+    });
+  const content = file.photo
+    ? await originalPhoto(context.runtime, file.fileKey)
+    : { path: pathOf(file.fileKey) };
+  return new Download(file.name, file.mime, content);
 }

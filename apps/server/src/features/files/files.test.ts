@@ -6,7 +6,7 @@ import { crc32 } from 'node:zlib';
 import { limits } from '@pontiva/contract/limits';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
-import { heicPhoto, phonePhoto } from '../../../test/photos';
+import { heicPhoto, phonePhoto, tellsPlace } from '../../../test/photos';
 import { useTestServer } from '../../../test/server';
 import { redactingLog } from '../../core/logging';
 
@@ -151,7 +151,14 @@ test("a photo's copies are upright, carry no location, and are made once", async
   expect(viewing).toMatchObject({ width: 600, height: 900 });
   expect([thumbnail.exif, viewing.exif]).toEqual([undefined, undefined]);
   expect(await storedCount()).toBe(stored + 2);
-  expect((await download(file)).body).toEqual(photo);
+});
+
+test("a photo's original comes back with its picture untouched, and without its location", async () => {
+  const photo = await phonePhoto();
+  const { body } = await download((await attach(photo, 'IMG_3.jpg')).body);
+  expect([tellsPlace(photo), tellsPlace(body)]).toEqual([true, false]);
+  const pictureOf = (jpeg) => jpeg.subarray(jpeg.indexOf('ICC_PROFILE'));
+  expect(pictureOf(body)).toEqual(pictureOf(photo));
 });
 
 test('a HEIC photo is shown as a JPEG, and a damaged one can still be downloaded', async () => {
