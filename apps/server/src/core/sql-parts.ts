@@ -1,4 +1,5 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import pg from 'pg';
 import type { Refusal } from './refusal';
 
@@ -9,6 +10,9 @@ export const containingPattern = (words: string): string => `%${words.replace(/[
 export function mentions(column: SQLWrapper, words: string): SQL {
   return sql`folded(${column}) like folded(${containingPattern(words)})`;
 }
+
+/** Without its table, as INSERT and UPDATE want it. */
+export const bareNameOf = (column: Column): SQLWrapper => sql.identifier(toSnakeCase(column.name));
 
 export const countWhere = (condition: SQL): SQL<number> =>
   sql`count(*) filter (where ${condition})::int`;

@@ -63,8 +63,15 @@ test('after erasure no table holds a name or an address, and every total stands'
         .expect(({ ok }) => expect(ok).toBe(true))
     ).body;
 
-  const order = await lab.addOrder({ client, by: dentist, dentist: 'zelda quimby' });
-  await keyed(dentist, `/orders/${order.id}/comments`, { text: 'Shade as last time' });
+  const order = await lab.addOrder({
+    client,
+    by: dentist,
+    dentist: 'zelda quimby',
+    notes: 'For Yusuf Xavier',
+  });
+  await keyed(dentist, `/orders/${order.id}/comments`, {
+    text: 'Shade as last time. Zelda Quimby',
+  });
   const moved = await keyed(partner, `/orders/${order.id}/advance`, { version: order.version });
   const advanceAgain = () =>
     keyed(lab.admin, `/orders/${order.id}/advance`, { version: moved.version });
@@ -74,11 +81,14 @@ test('after erasure no table holds a name or an address, and every total stands'
     kind: 'payable',
     amount: '900.00',
     dueDate: order.dueDate,
-    description: 'Wages',
+    description: 'Wages, YUSUF XAVIER',
     counterparty: 'Y. X.',
     category: 'Staff',
   });
-  await lab.admin.patch(`/finance/entries/${wage.id}`, { counterparty: 'Yusuf Xavier' });
+  await lab.admin.patch(`/finance/entries/${wage.id}`, {
+    counterparty: 'Yusuf Xavier',
+    description: "Yusuf Xavier's wages",
+  });
   await lab.admin.post(`/finance/entries/${wage.id}/payments`, { amount: '900.00' });
   await second.admin.post('/invites', { role: 'technician', email: partner.email });
   const totals = await totalsOf(lab);
@@ -98,9 +108,9 @@ test('after erasure no table holds a name or an address, and every total stands'
   for (const spy of [mailDown, quiet]) spy.mockRestore();
   await lab.admin.refresh();
   expect(await totalsOf(lab)).toEqual(totals);
-  expect(JSON.stringify(await lab.admin.get(`/orders/${order.id}/comments`))).toContain(
-    'former member',
-  );
+  expect((await lab.admin.get(`/orders/${order.id}/comments`)).items).toMatchObject([
+    { authorName: 'former member', text: 'Shade as last time. former member' },
+  ]);
   expect(JSON.stringify(await advanceAgain())).toContain('former member');
   await expect(server.signInAgain(dentist)).rejects.toThrow('wrong_credentials');
   expect(

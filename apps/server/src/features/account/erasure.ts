@@ -12,7 +12,7 @@ import { seatsOf, seatsWhere, type AccountRecord, type Seat } from '../auth/seat
 import { inEveryLabOf, inTurnOf, type AccountWrite } from '../auth/turns';
 import { revokeGrantsOf } from '../team/grants';
 import { anonymiseLab } from './lab-erasure';
-import { eraseFromReplies, eraseTypedName } from './name-erasure';
+import { eraseTypedName } from './name-erasure';
 
 /** The member's row stays, so everything that they did now reads "former member". */
 async function vacate(write: AccountWrite, seat: Seat): Promise<void> {
@@ -21,8 +21,7 @@ async function vacate(write: AccountWrite, seat: Seat): Promise<void> {
   await revokeGrantsOf(db, member.id, now);
   for (const table of [memberNotifications, hearingChoices, rememberedReplies])
     await db.delete(table).where(eq(table.memberId, member.id));
-  await eraseTypedName(db, member);
-  await eraseFromReplies(write, seat);
+  await eraseTypedName(write, seat);
   await db
     .update(members)
     .set({ userId: null, displayName: formerMemberName, active: false })

@@ -1,23 +1,39 @@
+// Records point at members by id. This finds the places where people typed the name instead.
 import type { Db } from '@pontiva/database/connection';
+import { attachments } from '@pontiva/database/schema/attachments';
 import { clients } from '@pontiva/database/schema/clients';
+import { orderComments } from '@pontiva/database/schema/comments';
 import { entryEdits, financeEntries, monthlyPayables } from '@pontiva/database/schema/entries';
-import { orders } from '@pontiva/database/schema/orders';
+import { orderHistory, orders } from '@pontiva/database/schema/orders';
 import { members } from '@pontiva/database/schema/people';
-import { rememberedReplies } from '@pontiva/database/schema/plumbing';
 import { settlements } from '@pontiva/database/schema/settlements';
 import { formerMemberName } from '@pontiva/domain/accounts';
-import { and, eq, getTableColumns, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { folded } from '@pontiva/domain/folding';
+import { fullNameOf, mentionEraser } from '@pontiva/domain/name-mentions';
+import { and, eq, isNull, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { MemberRecord } from '../../core/context';
-import type { Secrets } from '../../core/secrets';
+import { bareNameOf, mentions } from '../../core/sql-parts';
 import type { Seat } from '../auth/seats';
 import type { AccountWrite } from '../auth/turns';
+import { eraseFromReplies } from './reply-erasure';
 
-type Reply = typeof rememberedReplies.$inferSelect;
+type LabTable = PgTable & Record<'id' | 'labId', AnyPgColumn>;
+type Rewrite = (text: string) => string;
 
-const repliesPerBatch = 500;
+const freeText: [LabTable, ...AnyPgColumn[]][] = [
+  [orders, orders.dentist, orders.notes, orders.holdReason, orders.remakeReason],
+  [orderComments, orderComments.text],
+  [orderHistory, orderHistory.note],
+  [attachments, attachments.name],
+  [clients, clients.contactName, clients.preferences],
+  [financeEntries, financeEntries.description, financeEntries.voidReason],
+  [settlements, settlements.reference, settlements.reason, settlements.reversalReason],
+  [monthlyPayables, monthlyPayables.description],
+];
 
-/** Records point at members by id. These are the fields where people type a name instead. */
-export async function eraseTypedName(
+/** In these fields, even a name of one word can only mean a person. */
+async function eraseFromNameFields(
   db: Db,
   { labId, clientId, displayName }: MemberRecord,
 ): Promise<void> {
@@ -44,60 +60,69 @@ export async function eraseTypedName(
           names(table.counterparty),
         ),
       );
-  for (const side of ['from', 'to']) {
-    const asEdited = (name: string): string => `"${side}": ${JSON.stringify(name)}`;
-    const edits = sql`${entryEdits.changes}::text`;
-    await db
-      .update(entryEdits)
-      .set({
-        changes: sql`replace(${edits}, ${asEdited(displayName)}, ${asEdited(formerMemberName)})::jsonb`,
-      })
-      .where(and(eq(entryEdits.labId, labId), sql`strpos(${edits}, ${asEdited(displayName)}) > 0`));
-  }
 }
 
-function readable({ unseal }: Secrets, { sealedBody }: Reply): string {
-  try {
-    return unseal(sealedBody);
-  } catch {
-    // It was sealed under an earlier TOKEN_SECRET, so nobody can read it.
-    return '';
-  }
+/** A namesake, or a clinic called after its dentist, may be who the texts mean. */
+async function isBorneByAnother(
+  db: Db,
+  { id, labId }: MemberRecord,
+  fullName: string,
+): Promise<boolean> {
+  const others = await db
+    .select({ name: members.displayName })
+    .from(members)
+    .where(and(eq(members.labId, labId), ne(members.id, id)))
+    .unionAll(
+      db.select({ name: clients.clinicName }).from(clients).where(eq(clients.labId, labId)),
+    );
+  return others.some(({ name }) => fullNameOf(name) === fullName);
 }
 
-async function* repliesInLab(db: Db, labId: string): AsyncGenerator<Reply> {
-  const { memberId, key } = rememberedReplies;
-  let last: Reply | undefined;
-  do {
-    const batch = await db
-      .select(getTableColumns(rememberedReplies))
-      .from(rememberedReplies)
-      .innerJoin(members, and(eq(members.id, memberId), eq(members.labId, labId)))
-      .where(last && sql`(${memberId}, ${key}) > (${last.memberId}, ${last.key})`)
-      .orderBy(memberId, key)
-      .limit(repliesPerBatch);
-    yield* batch;
-    last = batch[repliesPerBatch - 1];
-  } while (last);
-}
-
-/** Colleagues' remembered replies are rewritten, as deleting them would let a repeat run twice. */
-export async function eraseFromReplies(
-  { db, runtime: { secrets } }: AccountWrite,
-  { account, member, lab }: Seat,
+async function rewriteColumn(
+  db: Db,
+  table: LabTable,
+  column: AnyPgColumn,
+  holding: { labId: string; words: string },
+  rewrite: Rewrite,
 ): Promise<void> {
-  const personal = [member.displayName.toLowerCase(), account.email];
-  const anonymous = (_key: string, value: unknown): unknown =>
-    typeof value === 'string' && personal.includes(value.toLowerCase()) ? formerMemberName : value;
-  for await (const reply of repliesInLab(db, lab.id)) {
-    const body = readable(secrets, reply);
-    const cleaned = body && JSON.stringify(JSON.parse(body), anonymous);
-    if (cleaned !== body)
-      await db
-        .update(rememberedReplies)
-        .set({ sealedBody: secrets.seal(cleaned) })
-        .where(
-          and(eq(rememberedReplies.memberId, reply.memberId), eq(rememberedReplies.key, reply.key)),
-        );
+  const text = sql<string>`${column}::text`;
+  const rows = await db
+    .select({ id: table.id, text })
+    .from(table)
+    .where(and(eq(table.labId, holding.labId), mentions(text, holding.words)));
+  for (const row of rows)
+    await db.execute(
+      sql`update ${table} set ${bareNameOf(column)} = ${rewrite(row.text)} where ${table.id} = ${row.id}`,
+    );
+}
+
+export async function eraseTypedName(
+  write: AccountWrite,
+  { account, member }: Seat,
+): Promise<void> {
+  const [{ db }, { labId, displayName }] = [write, member];
+  await eraseFromNameFields(db, member);
+
+  const fullName = fullNameOf(displayName);
+  let inText: Rewrite = (text) => text;
+  if (fullName && !(await isBorneByAnother(db, member, fullName))) {
+    inText = mentionEraser(fullName);
+    for (const [table, ...columns] of freeText)
+      for (const column of columns)
+        await rewriteColumn(db, table, column, { labId, words: fullName }, inText);
   }
+
+  const personal = [folded(displayName), account.email];
+  const inValue: Rewrite = (value) =>
+    personal.includes(folded(value)) ? formerMemberName : inText(value);
+  const words = JSON.stringify(fullName ?? folded(displayName)).slice(1, -1);
+  function inJson(json: string): string {
+    const whole = folded(json);
+    if (!whole.includes(words) && !whole.includes(account.email)) return json;
+    return JSON.stringify(JSON.parse(json), (_key, value: unknown) =>
+      typeof value === 'string' ? inValue(value) : value,
+    );
+  }
+  await rewriteColumn(db, entryEdits, entryEdits.changes, { labId, words }, inJson);
+  await eraseFromReplies(write, labId, inJson);
 }

@@ -6,9 +6,9 @@ import { labCounters } from '@pontiva/database/schema/labs';
 import { orderHistory, orderLines, orders, stageEvents } from '@pontiva/database/schema/orders';
 import { settlements } from '@pontiva/database/schema/settlements';
 import { getTableColumns, sql, type SQL, type SQLChunk } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { WriteContext } from '../../core/context';
+import { bareNameOf } from '../../core/sql-parts';
 import { roomOf } from '../../realtime/rooms';
 
 const tables = {
@@ -52,13 +52,12 @@ const replacedBy: Partial<Record<TableName, AnyPgColumn[]>> = {
 const pointedAt: TableName[] = ['clients', 'services', 'financeEntries', 'orders'];
 
 const listOf = (parts: SQLChunk[]): SQL => sql.join(parts, sql`, `);
-const nameOf = (column: AnyPgColumn): SQLChunk => sql.identifier(toSnakeCase(column.name));
 
 function statementFor({ table, keys, json }: Batch, labId: string): SQL {
   const columns = Object.entries<AnyPgColumn>(getTableColumns(tables[table])).filter(([key]) =>
     keys.includes(key),
   );
-  const names = columns.map(([, column]) => nameOf(column));
+  const names = columns.map(([, column]) => bareNameOf(column));
   const types = columns.map(
     ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
   );
@@ -66,7 +65,7 @@ function statementFor({ table, keys, json }: Batch, labId: string): SQL {
     select ${labId}::uuid, given.* from json_to_recordset(${json}) as given(${listOf(types)})`;
   const target = replacedBy[table];
   if (!target) return insert;
-  return sql`${insert} on conflict (${listOf(target.map(nameOf))})
+  return sql`${insert} on conflict (${listOf(target.map(bareNameOf))})
     do update set ${listOf(names.map((name) => sql`${name} = excluded.${name}`))}`;
 }
 
