@@ -25,26 +25,25 @@ export async function statementLetter(
   statement: AddressedStatement,
 ): Promise<Omit<Letter, 'to'>> {
   const { db, lab, scope, runtime } = context;
-  const month = printedMonth(statement.from);
+  const [month, yearAndMonth] = [printedMonth(statement.from), statement.from.slice(0, 7)];
   const readers = await db.$count(
     members,
     and(inScope(members, scope), eq(members.clientId, statement.clientId), members.active),
   );
   const paragraphs = [
-    `Here is your statement from ${lab.name} for ${month}.`,
+    `Here is the ${month} statement for ${statement.clientName}, as a PDF.`,
     standingInWords(statement, lab.currency),
     isAboveZero(statement.closing) &&
       lab.paymentInstructions &&
       `How to pay:\n${lab.paymentInstructions}`,
     readers > 0 &&
-      `Sign in to see each invoice with its patient reference:\n${runtime.settings.publicUrl}/invoices?tab=statements`,
+      `Sign in to see each invoice with its patient reference:\n${runtime.settings.publicUrl}/invoices?tab=statements&month=${yearAndMonth}`,
+    lab.name,
   ];
   const pdf = await statementsInPrint(context, [withoutPatients(statement)]);
   return {
     subject: `Your ${month} statement from ${lab.name}`,
     text: paragraphs.filter(Boolean).join('\n\n'),
-    attachments: [
-      { filename: `statement-${statement.from.slice(0, 7)}.pdf`, content: Buffer.from(pdf) },
-    ],
+    attachments: [{ filename: `statement-${yearAndMonth}.pdf`, content: Buffer.from(pdf) }],
   };
 }

@@ -62,13 +62,29 @@ function announceInvites({ announce, lab }: WriteContext): void {
   announce([roomOf.admins(lab.id)], 'records:changed', { paths: ['/invites'] });
 }
 
+function invitation(
+  { lab, member }: WriteContext,
+  { role, clinicName, link, code }: ShownInvite,
+): string {
+  const purpose = {
+    admin: `to help run ${lab.name} as an admin`,
+    technician: `to work on the orders of ${lab.name}`,
+    client: `where ${clinicName} can send work to ${lab.name}, follow it and see its invoices`,
+  };
+  return [
+    `${member.displayName} invites you to Pontiva, ${purpose[role]}.`,
+    `Join here:\n${link}`,
+    `Your invite code is ${code}. It works once, for ${inviteLifeDays} days.`,
+  ].join('\n\n');
+}
+
 async function handOut(context: WriteContext, id: string): Promise<ShownInvite> {
-  const [invite, { name }] = [await unusedInvite(context, id), context.lab];
+  const invite = await unusedInvite(context, id);
   if (invite.email)
     await queueLetter(context, {
       to: invite.email,
-      subject: `${name} invites you to Pontiva`,
-      text: `Join ${name} here:\n${invite.link}\n\nYour invite code is ${invite.code}. It works once, for ${inviteLifeDays} days.`,
+      subject: `${context.lab.name} invites you to Pontiva`,
+      text: invitation(context, invite),
     });
   announceInvites(context);
   return invite;
