@@ -1,4 +1,4 @@
-import { daysAfter, workingDaysAfter, type Day, type WorkingCalendar } from './calendar';
+import { dayAt, daysAfter, workingDaysAfter, type Day, type WorkingCalendar } from './calendar';
 import { unfinishedStatuses, type OrderStatus } from './vocabulary';
 
 interface Promised {
@@ -32,4 +32,12 @@ export function usualDueDate(
     leadDays.length > 0 ? Math.max(...leadDays) : leadDaysWithoutLines,
     calendar,
   );
+}
+
+/** The date given to an order without lines holds only until it has some, unless staff chose it. */
+export function hasProvisionalDueDate(
+  { units, dueDate, createdAt }: { units: number; dueDate: Day; createdAt: Date | string },
+  lab: WorkingCalendar & { timeZone: string },
+): boolean {
+  return units === 0 && dueDate === usualDueDate(dayAt(new Date(createdAt), lab.timeZone), [], lab);
 }

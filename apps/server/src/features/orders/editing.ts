@@ -1,7 +1,7 @@
 import type { BodyOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/orders';
-import { dayAt, type Day } from '@pontiva/domain/calendar';
-import { usualDueDate } from '@pontiva/domain/deadlines';
+import type { Day } from '@pontiva/domain/calendar';
+import { hasProvisionalDueDate, usualDueDate } from '@pontiva/domain/deadlines';
 import { linesContinued } from '@pontiva/domain/pricing';
 import type { WriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
@@ -60,12 +60,10 @@ const essenceOf = (lines: DraftedLine[]): string =>
     ]),
   );
 
-/** The date given to an order without lines holds only until it has some, unless staff chose it. */
 function dueDateWith({ lab, today }: WriteContext, order: OrderRecord, work?: Work): Day {
-  const provisional =
-    order.units === 0 &&
-    order.dueDate === usualDueDate(dayAt(order.createdAt, lab.timeZone), [], lab);
-  return work && provisional ? usualDueDate(today, work.leadDays, lab) : order.dueDate;
+  return work && hasProvisionalDueDate(order, lab)
+    ? usualDueDate(today, work.leadDays, lab)
+    : order.dueDate;
 }
 
 export async function edit(
