@@ -5,15 +5,18 @@ const mostStatements = 300;
 /** A query with more is a list or a batch, whose text changes with its length. */
 const mostValues = 40;
 
-/** Only the words searched for show whether the text index is worth using, so no plan is kept. */
-const isSearch = (text: string): boolean => text.includes('like ');
+/** Marks a query whose best plan depends on its values, so that none is kept for it. */
+export const planAfresh = '/* plan afresh */';
+
+/** Only the words searched for show whether the text index is worth using. */
+const needsOwnPlan = (text: string): boolean => text.includes('like ') || text.includes(planAfresh);
 
 const worthPreparing = ({ text, name }: Partial<pg.QueryConfig>, values: unknown): boolean =>
   Array.isArray(values) &&
   values.length <= mostValues &&
   !name &&
   text !== undefined &&
-  !isSearch(text);
+  !needsOwnPlan(text);
 
 /** Names each query by its text, so that PostgreSQL parses it once and may keep its plan. */
 export class PreparingClient extends pg.Client {

@@ -6,6 +6,7 @@ import {
   daysFromTo,
   instantOn,
   isWorkingDay,
+  midnightsFrom,
   monthCloses,
   monthsAfter,
   workingDaysAfter,
@@ -28,6 +29,15 @@ test('a day starts in its own zone, across clock changes', () => {
     }),
   );
 });
+
+test.each(['Europe/Lisbon', 'America/Santiago', 'Australia/Lord_Howe'])(
+  "a year's midnights follow the clock changes of %s",
+  (zone) => {
+    expect(midnightsFrom('2027-01-01', 365, zone)).toEqual(
+      Array.from({ length: 365 }, (_, index) => instantOn(daysAfter('2027-01-01', index), zone)),
+    );
+  },
+);
 
 test('closed dates push a due date out', () => {
   const workingDays = [1, 2, 3, 4, 5];

@@ -1,5 +1,5 @@
-// @date-fns/tz needs a part of Intl that phones lack, so only hourAt and instantOn, which the app
-// never calls, may use it.
+// @date-fns/tz needs a part of Intl that phones lack, so only hourAt, instantOn and midnightsFrom,
+// which the app never calls, may use it.
 import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
@@ -51,6 +51,18 @@ export function instantOn(day: Day, timeZone: string, hour = 0): Date {
       timeZone,
     ).getTime(),
   );
+}
+
+/** When each of `count` days begins. Finding that from the day before is many times quicker. */
+export function midnightsFrom(first: Day, count: number, timeZone: string): Date[] {
+  let previous = 0;
+  return Array.from({ length: count }, (_, index) => {
+    const [day, likely] = [daysAfter(first, index), previous + dayMs];
+    const fits =
+      dayAt(new Date(likely), timeZone) === day && dayAt(new Date(likely - 1), timeZone) < day;
+    previous = fits ? likely : instantOn(day, timeZone).getTime();
+    return new Date(previous);
+  });
 }
 
 export function daysAfter(day: Day, count: number): Day {

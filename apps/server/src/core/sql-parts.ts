@@ -1,3 +1,4 @@
+import { planAfresh } from '@pontiva/database/preparing-client';
 import { sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import pg from 'pg';
@@ -10,6 +11,10 @@ export const containingPattern = (words: string): string => `%${words.replace(/[
 export function mentions(column: SQLWrapper, words: string): SQL {
   return sql`folded(${column}) like folded(${containingPattern(words)})`;
 }
+
+/** A kept plan takes any range for a few rows, and makes a large lab's year three times as slow. */
+export const inRange = <Value>(column: SQLWrapper, first: Value, last: Value): SQL =>
+  sql`(${column} between ${first} and ${last} ${sql.raw(planAfresh)})`;
 
 /** Without its table, as INSERT and UPDATE want it. */
 export const bareNameOf = (column: Column): SQLWrapper => sql.identifier(toSnakeCase(column.name));

@@ -9,7 +9,6 @@ import type { Period } from '@pontiva/domain/periods';
 import type { SettlementKind, WayToPay } from '@pontiva/domain/vocabulary';
 import {
   and,
-  between,
   count,
   eq,
   gt,
@@ -24,6 +23,7 @@ import {
 } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
+import { inRange } from '../../core/sql-parts';
 import { holdsCredit, isReceivable, isUnpaid, leftToPay, moneySum } from './balance-sql';
 
 type Reader = Pick<LabContext, 'db' | 'scope'>;
@@ -47,7 +47,7 @@ const issued = ({ db, scope }: Reader, { from, to }: Period) =>
       amount: sql<Money>`${entries.amount}`.as('revenue_amount'),
     })
     .from(entries)
-    .where(and(inScope(entries, scope), earns, between(entries.issueDate, from, to)));
+    .where(and(inScope(entries, scope), earns, inRange(entries.issueDate, from, to)));
 
 /** Only the invoices of `revenueRows`, for large joins: a union hides statistics from the planner. */
 export const invoicedRows = (reader: Reader, days: Period) => issued(reader, days).as('invoiced');
@@ -64,7 +64,7 @@ export const revenueRows = ({ db, scope }: Reader, { from, to }: Period) => {
     })
     .from(settlements)
     .innerJoin(entries, and(eq(entries.id, settlements.entryId), earns))
-    .where(and(inScope(settlements, scope), isReduction, between(settlements.date, from, to)));
+    .where(and(inScope(settlements, scope), isReduction, inRange(settlements.date, from, to)));
   return issued({ db, scope }, { from, to }).unionAll(reduced).as('revenue');
 };
 
@@ -86,7 +86,7 @@ export const cashRows = ({ db, scope }: Reader, { from, to }: Period) =>
       ),
     })
     .from(settlements)
-    .where(and(inScope(settlements, scope), isCash, between(settlements.date, from, to)))
+    .where(and(inScope(settlements, scope), isCash, inRange(settlements.date, from, to)))
     .as('cash');
 
 /**

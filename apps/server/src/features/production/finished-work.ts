@@ -1,19 +1,14 @@
 import { orders } from '@pontiva/database/schema/orders';
 import { daysAfter, instantOn } from '@pontiva/domain/calendar';
 import type { Period } from '@pontiva/domain/periods';
-import { and, gte, lt, ne, type Column, type SQL } from 'drizzle-orm';
+import { and, ne, type Column, type SQL } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
+import { inRange } from '../../core/sql-parts';
 
-export function during(
-  { lab }: LabContext,
-  instant: Column,
-  { from, to }: Period,
-): SQL | undefined {
-  return and(
-    gte(instant, instantOn(from, lab.timeZone)),
-    lt(instant, instantOn(daysAfter(to, 1), lab.timeZone)),
-  );
+export function during({ lab }: LabContext, instant: Column, { from, to }: Period): SQL {
+  const lastMoment = new Date(instantOn(daysAfter(to, 1), lab.timeZone).getTime() - 1);
+  return inRange(instant, instantOn(from, lab.timeZone), lastMoment);
 }
 
 /** An order stops being overdue when it is ready, so that is when production counts it. */

@@ -3,9 +3,15 @@
 import type { onTimeReport, turnaroundReport } from '@pontiva/contract/schemas/production';
 import { services } from '@pontiva/database/schema/catalogue';
 import { orderLines, orders } from '@pontiva/database/schema/orders';
-import { dayAt, daysAfter, daysFromTo, instantOn, isWorkingDay } from '@pontiva/domain/calendar';
+import {
+  dayAt,
+  daysAfter,
+  daysFromTo,
+  isWorkingDay,
+  midnightsFrom,
+} from '@pontiva/domain/calendar';
 import { monthsOf, type Period } from '@pontiva/domain/periods';
-import { and, count, desc, eq, max, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { count, desc, eq, max, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { LabContext } from '../../core/context';
 import { found } from '../../core/refusal';
@@ -30,9 +36,7 @@ async function timingOfFinished(
     .where(finishedDuring(context, period));
   const first = dayAt(span?.first ?? now, lab.timeZone);
   const length = daysFromTo(first, dayAt(span?.last ?? now, lab.timeZone)) + 1;
-  const midnights = Array.from({ length }, (_, index) =>
-    instantOn(daysAfter(first, index), lab.timeZone),
-  );
+  const midnights = midnightsFrom(first, length, lab.timeZone);
   const working = midnights.filter((_, index) => isWorkingDay(daysAfter(first, index), lab));
   const passedBy = (instant: SQLWrapper, starts: Date[]): SQL =>
     sql`width_bucket(${instant}, ${sql.param(starts)}::timestamptz[])`;
@@ -76,28 +80,24 @@ export async function turnaroundPerService(
   const { onTime, workingDays } = await timingOfFinished(context, period);
   const { db, scope } = context;
   const finished = finishedDuring(context, period);
-  const averageOf = (days: SQLWrapper): SQL<number> =>
-    sql`coalesce(round(avg(${days}), 1), 0)::float8`;
+  const averageDays = sql<number>`coalesce(round(avg(${workingDays}), 1), 0)::float8`;
   // An order counts once for a service, on however many lines it has it.
+  const { orderId, serviceId } = orderLines;
   const ordered = db
-    .selectDistinct({
-      orderId: orders.id,
-      serviceId: orderLines.serviceId,
-      onTime: onTime.as('punctual'),
-      days: workingDays.as('days'),
-    })
-    .from(orders)
-    .innerJoin(orderLines, and(inScope(orderLines, scope), eq(orderLines.orderId, orders.id)))
-    .where(finished)
+    .selectDistinctOn([orderId, serviceId], { orderId, serviceId })
+    .from(orderLines)
+    .where(inScope(orderLines, scope))
     .as('ordered');
   const sums = db
     .select({
       serviceId: ordered.serviceId,
       finished: count().as('finished'),
-      onTime: countWhere(sql`${ordered.onTime}`).as('on_time'),
-      averageDays: averageOf(ordered.days).as('average_days'),
+      onTime: countWhere(onTime).as('on_time'),
+      averageDays: averageDays.as('average_days'),
     })
-    .from(ordered)
+    .from(orders)
+    .innerJoin(ordered, eq(ordered.orderId, orders.id))
+    .where(finished)
     .groupBy(ordered.serviceId)
     .as('sums');
   const { id, name, leadDays } = services;
@@ -114,10 +114,7 @@ export async function turnaroundPerService(
       .from(sums)
       .innerJoin(services, eq(id, sums.serviceId))
       .orderBy(desc(sums.averageDays), name),
-    db
-      .select({ finished: count(), averageDays: averageOf(workingDays) })
-      .from(orders)
-      .where(finished),
+    db.select({ finished: count(), averageDays }).from(orders).where(finished),
   ]);
   return { ...found(overall, 'report'), rows: rows.map(withRate) };
 }

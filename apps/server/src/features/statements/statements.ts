@@ -4,9 +4,10 @@ import { ageingDay, byAge } from '@pontiva/domain/ageing';
 import type { Day } from '@pontiva/domain/calendar';
 import { addUp, minus, type Money } from '@pontiva/domain/money';
 import type { Period } from '@pontiva/domain/periods';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { LabContext } from '../../core/context';
 import { found } from '../../core/refusal';
+import { inRange } from '../../core/sql-parts';
 import { moneySum } from '../ledger/balance-sql';
 import { movementRows, owedOn } from '../ledger/figures';
 import { clientAccounts, type ClientAccount } from './accounts';
@@ -33,7 +34,7 @@ function linesWithin(
     })
     .from(movements)
     .leftJoin(orders, eq(orders.id, movements.orderId))
-    .where(and(between(date, from, to), onlyClient ? eq(clientId, onlyClient) : undefined))
+    .where(and(inRange(date, from, to), onlyClient ? eq(clientId, onlyClient) : undefined))
     .orderBy(sql`${date}, ${id}`);
 }
 
