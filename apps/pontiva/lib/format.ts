@@ -90,21 +90,36 @@ function formatsFor(currency: string, timeZone: string, today: Day): Formats {
   };
 }
 
+const listeners = new Set<() => void>();
+let ticker: ReturnType<typeof setInterval> | undefined;
+
 function everyMinute(listener: () => void): () => void {
-  const timer = setInterval(listener, minuteMs);
-  return () => clearInterval(timer);
+  if (listeners.size === 0)
+    ticker = setInterval(() => listeners.forEach((tell) => tell()), minuteMs);
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) clearInterval(ticker);
+  };
 }
 
-// Intl's formatters are slow to make, and every row of a list asks for them.
-const made = new Map<string, Formats>();
+// Intl is slow and every row of a list asks, so the date is looked up once a minute.
+let latest: { minute: number; region: string; formats: Formats } | undefined;
+
+function formatsNow(currency: string, timeZone: string): Formats {
+  const [minute, region] = [Math.floor(Date.now() / minuteMs), currency + timeZone];
+  const known = latest?.region === region ? latest : undefined;
+  if (known?.minute === minute) return known.formats;
+  const today = dayAt(new Date(), timeZone);
+  const formats =
+    known?.formats.today === today ? known.formats : formatsFor(currency, timeZone, today);
+  latest = { minute, region, formats };
+  return formats;
+}
 
 export function useFormats(): Formats {
   const { currency, timeZone } = useIdentity().lab;
-  const today = useSyncExternalStore(everyMinute, () => dayAt(new Date(), timeZone));
-  const key = [currency, timeZone, today].join();
-  const formats = made.get(key) ?? formatsFor(currency, timeZone, today);
-  made.set(key, formats);
-  return formats;
+  return useSyncExternalStore(everyMinute, () => formatsNow(currency, timeZone));
 }
 
 /** "14 Jan · Transfer", without the parts that are missing */
