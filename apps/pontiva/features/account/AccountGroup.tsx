@@ -4,7 +4,8 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { ItemRow } from '@/components/ui/Rows';
 import { useIdentity } from '@/lib/login/state';
-import { OwnEmailSheet, OwnNameSheet, OwnPasswordSheet } from './ProfileSheets';
+import { OwnEmailSheet } from './OwnEmailSheet';
+import { OwnNameSheet, OwnPasswordSheet } from './ProfileSheets';
 
 const sheets = { name: OwnNameSheet, email: OwnEmailSheet, password: OwnPasswordSheet };
 

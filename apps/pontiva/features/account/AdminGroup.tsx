@@ -15,7 +15,7 @@ function MailRow(): ReactNode {
   const trial = useSendTrialMail({
     // A mail server that doesn't answer is given up on only after minutes.
     request: { timeout: 0 },
-    mutation: { onSuccess: () => flashToast({ text: `Test mail sent to ${account.email}` }) },
+    mutation: { onSuccess: () => flashToast({ text: `Test mail sent to ${account.email}.` }) },
   });
   return (
     <ItemRow

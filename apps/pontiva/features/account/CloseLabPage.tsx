@@ -21,7 +21,7 @@ export function CloseLabPage(): ReactNode {
             <FinalStep
               label="Close the lab"
               send={(confirmation) => closeOwnLab(confirmation)}
-              farewell={`${lab.name} is closed`}
+              farewell={`${lab.name} is closed.`}
             />
           ) : (
             <Notice

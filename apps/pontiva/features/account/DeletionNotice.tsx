@@ -13,7 +13,7 @@ export function DeletionNotice(): ReactNode {
   const { deletionRequestedAt } = useIdentity().account;
   const erasureDay = useErasureDay(deletionRequestedAt);
   const keeping = useKeepAccount({
-    mutation: { onSuccess: () => flashToast({ text: 'Your account stays' }) },
+    mutation: { onSuccess: () => flashToast({ text: 'Your account stays.' }) },
   });
   if (!deletionRequestedAt) return null;
   return (

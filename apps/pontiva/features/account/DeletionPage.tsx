@@ -28,7 +28,7 @@ function DeletionStep({ closeLab = false }: { closeLab?: boolean }): ReactNode {
     <FinalStep
       label={closeLab ? 'Close the lab and delete my account' : 'Delete my account'}
       send={({ password }) => requestDeletion({ password, closeLab })}
-      farewell={`Your account will be erased on ${useErasureDay()}`}
+      farewell={`Your account will be erased on ${useErasureDay()}.`}
     />
   );
 }

@@ -25,7 +25,7 @@ export function HandOver(): ReactNode {
     send: ({ memberId }) => editMember(memberId, { role: 'admin' }),
     onDone: ({ displayName, awaitingDeletion }) =>
       flashToast({
-        text: `${displayName} is ${awaitingDeletion ? 'leaving too, so choose someone else' : 'now an admin'}`,
+        text: `${displayName} is ${awaitingDeletion ? 'leaving too, so choose someone else' : 'now an admin'}.`,
       }),
   });
   if (heirs.length === 0)
@@ -33,7 +33,13 @@ export function HandOver(): ReactNode {
       <Notice
         tone="quiet"
         text="The lab has no other staff yet."
-        action={<Button kind="plain" label="Invite someone" onPress={() => router.push('/team')} />}
+        action={
+          <Button
+            kind="plain"
+            label="Invite someone"
+            onPress={() => router.push('/team?add=true')}
+          />
+        }
       />
     );
   return (

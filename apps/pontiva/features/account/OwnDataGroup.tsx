@@ -11,7 +11,7 @@ export function OwnDataGroup(): ReactNode {
       <ItemRow
         icon="trash-outline"
         title="Delete your account"
-        caption="Have your name and address erased"
+        caption="Have your name and e-mail erased"
         onPress={() => router.push('/settings/delete-account')}
       />
     </Card>

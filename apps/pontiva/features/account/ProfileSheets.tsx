@@ -1,5 +1,5 @@
 import * as contract from '@pontiva/contract/operations/account';
-import { editOwnEmail, editOwnName, editOwnPassword } from '@pontiva/queries/account';
+import { editOwnName, editOwnPassword } from '@pontiva/queries/account';
 import type { ReactNode } from 'react';
 import { boxFor } from '@/components/form/boxes';
 import { FormText } from '@/components/form/fields';
@@ -13,12 +13,9 @@ interface Closable {
   onClose: () => void;
 }
 
-const othersSignedOut = <Notice tone="quiet" text="Your other devices will be signed out." />;
-
-const closeSaying = (onClose: () => void, text: string) => (): void => {
-  onClose();
-  flashToast({ text });
-};
+export const othersSignedOut = (
+  <Notice tone="quiet" text="Your other devices will be signed out." />
+);
 
 export function OwnNameSheet({ onClose }: Closable): ReactNode {
   const { member, lab } = useIdentity();
@@ -41,35 +38,15 @@ export function OwnNameSheet({ onClose }: Closable): ReactNode {
   );
 }
 
-export function OwnEmailSheet({ onClose }: Closable): ReactNode {
-  const form = useApiForm({
-    schema: contract.editOwnEmail.body,
-    defaultValues: { email: '', password: '' },
-    send: (values) => editOwnEmail(values),
-    onDone: closeSaying(onClose, 'E-mail changed'),
-  });
-  return (
-    <SheetForm form={form} title="Change your e-mail" submitLabel="Save e-mail" onClose={onClose}>
-      <FormText
-        form={form}
-        name="email"
-        {...boxFor.email}
-        autoFocus
-        label="New e-mail"
-        hint="You will sign in with it, so check the spelling."
-      />
-      <FormText form={form} name="password" {...boxFor.password} />
-      {othersSignedOut}
-    </SheetForm>
-  );
-}
-
 export function OwnPasswordSheet({ onClose }: Closable): ReactNode {
   const form = useApiForm({
     schema: contract.editOwnPassword.body,
     defaultValues: { password: '', newPassword: '' },
     send: (values) => editOwnPassword(values),
-    onDone: closeSaying(onClose, 'Password changed'),
+    onDone: () => {
+      onClose();
+      flashToast({ text: 'Password changed.' });
+    },
   });
   return (
     <SheetForm

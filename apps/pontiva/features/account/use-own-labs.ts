@@ -16,7 +16,7 @@ export function useLabSwitch(): UseMutationResult<Login, Error, string> {
     mutationFn: (labId: string) => enterThrough(() => switchLab({ labId })),
     onSuccess: ({ lab }) => {
       router.replace('/');
-      flashToast({ text: `You are now in ${lab.name}` });
+      flashToast({ text: `You are now in ${lab.name}.` });
     },
   });
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { boxFor } from '@/components/form/boxes';
 import { Button } from '@/components/ui/Button';
 import { TextBox } from '@/components/ui/TextBox';
+import { useLoginState } from '@/lib/login/state';
 import { goBackOr } from '@/lib/navigation';
 import { EntryPage } from './EntryPage';
 
@@ -15,6 +16,8 @@ interface InviteCodeOptions {
 
 export function InviteCodeStep({ tried, failure, onCode }: InviteCodeOptions): ReactNode {
   const [{ typed, error }, setField] = useState({ typed: tried, error: failure });
+  const signedIn = useLoginState((login) => login.identity !== null);
+
   function submit(): void {
     const code = inviteCodeInput.safeParse(typed);
     if (code.success) onCode(code.data);
@@ -31,7 +34,11 @@ export function InviteCodeStep({ tried, failure, onCode }: InviteCodeOptions): R
         onSubmitEditing={submit}
       />
       <Button label="Continue" onPress={submit} />
-      <Button kind="plain" label="Back" onPress={() => goBackOr('/')} />
+      <Button
+        kind="plain"
+        label={signedIn ? 'Back' : 'Already joined? Sign in'}
+        onPress={() => goBackOr('/')}
+      />
     </EntryPage>
   );
 }

@@ -20,13 +20,13 @@ export function LockedOutOffer({ refusal, credentials }: LockedOutOptions): Reac
       enterThrough((choice) => signIn({ ...credentials(), ...choice, reopenLab: true })),
   });
   const deletion = useRequestDeletionLockedOut({
-    mutation: { onSuccess: () => flashToast({ text: 'Your account will be erased' }) },
+    mutation: { onSuccess: () => flashToast({ text: 'Your account will be erased.' }) },
   });
 
   async function askToDelete(): Promise<void> {
     const agreed = await askFirst({
       title: 'Delete your account?',
-      text: `After ${regretDays} days your name and address are erased. The lab keeps its records, without them.`,
+      text: `After ${regretDays} days your name and e-mail are erased. The lab keeps its records, without them.`,
       yes: 'Delete',
       destructive: true,
     });

@@ -7,6 +7,7 @@ import { FormText } from '@/components/form/fields';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Button } from '@/components/ui/Button';
 import { enterThrough } from '@/lib/login/actions';
+import { useUrlValues } from '@/lib/navigation';
 import { useServerFacts } from '@/lib/use-server-facts';
 import { EntryActions } from './EntryActions';
 import { EntryPage } from './EntryPage';
@@ -26,7 +27,13 @@ function CodeStep({ email, text, onAskAgain }: CodeStepOptions): ReactNode {
   return (
     <EntryPage title="Enter your code" text={text}>
       <FormText form={form} name="email" {...boxFor.email} />
-      <FormText form={form} name="code" {...boxFor.code} label="Sign-in code" />
+      <FormText
+        form={form}
+        name="code"
+        {...boxFor.code}
+        label="Sign-in code"
+        autoFocus={email !== ''}
+      />
       <FormText
         form={form}
         name="newPassword"
@@ -42,10 +49,11 @@ function CodeStep({ email, text, onAskAgain }: CodeStepOptions): ReactNode {
 
 export function SignInCodePage(): ReactNode {
   const { sendsMail } = useServerFacts();
+  const [{ email: typedBefore = '' }] = useUrlValues<'email'>();
   const [whereCodeIs, setWhereCodeIs] = useState<string>();
   const form = useApiForm({
     schema: contract.askForSignInCode.body,
-    defaultValues: { email: '' },
+    defaultValues: { email: typedBefore },
     send: (values) => askForSignInCode(values),
     onDone: () =>
       setWhereCodeIs(

@@ -12,6 +12,7 @@ import { Row, Rule } from '@/components/ui/Flex';
 import { enterThrough } from '@/lib/login/actions';
 import { choosesServer } from '@/lib/login/device';
 import { useLoginState } from '@/lib/login/state';
+import { useUrlValues } from '@/lib/navigation';
 import { useServerFacts } from '@/lib/use-server-facts';
 import { deferred } from '../shell/deferred';
 import { EntryPage } from './EntryPage';
@@ -44,6 +45,7 @@ function WaysToStart(): ReactNode {
 
 export function SignInPage(): ReactNode {
   const serverUrl = useLoginState((login) => login.serverUrl);
+  const [{ next }] = useUrlValues<'next'>();
   const [changingServer, setChangingServer] = useState(false);
   const form = useApiForm<SignInBody, SignInBody, unknown>({
     defaultValues: { email: '', password: '' },
@@ -62,7 +64,12 @@ export function SignInPage(): ReactNode {
       <Button
         kind="plain"
         label="Forgot it? Sign in with a code"
-        onPress={() => router.push('/sign-in-code')}
+        onPress={() =>
+          router.push({
+            pathname: '/sign-in-code',
+            params: { email: form.getValues('email'), next },
+          })
+        }
       />
       <WaysToStart />
       {choosesServer && (

@@ -34,7 +34,12 @@ export function SignUpPage(): ReactNode {
     return (
       <EntryPage key="person" title="Sign up" text="You will be your lab's admin.">
         <StepDashes steps={2} passed={1} />
-        <FormText form={step} name="displayName" {...boxFor.name} />
+        <FormText
+          form={step}
+          name="displayName"
+          {...boxFor.name}
+          autoFocus={!form.formState.isDirty}
+        />
         <FormText form={step} name="email" {...boxFor.email} />
         <FormText form={step} name="password" {...boxFor.newPassword} label="Password" />
         <EntryActions form={step} label="Continue" />
