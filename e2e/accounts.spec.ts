@@ -38,6 +38,7 @@ test('a dentist joins by mailed invite, adds a second lab, and is deactivated @d
   await field(desk, 'E-mail').fill(email);
   await button(desk, 'Send invite').click();
   await button(desk, 'Done').click();
+  await expect(row(desk, /Riverside Dental.*Invited/)).toBeVisible();
 
   const page = await openAs(null, await mailedTo(server, email, /http\S+/));
   await expect(field(page, 'E-mail')).toHaveValue(email);
@@ -70,6 +71,7 @@ test('a dentist joins by mailed invite, adds a second lab, and is deactivated @d
   await button(page, `Switch to ${lab.name}`).click();
   await expect(shown(page, patientRef)).toBeVisible();
 
+  await button(desk, 'Members').click();
   await row(desk, 'Dr Kim Park').click();
   await desk.getByRole('switch', { name: 'Has access' }).click();
   await button(desk, 'Save member').click();
@@ -79,21 +81,31 @@ test('a dentist joins by mailed invite, adds a second lab, and is deactivated @d
     .not.toContain(patientRef);
 });
 
-test('an owner resets the password, closes and reopens the lab, hands it over, leaves and returns @phone', async ({
+test('an owner resets the password, changes address, closes and reopens the lab, hands it over, leaves and returns @phone', async ({
   server,
   lab,
   openAs,
 }) => {
   const owner = { email: lab.admin.email, password: 'a new password' };
   await lab.addMember('technician');
-  const page = await openAs(null, '/sign-in-code');
+  const page = await openAs(null, '/settings');
   await field(page, 'E-mail').fill(owner.email);
+  await button(page, 'Forgot it? Sign in with a code').click();
   await button(page, 'Mail me a code').click();
   await field(page, 'Sign-in code').fill(await mailedTo(server, owner.email, /\b[A-Z\d]{8}\b/));
   await field(page, 'New password').fill(owner.password);
   await button(page, 'Sign in').click();
+  await expect(page).toHaveURL('/settings');
 
-  await goTo(page, 'Settings');
+  await row(page, owner.email).click();
+  owner.email = `new-${owner.email}`;
+  await field(page, 'New e-mail').fill(owner.email);
+  await field(page, 'Password').fill(owner.password);
+  await button(page, 'Mail me a code').click();
+  await field(page, 'Code').fill(await mailedTo(server, owner.email, /\b[A-Z\d]{8}\b/));
+  await button(page, 'Save e-mail').click();
+  await expect(row(page, owner.email)).toBeVisible();
+
   await row(page, 'Close the lab').click();
   await field(page, 'Password').fill(owner.password);
   await button(page, 'Close the lab').click();

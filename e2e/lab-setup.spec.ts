@@ -10,14 +10,23 @@ test('an admin fills in the lab, its price list and a client @desktop', async ({
   await button(page, 'Choose logo').click();
   await (await choosing).setFiles(path.join(appFolder, 'public/icon-192.png'));
   await button(page, 'Saturday').click();
-  await field(page, 'Date to close on').fill('2027-03-26');
-  await button(page, 'Add date').click();
+  for (const [first, last] of [
+    ['2027-03-26', ''],
+    ['2027-12-31', '2028-01-02'],
+    ['2027-03-27', ''],
+  ]) {
+    await button(page, 'Add dates').click();
+    await field(page, 'First day').fill(first);
+    await field(page, 'Last day').fill(last);
+    await button(page, 'Add to the list').click();
+  }
+  await expect(page.getByRole('button', { name: /^Remove .* – / })).toHaveCount(2);
   await expect(page.getByAltText("The lab's logo")).toBeAttached();
   await button(page, 'Save settings').click();
   await expect(page.getByText('settings were saved')).toBeVisible();
   expect(await lab.admin.get('/lab')).toMatchObject({
     workingDays: [1, 2, 3, 4, 5, 6],
-    closedDates: ['2027-03-26'],
+    closedDates: ['2027-03-26', '2027-03-27', '2027-12-31', '2028-01-01', '2028-01-02'],
   });
 
   await button(page, 'New order').click();

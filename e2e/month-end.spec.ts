@@ -4,7 +4,7 @@ import { billingOf } from '../apps/server/test/billing';
 import { pagesOf } from '../apps/server/test/papers';
 import { downloadFrom } from './support/files';
 import { expect, test } from './support/fixtures';
-import { button, choose, dialog, expectAccessible, field, goTo, shown } from './support/gestures';
+import { button, dialog, expectAccessible, field, goTo, shown } from './support/gestures';
 
 const today = () => new Date().toISOString().slice(0, 10);
 const pressable = (page, name) => page.getByRole('button', { name });
@@ -49,9 +49,13 @@ test('an owner closes a month, and the clinic gets its statement @desktop', asyn
   const letters = server.mail.to(email);
   expect(letters).toHaveLength(1);
 
+  await pressable(page, 'Oak Street').click();
+  await button(page, 'Add e-mail').click();
+  await field(page, 'E-mail').fill('office@oak.example');
+  await button(page, 'Save e-mail').click();
+  await expect(button(dialog(page), 'Mail')).toBeEnabled();
+
   const clinic = await openAs(dentist, letters[0].text.match(/http\S+/)[0]);
-  await button(clinic, 'Statement').click();
-  await choose(clinic, 'Period', 'Last month');
   await expect(figure(clinic, 'Opening balance')).toContainText('$400.00');
   expect(await pagesOf(await downloadFrom(clinic, 'Download PDF'))).toEqual([
     expect.stringContaining('Total owed USD 350.00'),

@@ -4,9 +4,11 @@ import { raisedBy } from '@pontiva/domain/pricing';
 import { changePriceList } from '@pontiva/queries/prices';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { FormNumber, FormOnOff } from '@/components/form/fields';
 import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
+import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
@@ -14,6 +16,12 @@ import { Icon } from '@/components/ui/Icon';
 import { flashToast } from '@/lib/feedback';
 import { counted, useFormats } from '@/lib/format';
 import { useServices } from './use-catalogue';
+
+const styles = StyleSheet.create({
+  line: { rowGap: 0 },
+  name: { flexGrow: 1, flexBasis: 120, minWidth: 0 },
+  raised: { minWidth: 64 },
+});
 
 export function PriceRiseSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { money } = useFormats();
@@ -49,15 +57,15 @@ export function PriceRiseSheet({ onClose }: { onClose: () => void }): ReactNode 
       <Card title="Preview">
         {offered.length === 0 && <AppText paint="softInk">No service is on offer yet.</AppText>}
         {offered.map(({ id, name, price = noMoney }) => (
-          <Row key={id}>
-            <AppText grow>{name}</AppText>
-            <AppText numeric paint="softInk">
-              {money(price)}
+          <Row key={id} wrap justify="flex-end" style={styles.line}>
+            <AppText numberOfLines={2} style={styles.name}>
+              {name}
             </AppText>
-            <Icon name="arrow-forward" size={14} paint="softInk" />
-            <AppText numeric variant="strong" style={{ minWidth: 64 }}>
-              {money(raisedBy(price, percent))}
-            </AppText>
+            <Amount variant="body" paint="softInk" value={price} />
+            <Row>
+              <Icon name="arrow-forward" size={14} paint="softInk" />
+              <Amount value={raisedBy(price, percent)} style={styles.raised} />
+            </Row>
           </Row>
         ))}
       </Card>

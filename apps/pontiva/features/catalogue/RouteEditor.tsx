@@ -12,21 +12,18 @@ import { useStages } from './use-catalogue';
 interface RouteEditorOptions {
   stageIds: string[];
   onChange: (stageIds: string[]) => void;
+  hint: string;
   error: string | undefined;
 }
 
 /** A service's own stages, in its own order. */
-export function RouteEditor({ stageIds, onChange, error }: RouteEditorOptions): ReactNode {
+export function RouteEditor({ stageIds, onChange, hint, error }: RouteEditorOptions): ReactNode {
   const [stages, field] = [useStages().data ?? [], useFieldStyles()];
   const [adding, setAdding] = useState(false);
   const passed = stageIds.flatMap((id) => stages.find((stage) => stage.id === id) ?? []);
   const plus = <Icon name="add" size={16} paint="brand" />;
   return (
-    <FieldFrame
-      label="Stages, in order"
-      error={error}
-      hint="Orders that exist already keep their stages and prices."
-    >
+    <FieldFrame label="Stages, in order" error={error} hint={hint}>
       {passed.length > 0 && (
         <Row style={[field.box, { paddingHorizontal: 0 }]}>
           <Column grow>
@@ -45,7 +42,11 @@ export function RouteEditor({ stageIds, onChange, error }: RouteEditorOptions): 
                 />
               )}
             >
-              {(stage) => <AppText variant="medium">{stage.name}</AppText>}
+              {(stage) => (
+                <AppText variant="medium" numberOfLines={2}>
+                  {stage.name}
+                </AppText>
+              )}
             </ReorderList>
           </Column>
         </Row>

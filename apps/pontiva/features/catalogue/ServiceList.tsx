@@ -125,7 +125,7 @@ export function ServiceList({ header, onEdit }: ServiceListOptions): ReactNode {
         <Card onPress={() => onEdit(service)}>
           <Column gap={4}>
             <Row align="flex-start">
-              <AppText grow variant="strong">
+              <AppText grow variant="strong" numberOfLines={3}>
                 {service.name}
               </AppText>
               <AppText numeric variant="strong">

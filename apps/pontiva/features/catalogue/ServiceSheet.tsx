@@ -52,6 +52,11 @@ export function ServiceSheet({
       <RouteEditor
         stageIds={route.field.value}
         onChange={route.field.onChange}
+        hint={
+          service
+            ? 'Orders that exist already keep their stages and prices.'
+            : 'Add the steps that this work passes, first to last.'
+        }
         error={route.fieldState.error?.message}
       />
       {service && <Withdrawal service={service} onDone={onClose} />}

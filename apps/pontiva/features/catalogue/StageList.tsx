@@ -11,6 +11,7 @@ import { Column } from '@/components/ui/Flex';
 import { Loaded, Placeholder } from '@/components/ui/Placeholder';
 import { askFirst } from '@/lib/feedback';
 import { counted, dotted } from '@/lib/format';
+import { useIsWide } from '@/lib/theme';
 import { useStaffChoices } from '../team/use-staff-choices';
 import { useServices, useStages } from './use-catalogue';
 
@@ -21,7 +22,7 @@ interface StageListOptions {
 }
 
 export function StageList({ header, onEdit }: StageListOptions): ReactNode {
-  const stages = useStages();
+  const [stages, wide] = [useStages(), useIsWide()];
   // It stays pending until the list is read again, so the rows never jump back.
   const arranging = useMutation({
     scope: { id: 'stage order' },
@@ -44,7 +45,7 @@ export function StageList({ header, onEdit }: StageListOptions): ReactNode {
           saved.length === 0 ? (
             none
           ) : (
-            <Column style={{ maxWidth: 720 }}>
+            <Column style={wide && { maxWidth: 752 }}>
               <AppText paint="softInk">
                 The board shows the stages in this order. Each service picks the ones that it
                 passes.
@@ -75,9 +76,14 @@ function StageWords({ stage }: { stage: Stage }): ReactNode {
   );
   return (
     <Column grow gap={0} style={{ paddingVertical: 8 }}>
-      <AppText variant="strong">{stage.name}</AppText>
+      <AppText variant="strong" numberOfLines={2}>
+        {stage.name}
+      </AppText>
       <AppText variant="caption" paint="softInk">
-        {dotted(passing && counted(passing.length, 'service'), assignee?.label)}
+        {dotted(
+          passing && counted(passing.length, 'service'),
+          assignee && `goes to ${assignee.label}`,
+        )}
       </AppText>
     </Column>
   );

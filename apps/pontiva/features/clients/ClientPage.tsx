@@ -13,6 +13,7 @@ import { useIsPhone, useIsWide } from '@/lib/theme';
 import { ClientAccountCard } from '../finance/ClientAccountCard';
 import { MovementsCard } from '../finance/MovementsCard';
 import { ClientOpenWork } from '../orders/ClientOpenWork';
+import { StatementButton } from '../statements/StatementButton';
 import { ClientUsers } from '../team/ClientUsers';
 import { ClientActions } from './ClientActions';
 import { ClinicDetails } from './ClinicDetails';
@@ -93,7 +94,7 @@ function AdminCards({ client, details, work }: AdminCardsOptions): ReactNode {
       </>
       <>
         {!phone && account}
-        <MovementsCard clientId={client.id} />
+        <MovementsCard clientId={client.id} action={<StatementButton clientId={client.id} />} />
       </>
     </TwoColumns>
   );

@@ -2,10 +2,17 @@ import { clientDraft } from '@pontiva/contract/schemas/clients';
 import { addClient, editClient } from '@pontiva/queries/clients';
 import type { Client } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
+import { boxFor } from '@/components/form/boxes';
 import { FormAmount, FormNumber, FormText } from '@/components/form/fields';
 import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Row } from '@/components/ui/Flex';
+
+export const clinicEmailBox = {
+  ...boxFor.email,
+  autoComplete: 'off',
+  hint: 'Statements go to this address.',
+} as const;
 
 interface ClientSheetOptions {
   /** The client to edit. Without one, it adds a client. */
@@ -43,16 +50,16 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetOptions): R
       submitLabel="Save client"
       onClose={onClose}
     >
-      <FormText form={form} name="clinicName" label="Clinic name" autoFocus={!client} />
-      <FormText form={form} name="contactName" label="Contact name" />
       <FormText
         form={form}
-        name="email"
-        label="E-mail"
-        hint="Statements go to this address."
-        inputMode="email"
-        autoCapitalize="none"
+        name="clinicName"
+        label="Clinic name"
+        autoCapitalize="words"
+        autoFocus={!client}
+        hint={client ? undefined : 'Only the name is needed. The rest can wait.'}
       />
+      <FormText form={form} name="contactName" label="Contact name" autoCapitalize="words" />
+      <FormText form={form} name="email" {...clinicEmailBox} />
       <Row align="flex-start">
         <FormText grow form={form} name="phone" label="Phone" inputMode="tel" />
         <FormText grow form={form} name="taxId" label="Tax ID" />
@@ -67,7 +74,7 @@ export function ClientSheet({ client, onSaved, onClose }: ClientSheetOptions): R
           placeholder="None"
           whenEmpty={null}
         />
-        <FormNumber grow form={form} name="termsDays" label="Terms, days" />
+        <FormNumber grow form={form} name="termsDays" label="Days to pay" />
         <FormNumber
           grow
           form={form}

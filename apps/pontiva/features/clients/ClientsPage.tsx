@@ -1,6 +1,7 @@
 import { useListClientsInfinite } from '@pontiva/queries/clients';
+import type { Client } from '@pontiva/queries/models';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { AddButton } from '@/components/ui/AddButton';
 import { ArchiveChips } from '@/components/ui/ArchiveChips';
@@ -9,6 +10,7 @@ import { FilterBar } from '@/components/ui/FilterBar';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
 import { paged } from '@/lib/cache/paging';
+import { flashToast } from '@/lib/feedback';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { useUrlValues } from '@/lib/navigation';
@@ -19,6 +21,13 @@ import { ClientSheet } from './ClientSheet';
 
 const openClient = ({ id }: { id: string }): void => router.push(`/clients/${id}`);
 
+function sayAdded(client: Client): void {
+  flashToast({
+    text: `${client.clinicName} added.`,
+    action: { label: 'Open', onPress: () => openClient(client) },
+  });
+}
+
 const noMatch: PlaceholderOptions = {
   icon: 'search-outline',
   title: 'Nothing matches',
@@ -28,18 +37,15 @@ const noMatch: PlaceholderOptions = {
 export function ClientsPage(): ReactNode {
   const [formats, isAdmin] = [useFormats(), useIdentity().member.role === 'admin'];
   const [{ q, archived, add }, setUrl] = useUrlValues<'q' | 'archived' | 'add'>();
-  const [adding, setAdding] = useState(false);
+  const startAdding = (): void => setUrl({ add: 'true' });
   const clients = useListClientsInfinite({ q, archived: Boolean(archived) }, paged);
   const noneYet: PlaceholderOptions = {
     icon: 'business-outline',
     title: 'No clients yet',
     text: isAdmin ? 'Add the clinics that send you work.' : "The lab's admin adds the clinics.",
-    action: isAdmin && <Button label="Add your first client" onPress={() => setAdding(true)} />,
+    action: isAdmin && <Button label="Add your first client" onPress={startAdding} />,
   };
-  function closeSheet(): void {
-    setAdding(false);
-    if (add) setUrl({ add: undefined });
-  }
+
   return (
     <Page
       title="Clients"
@@ -48,7 +54,7 @@ export function ClientsPage(): ReactNode {
         isAdmin && (
           <>
             <ImportButton kind="clients" />
-            <AddButton label="Add client" onPress={() => setAdding(true)} />
+            <AddButton label="Add client" onPress={startAdding} />
           </>
         )
       }
@@ -78,7 +84,9 @@ export function ClientsPage(): ReactNode {
         card={(client) => <ClinicCard client={client} onPress={() => openClient(client)} />}
         empty={q || archived ? noMatch : noneYet}
       />
-      {isAdmin && (adding || add === 'true') && <ClientSheet onClose={closeSheet} />}
+      {isAdmin && add === 'true' && (
+        <ClientSheet onSaved={sayAdded} onClose={() => setUrl({ add: undefined })} />
+      )}
     </Page>
   );
 }

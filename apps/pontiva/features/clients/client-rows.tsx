@@ -1,19 +1,30 @@
-import { exceeds, minus, noMoney } from '@pontiva/domain/money';
+import { noMoney } from '@pontiva/domain/money';
+import { excessOverLimit } from '@pontiva/domain/pricing';
 import type { ListedClient } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import type { TableColumn } from '@/components/ui/Table';
 import { useFormats, type Formats } from '@/lib/format';
+import { useIsCramped } from '@/lib/text-size';
+
+const styles = StyleSheet.create({
+  // A large balance drops below the name rather than squeeze it.
+  clinic: { minWidth: 180 },
+  owed: { marginLeft: 'auto' },
+});
 
 function Clinic({ client: { clinicName, contactName } }: { client: ListedClient }): ReactNode {
   return (
-    <Row grow gap={12}>
-      <Column aria-hidden>
-        <Avatar name={clinicName} size={36} />
-      </Column>
+    <Row grow gap={12} style={styles.clinic}>
+      {!useIsCramped() && (
+        <Column aria-hidden>
+          <Avatar name={clinicName} size={36} />
+        </Column>
+      )}
       <Column grow gap={0}>
         <AppText variant="strong" numberOfLines={2}>
           {clinicName}
@@ -29,15 +40,17 @@ function Clinic({ client: { clinicName, contactName } }: { client: ListedClient 
 }
 
 function Owed({
-  client: { balance, credit = noMoney, creditLimit },
+  client: { balance, credit = noMoney, creditLimit = null },
 }: {
   client: ListedClient;
 }): ReactNode {
   const { money } = useFormats();
   if (balance === undefined) return null;
-  const over = creditLimit ? exceeds(minus(balance, credit), creditLimit) : false;
+  const over =
+    excessOverLimit(creditLimit, { balance, credit, openOrders: noMoney, thisOrder: noMoney }) !==
+    null;
   return (
-    <Column gap={0}>
+    <Column gap={0} style={styles.owed}>
       <AppText numeric variant="strong" paint={over ? 'alarm' : 'ink'}>
         {money(balance)}
       </AppText>
@@ -59,7 +72,7 @@ export function ClinicCard({
 }): ReactNode {
   return (
     <Card onPress={onPress}>
-      <Row>
+      <Row wrap>
         <Clinic client={client} />
         <Owed client={client} />
       </Row>

@@ -1,5 +1,6 @@
 import { ownPriceDraft } from '@pontiva/contract/schemas/catalogue';
 import { clientDraft } from '@pontiva/contract/schemas/clients';
+import { noMoney } from '@pontiva/domain/money';
 import { editClient } from '@pontiva/queries/clients';
 import type { Client, Service } from '@pontiva/queries/models';
 import { setOwnPrice } from '@pontiva/queries/prices';
@@ -7,6 +8,7 @@ import type { ReactNode } from 'react';
 import { FormAmount, FormNumber } from '@/components/form/fields';
 import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
+import { useFormats } from '@/lib/format';
 
 interface PriceSheetOptions {
   client: Client;
@@ -39,6 +41,7 @@ export function OwnPriceSheet({
   service,
   onClose,
 }: PriceSheetOptions & { service: Service }): ReactNode {
+  const listPrice = useFormats().money(service.listPrice ?? noMoney);
   const form = useApiForm({
     schema: ownPriceDraft,
     defaultValues: { price: service.ownPrice },
@@ -52,7 +55,7 @@ export function OwnPriceSheet({
         form={form}
         name="price"
         label="Own price"
-        hint={`Per ${service.pricedPer}. Leave it empty for the list price less any discount.`}
+        hint={`Per ${service.pricedPer}. Leave it empty for the list price of ${listPrice}, less any discount.`}
         whenEmpty={null}
       />
     </SheetForm>

@@ -4,26 +4,23 @@ import type { LabOverview } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Page } from '@/components/page/Page';
+import { AddButton } from '@/components/ui/AddButton';
 import { Row } from '@/components/ui/Flex';
 import { Loaded } from '@/components/ui/Placeholder';
 import { useFormats } from '@/lib/format';
-import { useIsPhone } from '@/lib/theme';
+import { useIsPhone, useIsWide } from '@/lib/theme';
+import { startNewOrder } from '../orders/open-order';
 import { FirstStepsCard } from './FirstStepsCard';
-import { moneyIndicators, revenueIndicator, workIndicators, type Indicator } from './indicators';
-import { IndicatorTile } from './IndicatorTile';
+import { moneyIndicators, revenueIndicator, workIndicators } from './indicators';
+import { IndicatorTiles } from './IndicatorTiles';
 import { RunningRevenueCard } from './RunningRevenueCard';
 import { StageLoadsCard } from './StageLoadsCard';
 import { UrgentOrders } from './UrgentOrders';
 
 const styles = StyleSheet.create({
-  // Two groups of three, which stack when the window is too narrow for six.
-  threeTiles: { flexGrow: 1, flexBasis: 500 },
   stages: { flex: 11 },
   revenue: { flex: 8 },
 });
-
-const tiles = (indicators: Indicator[]): ReactNode =>
-  indicators.map((indicator) => <IndicatorTile key={indicator.label} {...indicator} />);
 
 function OnWideScreen({ overview }: { overview: LabOverview }): ReactNode {
   const formats = useFormats();
@@ -31,12 +28,10 @@ function OnWideScreen({ overview }: { overview: LabOverview }): ReactNode {
   return (
     <>
       <Row wrap gap={12} align="stretch">
-        <Row gap={12} align="stretch" style={styles.threeTiles}>
-          {tiles(workIndicators(overview))}
-        </Row>
-        <Row gap={12} align="stretch" style={styles.threeTiles}>
-          {tiles([...moneyIndicators(overview, formats), revenueIndicator(overview, formats)])}
-        </Row>
+        <IndicatorTiles indicators={workIndicators(overview)} />
+        <IndicatorTiles
+          indicators={[...moneyIndicators(overview, formats), revenueIndicator(overview, formats)]}
+        />
       </Row>
       <Row gap={16} align="stretch">
         {firstSteps.order ? (
@@ -57,10 +52,10 @@ function OnPhone({ overview }: { overview: LabOverview }): ReactNode {
   return (
     <>
       {!started && <FirstStepsCard taken={overview.firstSteps} />}
-      <Row align="stretch">{tiles(workIndicators(overview))}</Row>
+      <IndicatorTiles indicators={workIndicators(overview)} />
       {started && <StageLoadsCard stages={overview.stages} />}
-      <Row align="stretch">{tiles(moneyIndicators(overview, formats))}</Row>
-      <Row>{tiles([revenueIndicator(overview, formats)])}</Row>
+      <IndicatorTiles indicators={moneyIndicators(overview, formats)} />
+      <IndicatorTiles indicators={[revenueIndicator(overview, formats)]} />
       {started && <UrgentOrders />}
       {started && <RunningRevenueCard overview={overview} />}
     </>
@@ -73,9 +68,14 @@ export function OverviewPage(): ReactNode {
   const query = useReadDashboard({
     query: { refetchInterval: ({ state }) => state.data?.today !== today && minuteMs },
   });
+  const wide = useIsWide();
   const Arranged = useIsPhone() ? OnPhone : OnWideScreen;
   return (
-    <Page title="Dashboard" subtitle={fullDay(query.data?.today ?? today)}>
+    <Page
+      title="Dashboard"
+      subtitle={fullDay(query.data?.today ?? today)}
+      actions={!wide && <AddButton label="New order" onPress={startNewOrder} />}
+    >
       <Loaded query={query}>{(overview) => <Arranged overview={overview} />}</Loaded>
     </Page>
   );

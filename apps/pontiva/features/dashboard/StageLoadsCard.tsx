@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
 import type { Paint } from '@/constants/palette';
 import { corner, touchTarget } from '@/constants/tokens';
+import { useModestScale } from '@/lib/text-size';
 import { useIsPhone } from '@/lib/theme';
 import { useMeasuredWidth } from '@/lib/use-measured-width';
 
@@ -66,7 +67,7 @@ export function StageLoadsCard({
   style?: ViewStyle;
 }): ReactNode {
   const [width, onLayout] = useMeasuredWidth();
-  const roomy = width >= fullHeadingsFrom;
+  const roomy = width >= fullHeadingsFrom * useModestScale();
   const bottleneck = stages.find((stage) => stage.bottleneck);
   const height = heightOfRows(stages.length);
   const orders: RowsPlot = {

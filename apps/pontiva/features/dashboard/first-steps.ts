@@ -20,7 +20,7 @@ export const setUpSteps = [
     title: 'Invite your team',
     caption: 'Technicians and clinics join by code',
     icon: 'people-outline',
-    path: '/team',
+    path: '/team?add=true',
   },
 ] as const;
 

@@ -69,7 +69,7 @@ export function moneyIndicators(overview: LabOverview, formats: Formats): Indica
   const listOf = (tab: string): Href =>
     `/finance?tab=${tab}&dueFrom=${month.from}&dueTo=${month.to}`;
   const pastDue = (amount: Money): string | false =>
-    isAboveZero(amount) && `+ ${exactly(amount)} past due`;
+    isAboveZero(amount) && `+\u00A0${exactly(amount)} past due`;
   return [
     {
       label: 'Receivables this month',

@@ -11,15 +11,16 @@ import { steadily } from '@/lib/cache/paging';
 import { useUrlValues } from '@/lib/navigation';
 import { soundValues } from '@/lib/sound-values';
 import { ClientChip } from './lists/ClientChip';
-import { ListTools, nothingMatches } from './lists/ListTools';
+import { nothingMatches } from './lists/empty-lists';
+import { ListTools } from './lists/ListTools';
 import { MonthsChip } from './lists/MonthsChip';
 import { SettlementList } from './lists/SettlementList';
 
 const showChoices = [
   { value: 'all', label: 'All' },
-  { value: 'cash', label: 'In and out' },
-  { value: 'in', label: 'Received' },
-  { value: 'out', label: 'Paid out' },
+  { value: 'cash', label: 'Cash in and out' },
+  { value: 'in', label: 'Cash in' },
+  { value: 'out', label: 'Cash out' },
   { value: 'reductions', label: 'Credit notes and write-offs' },
   { value: 'reversed', label: 'Reversed' },
 ];
@@ -54,7 +55,10 @@ export function CashBookPage(): ReactNode {
               csv={{ path: '/finance/payments', filters, name: 'payments' }}
             >
               <OneOfChips
-                choices={showChoices}
+                // Only a month of the cash report leads to both at once.
+                choices={showChoices.filter(
+                  ({ value }) => value !== 'cash' || filters.show === 'cash',
+                )}
                 value={filters.show ?? 'all'}
                 onChange={(show) => setUrl({ show })}
               />

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ItemRow } from '@/components/ui/Rows';
 import { useIsOnline } from '@/lib/connection';
 import { askFirst } from '@/lib/feedback';
-import { useFormats } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 
 export function MonthlyRow({
   monthly,
@@ -26,7 +26,11 @@ export function MonthlyRow({
     <ItemRow
       icon="repeat-outline"
       title={title}
-      caption={`${money(monthly.amount)} · next due ${day(monthly.nextDueDate)}`}
+      caption={dotted(
+        monthly.description,
+        money(monthly.amount),
+        `next due ${day(monthly.nextDueDate)}`,
+      )}
       trailing={
         <Button
           kind="plain"

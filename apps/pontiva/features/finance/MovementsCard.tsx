@@ -4,17 +4,15 @@ import type { Movement } from '@pontiva/queries/models';
 import { useListMovementsInfinite } from '@pontiva/queries/payments';
 import { useState, type ReactNode } from 'react';
 import { Amount } from '@/components/ui/Amount';
-import { AppText, Heading } from '@/components/ui/AppText';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
+import { Column } from '@/components/ui/Flex';
 import { NextPageButton } from '@/components/ui/NextPageButton';
 import { Placeholder, Unloaded } from '@/components/ui/Placeholder';
 import { ItemRow } from '@/components/ui/Rows';
-import { gutter } from '@/constants/tokens';
 import { pagedAfresh } from '@/lib/cache/paging';
 import { itemsIn } from '@/lib/cache/reads';
 import { dotted, useFormats } from '@/lib/format';
-import { StatementButton } from '../statements/StatementButton';
 import { SettlementSheet } from './sheets/SettlementSheet';
 import { useOpenEntry } from './use-open-entry';
 import { entryTitle, howItWasPaid } from './words';
@@ -51,17 +49,19 @@ function MovementLine({
 }
 
 /** The lines of a client's account, the latest first, each with where the account then stood. */
-export function MovementsCard({ clientId }: { clientId: string }): ReactNode {
+export function MovementsCard({
+  clientId,
+  action,
+}: {
+  clientId: string;
+  action?: ReactNode;
+}): ReactNode {
   const openEntry = useOpenEntry();
   const [openId, setOpenId] = useState<string>();
   const query = useListMovementsInfinite(clientId, { limit: linesAtOnce }, pagedAfresh);
   const movements = itemsIn(query.data);
   return (
-    <Card flush>
-      <Row style={{ paddingHorizontal: gutter, paddingVertical: 12 }}>
-        <Heading grow>Ledger</Heading>
-        <StatementButton clientId={clientId} />
-      </Row>
+    <Card flush title="Ledger" action={action}>
       {!query.data && <Unloaded query={query} />}
       {query.data && movements.length === 0 && (
         <Placeholder

@@ -4,6 +4,7 @@ import { useReadBalance } from '@pontiva/queries/payments';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
+import { FittedFigure } from '@/components/ui/FittedFigure';
 import { Column } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -20,7 +21,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.card,
     backgroundColor: palette.brand,
   },
-  figure: { fontSize: 28, lineHeight: 36 },
 }));
 
 function standingInWords(account: ClientBalance, { money, day }: Formats): string {
@@ -45,9 +45,7 @@ export function OwnBalanceCard(): ReactNode {
         <AppText variant="label" paint="onBrand">
           Balance
         </AppText>
-        <AppText variant="figure" paint="onBrand" style={styles.figure}>
-          {data ? formats.money(data.balance) : '–'}
-        </AppText>
+        <FittedFigure paint="onBrand" text={data ? formats.money(data.balance) : '–'} />
         <AppText variant="caption" paint="onBrand">
           {data ? standingInWords(data, formats) : unknown}
         </AppText>

@@ -11,10 +11,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Meter } from '@/components/ui/Progress';
 import { useIsOnline } from '@/lib/connection';
+import { useTextScale } from '@/lib/text-size';
 import { useIsWide } from '@/lib/theme';
 import { ColumnsCard } from './ColumnsCard';
 import { ChosenFileCard, FilePrompt } from './file-cards';
-import { recordsInWords, kindWords } from './import-words';
+import { kindWords, recordsInWords } from './import-words';
 import { OutcomesCard } from './OutcomesCard';
 import { QuestionCard } from './QuestionCard';
 import { useImport, type Importing } from './use-import';
@@ -25,6 +26,7 @@ interface StepOptions {
 }
 
 function Review({ importing, preview }: StepOptions): ReactNode {
+  const scale = useTextScale();
   const source = (
     <>
       <ChosenFileCard importing={importing} />
@@ -45,7 +47,7 @@ function Review({ importing, preview }: StepOptions): ReactNode {
   );
   return useIsWide() ? (
     <Row gap={16} align="flex-start">
-      <Column gap={16} style={{ width: 340 }}>
+      <Column gap={16} style={{ width: 340 * scale }}>
         {source}
       </Column>
       <Column gap={16} grow>

@@ -1,12 +1,53 @@
 import { calendarDay } from '@pontiva/contract/inputs';
-import { daysAfter, type Day } from '@pontiva/domain/calendar';
+import { periodInput } from '@pontiva/contract/schemas/periods';
+import type { Day } from '@pontiva/domain/calendar';
+import type { Period } from '@pontiva/domain/periods';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { DayPicker } from '@/components/ui/DayPicker';
+import { z } from 'zod';
+import { FormDay } from '@/components/form/fields';
+import { SheetForm } from '@/components/form/SheetForm';
+import { useApiForm } from '@/components/form/use-api-form';
+import { Chip, WrappingChips } from '@/components/ui/Chip';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
 import { useFormats } from '@/lib/format';
+import { daysOf, spellsOf } from './closed-spells';
+
+const spellDraft = z
+  .object({ from: calendarDay, to: calendarDay.nullable() })
+  .transform(({ from, to }) => ({ from, to: to ?? from }))
+  .pipe(periodInput);
+
+function SpellSheet({
+  onAdd,
+  onClose,
+}: {
+  onAdd: (spell: Period) => void;
+  onClose: () => void;
+}): ReactNode {
+  const form = useApiForm({
+    schema: spellDraft,
+    defaultValues: { from: '', to: null },
+    send: (spell) => Promise.resolve(onAdd(spell)),
+    onDone: onClose,
+  });
+  return (
+    <SheetForm form={form} title="Closed dates" submitLabel="Add to the list" onClose={onClose}>
+      <Row align="flex-start">
+        <FormDay grow form={form} name="from" label="First day" />
+        <FormDay
+          grow
+          optional
+          form={form}
+          name="to"
+          label="Last day"
+          hint="Leave it empty for one day."
+        />
+      </Row>
+    </SheetForm>
+  );
+}
 
 interface ClosedDatesOptions {
   days: Day[];
@@ -15,40 +56,36 @@ interface ClosedDatesOptions {
 }
 
 export function ClosedDates({ days, onChange, error }: ClosedDatesOptions): ReactNode {
-  const { weekday, fullDay } = useFormats();
-  const [picked, setPicked] = useState<Day | null>(null);
-  const [refusal, setRefusal] = useState<string>();
-
-  function add(): void {
-    const { data: day, error: wrong } = calendarDay.safeParse(picked);
-    setRefusal(wrong?.issues[0]?.message);
-    if (!day) return;
-    onChange([...new Set([...days, day])].sort());
-    // A holiday of several days is then one tap for each.
-    setPicked(daysAfter(day, 1));
-  }
-
+  const formats = useFormats();
+  const [adding, setAdding] = useState(false);
   return (
-    <FieldFrame
-      label="Closed dates"
-      hint="Default due dates skip these days."
-      error={refusal ?? error}
-    >
-      <Row>
-        <DayPicker grow hideLabel label="Date to close on" value={picked} onChange={setPicked} />
-        <Button kind="outlined" icon="add" label="Add date" onPress={add} />
-      </Row>
-      <Row wrap style={{ rowGap: 0 }}>
-        {days.map((day) => (
-          <Chip
-            key={day}
-            label={weekday(day)}
-            aria-label={`Remove ${fullDay(day)}`}
-            endIcon="close"
-            onPress={() => onChange(days.filter((other) => other !== day))}
-          />
-        ))}
-      </Row>
+    <FieldFrame label="Closed dates" hint="Holidays. Default due dates skip them." error={error}>
+      <WrappingChips>
+        {spellsOf(days).map(({ from, to }) => {
+          const words =
+            from === to ? formats.weekday(from) : `${formats.day(from)} – ${formats.day(to)}`;
+          return (
+            <Chip
+              key={from}
+              label={words}
+              aria-label={`Remove ${words}`}
+              endIcon="close"
+              onPress={() => onChange(days.filter((day) => day < from || day > to))}
+            />
+          );
+        })}
+        <Chip
+          label="Add dates"
+          leading={<Icon name="add" size={16} paint="brand" />}
+          onPress={() => setAdding(true)}
+        />
+      </WrappingChips>
+      {adding && (
+        <SpellSheet
+          onAdd={(spell) => onChange([...days, ...daysOf(spell)])}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </FieldFrame>
   );
 }

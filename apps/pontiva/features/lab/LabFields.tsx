@@ -1,4 +1,3 @@
-// These need no login, so Create lab and the lab's settings share them.
 import { daysAfter } from '@pontiva/domain/calendar';
 import { useListRegions } from '@pontiva/queries/lab';
 import type { ReactNode } from 'react';
@@ -9,7 +8,10 @@ import { FieldFrame, type FieldOptions } from '@/components/ui/FieldFrame';
 import { Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
 import { corner, touchTarget } from '@/constants/tokens';
+import { useTextScale } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
+
+// These need no login, so Create lab and the lab's settings share them.
 
 interface LabFieldOptions<Values extends FieldValues, Checked> extends Pick<
   FieldOptions,
@@ -47,6 +49,8 @@ const week = [1, 2, 3, 4, 5, 6, 0].map((day) => ({
   long: weekdayName(day, 'long'),
 }));
 
+const narrowestDay = 34;
+
 const useStyles = themedStyles((palette) => ({
   day: {
     flex: 1,
@@ -65,12 +69,12 @@ export function WorkingDaysField<Values extends FieldValues, Checked>({
   name,
   ...frame
 }: LabFieldOptions<Values, Checked>): ReactNode {
-  const styles = useStyles();
+  const [styles, minWidth] = [useStyles(), narrowestDay * useTextScale()];
   const { field, fieldState } = useController({ control: form.control, name });
   const days: number[] = field.value;
   return (
     <FieldFrame {...frame} label="Working days" error={fieldState.error?.message}>
-      <Row gap={4} role="group" aria-label="Working days">
+      <Row wrap gap={4} role="group" aria-label="Working days">
         {week.map(({ day, short, long }) => {
           const worked = days.includes(day);
           return (
@@ -83,7 +87,7 @@ export function WorkingDaysField<Values extends FieldValues, Checked>({
                   worked ? days.filter((other) => other !== day) : [...days, day].sort(),
                 )
               }
-              style={[styles.day, worked && styles.worked]}
+              style={[styles.day, { minWidth }, worked && styles.worked]}
             >
               <AppText variant="label" paint={worked ? 'onBrand' : 'softInk'} centred>
                 {short}

@@ -15,6 +15,7 @@ import { TwoColumns } from '@/components/ui/TwoColumns';
 import { useIsOnline } from '@/lib/connection';
 import { flashToast } from '@/lib/feedback';
 import { useAskBeforeLeaving } from '@/lib/leaving';
+import { useUrlValues } from '@/lib/navigation';
 import { useIsWide } from '@/lib/theme';
 import { ClosedDates } from './ClosedDates';
 import { CurrencyField, TimeZoneField, WorkingDaysField } from './LabFields';
@@ -45,6 +46,7 @@ function LabForm({ lab }: { lab: LabInFull }): ReactNode {
     onDone: () => flashToast({ text: "The lab's settings were saved." }),
   });
   const closed = useController({ control: form.control, name: 'closedDates' });
+  const [{ field }] = useUrlValues<'field'>();
   useAskBeforeLeaving(form.unsaved);
 
   const footer = (
@@ -105,7 +107,8 @@ function LabForm({ lab }: { lab: LabInFull }): ReactNode {
             form={form}
             name="paymentInstructions"
             label="Payment instructions"
-            hint="Printed on invoices and statements."
+            autoFocus={field === 'paymentInstructions'}
+            hint="Such as your bank account. Printed on invoices and statements."
           />
           <FormText
             multiline

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Flex';
+import { Column, Row, Rule } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { OnOff } from '@/components/ui/Toggles';
+import { modestTextScale } from '@/constants/tokens';
+import { useTextScale } from '@/lib/text-size';
 import { lookOfKind } from './kinds';
 
 type KindChoice = Hearing['kinds'][number];
@@ -21,7 +23,10 @@ const channels = [
   { channel: 'mail', name: 'E-mail' },
 ] as const;
 
-const styles = StyleSheet.create({ cell: { width: 52, alignItems: 'center' } });
+const styles = StyleSheet.create({
+  cell: { width: 52, alignItems: 'center' },
+  stacked: { paddingBottom: 12 },
+});
 
 /** A switch for each kind of notification and each channel that the server has. */
 export function ChannelsCard({
@@ -31,6 +36,8 @@ export function ChannelsCard({
   onChange,
   children,
 }: ChannelsCardOptions): ReactNode {
+  // Under large text the columns have no room for headings, so each switch is named beside it.
+  const named = useTextScale() > modestTextScale;
   const offered = channels.filter(({ channel }) => available[channel]);
   if (offered.length === 0) return null;
   const headings = (
@@ -44,26 +51,36 @@ export function ChannelsCard({
       ))}
     </Row>
   );
+  const switchOf = (kind: KindChoice, { channel, name }: (typeof channels)[number]): ReactNode => (
+    <OnOff
+      hideLabel={!named}
+      label={`${lookOfKind[kind.type].name} by ${name.toLowerCase()}`}
+      value={kind[channel]}
+      onChange={(wanted) => onChange({ type: kind.type, [channel]: wanted })}
+    />
+  );
+  const stackOf = (kind: KindChoice): ReactNode => (
+    <Column key={kind.type} gap={4} style={styles.stacked}>
+      <Rule />
+      {offered.map((way) => (
+        <View key={way.channel}>{switchOf(kind, way)}</View>
+      ))}
+    </Column>
+  );
+  const rowOf = (kind: KindChoice): ReactNode => (
+    <Row key={kind.type} wrap={false}>
+      <Icon name={lookOfKind[kind.type].icon} paint="softInk" />
+      <AppText style={{ flex: 1 }}>{lookOfKind[kind.type].name}</AppText>
+      {offered.map((way) => (
+        <View key={way.channel} style={styles.cell}>
+          {switchOf(kind, way)}
+        </View>
+      ))}
+    </Row>
+  );
   return (
-    <Card title={title} action={headings}>
-      <Column gap={0}>
-        {kinds.map(({ type, ...chosen }) => (
-          <Row key={type}>
-            <Icon name={lookOfKind[type].icon} paint="softInk" />
-            <AppText grow>{lookOfKind[type].name}</AppText>
-            {offered.map(({ channel, name }) => (
-              <View key={channel} style={styles.cell}>
-                <OnOff
-                  hideLabel
-                  label={`${lookOfKind[type].name} by ${name.toLowerCase()}`}
-                  value={chosen[channel]}
-                  onChange={(wanted) => onChange({ type, [channel]: wanted })}
-                />
-              </View>
-            ))}
-          </Row>
-        ))}
-      </Column>
+    <Card title={title} action={!named && headings}>
+      <Column gap={0}>{kinds.map(named ? stackOf : rowOf)}</Column>
       {children}
     </Card>
   );

@@ -105,7 +105,7 @@ export function HearingPage(): ReactNode {
   return (
     <Page
       title="Notification settings"
-      subtitle="The list in the app fills whatever you choose here."
+      subtitle="Everything is also listed under the bell."
       parent="/settings"
       narrow
     >

@@ -9,6 +9,10 @@ import { ReportChart } from '../reports/ReportChart';
 import { ReportRows } from '../reports/ReportRows';
 import { inDigits, largestFirst, percentInWords } from './figures';
 
+/** A month without orders was not late. */
+const shareOnTime = ({ finished, onTimePercent }: OnTimeByMonth['rows'][number]): string =>
+  finished > 0 ? percentInWords(onTimePercent) : '–';
+
 function OnTimeFigures({ rows, finished, onTime, onTimePercent }: OnTimeByMonth): ReactNode {
   const { month, briefMonth } = useFormats();
   return (
@@ -53,14 +57,14 @@ function OnTimeFigures({ rows, finished, onTime, onTimePercent }: OnTimeByMonth)
           {
             title: 'On time',
             numeric: true,
-            cell: (row) => percentInWords(row.onTimePercent),
+            cell: shareOnTime,
             total: percentInWords(onTimePercent),
           },
         ]}
         inBrief={(row) => ({
           title: month(`${row.month}-01`),
           caption: `${inDigits(row.onTime)} of ${counted(row.finished, 'order')} on time`,
-          figure: percentInWords(row.onTimePercent),
+          figure: shareOnTime(row),
         })}
       />
     </>

@@ -7,7 +7,7 @@ import { Loaded } from '@/components/ui/Placeholder';
 import type { Paint } from '@/constants/palette';
 import { steadily } from '@/lib/cache/paging';
 import { useFormats, type Formats } from '@/lib/format';
-import { shareInWords } from './report-figures';
+import { barText, shareInWords } from './report-figures';
 import { ReportChart } from './ReportChart';
 import { ReportRows } from './ReportRows';
 
@@ -30,7 +30,7 @@ function AgeFigures({ rows, total, agedOn }: AgedDebts): ReactNode {
       key: name,
       name,
       value: Number(amount),
-      text: money(amount),
+      text: barText(amount, formats),
       paint: paintsByAge[age] ?? 'alarm',
     })),
   };
@@ -58,7 +58,7 @@ function AgeFigures({ rows, total, agedOn }: AgedDebts): ReactNode {
           { title: 'Share', numeric: true, cell: (band) => shareInWords(band.amount, total) },
           {
             title: 'Owed',
-            share: 1.4,
+            share: 2,
             numeric: true,
             cell: (band) => money(band.amount),
             total: money(total),

@@ -7,13 +7,14 @@ import { DayPicker } from '@/components/ui/DayPicker';
 import { Row } from '@/components/ui/Flex';
 import { Picker } from '@/components/ui/Picker';
 import { useFormats } from '@/lib/format';
+import { useTextScale } from '@/lib/text-size';
 import { periodPresets } from './period-presets';
 
 type Typed = Record<keyof Period, Day | null>;
 
 const styles = StyleSheet.create({
-  preset: { flexGrow: 1, flexBasis: 170 },
-  days: { flexGrow: 2, flexShrink: 1, flexBasis: 310 },
+  preset: { flexGrow: 1, flexShrink: 1 },
+  days: { flexGrow: 2, flexShrink: 1 },
 });
 
 /** A usual period by name, or any first and last day. Only a period that the server takes is passed on. */
@@ -24,7 +25,7 @@ export function PeriodChooser({
   period: Period;
   onChange: (period: Period) => void;
 }): ReactNode {
-  const { today } = useFormats();
+  const [{ today }, scale] = [useFormats(), useTextScale()];
   const [refused, setRefused] = useState<Typed>();
   const shown = refused ?? period;
   const issues = periodInput.safeParse(shown).error?.issues;
@@ -50,8 +51,8 @@ export function PeriodChooser({
   );
 
   return (
-    <Row wrap align="flex-start">
-      <View style={styles.preset}>
+    <Row wrap align="flex-start" style={{ maxWidth: 640 * scale }}>
+      <View style={[styles.preset, { flexBasis: 170 * scale }]}>
         <Picker
           label="Period"
           placeholder="Custom"
@@ -60,7 +61,7 @@ export function PeriodChooser({
           onChange={(chosen) => propose(presets.find(({ name }) => name === chosen))}
         />
       </View>
-      <Row align="flex-start" style={styles.days}>
+      <Row align="flex-start" style={[styles.days, { flexBasis: 310 * scale }]}>
         {dayField('from', 'From')}
         {dayField('to', 'To')}
       </Row>

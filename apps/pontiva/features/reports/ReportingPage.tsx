@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Page } from '@/components/page/Page';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
 import { useUrlValues } from '@/lib/navigation';
@@ -27,9 +26,7 @@ export function ReportingPage(): ReactNode {
       actions={<SaveFileButton iconOnPhones="plain" label="Export CSV" file={csv} />}
     >
       <ReportChooser name={name} onChoose={(chosen) => setUrl({ report: chosen })} />
-      <View style={{ maxWidth: 610 }}>
-        <PeriodChooser period={period} onChange={setPeriod} />
-      </View>
+      <PeriodChooser period={period} onChange={setPeriod} />
       <Figures period={period} />
     </Page>
   );

@@ -54,7 +54,8 @@ export function RevenueLinesPage(): ReactNode {
           { title: 'For', share: 2, cell: (line) => line.description },
           {
             title: 'Revenue',
-            width: 150,
+            width: 110,
+            amountOf: (line) => line.amount,
             numeric: true,
             cell: (line) => <Amount value={line.amount} />,
           },

@@ -7,7 +7,7 @@ import type { RowsPlot } from '@/components/charts/plots';
 import { Loaded } from '@/components/ui/Placeholder';
 import { steadily } from '@/lib/cache/paging';
 import { counted, useFormats } from '@/lib/format';
-import { shareInWords } from './report-figures';
+import { barText, shareInWords } from './report-figures';
 import { ReportChart } from './ReportChart';
 import { ReportRows } from './ReportRows';
 
@@ -46,7 +46,8 @@ function RevenueFigures({
   rows,
   total,
 }: RevenueSplit & { by: keyof typeof groupings; period: Period }): ReactNode {
-  const { money } = useFormats();
+  const formats = useFormats();
+  const { money } = formats;
   const { title, counts, one, other } = groupings[by];
   const plot: RowsPlot = {
     kind: 'rows',
@@ -56,7 +57,7 @@ function RevenueFigures({
       key: id ?? name,
       name,
       value: Number(amount),
-      text: money(amount),
+      text: barText(amount, formats),
       paint: id ? 'brand' : 'firmLine',
     })),
   };
@@ -84,7 +85,7 @@ function RevenueFigures({
           { title: 'Share', numeric: true, cell: (row) => shareInWords(row.amount, total) },
           {
             title: 'Revenue',
-            share: 1.4,
+            share: 2,
             numeric: true,
             cell: (row) => money(row.amount),
             total: money(total),

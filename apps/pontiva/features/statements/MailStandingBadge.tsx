@@ -12,7 +12,7 @@ const standingLooks: Record<MailStanding, { label: string; tone: Tone; icon?: Gl
   delayed: { label: 'Not sent, trying again', tone: 'caution', icon: 'time-outline' },
   refused: { label: 'Refused by the mail server', tone: 'alarm', icon: 'alert-circle' },
   no_address: { label: 'Skipped: no e-mail address', tone: 'caution' },
-  nothing_to_state: { label: 'Skipped: nothing to state', tone: 'quiet' },
+  nothing_to_state: { label: 'No balance or activity', tone: 'quiet' },
 };
 
 export function MailStandingBadge({

@@ -6,6 +6,8 @@ import { RecordList } from '@/components/ui/RecordList';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
 import { Sums } from '@/components/ui/Sums';
 import { useIsPhone, useIsWide } from '@/lib/theme';
+import { noClients } from '../finance/lists/empty-lists';
+import { PaymentInstructionsPrompt } from '../lab/PaymentInstructionsPrompt';
 import { MailAllButton } from './MailButtons';
 import { MailProgress } from './MailProgress';
 import { ClientStatementCard, sumLabels, useMonthEndColumns } from './month-end-rows';
@@ -57,19 +59,22 @@ export function MonthEndPage(): ReactNode {
         keyOf={({ clientId }) => clientId}
         onOpen={({ clientId }) => setPreviewed(clientId)}
         header={
-          <Card>
-            <MonthStepper month={month} onChange={setMonth} />
-            <Sums
-              sums={sumLabels
-                .slice(phone ? 1 : 0)
-                .map(([sum, label]) => ({ label, amount: figures?.totals[sum] }))}
-            />
-            {showsMail ? (
-              rows.length > 0 && <MailProgress statements={rows} />
-            ) : (
-              <Notice text={withoutMail} />
-            )}
-          </Card>
+          <>
+            <PaymentInstructionsPrompt />
+            <Card>
+              <MonthStepper month={month} onChange={setMonth} />
+              <Sums
+                sums={sumLabels
+                  .slice(phone ? 1 : 0)
+                  .map(([sum, label]) => ({ label, amount: figures?.totals[sum] }))}
+              />
+              {showsMail ? (
+                rows.length > 0 && <MailProgress statements={rows} />
+              ) : (
+                <Notice text={withoutMail} />
+              )}
+            </Card>
+          </>
         }
         columns={columns}
         card={(row) => (
@@ -79,11 +84,7 @@ export function MonthEndPage(): ReactNode {
             onPress={() => setPreviewed(row.clientId)}
           />
         )}
-        empty={{
-          icon: 'documents-outline',
-          title: 'No clients yet',
-          text: 'Each client that you add gets a monthly statement here.',
-        }}
+        empty={noClients}
       />
       {previewed && figures && (
         <MonthStatementSheet

@@ -1,10 +1,10 @@
 import type { MonthEnd } from '@pontiva/queries/models';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { Button, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { useFormats } from '@/lib/format';
+import { AddEmailButton } from '../clients/AddEmailButton';
 import { MailOneButton } from './MailButtons';
 import { MailStandingBadge } from './MailStandingBadge';
 import { StatementSheet } from './StatementSheet';
@@ -32,14 +32,10 @@ export function MonthStatementSheet({
   const [previous, statement, next] = [-1, 0, 1].map((step) => statements[place + step]);
   if (!statement) return null;
 
-  function openClient(): void {
-    onShow();
-    router.push(`/clients/${clientId}`);
-  }
   const mailAction = statement.email ? (
     <MailOneButton month={month} statement={statement} />
   ) : (
-    <Button kind="outlined" label="Open client" onPress={openClient} />
+    <AddEmailButton clientId={clientId} />
   );
   return (
     <StatementSheet

@@ -1,33 +1,21 @@
-import { monthAround } from '@pontiva/domain/periods';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useFormats } from '@/lib/format';
-import { PeriodChooser } from '../reports/PeriodChooser';
-import { StatementSheet } from './StatementSheet';
+import { PeriodStatementSheet } from './PeriodStatementSheet';
 
-/** Opens the client's statement for any period. */
-export function StatementButton({
-  clientId,
-  grow,
-}: {
-  clientId: string;
-  grow?: boolean;
-}): ReactNode {
+export function StatementButton({ clientId }: { clientId: string }): ReactNode {
+  const { today } = useFormats();
   const [open, setOpen] = useState(false);
-  const [period, setPeriod] = useState(monthAround(useFormats().today));
   return (
     <>
       <Button
-        grow={grow}
-        kind="outlined"
+        kind="plain"
         icon="document-text-outline"
         label="Statement"
         onPress={() => setOpen(true)}
       />
       {open && (
-        <StatementSheet clientId={clientId} period={period} onClose={() => setOpen(false)}>
-          <PeriodChooser period={period} onChange={setPeriod} />
-        </StatementSheet>
+        <PeriodStatementSheet clientId={clientId} around={today} onClose={() => setOpen(false)} />
       )}
     </>
   );

@@ -15,7 +15,7 @@ const mostLinesShown = 100;
 
 const useStyles = themedStyles((palette) => ({
   balance: { backgroundColor: palette.inset, paddingHorizontal: gutter, paddingVertical: 12 },
-  band: { minWidth: 100 },
+  band: { minWidth: 92 },
 }));
 
 function BalanceLine({ label, amount }: { label: string; amount: Money }): ReactNode {

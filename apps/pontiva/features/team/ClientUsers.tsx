@@ -34,7 +34,7 @@ export function ClientUsers({ client }: { client: Client }): ReactNode {
         <Button
           kind="plain"
           label="Invite"
-          style={{ marginRight: -8 }}
+
           onPress={() => setInviting(true)}
         />
       }

@@ -2,6 +2,7 @@ import { useListInvitesInfinite } from '@pontiva/queries/invites';
 import type { Invite } from '@pontiva/queries/models';
 import { useState, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { RecordList } from '@/components/ui/RecordList';
 import { paged } from '@/lib/cache/paging';
@@ -10,7 +11,13 @@ import { InviteCodeSheet } from './InviteCodeSheet';
 import { InviteBadge, InviteMenu, InviteRow, inviteTitle } from './InviteRow';
 import { roleInWords } from './role-words';
 
-export function InviteList({ tabs }: { tabs: ReactNode }): ReactNode {
+export function InviteList({
+  tabs,
+  onInvite,
+}: {
+  tabs: ReactNode;
+  onInvite: () => void;
+}): ReactNode {
   const { moment } = useFormats();
   const [shown, setShown] = useState<Invite>();
   const invites = useListInvitesInfinite({}, paged);
@@ -44,6 +51,7 @@ export function InviteList({ tabs }: { tabs: ReactNode }): ReactNode {
           icon: 'mail-outline',
           title: 'No invites are waiting',
           text: 'Invite a technician, or a dentist who will follow their own orders.',
+          action: <Button label="Make an invite" onPress={onInvite} />,
         }}
       />
       {shown && <InviteCodeSheet invite={shown} onClose={() => setShown(undefined)} />}

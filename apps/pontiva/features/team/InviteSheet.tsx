@@ -14,10 +14,11 @@ import { RoleFields } from './RoleFields';
 interface InviteSheetOptions {
   /** Invites a user of this client. Without one, the admin chooses the role. */
   client?: Pick<Client, 'id' | 'clinicName'>;
+  onInvited?: () => void;
   onClose: () => void;
 }
 
-export function InviteSheet({ client, onClose }: InviteSheetOptions): ReactNode {
+export function InviteSheet({ client, onInvited, onClose }: InviteSheetOptions): ReactNode {
   const { sendsMail } = useServerFacts();
   const [made, setMade] = useState<Invite>();
   const form = useApiForm({
@@ -29,7 +30,10 @@ export function InviteSheet({ client, onClose }: InviteSheetOptions): ReactNode 
     },
     send: ({ role, clientId, email }) =>
       issueInvite({ role, email, clientId: role === 'client' ? clientId : null }),
-    onDone: setMade,
+    onDone: (invite) => {
+      setMade(invite);
+      onInvited?.();
+    },
   });
 
   if (made) return <InviteCodeSheet invite={made} onClose={onClose} />;
@@ -46,6 +50,7 @@ export function InviteSheet({ client, onClose }: InviteSheetOptions): ReactNode 
           form={form}
           name="email"
           {...boxFor.email}
+          autoFocus={Boolean(client)}
           autoComplete="off"
           hint="Leave it empty to pass the code on yourself."
         />

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { AddButton } from '@/components/ui/AddButton';
 import { Segments } from '@/components/ui/Segments';
@@ -13,24 +13,33 @@ const choices = [
 ];
 
 export function TeamPage(): ReactNode {
-  const [{ tab = 'members' }, setUrlValues] = useUrlValues<'tab'>();
-  const [inviting, setInviting] = useState(false);
+  const [{ tab, add }, setUrl] = useUrlValues<'tab' | 'add'>();
+  const startInviting = (): void => setUrl({ add: 'true' });
   const tabs = (
     <Segments
       label="Show"
       choices={choices}
-      value={tab}
-      onChange={(chosen) => setUrlValues({ tab: chosen })}
+      value={tab === 'invites' ? tab : 'members'}
+      onChange={(chosen) => setUrl({ tab: chosen })}
     />
   );
   return (
     <Page
       title="Team"
       scrolls={false}
-      actions={<AddButton label="Invite someone" onPress={() => setInviting(true)} />}
+      actions={<AddButton label="Invite someone" onPress={startInviting} />}
     >
-      {tab === 'invites' ? <InviteList tabs={tabs} /> : <MemberList tabs={tabs} />}
-      {inviting && <InviteSheet onClose={() => setInviting(false)} />}
+      {tab === 'invites' ? (
+        <InviteList tabs={tabs} onInvite={startInviting} />
+      ) : (
+        <MemberList tabs={tabs} />
+      )}
+      {add === 'true' && (
+        <InviteSheet
+          onInvited={() => setUrl({ tab: 'invites' })}
+          onClose={() => setUrl({ add: undefined })}
+        />
+      )}
     </Page>
   );
 }

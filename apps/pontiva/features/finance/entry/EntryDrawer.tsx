@@ -13,6 +13,7 @@ import { useIsOnline } from '@/lib/connection';
 import { useFormats } from '@/lib/format';
 import { useRecordId } from '@/lib/navigation';
 import { useIsWide } from '@/lib/theme';
+import { PaymentInstructionsPrompt } from '../../lab/PaymentInstructionsPrompt';
 import { MonthlyRow } from '../MonthlyRow';
 import { OfflineNote } from '../OfflineNote';
 import { entryTitle } from '../words';
@@ -66,6 +67,9 @@ export function EntryDrawer(): ReactNode {
         {(entry) => (
           <>
             <CreditOffer entry={entry} />
+            {entry.kind === 'receivable' && isAboveZero(entry.left) && (
+              <PaymentInstructionsPrompt />
+            )}
             <EntryOverview entry={entry} />
             {entry.monthly && !entry.monthly.stoppedAt && (
               <Card flush>

@@ -13,7 +13,13 @@ import { InvoicePdfButton } from '../../statements/InvoicePdfButton';
 import { EntryStatusBadge } from '../EntryStatusBadge';
 import { LateBadge } from '../lists/entry-rows';
 
-export function EntryOverview({ entry }: { entry: Entry }): ReactNode {
+export function EntryOverview({
+  entry,
+  children,
+}: {
+  entry: Entry;
+  children?: ReactNode;
+}): ReactNode {
   const { weekday } = useFormats();
   const isAdmin = useIdentity().member.role === 'admin';
   const { amount, paid, left, orderId, clientId } = entry;
@@ -37,6 +43,7 @@ export function EntryOverview({ entry }: { entry: Entry }): ReactNode {
       <Fact label="Category" value={isAdmin ? entry.category : null} />
       <Fact label="Issued" value={weekday(entry.issueDate)} />
       <Fact label="Due" value={weekday(entry.dueDate)} />
+      {children}
       {entry.kind === 'receivable' && (
         <Row wrap>
           {orderId && (

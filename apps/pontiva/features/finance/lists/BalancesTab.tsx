@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Card } from '@/components/ui/Card';
 import { OneOfChips } from '@/components/ui/OneOfChips';
-import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
 import { Sums } from '@/components/ui/Sums';
 import { paged, steadily } from '@/lib/cache/paging';
@@ -14,7 +13,8 @@ import { useUrlValues } from '@/lib/navigation';
 import { sumsOfAccount } from '../account-sums';
 import { useAccountActions } from '../sheets/use-account-actions';
 import { AccountSummary, balanceColumns } from './balance-rows';
-import { ListTools, nothingMatches } from './ListTools';
+import { noClients, nothingMatches } from './empty-lists';
+import { ListTools } from './ListTools';
 
 const showChoices = [
   { value: 'all', label: 'All' },
@@ -23,12 +23,6 @@ const showChoices = [
   { value: 'over_limit', label: 'Over limit' },
   { value: 'credit', label: 'In credit' },
 ];
-
-const noClients: PlaceholderOptions = {
-  icon: 'business-outline',
-  title: 'No clients yet',
-  text: 'Add a clinic under Clients, and its balance shows here.',
-};
 
 const openClient = ({ clientId }: ClientBalance): void => router.push(`/clients/${clientId}`);
 

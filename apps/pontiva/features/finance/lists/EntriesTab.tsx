@@ -6,12 +6,14 @@ import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
 import { Sums, type Sum } from '@/components/ui/Sums';
 import { steadily } from '@/lib/cache/paging';
-import { useIsPhone } from '@/lib/theme';
+import { itemsIn } from '@/lib/cache/reads';
 import { dotted } from '@/lib/format';
+import { useIsPhone } from '@/lib/theme';
 import { useOpenEntry } from '../use-open-entry';
+import { nothingMatches } from './empty-lists';
 import { EntryCard, useEntryColumns } from './entry-rows';
 import { EntryChips } from './EntryChips';
-import { ListTools, nothingMatches } from './ListTools';
+import { ListTools } from './ListTools';
 import { useEntryList } from './use-entry-list';
 
 const nothingUnpaid: Record<EntryKind, PlaceholderOptions> = {
@@ -28,8 +30,9 @@ const nothingUnpaid: Record<EntryKind, PlaceholderOptions> = {
 };
 
 export function EntriesTab({ kind }: { kind: EntryKind }): ReactNode {
-  const [columns, phone, openEntry] = [useEntryColumns(kind), useIsPhone(), useOpenEntry()];
+  const [phone, openEntry] = [useIsPhone(), useOpenEntry()];
   const { filters, status, narrowed, sorting, query } = useEntryList(kind);
+  const columns = useEntryColumns(kind, itemsIn(query.data));
   const totals = useTotalEntries(filters, steadily).data;
   const receivable = kind === 'receivable';
   const sums: Sum[] = [

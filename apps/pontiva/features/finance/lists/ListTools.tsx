@@ -1,15 +1,8 @@
 import type { ReactNode } from 'react';
 import { FilterBar } from '@/components/ui/FilterBar';
-import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
 import { useFormats } from '@/lib/format';
 import { useUrlValues } from '@/lib/navigation';
-
-export const nothingMatches: PlaceholderOptions = {
-  icon: 'search-outline',
-  title: 'Nothing matches',
-  text: 'Try other words, or fewer filters.',
-};
 
 interface ListToolsOptions {
   searchLabel: string;

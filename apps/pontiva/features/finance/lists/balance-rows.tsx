@@ -30,12 +30,12 @@ export const balanceColumns: TableColumn<ClientBalance>[] = [
     title: 'Client',
     sortBy: 'name',
     cell: (account) => (
-      <>
+      <Row grow wrap gap={4} style={{ paddingVertical: 4 }}>
         <AppText variant="strong" numberOfLines={1}>
           {account.clinicName}
         </AppText>
         <Flags account={account} />
-      </>
+      </Row>
     ),
   },
   {

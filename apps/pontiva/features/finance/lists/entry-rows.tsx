@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import type { TableColumn } from '@/components/ui/Table';
+import { digitWidth, type TableColumn } from '@/components/ui/Table';
 import { counted, useFormats } from '@/lib/format';
 import { EntryStatusBadge } from '../EntryStatusBadge';
 import { useOpenEntry } from '../use-open-entry';
@@ -27,12 +27,16 @@ const columnsFor = {
 type TableKind = keyof typeof columnsFor;
 type ColumnName = (typeof columnsFor)[TableKind][number];
 
-export function useEntryColumns(kind: TableKind): TableColumn<EntrySummary>[] {
+export function useEntryColumns(
+  kind: TableKind,
+  entries: EntrySummary[],
+): TableColumn<EntrySummary>[] {
   const { day } = useFormats();
+  const highestNumber = entries.reduce((most, { number }) => Math.max(most, number ?? 0), 0);
   const columns: Record<ColumnName, TableColumn<EntrySummary>> = {
     number: {
       title: 'Invoice',
-      width: 64,
+      width: Math.max(64, (digitWidth + 1) * `#${highestNumber}`.length),
       cell: (entry) => <AppText variant="strong">#{entry.number}</AppText>,
     },
     who: {
@@ -117,7 +121,7 @@ export function EntryCard({ entry, title }: { entry: EntrySummary; title: string
               Due {day(entry.dueDate)}
             </AppText>
           )}
-          <Row gap={4} align="baseline">
+          <Row wrap gap={4} align="baseline" style={{ flexShrink: 1 }}>
             <Amount
               variant="heading"
               value={partly ? entry.left : entry.amount}

@@ -1,14 +1,22 @@
+import { isAboveZero, type Money } from '@pontiva/domain/money';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { Column, Rule } from '@/components/ui/Flex';
 import { useIdentity } from '@/lib/login/state';
 
-export function HowToPay(): ReactNode {
+/** The last part of a card that shows something owed. */
+export function HowToPay({ owed }: { owed: Money | undefined }): ReactNode {
   const { paymentInstructions } = useIdentity().lab;
-  if (!paymentInstructions) return null;
+  if (!paymentInstructions || !owed || !isAboveZero(owed)) return null;
   return (
-    <Card title="How to pay">
-      <AppText selectable>{paymentInstructions}</AppText>
-    </Card>
+    <>
+      <Rule />
+      <Column gap={2}>
+        <AppText variant="label" paint="softInk">
+          How to pay
+        </AppText>
+        <AppText selectable>{paymentInstructions}</AppText>
+      </Column>
+    </>
   );
 }

@@ -1,23 +1,28 @@
 import { useReadBalance } from '@pontiva/queries/payments';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Page } from '@/components/page/Page';
+import { Page, usePageStyles } from '@/components/page/Page';
 import { Card } from '@/components/ui/Card';
 import { OneOfChips } from '@/components/ui/OneOfChips';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
 import { Segments } from '@/components/ui/Segments';
 import { Sums } from '@/components/ui/Sums';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { itemsIn } from '@/lib/cache/reads';
 import { useIdentity } from '@/lib/login/state';
 import { useUrlValues } from '@/lib/navigation';
+import { useIsWide } from '@/lib/theme';
+import { MonthlyStatements } from '../../statements/MonthlyStatements';
 import { sumsOfAccount } from '../account-sums';
-import { WithinGutters } from '../WithinGutters';
+import { nothingMatches } from '../lists/empty-lists';
 import { EntryCard, useEntryColumns } from '../lists/entry-rows';
-import { ListTools, nothingMatches } from '../lists/ListTools';
+import { ListTools } from '../lists/ListTools';
 import { SettlementList } from '../lists/SettlementList';
 import { entryStatusChoices, useEntryList } from '../lists/use-entry-list';
 import { MovementsCard } from '../MovementsCard';
 import { useOpenEntry } from '../use-open-entry';
+import { WithinGutters } from '../WithinGutters';
 import { entryTitle } from '../words';
 import { HowToPay } from './HowToPay';
 
@@ -40,12 +45,9 @@ const noPayments: PlaceholderOptions = {
 };
 
 function OwnInvoices({ head }: { head: ReactNode }): ReactNode {
-  const [columns, openEntry, [, setUrl]] = [
-    useEntryColumns('own'),
-    useOpenEntry(),
-    useUrlValues<'status'>(),
-  ];
+  const [openEntry, [, setUrl]] = [useOpenEntry(), useUrlValues<'status'>()];
   const { filters, status, narrowed, sorting, query } = useEntryList('receivable');
+  const columns = useEntryColumns('own', itemsIn(query.data));
   return (
     <RecordList
       query={query}
@@ -76,7 +78,7 @@ function OwnInvoices({ head }: { head: ReactNode }): ReactNode {
 
 /** A client user's invoices, payments and statements. */
 export function OwnAccountPage(): ReactNode {
-  const { member, lab } = useIdentity();
+  const [{ member, lab }, wide, page] = [useIdentity(), useIsWide(), usePageStyles()];
   const clientId = member.clientId ?? '';
   const [url, setUrl] = useUrlValues<'tab'>();
   const tab = tabChoices.find(({ value }) => value === url.tab)?.value ?? 'invoices';
@@ -84,6 +86,7 @@ export function OwnAccountPage(): ReactNode {
   const head = (
     <Card>
       <Sums sums={sumsOfAccount(account)} />
+      <HowToPay owed={account?.balance} />
     </Card>
   );
   return (
@@ -101,12 +104,12 @@ export function OwnAccountPage(): ReactNode {
         <SettlementList filters={{ clientId }} header={head} empty={noPayments} />
       )}
       {tab === 'statements' && (
-        <ScrollView>
-          <WithinGutters>
-            {head}
-            <HowToPay />
+        <ScrollView contentContainerStyle={wide ? page.wideContent : page.content}>
+          {head}
+          <TwoColumns>
+            <MonthlyStatements clientId={clientId} />
             <MovementsCard clientId={clientId} />
-          </WithinGutters>
+          </TwoColumns>
         </ScrollView>
       )}
     </Page>

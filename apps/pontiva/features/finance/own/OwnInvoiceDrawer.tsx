@@ -1,4 +1,3 @@
-import { isAboveZero } from '@pontiva/domain/money';
 import { useReadEntry } from '@pontiva/queries/entries';
 import type { ReactNode } from 'react';
 import { DrawerPage } from '@/components/page/DrawerPage';
@@ -23,8 +22,9 @@ export function OwnInvoiceDrawer(): ReactNode {
       <Loaded query={query}>
         {(entry) => (
           <>
-            <EntryOverview entry={entry} />
-            {isAboveZero(entry.left) && <HowToPay />}
+            <EntryOverview entry={entry}>
+              <HowToPay owed={entry.left} />
+            </EntryOverview>
             <EntrySettlements entry={entry} />
           </>
         )}

@@ -13,6 +13,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useIsOnline } from '@/lib/connection';
 import { dotted, useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
+import { useIsWide } from '@/lib/theme';
 import { OfflineNote } from '../OfflineNote';
 import { useOpenEntry } from '../use-open-entry';
 import { entryTitle, howItWasPaid, settlementTitle } from '../words';
@@ -75,7 +76,7 @@ function Particulars({
 }
 
 function Corrections({ settlement }: { settlement: Settlement }): ReactNode {
-  const [{ money }, online] = [useFormats(), useIsOnline()];
+  const [{ money }, online, wide] = [useFormats(), useIsOnline(), useIsWide()];
   const [sheet, setSheet] = useState<'refund' | 'reverse'>();
   const close = (): void => setSheet(undefined);
   const { id, unapplied } = settlement;
@@ -83,6 +84,7 @@ function Corrections({ settlement }: { settlement: Settlement }): ReactNode {
     <>
       {isAboveZero(unapplied) && (
         <Button
+          grow={!wide}
           kind="outlined"
           label="Refund credit"
           disabled={!online}
@@ -90,6 +92,7 @@ function Corrections({ settlement }: { settlement: Settlement }): ReactNode {
         />
       )}
       <Button
+        grow={!wide}
         kind="danger"
         icon="arrow-undo-outline"
         label="Reverse"

@@ -14,10 +14,12 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { ItemRow } from '@/components/ui/Rows';
+import { digitWidth } from '@/components/ui/Table';
 import { dotted, useFormats } from '@/lib/format';
+import { useTextScale } from '@/lib/text-size';
 import { entryTitle } from '../words';
 
-type ReceiptForm = ApiForm<z.input<typeof receiptDraft>, z.output<typeof receiptDraft>>;
+export type ReceiptForm = ApiForm<z.input<typeof receiptDraft>, z.output<typeof receiptDraft>>;
 
 function Remainder({ amount, spent }: { amount: Money; spent: Money }): ReactNode {
   const { money } = useFormats();
@@ -72,6 +74,9 @@ export function SpreadFields({
     chosen ? chosen.map((share) => share.amount || noMoney) : [...proposed.values()],
   );
 
+  const shareWidth =
+    48 + useTextScale() * digitWidth * Math.max(8, ...unpaid.map(({ left }) => left.length));
+
   function switchWay(): void {
     const toEdit = unpaid.map(({ id }) => ({ entryId: id, amount: proposed.get(id) ?? null }));
     form.setValue('spread', chosen ? undefined : toEdit);
@@ -82,7 +87,7 @@ export function SpreadFields({
     if (index < 0)
       return <ShareOf entry={entry} share={chosen ? undefined : proposed.get(entry.id)} />;
     return (
-      <Column style={{ width: 120 }}>
+      <Column style={{ width: shareWidth }}>
         <FormAmount
           form={form}
           name={`spread.${index}.amount`}
