@@ -5,6 +5,7 @@ import { withTestKit } from '../../apps/server/test/kit';
 import { launchScratchServer } from '../../dev/scratch-server';
 import { appFolder } from '../../scripts/expo';
 import { signIn } from './gestures';
+import { putAwayThePointer } from './keyboard';
 
 export { expect };
 
@@ -24,10 +25,13 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
+  /** Whether the journey's clicks are made with the keyboard. */
+  byKeyboard: [false, { scope: 'worker', option: true }],
+
   lab: async ({ server }, use) => use(await server.newLab()),
 
   /** Opens `address` on a new device, signed in as `person` if one is given. Any console error fails the test. */
-  openAs: async ({ browser, server }, use) => {
+  openAs: async ({ browser, server, byKeyboard }, use) => {
     const [devices, errors] = [[], []];
     await use(async (person, address = '/', options = {}) => {
       const device = await browser.newContext({ baseURL: server.url, ...options });
@@ -41,6 +45,7 @@ export const test = base.extend({
           errors.push(message.text()),
       );
       const page = await device.newPage();
+      if (byKeyboard) putAwayThePointer(page);
       await page.goto(address);
       if (person) await signIn(page, person);
       return page;

@@ -10,6 +10,8 @@ export interface ToastNote {
   action?: { label: string; onPress: () => void };
 }
 
+export type ShownToast = ToastNote & { id: number };
+
 export interface Question {
   title: string;
   text: string;
@@ -20,7 +22,7 @@ export interface Question {
 }
 
 interface Feedback {
-  toasts: (ToastNote & { id: number })[];
+  toasts: ShownToast[];
   question?: Question & { answer: (agreed: boolean) => void };
 }
 
@@ -28,6 +30,12 @@ export const useFeedback = create<Feedback>(() => ({ toasts: [] }));
 
 const mostToasts = 2;
 let toastsShown = 0;
+let heldToast: number | undefined;
+
+/** A toast that the keyboard has reached stays until it is dismissed. */
+export function holdToast(id: number): void {
+  heldToast = id;
+}
 
 export function dropToast(id: number): void {
   useFeedback.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
@@ -50,7 +58,7 @@ export function flashToast(note: ToastNote): void {
   }));
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(note.text);
-  setTimeout(() => dropToast(id), note.action || note.failed ? 9000 : 4000);
+  setTimeout(() => id !== heldToast && dropToast(id), note.action || note.failed ? 9000 : 4000);
 }
 
 export function askFirst(question: Question): Promise<boolean> {

@@ -37,6 +37,17 @@
       [tabindex='-1']:focus-visible {
         outline: none;
       }
+      /* Safari on an iPhone zooms in on a field with smaller text, and stays there. */
+      @supports (-webkit-touch-callout: none) {
+        input,
+        textarea {
+          font-size: 16px !important;
+        }
+      }
+      textarea {
+        field-sizing: content;
+        max-height: 40vh;
+      }
       * {
         scrollbar-width: thin;
       }

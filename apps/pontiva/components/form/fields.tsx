@@ -116,6 +116,7 @@ export function FormDay<Values extends FieldValues, Checked>({
   return (
     <DayPicker
       {...picker}
+      ref={field.ref}
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}
@@ -132,6 +133,7 @@ export function FormPicker<Values extends FieldValues, Checked>({
   return (
     <Picker<string>
       {...picker}
+      ref={field.ref}
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

@@ -1,5 +1,5 @@
 import { useIsFocused, type Href } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { gutter } from '@/constants/tokens';
 import { goBackOr } from '@/lib/navigation';
@@ -24,7 +24,6 @@ const useStyles = themedStyles((palette) => ({
   beside: { flex: 1 },
   drawer: {
     maxWidth: '100%',
-    outlineOffset: -2,
     backgroundColor: palette.page,
     borderLeftWidth: 1,
     borderColor: palette.line,
@@ -59,12 +58,9 @@ function Drawer({
   children,
 }: DrawerPageOptions): ReactNode {
   const [styles, page, scale] = [useStyles(), usePageStyles(), useTextScale()];
-  const panel = useRef<View>(null);
   const close = (): void => goBackOr(parent);
   useWindowTitle(title);
   useKeyShortcut('Escape', close, useIsFocused());
-  // The keyboard continues in the drawer, not in the list behind it.
-  useEffect(() => panel.current?.focus(), []);
 
   return (
     <Row grow gap={0} align="stretch">
@@ -73,14 +69,20 @@ function Drawer({
         onStartShouldSetResponder={() => true}
         onResponderRelease={close}
       />
-      <View ref={panel} tabIndex={-1} style={[styles.drawer, { width: width * scale }]}>
+      <View style={[styles.drawer, { width: width * scale }]}>
         <Row style={styles.head}>
           <Column gap={2} grow>
             <Row wrap>
-              <Heading level={1}>{title}</Heading>
+              <Heading level={1} numberOfLines={2}>
+                {title}
+              </Heading>
               {badges}
             </Row>
-            {subtitle ? <AppText paint="softInk">{subtitle}</AppText> : null}
+            {subtitle ? (
+              <AppText paint="softInk" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            ) : null}
           </Column>
           {actions}
           <IconButton label="Close" icon="close" paint="softInk" onPress={close} />

@@ -57,10 +57,16 @@ export const usePageStyles = themedStyles((palette) => ({
   },
 }));
 
+/** On a tablet, a button across the whole window would be a stretched phone's. */
+const widestFooter = 608;
+
 export function PageFooter({ children }: { children: ReactNode }): ReactNode {
+  const [wide, maxWidth] = [useIsWide(), widestFooter * useTextScale()];
   return (
-    <BottomBar inView={useIsFocused()} style={usePageStyles().foot}>
-      {children}
+    <BottomBar inView={useIsFocused()} justify="center" style={usePageStyles().foot}>
+      <Row grow style={!wide && { maxWidth }}>
+        {children}
+      </Row>
     </BottomBar>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { corner, touchTarget } from '@/constants/tokens';
 import { onceLayerIsGone } from '@/lib/closing-layers';
+import { arrowsGoRound } from '@/lib/key-strokes';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Icon, type Glyph } from './Icon';
@@ -57,7 +58,7 @@ export function ActionMenu({
       }
     >
       {(close) => (
-        <ScrollView contentContainerStyle={styles.menu}>
+        <ScrollView {...arrowsGoRound.upAndDown} contentContainerStyle={styles.menu}>
           {offered.map((action) => (
             <Tappable
               key={action.label}

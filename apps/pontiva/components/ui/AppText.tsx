@@ -19,8 +19,7 @@ export interface AppTextProps extends TextProps {
 
 const styles = StyleSheet.create({
   ...textStyles,
-  base: { flexShrink: 1 },
-  enlarged: { maxWidth: '100%' },
+  base: { flexShrink: 1, minWidth: 0 },
   numeric: { fontVariant: ['tabular-nums'], textAlign: 'right', flexShrink: 0 },
   centred: { textAlign: 'center' },
 });
@@ -50,7 +49,6 @@ export function AppText({
       style={[
         styles.base,
         styles[variant],
-        scale > 1 && styles.enlarged,
         numeric && styles.numeric,
         grow && growing,
         centred && styles.centred,

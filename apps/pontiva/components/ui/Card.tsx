@@ -9,7 +9,9 @@ import { Tappable } from './Tappable';
 
 interface CardOptions {
   title?: string;
-  /** Sits opposite the title. */
+  /** Sits opposite the title, as a badge or a chip does. */
+  aside?: ReactNode;
+  /** Plain or icon buttons, in the same place. */
   action?: ReactNode;
   /** Makes the whole card one button, so it must hold no other. */
   onPress?: () => void;
@@ -33,14 +35,18 @@ const useStyles = themedStyles((palette) => ({
   },
   alarming: { borderColor: palette.alarmLine },
   flush: { padding: 0, gap: 0, overflow: 'hidden' },
+  head: { rowGap: 12 },
   flushHead: { padding: gutter },
-  action: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  // A plain button's words end where the card's content does.
+  action: { marginRight: -8 },
+  opposite: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
   // The action keeps its full touch target without making the title's row taller.
   inTitleRow: { marginVertical: -12 },
 }));
 
 export function Card({
   title,
+  aside,
   action,
   onPress,
   alarming,
@@ -50,6 +56,7 @@ export function Card({
 }: CardOptions): ReactNode {
   const [styles, cramped] = [useStyles(), useIsCramped()];
   const look = [styles.card, alarming && styles.alarming, flush && styles.flush, style];
+  const opposite = [styles.opposite, !cramped && styles.inTitleRow];
   if (onPress)
     return (
       <Tappable onPress={onPress} style={look}>
@@ -59,11 +66,14 @@ export function Card({
   return (
     <View role={title ? 'region' : undefined} aria-label={title} style={look}>
       {title !== undefined && (
-        <Row justify="space-between" style={flush && styles.flushHead}>
+        <Row
+          wrap
+          justify="space-between"
+          style={[!cramped && styles.head, flush && styles.flushHead]}
+        >
           <Heading>{title}</Heading>
-          {action ? (
-            <View style={[styles.action, !cramped && styles.inTitleRow]}>{action}</View>
-          ) : null}
+          {aside ? <View style={opposite}>{aside}</View> : null}
+          {action ? <View style={[opposite, styles.action]}>{action}</View> : null}
         </Row>
       )}
       {children}

@@ -2,6 +2,7 @@ import { folded } from '@pontiva/domain/folding';
 import { useId, useRef, useState, type ReactNode } from 'react';
 import { FlatList, Platform, View } from 'react-native';
 import { corner, touchTarget } from '@/constants/tokens';
+import { arrowsGoRound } from '@/lib/key-strokes';
 import { themedStyles, useIsWide } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -55,8 +56,9 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     gap: 8,
     borderRadius: corner.badge,
+    outlineOffset: -2,
   },
-  active: { backgroundColor: palette.inset },
+  active: { backgroundColor: palette.inset, boxShadow: `inset 3px 0 0 ${palette.brand}` },
 }));
 
 const fewChoices = 7;
@@ -114,6 +116,7 @@ export function ChoiceList<Value extends string>(options: ChoiceListOptions<Valu
         </AppText>
       )}
       <FlatList
+        {...arrowsGoRound.upAndDown}
         ref={list}
         id={id}
         // Only browsers know the listbox role.

@@ -6,7 +6,7 @@ import { useFormats } from '@/lib/format';
 import { SchemeContext } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Button, IconButton } from './Button';
-import { FieldFrame, useFieldStyles, type FieldOptions } from './FieldFrame';
+import { FieldFrame, useFieldStyles, type FieldOptions, type FieldRef } from './FieldFrame';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 import { SheetFrame } from './SheetFrame';
@@ -18,6 +18,7 @@ export interface DayPickerOptions extends FieldOptions {
   earliest?: Day;
   /** It can be left empty. */
   optional?: boolean;
+  ref?: FieldRef;
 }
 
 interface CalendarOptions {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { textStyles, touchTarget } from '@/constants/tokens';
 import { useFormats } from '@/lib/format';
@@ -13,8 +13,16 @@ const resting = StyleSheet.create({
   cover: { ...StyleSheet.absoluteFill, minHeight: 0, borderWidth: 0, pointerEvents: 'none' },
 });
 
-export function DayPicker({ value, onChange, earliest, ...field }: DayPickerOptions): ReactNode {
+export function DayPicker({
+  value,
+  onChange,
+  earliest,
+  ref,
+  ...field
+}: DayPickerOptions): ReactNode {
   const [styles, palette, { dayInField }] = [useFieldStyles(), usePalette(), useFormats()];
+  const input = useRef<HTMLInputElement>(null);
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
   // While a date is half typed the input reports none, and must not be overwritten.
   const [typed, setTyped] = useState<string>();
   const [{ fontFamily, fontSize, lineHeight }, scale] = [textStyles.body, useTextScale()];
@@ -29,6 +37,7 @@ export function DayPicker({ value, onChange, earliest, ...field }: DayPickerOpti
         ]}
       >
         <input
+          ref={input}
           type="date"
           aria-label={field.label}
           aria-invalid={Boolean(field.error)}

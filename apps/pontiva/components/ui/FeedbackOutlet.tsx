@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palettes } from '@/constants/palette';
 import { corner, gutter, sidebarWidth, wideGutter } from '@/constants/tokens';
-import { dropToast, useFeedback } from '@/lib/feedback';
+import { dropToast, holdToast, useFeedback, type ShownToast } from '@/lib/feedback';
 import { useTextScale } from '@/lib/text-size';
 import { SchemeContext, useIsWide } from '@/lib/theme';
 import { usePlaceInPile } from '@/lib/use-place-in-pile';
@@ -21,41 +21,52 @@ interface OutletOptions {
 
 const toastWidth = 368;
 
-function Toasts({ inFlow }: OutletOptions): ReactNode {
+function Toast({ id, text, failed, action }: ShownToast): ReactNode {
+  const maxWidth = toastWidth * useTextScale();
+  return (
+    <Row justify="flex-end" style={[styles.toast, { maxWidth }]} onFocus={() => holdToast(id)}>
+      {failed && <Icon name="alert-circle" paint="alarm" />}
+      <AppText grow style={styles.words}>
+        {text}
+      </AppText>
+      {action && (
+        <Button
+          kind="plain"
+          label={action.label}
+          onPress={() => {
+            dropToast(id);
+            action.onPress();
+          }}
+        />
+      )}
+      <IconButton
+        label="Dismiss"
+        icon="close"
+        size={18}
+        paint="softInk"
+        onPress={() => dropToast(id)}
+      />
+    </Row>
+  );
+}
+
+function Toasts({ inFlow, inFront }: OutletOptions & { inFront: boolean }): ReactNode {
   const toasts = useFeedback((feedback) => feedback.toasts);
   const bottom = useSafeAreaInsets().bottom + useBottomBars().height;
-  const scale = useTextScale();
-  const floating = useIsWide()
-    ? [styles.besideSidebar, { bottom, left: sidebarWidth * scale }]
-    : [styles.acrossScreen, { bottom }];
+  const left = sidebarWidth * useTextScale();
+  const floating = [
+    useIsWide() ? [styles.besideSidebar, { left }] : styles.acrossScreen,
+    { bottom },
+  ];
+  // A screen reader tells only of what is added to a region that was already there.
   return (
     <SchemeContext value="dark">
-      <View role="status" aria-live="polite" style={[styles.toasts, !inFlow && floating]}>
-        {toasts.map(({ id, text, failed, action }) => (
-          <Row key={id} justify="flex-end" style={[styles.toast, { maxWidth: toastWidth * scale }]}>
-            {failed && <Icon name="alert-circle" paint="alarm" />}
-            <AppText grow style={styles.words}>
-              {text}
-            </AppText>
-            {action && (
-              <Button
-                kind="plain"
-                label={action.label}
-                onPress={() => {
-                  dropToast(id);
-                  action.onPress();
-                }}
-              />
-            )}
-            <IconButton
-              label="Dismiss"
-              icon="close"
-              size={18}
-              paint="softInk"
-              onPress={() => dropToast(id)}
-            />
-          </Row>
-        ))}
+      <View
+        role={inFront ? 'status' : undefined}
+        aria-live="polite"
+        style={[styles.toasts, !inFlow && floating]}
+      >
+        {inFront && toasts.map((toast) => <Toast key={toast.id} {...toast} />)}
       </View>
     </SchemeContext>
   );
@@ -85,11 +96,11 @@ function OpenQuestion(): ReactNode {
 
 /** Where toasts and questions appear. Only the newest outlet shows them, so no sheet covers them. */
 export function FeedbackOutlet({ inFlow }: OutletOptions): ReactNode {
-  if (usePlaceInPile('outlets') !== 'top') return null;
+  const inFront = usePlaceInPile('outlets') === 'top';
   return (
     <>
-      <Toasts inFlow={inFlow} />
-      <OpenQuestion />
+      <Toasts inFlow={inFlow} inFront={inFront} />
+      {inFront && <OpenQuestion />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { corner, textStyles, touchTarget } from '@/constants/tokens';
 import { themedStyles } from '@/lib/theme';
 import { AppText } from './AppText';
@@ -15,6 +15,9 @@ export interface FieldOptions {
   disabled?: boolean;
 }
 
+/** How a form brings the keyboard to a field that it refuses. */
+export type FieldRef = Ref<{ focus: () => void }>;
+
 export const useFieldStyles = themedStyles((palette) => ({
   box: {
     minHeight: touchTarget,
@@ -30,7 +33,7 @@ export const useFieldStyles = themedStyles((palette) => ({
   focused: { borderColor: palette.brand, boxShadow: `0 0 0 1px ${palette.brand}` },
   wrong: { borderColor: palette.alarm },
   wrongAndFocused: { boxShadow: `0 0 0 1px ${palette.alarm}` },
-  locked: { backgroundColor: palette.inset },
+  locked: { backgroundColor: palette.inset, opacity: 1 },
   words: { ...textStyles.body, color: palette.ink },
   faintWords: { ...textStyles.body, color: palette.softInk },
 }));

@@ -1,42 +1,26 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useMayAppear } from '@/lib/closing-layers';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePalette } from '@/lib/theme';
-import { usePlaceInPile } from '@/lib/use-place-in-pile';
 import { AboveKeyboard } from './Keyboard';
+import { LayerWindow, type LayerWindowOptions } from './LayerWindow';
 
-interface LayerOptions {
-  label: string;
-  /** Escape, Android's Back and a tap outside all ask for this. */
-  onClose: () => void;
+interface LayerOptions extends LayerWindowOptions {
   dimmed?: boolean;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
 }
 
 /** Lies over the whole app and holds the focus. Sheets and menus are built on it. */
 export function Layer({ label, onClose, dimmed, style, children }: LayerOptions): ReactNode {
   const { scrim } = usePalette();
-  // A phone hides a covered modal from screen readers by itself.
-  const unread = usePlaceInPile('layers') === 'covered' && Platform.OS === 'web';
   return (
-    <Modal
-      visible={useMayAppear()}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={unread}
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <LayerWindow label={label} onClose={onClose}>
       <View
         style={[StyleSheet.absoluteFill, dimmed && { backgroundColor: scrim }]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
       <AboveKeyboard style={[styles.stage, style]}>{children}</AboveKeyboard>
-    </Modal>
+    </LayerWindow>
   );
 }
 

@@ -9,12 +9,13 @@ import { Tappable } from './Tappable';
 
 // The phone's dropdown has no roles or arrow keys in a browser.
 export function Picker<Value extends string>(options: PickerOptions<Value>): ReactNode {
-  const { label, onChange, error, disabled } = options;
+  const { label, onChange, error, disabled, ref } = options;
   const { choices, filled, words, spoken } = faceOf(options);
   const styles = useFieldStyles();
   return (
     <FieldFrame {...options}>
       <Popover
+        ref={ref}
         title={label}
         opener={(opener) => (
           <Tappable

@@ -1,8 +1,9 @@
-import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { corner, gutter } from '@/constants/tokens';
 import { useTextScale } from '@/lib/text-size';
 import { themedStyles, useIsWide } from '@/lib/theme';
+import type { FieldRef } from './FieldFrame';
 import { Layer } from './Layer';
 import { SheetFrame } from './SheetFrame';
 
@@ -17,6 +18,7 @@ interface PopoverOptions {
   title: string;
   opener: (opener: Opener) => ReactNode;
   children: (close: () => void) => ReactNode;
+  ref?: FieldRef;
 }
 
 const [narrowest, tallest] = [280, 400];
@@ -34,8 +36,9 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 /** A panel under its button on wide screens, and a bottom sheet on phones. */
-export function Popover({ title, opener, children }: PopoverOptions): ReactNode {
-  const ref = useRef<View>(null);
+export function Popover({ title, opener, children, ref }: PopoverOptions): ReactNode {
+  const button = useRef<View>(null);
+  useImperativeHandle(ref, () => ({ focus: () => button.current?.focus() }));
   const wide = useIsWide();
   const [open, setOpen] = useState(false);
   const [anchor, setAnchor] = useState<LayoutRectangle>();
@@ -43,13 +46,13 @@ export function Popover({ title, opener, children }: PopoverOptions): ReactNode 
   const close = (): void => setOpen(false);
   function onPress(): void {
     setAnchor(undefined);
-    ref.current?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
+    button.current?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
     setOpen(true);
   }
 
   return (
     <>
-      {opener({ ref, onPress, 'aria-expanded': open })}
+      {opener({ ref: button, onPress, 'aria-expanded': open })}
       {open && !wide && (
         <SheetFrame title={title} onClose={close} scrolls={false}>
           {children(close)}

@@ -7,6 +7,7 @@ import { useFormats } from '@/lib/format';
 import { themedStyles, useIsPhone, useIsRoomy, useIsWide } from '@/lib/theme';
 import { usePullToRefresh } from '@/lib/use-pull-to-refresh';
 import { Column } from './Flex';
+import { ListCell } from './ListCell';
 import { Placeholder, Unloaded, type PlaceholderOptions, type Reading } from './Placeholder';
 import {
   TableHeadings,
@@ -85,6 +86,13 @@ export function RecordList<Item>({
   const pulling = usePullToRefresh(query.refetch);
   const [formats, roomy] = [useFormats(), useIsRoomy()];
   const items = useMemo(() => itemsIn(query.data), [query.data]);
+  const fitted = useMemo(
+    () =>
+      columns
+        ?.filter(({ lesser }) => roomy || !lesser)
+        .map((column) => widenedForAmounts(column, items, formats)),
+    [columns, roomy, items, formats],
+  );
   const nothing =
     query.data === undefined ? <Unloaded query={query} /> : <Placeholder {...empty} />;
   const more =
@@ -96,13 +104,14 @@ export function RecordList<Item>({
   const paged = {
     data: items,
     keyExtractor: keyOf,
+    CellRendererComponent: ListCell,
     onEndReached: () => query.hasNextPage && void query.fetchNextPage?.({ cancelRefetch: false }),
     onEndReachedThreshold: 1,
     ListFooterComponent: query.hasNextPage ? more : null,
     maintainVisibleContentPosition: { disabled: true },
   };
 
-  if (phone || !columns) {
+  if (phone || !fitted) {
     return (
       <FlashList
         {...paged}
@@ -120,9 +129,6 @@ export function RecordList<Item>({
     );
   }
 
-  const fitted = columns
-    .filter(({ lesser }) => roomy || !lesser)
-    .map((column) => widenedForAmounts(column, items, formats));
   const lineOf = (item: Item): ReactElement => (
     <TableLine
       columns={fitted}
@@ -157,7 +163,7 @@ export function RecordList<Item>({
         />
         {long ? (
           <FlashList
-            // Recycled rows would keep the old tab order and scroll position under a new sort or filter.
+            // A new sort or filter starts at the top.
             key={[sorting?.value, query.isPlaceholderData].join()}
             {...paged}
             {...pulling}

@@ -34,6 +34,7 @@ const useStyles = themedStyles((palette) => ({
     outlineOffset: -3,
   },
   content: { rowGap: 4 },
+  words: { minWidth: 112 },
   tile: {
     width: 40,
     height: 40,
@@ -55,7 +56,7 @@ export function ItemRow({
 }: ItemRowOptions): ReactNode {
   const [styles, cramped] = [useStyles(), useIsCramped()];
   const content = (
-    <Row grow gap={12} style={styles.content}>
+    <Row grow wrap justify={cramped ? 'flex-start' : 'flex-end'} gap={12} style={styles.content}>
       {icon && !cramped ? (
         <View style={styles.tile}>
           <Icon name={icon} paint="brand" />
@@ -63,7 +64,7 @@ export function ItemRow({
       ) : (
         leading
       )}
-      <Column gap={0} grow>
+      <Column gap={0} grow style={!cramped && styles.words}>
         <AppText variant="strong">{title}</AppText>
         {caption ? (
           <AppText variant="caption" paint="softInk">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner, touchTarget } from '@/constants/tokens';
+import { arrowsGoRound } from '@/lib/key-strokes';
 import { useIsCramped } from '@/lib/text-size';
 import { themedStyles, useIsPhone } from '@/lib/theme';
 import { AppText } from './AppText';
@@ -32,11 +33,12 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: 12,
     justifyContent: 'center',
     borderRadius: corner.field,
+    outlineOffset: -2,
     borderWidth: 3,
     borderColor: palette.well,
   },
   narrowSegment: { paddingHorizontal: 4 },
-  chosen: { backgroundColor: palette.card },
+  chosen: { backgroundColor: palette.card, boxShadow: `inset 0 0 0 1px ${palette.firmLine}` },
 }));
 
 /** A few choices side by side, as a page's tabs or as a field. */
@@ -49,6 +51,7 @@ export function Segments<Value extends string>({
   const [styles, phone, cramped] = [useStyles(), useIsPhone(), useIsCramped()];
   return (
     <View
+      {...arrowsGoRound.sideways}
       role="group"
       aria-label={label}
       style={[styles.track, !phone && styles.hugging, cramped && styles.wrapping]}

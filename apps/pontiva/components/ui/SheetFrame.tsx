@@ -72,7 +72,9 @@ export function SheetFrame({
         ]}
       >
         <Row style={styles.head}>
-          <Heading grow>{title}</Heading>
+          <Heading grow numberOfLines={2}>
+            {title}
+          </Heading>
           <IconButton label="Close" icon="close" paint="softInk" onPress={onClose} />
         </Row>
         {scrolls ? (

@@ -1,5 +1,5 @@
 import { noMoney, type Money } from '@pontiva/domain/money';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { gutter, touchTarget } from '@/constants/tokens';
 import type { Formats } from '@/lib/format';
@@ -132,16 +132,9 @@ export function TableHeadings<Item>({
   );
 }
 
-export function TableLine<Item>({
-  columns,
-  item,
-  onPress,
-  marked,
-  before,
-  after,
-}: LineOptions<Item> & { item: Item; onPress?: () => void; marked?: boolean }): ReactNode {
+function Cells<Item>({ columns, item }: { columns: TableColumn<Item>[]; item: Item }): ReactNode {
   const [styles, scale] = [useStyles(), useTextScale()];
-  const cells = columns.map((column, index) => {
+  return columns.map((column, index) => {
     const content = column.cell(item);
     return (
       <View key={index} style={[styles.cell, sizeOf(column, scale)]}>
@@ -155,6 +148,19 @@ export function TableLine<Item>({
       </View>
     );
   });
+}
+
+export function TableLine<Item>({
+  columns,
+  item,
+  onPress,
+  marked,
+  before,
+  after,
+}: LineOptions<Item> & { item: Item; onPress?: () => void; marked?: boolean }): ReactNode {
+  const styles = useStyles();
+  // A long list renders again with every fetch and tick, and its cells need not.
+  const cells = useMemo(() => <Cells columns={columns} item={item} />, [columns, item]);
   return (
     <View style={[styles.line, marked && styles.marked]}>
       {before}

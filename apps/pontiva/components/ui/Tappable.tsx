@@ -13,6 +13,8 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
+  'aria-pressed'?: boolean;
+  'aria-current'?: false | 'page';
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -32,8 +34,10 @@ export function Tappable({ style, children, ...rest }: TappableProps): ReactNode
   return (
     <Pressable
       role="button"
+      // A phone's screen reader knows neither aria-pressed nor aria-current.
+      accessibilityState={{ selected: Boolean(rest['aria-pressed'] ?? rest['aria-current']) }}
       {...rest}
-      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+      style={({ pressed }) => [rest.disabled && styles.disabled, style, pressed && styles.pressed]}
     >
       {({ hovered }) => (
         <>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner, touchTarget } from '@/constants/tokens';
+import { onKeys } from '@/lib/key-strokes';
 import { themedStyles } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Column } from './Flex';
@@ -22,29 +23,26 @@ const useStyles = themedStyles((palette) => ({
     minWidth: touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 8,
     borderRadius: corner.badge,
   },
   track: { width: 44, padding: 3, borderRadius: corner.pill, backgroundColor: palette.firmLine },
   trackOn: { backgroundColor: palette.brand, alignItems: 'flex-end' },
   thumb: { width: 20, height: 20, borderRadius: corner.pill, backgroundColor: palette.card },
-  words: { flexGrow: 1, flexShrink: 1 },
+  words: { flexShrink: 1 },
+  apart: { justifyContent: 'space-between' },
+  alone: { justifyContent: 'center', outlineOffset: -2 },
 }));
 
 function toggling({ label, value, onChange, disabled }: ToggleOptions): TappableProps {
-  // In a browser only buttons answer to Space by themselves.
-  const onKeyDown = (event: { nativeEvent: { key: string }; preventDefault: () => void }): void => {
-    if (event.nativeEvent.key !== ' ' || disabled) return;
-    event.preventDefault();
-    onChange(!value);
-  };
+  const flip = (): void => onChange(!value);
   return {
     'aria-label': label,
     'aria-checked': value,
     disabled,
-    onPress: () => onChange(!value),
-    ...{ onKeyDown },
+    onPress: flip,
+    // In a browser only buttons answer to Space by themselves.
+    ...(!disabled && onKeys({ ' ': flip })),
   };
 }
 
@@ -66,7 +64,7 @@ function ToggleWords({ label, hideLabel, hint }: ToggleOptions): ReactNode {
 export function OnOff(options: ToggleOptions): ReactNode {
   const styles = useStyles();
   return (
-    <Tappable role="switch" {...toggling(options)} style={styles.target}>
+    <Tappable role="switch" {...toggling(options)} style={[styles.target, styles.apart]}>
       <ToggleWords {...options} />
       <View style={[styles.track, options.value && styles.trackOn]}>
         <View style={styles.thumb} />
@@ -76,8 +74,13 @@ export function OnOff(options: ToggleOptions): ReactNode {
 }
 
 export function TickBox(options: ToggleOptions): ReactNode {
+  const styles = useStyles();
   return (
-    <Tappable role="checkbox" {...toggling(options)} style={useStyles().target}>
+    <Tappable
+      role="checkbox"
+      {...toggling(options)}
+      style={[styles.target, options.hideLabel && styles.alone]}
+    >
       <Icon
         name={options.value ? 'checkbox' : 'square-outline'}
         size={22}

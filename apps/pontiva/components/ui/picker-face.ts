@@ -1,10 +1,11 @@
 import { dotted } from '@/lib/format';
 import type { Choice, ChoiceListOptions } from './ChoiceList';
-import type { FieldOptions } from './FieldFrame';
+import type { FieldOptions, FieldRef } from './FieldFrame';
 
 export interface PickerOptions<Value extends string>
   extends FieldOptions, ChoiceListOptions<Value> {
   placeholder?: string;
+  ref?: FieldRef;
 }
 
 interface PickerFace<Value extends string> {

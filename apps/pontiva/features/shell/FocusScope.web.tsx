@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
+import { useEffect, useRef, type CSSProperties, type ReactNode } from 'react';
+import { focusHasMoved, handFocusBack } from '@/lib/page-focus';
 import type { FocusScopeOptions } from './FocusScope';
 
 const filling: CSSProperties = {
@@ -9,19 +10,18 @@ const filling: CSSProperties = {
   outline: 'none',
 };
 
-/** The keyboard goes from the menu into a screen, skips it while it is covered, and then returns to its opener. */
+/** The keyboard goes into a new screen, skips it while it is covered, and then returns to where it was. */
 export function FocusScope({ covered, children }: FocusScopeOptions): ReactNode {
   const scope = useRef<HTMLDivElement>(null);
-  const [opener] = useState(document.activeElement);
+  const entered = useRef(false);
   useEffect(() => {
-    if (!(opener instanceof HTMLElement)) return;
-    if (opener.closest('nav')) scope.current?.focus({ preventScroll: true });
-    // A frame later, the screen behind has stopped being inert.
-    return () =>
-      void requestAnimationFrame(() => {
-        if (document.activeElement === document.body) opener.focus({ preventScroll: true });
-      });
-  }, [opener]);
+    if (covered) return;
+    if (entered.current) handFocusBack();
+    // A page that has just loaded starts at its top, with the skip link.
+    else if (focusHasMoved() && !scope.current?.contains(document.activeElement))
+      scope.current?.focus({ preventScroll: true });
+    entered.current = true;
+  }, [covered]);
   return (
     <div ref={scope} inert={covered} aria-hidden={covered} tabIndex={-1} style={filling}>
       {children}

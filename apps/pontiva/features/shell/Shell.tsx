@@ -1,6 +1,6 @@
 import { useSegments } from 'expo-router';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PhoneChrome } from '@/components/page/Page';
 import { Column, Row } from '@/components/ui/Flex';
@@ -12,6 +12,7 @@ import { BottomTabs } from './BottomTabs';
 import { opensAsDrawer } from './destinations';
 import { ScreenStack } from './ScreenStack';
 import { Sidebar } from './Sidebar';
+import { SkipLink } from './SkipLink';
 import { TopBar } from './TopBar';
 import { useAndroidBack } from './use-android-back';
 
@@ -21,6 +22,7 @@ const chrome = { phone: { bell: <Bell />, banner: <ConnectionBanner /> }, wide: 
 export function Shell(): ReactNode {
   const [wide, palette, insets] = [useIsWide(), usePalette(), useSafeAreaInsets()];
   const inRecord = opensAsDrawer(useSegments().slice(1).join('/'));
+  const main = useRef<View>(null);
   useAndroidBack();
   return (
     <AboveKeyboard
@@ -33,15 +35,16 @@ export function Shell(): ReactNode {
       }}
     >
       <Row grow wrap={false} gap={0} align="stretch">
+        {wide && Platform.OS === 'web' && <SkipLink onPress={() => main.current?.focus()} />}
         {wide && <Sidebar />}
         <Column grow gap={0}>
           {wide && <TopBar />}
           {wide && <ConnectionBanner />}
-          <Column grow role="main" style={{ overflow: 'hidden' }}>
+          <View ref={main} role="main" tabIndex={-1} style={{ flex: 1, overflow: 'hidden' }}>
             <PhoneChrome value={wide ? chrome.wide : chrome.phone}>
               <ScreenStack />
             </PhoneChrome>
-          </Column>
+          </View>
           {!wide && !inRecord && <BottomTabs />}
           <View style={{ height: insets.bottom, backgroundColor: palette.card }} />
         </Column>

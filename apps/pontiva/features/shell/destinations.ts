@@ -9,6 +9,8 @@ type Outlinable<Name> = Name extends `${infer Filled extends Glyph}-outline` ? F
 export interface Destination {
   path: string;
   label: string;
+  /** A screen that belongs to it without lying under its path. */
+  annex?: string;
   /** Filled when it is the current screen, and outlined otherwise. */
   icon: Outlinable<Glyph>;
 }
@@ -28,7 +30,7 @@ const to = {
   services: { path: '/services', label: 'Services and stages', icon: 'construct' },
   lots: { path: '/lots', label: 'Material lots', icon: 'cube' },
   team: { path: '/team', label: 'Team', icon: 'people' },
-  settings: { path: '/settings', label: 'Settings', icon: 'settings' },
+  settings: { path: '/settings', label: 'Settings', icon: 'settings', annex: '/import' },
   more: { path: '/more', label: 'More', icon: 'ellipsis-horizontal-circle' },
 } satisfies Record<string, Destination>;
 
@@ -70,8 +72,8 @@ export const menuFor: Record<Role, RoleMenu> = {
   },
 };
 
-export const isWithin = (pathname: string, { path }: Destination): boolean =>
-  `${pathname}/`.startsWith(`${path}/`);
+export const isWithin = (pathname: string, { path, annex }: Destination): boolean =>
+  pathname === annex || `${pathname}/`.startsWith(`${path}/`);
 
 /** Route names are file paths, such as "orders/[id]/index". */
 export const isDestination = (routeName: string): boolean =>

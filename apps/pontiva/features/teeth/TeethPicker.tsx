@@ -14,17 +14,13 @@ import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
 import { corner, gutter, touchTarget } from '@/constants/tokens';
+import { onKeys } from '@/lib/key-strokes';
 import { useIsWide } from '@/lib/theme';
 import { ArchDrawing } from './FdiChart';
 
 interface TeethPickerOptions {
   teeth: readonly number[];
   onChange: (teeth: number[]) => void;
-}
-
-interface KeyStroke {
-  nativeEvent: { key: string; shiftKey?: boolean };
-  preventDefault: () => void;
 }
 
 const spot = 24;
@@ -80,15 +76,21 @@ export function TeethPicker({ teeth, onChange }: TeethPickerOptions): ReactNode 
     setRanging(false);
   }
 
-  function answerKey(tooth: number, stroke: KeyStroke): void {
-    const { key, shiftKey = false } = stroke.nativeEvent;
-    const { left, right, up, down } = neighboursOf(tooth);
-    const next = { ArrowLeft: left, ArrowRight: right, ArrowUp: up, ArrowDown: down }[key];
-    if (next === undefined && key !== ' ') return;
-    stroke.preventDefault();
-    if (next === undefined) return pick(tooth, ranging || shiftKey);
-    if (shiftKey) mark([tooth, next], true);
-    spots.get(next)?.focus();
+  function keysOn(tooth: number): object {
+    const towards =
+      (way: keyof ReturnType<typeof neighboursOf>) =>
+      ({ shiftKey }: { shiftKey: boolean }): void => {
+        const next = neighboursOf(tooth)[way];
+        if (shiftKey) mark([tooth, next], true);
+        spots.get(next)?.focus();
+      };
+    return onKeys({
+      ArrowLeft: towards('left'),
+      ArrowRight: towards('right'),
+      ArrowUp: towards('up'),
+      ArrowDown: towards('down'),
+      ' ': ({ shiftKey }) => pick(tooth, ranging || shiftKey),
+    });
   }
 
   const prompt =
@@ -116,7 +118,7 @@ export function TeethPicker({ teeth, onChange }: TeethPickerOptions): ReactNode 
           tabIndex={tooth === focused ? 0 : -1}
           onFocus={() => setFocused(tooth)}
           onPress={({ nativeEvent }) => pick(tooth, ranging || holdsShift(nativeEvent))}
-          {...{ onKeyDown: (stroke: KeyStroke) => answerKey(tooth, stroke) }}
+          {...keysOn(tooth)}
           style={[styles.tooth, { left: x * scale - spot / 2, top: y * scale - spot / 2 }]}
         />
       ))}
