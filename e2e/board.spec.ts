@@ -59,7 +59,7 @@ test('a card is dragged along its route, undone, and moved by keyboard @desktop'
   await expect(button(page, 'Move to Glaze')).toBeVisible();
 });
 
-test('a long press lifts a card, and the edge scrolls to a far column @phone', async ({
+test('a long press lifts a card, the edge scrolls to a far column, and the board opens there @phone', async ({
   lab,
   openAs,
 }) => {
@@ -79,6 +79,9 @@ test('a long press lifts a card, and the edge scrolls to a far column @phone', a
   await touch('touchEnd');
 
   await expect.poll(() => stagesEntered(lab, order)).toEqual(['Glaze']);
+
+  await page.reload();
+  await expect(orderEntry(region(page, 'Glaze'), order)).toBeInViewport({ ratio: 1 });
 });
 
 test('a column of 1,000 orders draws few cards and reads on as it scrolls @desktop', async ({

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { button, choose, expectAccessible, field, goTo, shown, signIn } from './support/gestures';
+import { countTaps } from './support/taps';
 
 const tooth = (page, number) => page.getByRole('checkbox', { name: `Tooth ${number}` });
 const total = (page) => page.getByRole('status', { name: 'Total' });
@@ -44,7 +45,7 @@ test('an order without a client keeps its lines and files, and is then saved and
   await field(page, 'Discount, %').fill('10');
   await button(page, 'Save client').click();
   await expect(total(page)).toContainText('$270.00');
-  await expect(page.getByText("$20.00 over the client's credit limit")).toBeVisible();
+  await expect(page.getByText('the client is $20.00 over its credit limit')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Create order').click();
   await expect
@@ -69,7 +70,7 @@ test('an order without a client keeps its lines and files, and is then saved and
   expect((await savedOrder(page, lab)).total).toBe('230.50');
 });
 
-test('a technician takes a repeat crown in seven taps, and a new form starts blank @desktop', async ({
+test('a form asks before it is dropped, starts blank again, and warns a technician without amounts @desktop', async ({
   lab,
   openAs,
 }) => {
@@ -96,14 +97,38 @@ test('a technician takes a repeat crown in seven taps, and a new form starts bla
   await choose(page, 'Client', 'North Dental');
   await field(page, 'Patient reference').fill(earlier.patientRef);
   await button(page, 'Crown').click();
-  await tooth(page, 36).click();
-  await button(page, 'Shade A3').click();
-  await expect(page.getByText("This order goes over the client's credit limit.")).toContainText(
+  await expect(page.getByText('the client is over its credit limit.')).toContainText(
     `already open as #${earlier.number}`,
   );
   await expect(shown(page, '$')).toHaveCount(0);
-  await button(page, 'Create order').click();
-  expect((await savedOrder(page, lab)).lines).toMatchObject([{ qty: 1, teeth: [36], shade: 'A3' }]);
+});
+
+test('a repeat crown takes a dentist 5 taps from home, and staff 7', async ({
+  lab,
+  openAs,
+  hasTouch,
+}) => {
+  const client = await lab.addClient({ clinicName: 'North Dental' });
+  await lab.addOrder({ client, service: await lab.addService({ name: 'Crown' }) });
+
+  async function tapsToOrder(person) {
+    const [page, isStaff] = [await openAs(person), person.member.role !== 'client'];
+    const taps = await countTaps(page);
+    await button(page, 'New order').click();
+    if (isStaff) await choose(page, 'Client', 'North Dental');
+    await field(page, 'Patient reference').fill(`PT-${person.member.role}`);
+    await button(page, 'Crown').click();
+    await tooth(page, 36).click();
+    await button(page, 'Shade A3').click();
+    await button(page, isStaff ? 'Create order' : 'Send to the lab').click();
+    expect((await savedOrder(page, lab)).lines).toMatchObject([
+      { qty: 1, teeth: [36], shade: 'A3' },
+    ]);
+    return taps();
+  }
+
+  expect(await tapsToOrder(await lab.addMember('client', client))).toBe(5);
+  expect(await tapsToOrder(hasTouch ? await lab.addMember('technician') : lab.admin)).toBe(7);
 });
 
 test('a clinic repeats an order in the room that a keyboard leaves on a small phone @phone', async ({

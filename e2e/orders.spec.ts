@@ -17,6 +17,8 @@ test('filters stay in the address, and a search reaches finished orders @desktop
   await expect(rows).toHaveText([/PT-sooner/, /PT-later.*31 Mar/]);
   await button(page, 'Sort by Order').click();
   await expect(rows).toHaveText([/PT-later/, /PT-sooner/]);
+  await button(page, 'Sort by Client').click();
+  await expect(rows).toHaveText([/Clinic/, /Oak Street/]);
   await choose(page, 'Client', 'Oak Street');
   await expect(page).toHaveURL(new RegExp(`clientId=${oak.id}`));
   await page.reload();

@@ -134,3 +134,27 @@ test('an order is split, remade at the request of the clinic, and traced by its 
     await expect(page.getByLabel('By reason: Fracture 1').first()).toBeVisible();
   });
 });
+
+test("a technician's remake stays off the round until an admin sets its charge @desktop", async ({
+  lab,
+  openAs,
+}) => {
+  const [original, technician] = [
+    await lab.deliver(await lab.addOrder()),
+    await lab.addMember('technician'),
+  ];
+  await lab.makeReady(
+    await technician.post(`/orders/${original.id}/remake`, { reason: 'Fit', fault: 'lab' }),
+  );
+  const page = await openAs(lab.admin, '/deliveries');
+  await expect(page.getByRole('checkbox', { name: 'Take #2 on the round' })).not.toBeChecked();
+
+  await page.getByRole('button', { name: 'Needs charge' }).click();
+  await button(page, 'Mark delivered').click();
+  await expect(button(dialog(page), 'Deliver at full price')).toBeVisible();
+  await button(page, 'Not now').click();
+  await button(page, 'Set charge').click();
+  await button(page, 'Save charge').click();
+  await expect(shown(page, 'No charge')).toBeVisible();
+  await expect(page.getByText('Needs charge')).toHaveCount(0);
+});

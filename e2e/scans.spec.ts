@@ -41,7 +41,7 @@ test('scans arrive by a drop and by an intake key, and are sorted in the inbox @
   await expect(field(page, 'Patient reference')).toHaveValue('');
   await button(page, 'Add scan').click();
   await expect(shown(page, 'Choose a client.')).toBeVisible();
-  await button(page, 'New client').click();
+  await button(page, 'Add client').click();
   await field(page, 'Clinic name').fill('Oak Street Clinic');
   await button(page, 'Save client').click();
   await expect(button(page, 'Client: Oak Street Clinic')).toBeVisible();

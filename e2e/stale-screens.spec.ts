@@ -30,6 +30,30 @@ test('a form keeps what someone else saved while it was open @desktop', async ({
     version: version + 1,
     dueDate,
   });
+
+  const saved = () => lab.admin.get(`/orders/${order.id}`);
+  const editElsewhere = async (changes) =>
+    lab.admin.patch(`/orders/${order.id}`, { version: (await saved()).version, ...changes });
+  await fromOrderMenu(page, 'Edit order');
+  await field(page, 'Notes').fill('Light contacts');
+  await field(page, 'Patient reference').fill('MINE-1');
+  await editElsewhere({ notes: 'Tight contacts', lines: [{ ...order.lines[0], shade: 'B1' }] });
+  await expect(shown(page, 'They set the notes to "Tight contacts".')).toBeVisible();
+  await button(page, 'Save changes').click();
+  await expect(page.getByRole('alert')).toContainText('Someone else changed');
+  await button(page, 'Use theirs').click();
+  await expect(field(page, 'Notes')).toHaveValue('Tight contacts');
+  await editElsewhere({ patientRef: 'THEIRS-1', tray: '7' });
+  await button(page, 'Keep mine').click();
+  await button(page, 'Save changes').click();
+  await expect
+    .poll(saved)
+    .toMatchObject({
+      patientRef: 'MINE-1',
+      notes: 'Tight contacts',
+      tray: '7',
+      lines: [{ shade: 'B1' }],
+    });
 });
 
 test('no screen passes off another read as its own @desktop', async ({ lab, openAs }) => {

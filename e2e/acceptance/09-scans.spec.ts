@@ -7,7 +7,7 @@ test('acceptance checks 9, 10: a scan waits until its clinic is matched, and one
   openAs,
 }) => {
   await lab.addClient({ clinicName: 'Riverside Dental' });
-  await lab.addService({ name: 'Zirconia crown' });
+  await lab.addService({ name: 'Zirconia crown', leadDays: 9 });
   const scanner = server.scanner.account(`key-${lab.id}`);
   const scannedOrders = async () => (await lab.admin.get('/orders?source=scanner')).items;
   const page = await openAs(lab.admin, '/settings/scanner');
@@ -52,5 +52,14 @@ test('acceptance checks 9, 10: a scan waits until its clinic is matched, and one
     expect((await scannedOrders()).filter((order) => order.patientRef === 'RV-2')).toMatchObject([
       { status: 'received' },
     ]);
+  });
+
+  await test.step('its details give it the due date of its service', async () => {
+    await button(page, 'Add details').click();
+    await choose(page, 'Service', 'Zirconia crown');
+    await button(page, 'Save changes').click();
+    await expect(button(page, 'Move to Model')).toBeVisible();
+    const [second, first] = await scannedOrders();
+    expect(second.dueDate).toBe(first.dueDate);
   });
 });

@@ -1,7 +1,7 @@
 import { byUrgency, columnOf, stepInto } from '@pontiva/domain/board';
 import type { Board, OrderSummary } from '@pontiva/queries/models';
 import { selectionAsync } from 'expo-haptics';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 import { corner, gutter, wideGutter } from '@/constants/tokens';
 import { themedStyles, useIsWide } from '@/lib/theme';
@@ -9,7 +9,7 @@ import { useAllWithQueuedMoves, useMoveOrder } from '../offline/moves';
 import { MoveSheet } from '../orders/MoveSheet';
 import { CardFace } from './CardFace';
 import { Lane, lanePadding, type Welcome } from './Lane';
-import { laneGap, layOutLanes } from './lane-geometry';
+import { laneGap, layOutLanes, scrollToShow } from './lane-geometry';
 import { useCardDrag } from './use-card-drag';
 
 const useStyles = themedStyles((palette) => ({
@@ -33,6 +33,7 @@ function welcomeFor(order: OrderSummary | undefined, column: string, over: boole
   return over ? 'takes' : 'accepts';
 }
 
+/** It opens at the first lane that holds work. */
 export function BoardLanes({
   board: { columns, items },
   onEndReached,
@@ -58,6 +59,21 @@ export function BoardLanes({
     const step = columns[lane] && stepInto(order, columns[lane].id);
     if (step) move(order, step);
   });
+  const [firstWithWork] = useState(() =>
+    Math.max(
+      0,
+      lanes.findIndex((lane) => lane.orders.length > 0),
+    ),
+  );
+  const [opensAt, scroller] = [frameWidth && scrollToShow(firstWithWork, layout), scrolling.ref];
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: opensAt, animated: false });
+  }, [opensAt, scroller]);
+  const filledLanes = useDeferredValue(
+    Infinity,
+    firstWithWork + (wide ? lanesInView.wide : lanesInView.phone),
+  );
+
   const taker = columns.find(
     ({ id }, lane) => welcomeFor(carried, id, lane === over) === 'takes',
   )?.id;
@@ -85,7 +101,7 @@ export function BoardLanes({
             key={lane.column.id}
             {...lane}
             width={layout.laneWidth}
-            filled={frameWidth > 0 || index < (wide ? lanesInView.wide : lanesInView.phone)}
+            filled={index < filledLanes}
             welcome={welcomeFor(carried, lane.column.id, index === over)}
             liftedId={carried?.id}
             grip={grip}

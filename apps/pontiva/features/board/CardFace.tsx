@@ -16,8 +16,8 @@ import { WorkBadges } from '../orders/WorkBadges';
 const useStyles = themedStyles((palette) => ({
   face: { padding: 12, borderRadius: corner.field, borderWidth: 1, borderColor: palette.line },
   late: { borderColor: palette.alarmLine },
-  foot: { minHeight: 24, marginTop: 2 },
-  clearOfCorner: { paddingRight: 28 },
+  foot: { marginTop: 2 },
+  clearOfCorner: { minHeight: 24, paddingRight: 28 },
 }));
 
 /** What a card on the board says. `cornerTaken` leaves room for a button laid over it. */

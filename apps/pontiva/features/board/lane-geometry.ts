@@ -22,6 +22,12 @@ export function layOutLanes(frameWidth: number, lanes: number, margin: number): 
   };
 }
 
+/** How far to scroll from the start for a lane to be in view. */
+export function scrollToShow(lane: number, { frameWidth, laneWidth, margin }: LaneLayout): number {
+  const start = lane * (laneWidth + laneGap);
+  return margin + start + laneWidth > frameWidth ? start : 0;
+}
+
 /** The index of the lane nearest to `x`, which counts from the start of the scrolled content. */
 export function laneAt(x: number, { laneWidth, margin }: LaneLayout): number {
   return Math.floor((x - margin + laneGap / 2) / (laneWidth + laneGap));

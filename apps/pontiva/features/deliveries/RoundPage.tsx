@@ -15,11 +15,10 @@ import { StopCard } from './StopCard';
 export function RoundPage(): ReactNode {
   const [phone, actions] = [useIsPhone(), useJointActions()];
   const round = useListRoundStopsInfinite({}, paged);
-  const [stayingIds, setStayingIds] = useState<string[]>([]);
-
-  const isGoing = ({ id }: OrderSummary): boolean => !stayingIds.includes(id);
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  const isGoing = ({ id, needsCharge }: OrderSummary): boolean => ticks[id] ?? !needsCharge;
   const setGoing = ({ id }: OrderSummary, going: boolean): void =>
-    setStayingIds((ids) => (going ? ids.filter((other) => other !== id) : [...ids, id]));
+    setTicks((others) => ({ ...others, [id]: going }));
 
   const wholeRound = round.hasNextPage ? [] : itemsIn(round.data);
   const ready = wholeRound.reduce((sum, { readyOrders }) => sum + readyOrders, 0);

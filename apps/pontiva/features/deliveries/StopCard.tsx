@@ -2,18 +2,17 @@ import type { OrderSummary, RoundStop } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Heading } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row, Rule } from '@/components/ui/Flex';
 import { ItemRow } from '@/components/ui/Rows';
-import { TableLine, type TableColumn } from '@/components/ui/Table';
+import { TableLine } from '@/components/ui/Table';
 import { TickBox } from '@/components/ui/Toggles';
 import { gutter } from '@/constants/tokens';
-import { counted, dotted, useFormats } from '@/lib/format';
+import { counted, dotted } from '@/lib/format';
 import { useIsPhone } from '@/lib/theme';
 import { openOrder } from '../orders/open-order';
-import { workInWords } from '../orders/order-words';
 import type { JointActions } from '../selection/use-joint-actions';
+import { phoneColumns, tableColumns } from './stop-columns';
 import { StopButtons } from './StopButtons';
 
 interface StopCardOptions {
@@ -26,37 +25,7 @@ interface StopCardOptions {
 const styles = StyleSheet.create({
   part: { paddingHorizontal: gutter, paddingVertical: 12 },
   tick: { marginLeft: 4, marginRight: -gutter, zIndex: 1 },
-  about: { paddingVertical: 8 },
 });
-
-function WhenDue({ order: { dueDate } }: { order: OrderSummary }): ReactNode {
-  const { today, day } = useFormats();
-  if (dueDate < today) return <Badge tone="alarm" label={`Was due ${day(dueDate)}`} />;
-  return dueDate === today ? (
-    <Badge tone="caution" label="Due today" />
-  ) : (
-    <Badge label={day(dueDate)} />
-  );
-}
-
-const columns: TableColumn<OrderSummary>[] = [
-  {
-    title: 'Order',
-    cell: (order) => (
-      <Column grow gap={2} style={styles.about}>
-        <Row gap={4}>
-          <AppText grow variant="strong" numberOfLines={1}>
-            {dotted(`#${order.number}`, order.patientRef)}
-          </AppText>
-          <WhenDue order={order} />
-        </Row>
-        <AppText variant="caption" paint="softInk" numberOfLines={2}>
-          {dotted(order.rush && 'Rush', order.tray && `Tray ${order.tray}`, workInWords(order))}
-        </AppText>
-      </Column>
-    ),
-  },
-];
 
 /** One clinic's ready orders. Those that are unticked stay behind. */
 export function StopCard({ stop, isGoing, setGoing, actions }: StopCardOptions): ReactNode {
@@ -82,7 +51,7 @@ export function StopCard({ stop, isGoing, setGoing, actions }: StopCardOptions):
       {orders.map((order) => (
         <TableLine
           key={order.id}
-          columns={columns}
+          columns={stacked ? phoneColumns : tableColumns}
           item={order}
           onPress={() => openOrder(order)}
           before={

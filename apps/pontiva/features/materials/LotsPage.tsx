@@ -4,27 +4,33 @@ import type { ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
 import { SearchBox } from '@/components/ui/SearchBox';
 import type { TableColumn } from '@/components/ui/Table';
 import { paged } from '@/lib/cache/paging';
+import { itemsIn } from '@/lib/cache/reads';
 import { dotted } from '@/lib/format';
 import { useUrlValues } from '@/lib/navigation';
 import { useIsWide } from '@/lib/theme';
 import { openOrder } from '../orders/open-order';
+import { numberColumnWidth } from '../orders/order-columns';
+import { OrderHeadline } from '../orders/OrderHeadline';
 import { OrderStatusBadge } from '../orders/OrderStatusBadge';
 
 const openUse = ({ orderId }: LotUse): void => openOrder({ id: orderId });
 
-const columns: TableColumn<LotUse>[] = [
-  { title: 'Order', width: 72, cell: (use) => <AppText variant="strong">#{use.number}</AppText> },
+const columnsFor = (uses: LotUse[]): TableColumn<LotUse>[] => [
+  {
+    title: 'Order',
+    width: numberColumnWidth(uses),
+    cell: (use) => <AppText variant="strong">#{use.number}</AppText>,
+  },
   { title: 'Lot', cell: (use) => <AppText>{use.lot}</AppText> },
   { title: 'Material', share: 1.6, cell: (use) => use.material },
   { title: 'Client', share: 1.4, cell: (use) => use.clientName },
-  { title: 'Patient', cell: (use) => use.patientRef },
+  { title: 'Patient ref', cell: (use) => use.patientRef },
   { title: 'Status', width: 110, cell: (use) => <OrderStatusBadge order={use} /> },
 ];
 
@@ -43,14 +49,11 @@ const noneYet: PlaceholderOptions = {
 function UseCard({ use }: { use: LotUse }): ReactNode {
   return (
     <Card onPress={() => openUse(use)} style={{ gap: 4 }}>
-      <Row>
-        <AppText grow variant="strong" numberOfLines={1}>
-          {dotted(`#${use.number}`, use.patientRef)}
-        </AppText>
+      <OrderHeadline order={use}>
         <OrderStatusBadge order={use} />
-      </Row>
+      </OrderHeadline>
       <AppText>{dotted(`Lot ${use.lot}`, use.material)}</AppText>
-      <AppText variant="caption" paint="softInk">
+      <AppText variant="caption" paint="softInk" numberOfLines={1}>
         {use.clientName}
       </AppText>
     </Card>
@@ -79,7 +82,7 @@ export function LotsPage(): ReactNode {
             onSearch={(words) => setFilters({ q: words })}
           />
         }
-        columns={columns}
+        columns={columnsFor(itemsIn(uses.data))}
         card={(use) => <UseCard use={use} />}
         empty={q ? noMatch : noneYet}
       />

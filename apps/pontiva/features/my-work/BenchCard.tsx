@@ -8,29 +8,29 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Tappable } from '@/components/ui/Tappable';
 import { corner, gutter } from '@/constants/tokens';
 import { dotted, useFormats } from '@/lib/format';
+import { useTextScale } from '@/lib/text-size';
 import { useIsPhone, useIsRoomy } from '@/lib/theme';
 import { RiskReason } from '../forecast/RiskReason';
 import { DueBadge, RushBadge } from '../orders/DueBadge';
 import { openOrder } from '../orders/open-order';
 import { progressInWords, workInWords } from '../orders/order-words';
 import { OrderDashes } from '../orders/OrderDashes';
+import { OrderHeadline } from '../orders/OrderHeadline';
 import { OrderStatusBadge } from '../orders/OrderStatusBadge';
 import { WorkBadges } from '../orders/WorkBadges';
+
+const actionWidth = 184;
 
 const onPhone = StyleSheet.create({
   card: {},
   about: { padding: gutter, paddingTop: 12, paddingBottom: 8, gap: 4, outlineOffset: -3 },
-  title: { flexGrow: 1 },
   onward: { paddingHorizontal: gutter, paddingBottom: 12 },
-  action: { width: 184 },
 });
 
 const sideBySide = StyleSheet.create({
   card: { flexDirection: 'row' },
   about: { flex: 1, padding: gutter, gap: 4, borderRadius: corner.card, outlineOffset: -3 },
-  title: { marginRight: 4 },
-  onward: { width: '45%', maxWidth: 480, paddingHorizontal: gutter, gap: 24 },
-  action: { width: 200 },
+  onward: { width: '45%', maxWidth: 480, padding: gutter, columnGap: 24, alignContent: 'center' },
 });
 
 /** An order as the bench needs it: what to make, how far it is, and one button. */
@@ -41,18 +41,15 @@ export function BenchCard({
   order: OrderSummary;
   action: ReactNode;
 }): ReactNode {
-  const roomy = useIsRoomy();
-  const styles = useIsPhone() ? onPhone : sideBySide;
+  const [phone, roomy, scale] = [useIsPhone(), useIsRoomy(), useTextScale()];
+  const styles = phone ? onPhone : sideBySide;
   return (
     <Card flush alarming={runsLate(order, useFormats().today)} style={styles.card}>
       <Tappable style={styles.about} onPress={() => openOrder(order)}>
-        <Row gap={4}>
-          <AppText variant="strong" numberOfLines={1} style={styles.title}>
-            {dotted(`#${order.number}`, order.patientRef)}
-          </AppText>
+        <OrderHeadline order={order} spread={phone}>
           <RushBadge order={order} />
           <DueBadge order={order} />
-        </Row>
+        </OrderHeadline>
         <Row wrap gap={4}>
           <AppText numberOfLines={2} style={{ marginRight: 4 }}>
             {workInWords(order)}
@@ -64,14 +61,15 @@ export function BenchCard({
         </AppText>
         <RiskReason order={order} />
       </Tappable>
-      <Row gap={16} style={styles.onward}>
-        <Column grow gap={8}>
+      <Row wrap gap={12} style={styles.onward}>
+        {' '}
+        <Column grow gap={8} style={{ minWidth: 96 }}>
           <AppText variant="label" numberOfLines={2}>
             {(!roomy && order.stageName) || progressInWords(order)}
           </AppText>
           <OrderDashes order={order} />
         </Column>
-        <View style={styles.action}>
+        <View style={{ width: actionWidth * scale, maxWidth: '100%' }}>
           {order.status === 'on_hold' && (
             <Row justify="flex-end">
               <OrderStatusBadge order={order} />

@@ -3,7 +3,7 @@ import { Page } from '@/components/page/Page';
 import { Loaded } from '@/components/ui/Placeholder';
 import { counted, dotted, useFormats } from '@/lib/format';
 import { useIsWide } from '@/lib/theme';
-import { ReadTicketButton } from '../tickets/ReadTicketButton';
+import { OrderShortcuts } from '../orders/OrderShortcuts';
 import { BenchList } from './BenchList';
 import { useOrdersToTake, useOwnOrders } from './use-bench-orders';
 
@@ -18,7 +18,7 @@ export function MyWorkPage(): ReactNode {
         own.orders.length > 0 && counted(own.orders.length, 'order'),
       )}
       scrolls={!own.reading.data}
-      actions={!wide && <ReadTicketButton />}
+      actions={!wide && <OrderShortcuts />}
     >
       <Loaded query={own.reading}>{() => <BenchList own={own} free={free} />}</Loaded>
     </Page>

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { flashToast } from '@/lib/feedback';
 import { useIdentity } from '@/lib/login/state';
 import { useStageName } from '../catalogue/use-stage-name';
+import { ifBrief } from '../orders/order-words';
 import { useIsInStep } from '../orders/order-writes';
 
 interface FinishButtonOptions {
@@ -13,10 +14,6 @@ interface FinishButtonOptions {
   disabled: boolean;
   onPress: () => void;
 }
-
-const longestOnButton = 20;
-const ifBrief = (name?: string | null): string | undefined =>
-  name && name.length <= longestOnButton ? name : undefined;
 
 /** Nothing shows for an order that can't move on, such as one on hold. */
 export function FinishButton({ order, ...button }: FinishButtonOptions): ReactNode {

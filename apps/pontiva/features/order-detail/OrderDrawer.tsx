@@ -72,7 +72,7 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
         <>
           {role !== 'client' && <TicketButton order={order} />}
           <OrderMenu order={order} opening={opening} />
-          {wide && nextStep && <Button {...nextStep} style={{ maxWidth: 280 }} />}
+          {wide && nextStep && <Button {...nextStep} />}
         </>
       }
     >

@@ -1,4 +1,4 @@
-import { mayTake } from '@pontiva/domain/order-flow';
+import { mayCancel, mayTake } from '@pontiva/domain/order-flow';
 import type { Order } from '@pontiva/queries/models';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -18,7 +18,8 @@ import { HoldSheet } from './HoldSheet';
 
 /** Everything that can be done with the order, other than its next step. */
 export function OrderMenu({ order, opening }: { order: Order; opening: SheetOpener }): ReactNode {
-  const isStaff = useIdentity().member.role !== 'client';
+  const { role } = useIdentity().member;
+  const isStaff = role !== 'client';
   const [wide, disabled] = [useIsWide(), !useIsInStep(order)];
   const isOpen = mayTake(order, { kind: 'cancel' });
   const movable = order.route.some((stageId) => mayTake(order, { kind: 'move', stageId }));
@@ -75,7 +76,7 @@ export function OrderMenu({ order, opening }: { order: Order; opening: SheetOpen
           icon: 'business-outline',
           onPress: () => router.push(`/clients/${order.clientId}`),
         },
-        (isStaff ? isOpen : order.status === 'received') && {
+        mayCancel(role, order.status) && {
           label: 'Cancel order',
           icon: 'close-circle-outline',
           destructive: true,

@@ -31,9 +31,9 @@ interface StopOptions {
 function Stop({ name, state, when, children }: StopOptions): ReactNode {
   const ahead = state === 'ahead';
   return (
-    <Row role="listitem">
+    <Row role="listitem" wrap={false}>
       <Icon name={markers[state]} size={22} paint={ahead ? 'firmLine' : 'brand'} />
-      <Column grow gap={0}>
+      <Column gap={0} style={{ flex: 1 }}>
         <AppText
           variant={state === 'present' ? 'strong' : 'body'}
           paint={ahead ? 'softInk' : 'ink'}

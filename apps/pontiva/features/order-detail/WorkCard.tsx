@@ -21,17 +21,15 @@ function WorkLine({ line }: { line: OrderLine }): ReactNode {
     qty > 1 && unitPrice && `${money(unitPrice)} each`,
   );
   return (
-    <Row gap={12}>
-      <Column grow gap={0}>
-        <AppText variant="strong">{lineInWords(line)}</AppText>
-        {particulars ? (
-          <AppText variant="caption" paint="softInk">
-            {particulars}
-          </AppText>
-        ) : null}
-      </Column>
-      {unitPrice ? <AppText numeric>{money(times(unitPrice, qty))}</AppText> : null}
-    </Row>
+    <Column gap={0}>
+      <Row gap={12} align="flex-start">
+        <AppText grow variant="strong">
+          {lineInWords(line)}
+        </AppText>
+        {unitPrice ? <AppText numeric>{money(times(unitPrice, qty))}</AppText> : null}
+      </Row>
+      {particulars ? <AppText paint="softInk">{particulars}</AppText> : null}
+    </Column>
   );
 }
 

@@ -1,4 +1,3 @@
-import { isAboveZero } from '@pontiva/domain/money';
 import { afterStep } from '@pontiva/domain/order-flow';
 import type { Order } from '@pontiva/queries/models';
 import { useDeliverOrder, useResumeOrder } from '@pontiva/queries/orders';
@@ -7,29 +6,23 @@ import { askFirst } from '@/lib/feedback';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { useStageName } from '../catalogue/use-stage-name';
+import { deliveryQuestion } from '../deliveries/delivery-question';
 import { useMoveOrder } from '../offline/moves';
 import { openOrderForm } from '../orders/open-order';
 import type { SheetOpener } from '../orders/order-sheet';
+import { ifBrief } from '../orders/order-words';
 import { showingResult, useIsInStep } from '../orders/order-writes';
 import { BackFromTryInSheet } from '../rework/try-in-sheets';
 
 /** The one button that takes the order onward, for those who may press it. */
 export function useNextStep(order: Order, opening: SheetOpener): ButtonOptions | undefined {
-  const [{ member }, { money }, nameOf] = [useIdentity(), useFormats(), useStageName()];
+  const [{ member }, formats, nameOf] = [useIdentity(), useFormats(), useStageName()];
   const [move, inStep] = [useMoveOrder(), useIsInStep(order)];
   const [resume, deliver] = [useResumeOrder(showingResult), useDeliverOrder(showingResult)];
   const asSeen = { id: order.id, data: { version: order.version } };
 
   async function askToDeliver(): Promise<void> {
-    const { number, total, clientName } = order;
-    const billing =
-      total && isAboveZero(total) ? `${clientName} will be invoiced ${money(total)}. ` : '';
-    const agreed = await askFirst({
-      title: `Deliver order #${number}?`,
-      text: `${billing}A delivered order can no longer be changed.`,
-      yes: 'Deliver',
-    });
-    if (agreed) deliver.mutate(asSeen);
+    if (await askFirst(deliveryQuestion([order], formats))) deliver.mutate(asSeen);
   }
 
   if (member.role === 'client') return undefined;
@@ -38,7 +31,7 @@ export function useNextStep(order: Order, opening: SheetOpener): ButtonOptions |
     const onPress = (): void => move(order, { kind: 'advance' });
     if (!next.stageId) return { label: 'Mark ready', icon: 'checkmark', onPress };
     return {
-      label: `Move to ${nameOf(next.stageId) ?? 'the next stage'}`,
+      label: `Move to ${ifBrief(nameOf(next.stageId)) ?? 'the next stage'}`,
       endIcon: 'arrow-forward',
       onPress,
     };

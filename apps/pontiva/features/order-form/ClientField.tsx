@@ -1,39 +1,45 @@
 import { useState, type ReactNode } from 'react';
-import { FormPicker } from '@/components/form/fields';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { IconButton } from '@/components/ui/Button';
+import type { FieldOptions } from '@/components/ui/FieldFrame';
 import { Row } from '@/components/ui/Flex';
+import { Picker } from '@/components/ui/Picker';
 import { textStyles } from '@/constants/tokens';
 import { useIdentity } from '@/lib/login/state';
-import { useIsWide } from '@/lib/theme';
+import { useTextScale } from '@/lib/text-size';
 import { ClientSheet } from '../clients/ClientSheet';
 import { useClientChoices } from '../clients/use-client-choices';
-import type { OrderFormState } from './order-values';
-import type { PricingBasis } from './use-priced-lines';
 
-const belowLabel = { marginTop: textStyles.label.lineHeight + 4 };
+interface ClientFieldOptions<Values extends FieldValues, Checked> extends Pick<
+  FieldOptions,
+  'hint' | 'disabled'
+> {
+  control: Control<Values, unknown, Checked>;
+  name: FieldPath<Values>;
+}
 
-export function ClientField({
-  form,
-  clientId,
-  edited,
-}: PricingBasis & { form: OrderFormState }): ReactNode {
-  const [wide, isAdmin] = [useIsWide(), useIdentity().member.role === 'admin'];
+/** Picks the client of an order or a scan. An admin can add one on the spot. */
+export function ClientField<Values extends FieldValues, Checked>({
+  control,
+  name,
+  ...frame
+}: ClientFieldOptions<Values, Checked>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const [scale, isAdmin] = [useTextScale(), useIdentity().member.role === 'admin'];
   const [adding, setAdding] = useState(false);
   const [active, every] = [useClientChoices(), useClientChoices({ archivedToo: true })];
-  const chosenIsArchived = Boolean(clientId) && !active.some(({ value }) => value === clientId);
-  const changed = edited !== undefined && edited.clientId !== clientId;
+  const chosenIsArchived =
+    Boolean(field.value) && !active.some(({ value }) => value === field.value);
   return (
-    <Row align="flex-start" style={wide && { flex: 2 }}>
-      <FormPicker
+    <Row align="flex-start" wrap={false}>
+      <Picker<string>
+        {...frame}
         grow
-        form={form}
-        name="clientId"
         label="Client"
         choices={chosenIsArchived ? every : active}
-        disabled={edited && !isAdmin}
-        hint={
-          changed ? 'The lines will be repriced, and earlier comments become internal.' : undefined
-        }
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
       />
       {isAdmin && (
         <IconButton
@@ -41,17 +47,12 @@ export function ClientField({
           label="Add client"
           icon="add"
           paint="brand"
-          style={belowLabel}
+          style={{ marginTop: textStyles.label.lineHeight * scale + 4 }}
           onPress={() => setAdding(true)}
         />
       )}
       {adding && (
-        <ClientSheet
-          onClose={() => setAdding(false)}
-          onSaved={({ id }) =>
-            form.setValue('clientId', id, { shouldDirty: true, shouldValidate: true })
-          }
-        />
+        <ClientSheet onClose={() => setAdding(false)} onSaved={({ id }) => field.onChange(id)} />
       )}
     </Row>
   );

@@ -56,7 +56,7 @@ export function ComingDays({
   }, [firstInView, value]);
 
   return (
-    <FieldFrame label="Units already due">
+    <FieldFrame label="Units already due on each day">
       <ScrollView
         ref={strip}
         horizontal

@@ -3,11 +3,12 @@ import type { Order } from '@pontiva/queries/models';
 import { editOrder, useReadOrder } from '@pontiva/queries/orders';
 import { useState, type ReactNode } from 'react';
 import { DrawerPage } from '@/components/page/DrawerPage';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Unloaded } from '@/components/ui/Placeholder';
+import { useIdentity } from '@/lib/login/state';
 import { goBackOr, useRecordId } from '@/lib/navigation';
-import { valuesToEdit } from './order-values';
+import { clashingFields, EditClash } from './EditClash';
+import { valuesToEdit, type CheckedOrder } from './order-values';
 import { OrderForm } from './OrderForm';
 
 export function EditOrderPage(): ReactNode {
@@ -22,29 +23,34 @@ export function EditOrderPage(): ReactNode {
   );
 }
 
-const detailsOf = (order: Order): string => JSON.stringify(valuesToEdit(order));
-
-/** A move between stages in the meantime is no conflict. Someone else's edit is pointed out. */
+/** Only what was changed here is sent, so whatever else happened to the order meanwhile stays. */
 function OrderEditor({ latest }: { latest: Order }): ReactNode {
   const [opened, setOpened] = useState(latest);
   const parent = `/orders/${latest.id}`;
   const final = finalObstacle(latest.status);
-  const overtaken = detailsOf(opened) !== detailsOf(latest) && (
-    <Notice
-      text="Someone else has just edited this order. Saving will replace their changes."
-      action={<Button kind="plain" label="Load theirs" onPress={() => setOpened(latest)} />}
-    />
-  );
+  const { lab } = useIdentity();
+
+  // The server refuses the older version, until the person has chosen whose change stands.
+  function save(changes: Partial<CheckedOrder>): Promise<Order> {
+    const { version } = clashingFields(changes, opened, latest).length > 0 ? opened : latest;
+    return editOrder(latest.id, { ...changes, version });
+  }
+
   return (
     <OrderForm
-      key={opened.version}
       title={`Edit #${latest.number}`}
       parent={parent}
       submitLabel="Save changes"
-      initial={valuesToEdit(opened)}
+      initial={valuesToEdit(opened, lab)}
       edited={latest}
-      notice={final ? <Notice tone="alarm" text={obstacles[final]} /> : overtaken}
-      send={(values) => editOrder(latest.id, { ...values, version: latest.version })}
+      notice={
+        final ? (
+          <Notice tone="alarm" text={obstacles[final]} />
+        ) : (
+          <EditClash opened={opened} latest={latest} onSettled={() => setOpened(latest)} />
+        )
+      }
+      send={(_values, changes) => save(changes)}
       onSaved={() => goBackOr(parent)}
     />
   );

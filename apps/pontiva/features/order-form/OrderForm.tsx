@@ -29,7 +29,7 @@ interface OrderFormOptions {
   edited?: Order;
   /** Shown by the submit button. */
   notice?: ReactNode;
-  send: (values: CheckedOrder) => Promise<Order>;
+  send: (values: CheckedOrder, changes: Partial<CheckedOrder>) => Promise<Order>;
   onSaved: (order: Order) => void;
 }
 
@@ -93,7 +93,7 @@ export function OrderForm({
           label="Notes"
           hint={preferences ? `Standing preferences: ${preferences}` : undefined}
         />
-        <DraftFiles files={files} onChange={setFiles} />
+        {!edited && <DraftFiles files={files} onChange={setFiles} />}
         <FurtherDetails form={form} />
       </DrawerPage>
     </FormProvider>

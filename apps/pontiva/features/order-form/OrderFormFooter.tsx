@@ -9,6 +9,8 @@ import { Notice } from '@/components/ui/Notice';
 import { useIsOnline } from '@/lib/connection';
 import { counted, useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
+import { useTextScale } from '@/lib/text-size';
+import { numbersInWords } from '../orders/order-words';
 import type { OrderFormState } from './order-values';
 import { useDraftWarnings } from './use-draft-warnings';
 import { usePricedLines, type PricingBasis } from './use-priced-lines';
@@ -46,14 +48,13 @@ export function OrderFormFooter({
           busy={form.sending}
           disabled={!online}
           onPress={form.submit}
-          style={{ flex: 1, maxWidth: 220 }}
+          grow
+          style={{ maxWidth: 220 * useTextScale() }}
         />
       </Row>
     </Column>
   );
 }
-
-const numbered = (numbers: number[]): string => numbers.map((number) => `#${number}`).join(', ');
 
 /** They stand by the button, where they are seen in time and move no field from under a finger. */
 function Warnings({ orderId }: { orderId: string | undefined }): ReactNode {
@@ -64,13 +65,13 @@ function Warnings({ orderId }: { orderId: string | undefined }): ReactNode {
     sameReferenceAs = [],
     trayHeldBy = [],
   } = useDraftWarnings(orderId) ?? {};
-  const whose = useIdentity().member.role === 'client' ? 'your' : "the client's";
+  const who = useIdentity().member.role === 'client' ? 'your clinic' : 'the client';
   const sentences = [
     overCreditLimit &&
-      `This order goes ${overBy ? `${money(overBy)} ` : ''}over ${whose} credit limit.`,
+      `With this order, ${who} is ${overBy ? `${money(overBy)} ` : ''}over its credit limit.`,
     sameReferenceAs.length > 0 &&
-      `This patient reference is already open as ${numbered(sameReferenceAs)}.`,
-    trayHeldBy.length > 0 && `That tray is in use by ${numbered(trayHeldBy)}.`,
+      `This patient reference is already open as ${numbersInWords(sameReferenceAs)}.`,
+    trayHeldBy.length > 0 && `That tray is in use by ${numbersInWords(trayHeldBy)}.`,
   ].filter(Boolean);
   if (sentences.length === 0) return null;
   return (

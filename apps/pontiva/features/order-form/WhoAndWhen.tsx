@@ -2,6 +2,7 @@ import { isWorkingDay } from '@pontiva/domain/calendar';
 import { usualDueDate } from '@pontiva/domain/deadlines';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { FormText } from '@/components/form/fields';
 import { DayPicker } from '@/components/ui/DayPicker';
 import { Row } from '@/components/ui/Flex';
@@ -29,12 +30,24 @@ export function WhoAndWhen({ form, ...basis }: PricingBasis & { form: OrderFormS
     return isWorkingDay(dueDate, lab) ? undefined : 'The lab is closed that day.';
   }
 
-  const clientField = !isClient && <ClientField {...basis} form={form} />;
+  const { edited, clientId } = basis;
+  const clientField = !isClient && (
+    <ClientField
+      control={form.control}
+      name="clientId"
+      disabled={edited && member.role !== 'admin'}
+      hint={
+        edited && edited.clientId !== clientId
+          ? 'The lines will be repriced, and earlier comments become internal.'
+          : undefined
+      }
+    />
+  );
   return (
     <>
       {phone && clientField}
       <Row align="flex-start">
-        {!phone && clientField}
+        {!phone && clientField && <View style={{ flex: 2 }}>{clientField}</View>}
         <FormText
           grow
           form={form}
@@ -53,7 +66,7 @@ export function WhoAndWhen({ form, ...basis }: PricingBasis & { form: OrderFormS
           earliest={isClient ? today : undefined}
           hint={remark()}
           error={fieldState.error?.message}
-          onChange={(day) => field.onChange(day ?? basis.edited?.dueDate)}
+          onChange={(day) => field.onChange(day ?? form.formState.defaultValues?.dueDate)}
         />
       </Row>
       {isClient && dueDate >= today && dueDate < usual && (

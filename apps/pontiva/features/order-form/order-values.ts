@@ -1,5 +1,6 @@
 import type { lineDraft, orderDraft } from '@pontiva/contract/schemas/order-inputs';
-import type { Order } from '@pontiva/queries/models';
+import { hasProvisionalDueDate } from '@pontiva/domain/deadlines';
+import type { Identity, Order } from '@pontiva/queries/models';
 import type { z } from 'zod';
 import type { ApiForm } from '@/components/form/use-api-form';
 
@@ -44,13 +45,13 @@ export function valuesToRepeat({ clientId, dentist, lines }: Order): OrderValues
   };
 }
 
-export function valuesToEdit(order: Order): OrderValues {
+export function valuesToEdit(order: Order, lab: Identity['lab']): OrderValues {
   const { patientRef, dueDate, rush, appointmentDate } = order;
   const { lines, ...repeated } = valuesToRepeat(order);
   return {
     ...repeated,
     patientRef,
-    dueDate,
+    dueDate: hasProvisionalDueDate(order, lab) ? undefined : dueDate,
     rush,
     appointmentDate,
     notes: order.notes ?? '',

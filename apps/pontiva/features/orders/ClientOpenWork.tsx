@@ -8,7 +8,7 @@ import { ItemRow } from '@/components/ui/Rows';
 import { dotted } from '@/lib/format';
 import { DueBadge } from './DueBadge';
 import { openOrder } from './open-order';
-import { statusNames, workInWords } from './order-words';
+import { orderTitle, statusNames, workInWords } from './order-words';
 
 /** A client's most urgent open orders, for that client's page. */
 export function ClientOpenWork({ clientId }: { clientId: string }): ReactNode {
@@ -27,7 +27,7 @@ export function ClientOpenWork({ clientId }: { clientId: string }): ReactNode {
             {items.map((order) => (
               <ItemRow
                 key={order.id}
-                title={dotted(`#${order.number}`, order.patientRef)}
+                title={orderTitle(order)}
                 caption={dotted(
                   workInWords(order),
                   order.status === 'in_production' ? order.stageName : statusNames[order.status],

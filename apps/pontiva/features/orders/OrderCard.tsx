@@ -1,6 +1,6 @@
 import { runsLate } from '@pontiva/domain/deadlines';
 import type { OrderSummary } from '@pontiva/queries/models';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
@@ -13,26 +13,30 @@ import { DueBadge, RushBadge } from './DueBadge';
 import { openOrder } from './open-order';
 import { progressInWords, teethOfWork, workInWords } from './order-words';
 import { OrderDashes } from './OrderDashes';
+import { OrderHeadline } from './OrderHeadline';
 import { OrderStatusBadge } from './OrderStatusBadge';
+import { RemakeBadge } from './WorkBadges';
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: 8, paddingVertical: 12 },
+  about: { rowGap: 0 },
   standing: { minWidth: '34%', maxWidth: '64%', minHeight: 24 },
 });
 
-function ForStaff({ order }: { order: OrderSummary }): ReactNode {
+const ForStaff = memo(function ForStaff({ order }: { order: OrderSummary }): ReactNode {
   return (
     <>
-      <Row gap={4}>
-        <AppText grow variant="strong" numberOfLines={1}>
-          {dotted(`#${order.number}`, order.patientRef)}
-        </AppText>
+      <OrderHeadline order={order}>
         <RushBadge order={order} />
+        <RemakeBadge order={order} />
         <DueBadge order={order} />
+      </OrderHeadline>
+      <Row wrap style={styles.about}>
+        <AppText numberOfLines={1}>{workInWords(order)}</AppText>
+        <AppText paint="softInk" numberOfLines={1}>
+          {order.clientName}
+        </AppText>
       </Row>
-      <AppText paint="softInk" numberOfLines={2}>
-        {dotted(workInWords(order), order.clientName)}
-      </AppText>
       <RiskReason order={order} />
       <Row>
         <Column grow>
@@ -50,18 +54,21 @@ function ForStaff({ order }: { order: OrderSummary }): ReactNode {
       </Row>
     </>
   );
-}
+});
 
-function ForClinic({ order, late }: { order: OrderSummary; late: boolean }): ReactNode {
+const ForClinic = memo(function ForClinic({
+  order,
+  late,
+}: {
+  order: OrderSummary;
+  late: boolean;
+}): ReactNode {
   const { weekday } = useFormats();
   return (
     <>
-      <Row gap={4}>
-        <AppText grow variant="strong" numberOfLines={1}>
-          {dotted(order.patientRef, `#${order.number}`)}
-        </AppText>
+      <OrderHeadline order={order}>
         <OrderStatusBadge order={order} />
-      </Row>
+      </OrderHeadline>
       <AppText paint="softInk" numberOfLines={2}>
         {dotted(workInWords(order), teethOfWork(order))}
       </AppText>
@@ -76,9 +83,9 @@ function ForClinic({ order, late }: { order: OrderSummary; late: boolean }): Rea
       </Row>
     </>
   );
-}
+});
 
-/** An order in a list. The lab knows it by its number, and a clinic by its patient. */
+/** An order in a list. */
 export function OrderCard({
   order,
   onPress = () => openOrder(order),

@@ -2,7 +2,6 @@ import { useListOrdersInfinite } from '@pontiva/queries/orders';
 import { usePathname } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
-import { AddButton } from '@/components/ui/AddButton';
 import { IconButton } from '@/components/ui/Button';
 import { RecordList } from '@/components/ui/RecordList';
 import { paged } from '@/lib/cache/paging';
@@ -16,12 +15,12 @@ import { EveryOrderTick, OrderTick, SelectableCard } from '../selection/selectio
 import { SelectionBar } from '../selection/SelectionBar';
 import { useJointActions } from '../selection/use-joint-actions';
 import { useOrderSelection } from '../selection/use-selection';
-import { ReadTicketButton } from '../tickets/ReadTicketButton';
 import { noOrdersFound, noOrdersYet } from './no-orders';
-import { openOrder, startNewOrder } from './open-order';
-import { orderColumns } from './order-columns';
+import { openOrder } from './open-order';
+import { numberColumnWidth, orderColumns } from './order-columns';
 import { OrderFilterBar } from './OrderFilterBar';
 import { OrderSearch } from './OrderSearch';
+import { OrderShortcuts } from './OrderShortcuts';
 import { useOrderCounts } from './use-order-counts';
 import { useOrderFilters } from './use-order-filters';
 
@@ -34,6 +33,11 @@ export function OrdersPage(): ReactNode {
   const orders = useAllWithQueuedMoves(useMemo(() => itemsIn(list.data), [list.data]));
   const selection = useOrderSelection(orders);
   const actions = useJointActions(selection.end);
+  const numberWidth = numberColumnWidth(orders);
+  const columns = useMemo(
+    () => orderColumns(member.role, formats, roomy, numberWidth),
+    [member.role, formats, roomy, numberWidth],
+  );
   const isStaff = member.role !== 'client';
   const selectButton = useIsPhone() && isStaff && (
     <IconButton
@@ -58,10 +62,7 @@ export function OrdersPage(): ReactNode {
             <OrderSearch filtering={filtering} />
           </>
         ) : (
-          <>
-            <ReadTicketButton />
-            <AddButton label="New order" onPress={startNewOrder} />
-          </>
+          <OrderShortcuts />
         )
       }
     >
@@ -74,7 +75,7 @@ export function OrdersPage(): ReactNode {
         card={(order) => <SelectableCard order={order} selection={selection} />}
         before={isStaff ? (order) => <OrderTick order={order} selection={selection} /> : undefined}
         beforeHeadings={<EveryOrderTick listed={orders} selection={selection} />}
-        columns={orderColumns(member.role, formats, roomy)}
+        columns={columns}
         sorting={{ value: sort, onChange: (next) => filtering.change({ sort: next }) }}
         onOpen={openOrder}
         isMarked={(order) => pathname.includes(order.id) || selection.has(order)}

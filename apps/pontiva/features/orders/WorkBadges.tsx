@@ -5,6 +5,7 @@ import { capitalised } from '@/lib/format';
 import { teethOfWork } from './order-words';
 
 export function RemakeBadge({ order }: { order: OrderSummary }): ReactNode {
+  if (order.needsCharge) return <Badge tone="caution" icon="refresh" label="Needs charge" />;
   return order.parentLink === 'remake' && <Badge icon="refresh" label="Remake" />;
 }
 

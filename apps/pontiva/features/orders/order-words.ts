@@ -1,5 +1,5 @@
 import { teethInWords } from '@pontiva/domain/teeth';
-import type { OrderStatus } from '@pontiva/domain/vocabulary';
+import type { OrderStatus, Role } from '@pontiva/domain/vocabulary';
 import type { LineSummary, OrderSummary } from '@pontiva/queries/models';
 import { capitalised, dotted } from '@/lib/format';
 
@@ -11,6 +11,24 @@ export const statusNames: Record<OrderStatus, string> = {
   delivered: 'Delivered',
   cancelled: 'Cancelled',
 };
+
+/** The lab knows an order by its number, and a clinic by its patient. */
+export function orderTitle(
+  { number, patientRef }: Pick<OrderSummary, 'number' | 'patientRef'>,
+  reader?: Role,
+): string {
+  return reader === 'client' ? dotted(patientRef, `#${number}`) : dotted(`#${number}`, patientRef);
+}
+
+/** "#12, #14" */
+export const numbersInWords = (numbers: number[]): string =>
+  numbers.map((number) => `#${number}`).join(', ');
+
+const longestOnButton = 20;
+
+/** A stage's name, if a button has room for it. */
+export const ifBrief = (name?: string | null): string | undefined =>
+  name && name.length <= longestOnButton ? name : undefined;
 
 /** "Zirconia crown × 2" */
 export const lineInWords = ({ serviceName, qty }: LineSummary): string =>

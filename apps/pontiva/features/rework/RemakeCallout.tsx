@@ -1,11 +1,9 @@
-import { finalObstacle } from '@pontiva/domain/order-flow';
-import { awaitsCharge } from '@pontiva/domain/rework';
 import type { Order } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useIdentity } from '@/lib/login/state';
+import { Callout } from '../orders/Callout';
 import type { SheetOpener } from '../orders/order-sheet';
-import { Callout } from './Callout';
 import { ChargeSheet, RemakeOrderSheet } from './remake-sheets';
 import { DeclineRemakeSheet } from './request-sheets';
 
@@ -18,7 +16,7 @@ export function RemakeCallout({
   opening: SheetOpener;
 }): ReactNode {
   const { role } = useIdentity().member;
-  const { remakeRequest, status } = order;
+  const { remakeRequest, needsCharge } = order;
   if (remakeRequest)
     return (
       <Callout
@@ -34,7 +32,7 @@ export function RemakeCallout({
         )}
       </Callout>
     );
-  const needsCharge = awaitsCharge(order) && !finalObstacle(status);
+
   if (role !== 'admin' || !needsCharge) return null;
   return (
     <Callout

@@ -7,9 +7,9 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
+import { Callout } from '../orders/Callout';
 import { workInWords } from '../orders/order-words';
 import { AnswerSheet } from './AnswerSheet';
-import { Callout } from './Callout';
 import { answerInWords } from './words';
 
 function AnswerButtons({ order }: { order: OrderSummary }): ReactNode {

@@ -3,7 +3,7 @@ import type { ScannerLink } from '@pontiva/queries/models';
 import { linkScanner, useCheckScanner, useUnlinkScanner } from '@pontiva/queries/scanner';
 import type { ReactNode } from 'react';
 import { FormText } from '@/components/form/fields';
-import { FormFailure } from '@/components/form/SheetForm';
+import { SavingNotice } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -38,7 +38,7 @@ function LinkForm(): ReactNode {
         autoCapitalize="none"
         autoComplete="off"
       />
-      <FormFailure form={form} />
+      <SavingNotice form={form} />
       <Row>
         <Button
           icon="link-outline"

@@ -9,8 +9,8 @@ import { flashToast } from '@/lib/feedback';
 import type { LocalFile } from '@/lib/files/local-file';
 import { sendFiles } from '@/lib/files/send';
 import { DraftFiles } from '../files/DraftFiles';
+import { ClientField } from '../order-form/ClientField';
 import { openScan } from './scan-rows';
-import { ScanClientField } from './ScanClientField';
 
 interface AddScanSheetOptions {
   files: LocalFile[];
@@ -53,12 +53,12 @@ export function AddScanSheet({ files, onChange, onClose }: AddScanSheetOptions):
   });
   return (
     <SheetForm form={form} title="Add a scan" submitLabel="Add scan" onClose={onClose}>
-      <ScanClientField control={form.control} name="clientId" />
+      <ClientField control={form.control} name="clientId" />
       <FormText
         form={form}
         name="patientRef"
         label="Patient reference"
-        hint="A chart number or initials, never the patient's name."
+        hint="A code, not a name."
         autoCorrect={false}
       />
       {form.sending && <Meter label="Sending the scan" share={sent} />}

@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { ItemRow } from '@/components/ui/Rows';
 import { useEveryPage } from '@/lib/cache/paging';
-import { workInWords } from '../orders/order-words';
+import { orderTitle, workInWords } from '../orders/order-words';
 
 interface AttachSheetOptions {
   scan: IncomingScan;
@@ -28,7 +28,7 @@ function AttachSheet({ scan, orders, likely, onClose }: AttachSheetOptions): Rea
   });
   const choices = orders.map((order) => ({
     value: order.id,
-    label: `#${order.number} · ${order.patientRef}`,
+    label: orderTitle(order),
     detail: workInWords(order),
   }));
   return (

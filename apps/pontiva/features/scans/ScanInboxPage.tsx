@@ -29,7 +29,7 @@ const trays = [
   },
   {
     name: 'details',
-    label: 'Need details',
+    label: 'Needs details',
     count: 'needDetails',
     filter: { needsDetails: true },
     title: 'No order needs details',

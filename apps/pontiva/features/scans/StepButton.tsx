@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FormFailure } from '@/components/form/SheetForm';
+import { SavingNotice } from '@/components/form/SheetForm';
 import type { Submission } from '@/components/form/use-api-form';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
@@ -9,7 +9,7 @@ import { useIsOnline } from '@/lib/connection';
 export function StepButton({ form, label }: { form: Submission; label: string }): ReactNode {
   return (
     <Column grow>
-      <FormFailure form={form} />
+      <SavingNotice form={form} />
       <Button label={label} busy={form.sending} disabled={!useIsOnline()} onPress={form.submit} />
     </Column>
   );

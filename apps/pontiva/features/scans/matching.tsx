@@ -6,7 +6,7 @@ import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm, type ApiForm } from '@/components/form/use-api-form';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { ScanClientField } from './ScanClientField';
+import { ClientField } from '../order-form/ClientField';
 import { ScanFrame } from './ScanFrame';
 import { StepButton } from './StepButton';
 
@@ -29,7 +29,7 @@ function MatchFields({ scan, form }: { scan: IncomingScan; form: MatchForm }): R
           ? `Clinic ID ${scan.scannerClinicId} will be remembered, so its later scans become this client's orders by themselves.`
           : 'This scan has no clinic ID, so your choice holds for it alone.'}
       </AppText>
-      <ScanClientField control={form.control} name="clientId" />
+      <ClientField control={form.control} name="clientId" />
     </>
   );
 }

@@ -85,7 +85,11 @@ export function SelectionBar({ listed, selection, actions }: SelectionBarOptions
           choices={[{ value: '', label: 'The next stage of each' }, ...stagesOnRoutes]}
           onChoose={(stageId) => actions.move(orders, stageId || undefined)}
         />
-        <SaveFileButton {...look('Tickets', 'print-outline')} file={ticketsOf(orders)} />
+        <SaveFileButton
+          {...look('Tickets', 'print-outline')}
+          icon="print-outline"
+          file={ticketsOf(orders)}
+        />
         <Button {...look('Deliver', 'car-outline')} onPress={() => actions.deliver(orders)} />
       </Row>
     </Column>

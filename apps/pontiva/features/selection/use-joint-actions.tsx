@@ -1,17 +1,17 @@
-import { addUp, isAboveZero } from '@pontiva/domain/money';
+import type { OrderSummary, SelectionOutcome } from '@pontiva/queries/models';
 import {
   assignSelection,
   deliverSelection,
   moveSelection,
   undoSelectionMove,
 } from '@pontiva/queries/selections';
-import type { OrderSummary, SelectionOutcome } from '@pontiva/queries/models';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/lib/connection';
-import { askFirst, flashToast, type Question } from '@/lib/feedback';
+import { askFirst, flashToast } from '@/lib/feedback';
 import { useSaveFile } from '@/lib/files/use-save-file';
-import { counted, useFormats, type Formats } from '@/lib/format';
+import { useFormats } from '@/lib/format';
+import { deliveryQuestion } from '../deliveries/delivery-question';
 import { ownOutbox } from '../offline/member-outbox';
 import { doneInWords, OutcomeSheet, type ToldOutcome } from './OutcomeSheet';
 import { deliveryNotesOf } from './papers';
@@ -30,17 +30,6 @@ export interface JointActions {
 const asSeen = (orders: OrderSummary[]): { orders: { id: string; version: number }[] } => ({
   orders: orders.map(({ id, version }) => ({ id, version })),
 });
-
-function deliveryQuestion(ready: OrderSummary[], { money }: Formats): Question {
-  const numbers = ready.map(({ number }) => `#${number}`).join(', ');
-  const sum = addUp(ready.flatMap(({ total }) => total ?? []));
-  const billing = isAboveZero(sum) ? ` ${money(sum)} will be invoiced.` : '';
-  return {
-    title: `Deliver ${counted(ready.length, 'ready order')}?`,
-    text: `${numbers}.${billing} A delivered order can no longer be changed.`,
-    yes: 'Deliver',
-  };
-}
 
 /** Changes several orders in one call, and tells what became of them. */
 export function useJointActions(onDone?: () => void): JointActions {

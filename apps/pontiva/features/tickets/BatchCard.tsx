@@ -8,7 +8,7 @@ import { useIsOnline } from '@/lib/connection';
 import { dotted } from '@/lib/format';
 import type { Placing } from '@/lib/outbox/changes';
 import { useOutbox } from '../offline/member-outbox';
-import { statusNames } from '../orders/order-words';
+import { orderTitle, statusNames } from '../orders/order-words';
 import type { Batch, TicketInBatch } from './use-batch';
 
 const marks = {
@@ -32,7 +32,7 @@ function TicketLine({ ticket, undo }: { ticket: TicketInBatch; undo: Batch['undo
   return (
     <ItemRow
       leading={<Icon {...marks[state]} size={24} />}
-      title={dotted(`#${order.number}`, order.patientRef)}
+      title={orderTitle(order)}
       caption={outcomeInWords(ticket)}
       trailing={
         <>

@@ -9,6 +9,7 @@ interface CalloutOptions {
   icon: Glyph;
   title: string;
   text: string;
+  mostLines?: number;
   /** Buttons, beside the words if there is room, and otherwise under them. */
   children?: ReactNode;
 }
@@ -20,7 +21,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 /** A notice that waits for someone's decision. */
-export function Callout({ icon, title, text, children }: CalloutOptions): ReactNode {
+export function Callout({ icon, title, text, mostLines, children }: CalloutOptions): ReactNode {
   const styles = useStyles();
   return (
     <Row wrap gap={12} style={styles.ground}>
@@ -30,7 +31,9 @@ export function Callout({ icon, title, text, children }: CalloutOptions): ReactN
           <AppText variant="strong" paint="caution">
             {title}
           </AppText>
-          <AppText selectable>{text}</AppText>
+          <AppText selectable numberOfLines={mostLines}>
+            {text}
+          </AppText>
         </Column>
       </Row>
       {children ? (
