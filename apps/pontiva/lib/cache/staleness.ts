@@ -3,7 +3,7 @@ import { queryCache } from './client';
 import { readBehind, type CachedRead } from './reads';
 
 /** How long a read may wait, in milliseconds. Changes that come meanwhile share its one refetch. */
-export const patience = { none: 40, inBurst: 400, forRisk: 3000, forAverages: 20_000 };
+export const patience = { none: 40, inBurst: 400, forAverages: 500 };
 
 const waiting = new Map<Query, { dueAt: number; timer: ReturnType<typeof setTimeout> }>();
 const refetchedAt = new WeakMap<Query, number>();

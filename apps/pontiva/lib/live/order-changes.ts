@@ -1,8 +1,7 @@
 import type { OrderChange, OrderStanding } from '@pontiva/contract/events';
 import type { Day } from '@pontiva/domain/calendar';
 import { isUnfinished, runsLate } from '@pontiva/domain/deadlines';
-import type { Board, Forecast } from '@pontiva/queries/models';
-import { queryCache } from '../cache/client';
+import type { Board } from '@pontiva/queries/models';
 import { listsOrders, patchOrder } from '../cache/orders';
 import type { CachedRead } from '../cache/reads';
 import { markStale, patience } from '../cache/staleness';
@@ -65,13 +64,6 @@ function outdatedByMove(
 const restsOnForecast = ({ path, params }: CachedRead): boolean =>
   path === '/forecast' || (params.atRisk ?? params.needsAttention) !== undefined;
 
-/** Moving an order that is at risk may save it. Chance keeps a lab's devices from asking together. */
-function forecastPatience(movedId: string): number {
-  const risks = queryCache.getQueryData<Forecast>(['/forecast'])?.atRisk;
-  const wasAtRisk = risks?.some(({ orderId }) => orderId === movedId);
-  return (wasAtRisk ? patience.forRisk : patience.forAverages) * (1 - Math.random() / 2);
-}
-
 /** Brings the cache in line with a change to an order, with as few reads as will do. */
 export function followOrder(news: OrderChange, today: Day): void {
   const { change, before, ...fields } = news;
@@ -81,7 +73,6 @@ export function followOrder(news: OrderChange, today: Day): void {
 
   patchOrder(news, (order) => ({ ...fields, overdue: runsLate({ ...order, ...fields }, today) }));
   markStale((read, data) => concerns(read) && outdatedByMove(read, data, news, before));
-  // One move hardly shifts the board's averages or the forecast, and they are costly to read.
-  markStale(({ path }) => path === '/board', patience.forAverages);
-  markStale(restsOnForecast, forecastPatience(news.id));
+  // The board's averages and the forecast are costly to read, so a batch of moves shares one reading.
+  markStale((read) => read.path === '/board' || restsOnForecast(read), patience.forAverages);
 }
