@@ -25,7 +25,6 @@ const styles = StyleSheet.create({
   card: { width: '100%', maxWidth: 340 },
 });
 
-/** A spinner, since that keeps turning while the page is busy reading a file. */
 function Preparing(): ReactNode {
   return (
     <>

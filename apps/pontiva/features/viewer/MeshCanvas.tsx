@@ -10,6 +10,7 @@ import {
   type Ref,
   type RefObject,
 } from 'react';
+import type { SurfaceReader } from './read-aside';
 import { MeshScene, type MeshLook } from './scene/MeshScene';
 import { joinPieces } from './scene/pieces';
 import { readSurface } from './scene/surfaces';
@@ -33,6 +34,7 @@ interface MeshCanvasProps {
   view: StandardView | null;
   backdrop: string;
   readPiece: (id: string, offset: number) => Promise<ArrayBuffer | string>;
+  readAside?: SurfaceReader;
   onShown: (id: string, faces: number, hasColours: boolean) => void;
   onUnreadable: (id: string) => void;
   onMoved: () => void;
@@ -50,10 +52,6 @@ const fillsParent: CSSProperties = {
   outlineOffset: -2,
   cursor: 'grab',
 };
-
-/** Reading a large file holds the page still, so the words that say so are drawn first. */
-const nextPaint = (): Promise<void> =>
-  new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
 
 interface MeshInSceneProps extends CanvasMesh {
   scene: MeshScene;
@@ -76,9 +74,8 @@ function MeshInScene({
     let wanted = true;
     joinPieces(sizeBytes, (offset) => app.current.readPiece(id, offset))
       .then(async (bytes) => {
-        await nextPaint();
+        const surface = await (app.current.readAside ?? readSurface)(name, bytes);
         if (!wanted) return;
-        const surface = readSurface(name, bytes);
         scene.add(id, name, surface);
         setAdded(true);
         app.current.onShown(id, surface.faces, surface.exact.hasAttribute('color'));

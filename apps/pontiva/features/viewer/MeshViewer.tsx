@@ -4,6 +4,7 @@ import type { LocalFile } from '@/lib/files/local-file';
 import { usePalette } from '@/lib/theme';
 import { CanvasNews } from './CanvasNews';
 import MeshCanvas, { type CanvasHandle } from './MeshCanvas';
+import { readAside } from './read-aside';
 import type { StandardView } from './standard-views';
 import { photoFrom } from './transfer';
 import { useMeshes } from './use-meshes';
@@ -25,7 +26,7 @@ const webView = {
 } as const;
 
 /** Brings three.js with it, so it is imported only through ViewIn3D. */
-export default function MeshViewer({ files, commentOn, onClose }: MeshViewerOptions): ReactNode {
+export function MeshViewer({ files, commentOn, onClose }: MeshViewerOptions): ReactNode {
   const open = useMeshes(files);
   const canvas = useRef<CanvasHandle>(null);
   const [view, setView] = useState<StandardView | null>('Front');
@@ -54,6 +55,7 @@ export default function MeshViewer({ files, commentOn, onClose }: MeshViewerOpti
         view={view}
         backdrop={usePalette().backdrop}
         readPiece={open.readPiece}
+        readAside={readAside}
         onShown={(id, faces, hasColours) =>
           open.change(id, { progress: { step: 'shown', faces, hasColours } })
         }

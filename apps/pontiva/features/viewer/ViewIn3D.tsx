@@ -1,11 +1,10 @@
 import type { Attachment } from '@pontiva/queries/models';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { Button, type ButtonOptions } from '@/components/ui/Button';
+import { flashToast } from '@/lib/feedback';
 import { isMesh } from './mesh-files';
 import { ViewCommentSheet } from './ViewCommentSheet';
-
-const MeshViewer = lazy(() => import('./MeshViewer'));
 
 interface ViewIn3DOptions extends Pick<ButtonOptions, 'kind' | 'grow'> {
   /** All files of the order or scan. The meshes among them open together. */
@@ -16,7 +15,16 @@ interface ViewIn3DOptions extends Pick<ButtonOptions, 'kind' | 'grow'> {
 
 /** The button that opens the viewer. It shows nothing when no file is a mesh. */
 export function ViewIn3D({ files, orderId, kind = 'outlined', grow }: ViewIn3DOptions): ReactNode {
-  const [open, setOpen] = useState(false);
+  const opening = useMutation({
+    mutationFn: () => import('./MeshViewer').then(({ MeshViewer }) => MeshViewer),
+    meta: { updatesCache: true, showsErrors: true },
+    onError: () =>
+      flashToast({
+        text: 'The 3D view could not be loaded. Check your connection and try again.',
+        failed: true,
+      }),
+  });
+  const MeshViewer = opening.data;
   const meshes = files.filter(isMesh);
   if (meshes.length === 0) return null;
   return (
@@ -26,20 +34,19 @@ export function ViewIn3D({ files, orderId, kind = 'outlined', grow }: ViewIn3DOp
         grow={grow}
         icon="cube-outline"
         label="View in 3D"
-        onPress={() => setOpen(true)}
+        busy={opening.isPending}
+        onPress={() => opening.mutate()}
       />
-      {open && (
-        <Suspense fallback={<ActivityIndicator aria-label="Opening the viewer" />}>
-          <MeshViewer
-            files={meshes}
-            commentOn={
-              orderId
-                ? (photo, onClose) => <ViewCommentSheet {...{ orderId, photo, onClose }} />
-                : undefined
-            }
-            onClose={() => setOpen(false)}
-          />
-        </Suspense>
+      {MeshViewer && (
+        <MeshViewer
+          files={meshes}
+          commentOn={
+            orderId
+              ? (photo, onClose) => <ViewCommentSheet {...{ orderId, photo, onClose }} />
+              : undefined
+          }
+          onClose={opening.reset}
+        />
       )}
     </>
   );
