@@ -1,36 +1,34 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import {
-  ScrollView,
-  TextInput,
-  type LayoutChangeEvent,
-  type ScrollViewProps,
-  type ViewProps,
-} from 'react-native';
+import { ScrollView, TextInput, type ScrollViewProps, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gutter } from '@/constants/tokens';
 
 /** Shrinks to the room that the keyboard leaves, so fields and the main action stay in reach. */
 export function AboveKeyboard(props: ViewProps): ReactNode {
-  return <KeyboardAvoidingView behavior="padding" {...props} />;
+  // The room that the content keeps for the home bar may go behind the keyboard.
+  const { bottom } = useSafeAreaInsets();
+  return <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} {...props} />;
 }
 
-/** Keeps the field that has the focus in view as `AboveKeyboard` shrinks around it. */
-export function FieldScroller({
-  ref,
-  ...props
-}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+type FieldScrollerProps = Omit<ScrollViewProps, 'onLayout' | 'onScroll' | 'onContentSizeChange'> & {
+  ref?: Ref<ScrollView>;
+};
+
+/** Keeps the field that has the focus in view, as the field grows or `AboveKeyboard` shrinks. */
+export function FieldScroller({ ref, ...props }: FieldScrollerProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
-  const scrolled = useRef(0);
+  const inView = useRef({ top: 0, height: 0 });
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroller.current);
 
-  function revealField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  function revealField(): void {
     const own = scroller.current?.getNativeScrollRef();
     const field = TextInput.State.currentlyFocusedInput();
-    if (!own || !field) return;
+    if (!own || !field || inView.current.height === 0) return;
     // There is no answer for a field that lies outside this scroller.
     field.measureLayout(own, (_x, y, _width, height) => {
-      const needed = y + height + gutter - layout.height;
-      if (needed > scrolled.current) scroller.current?.scrollTo({ y: needed, animated: false });
+      const needed = y + height + gutter - inView.current.height;
+      if (needed > inView.current.top) scroller.current?.scrollTo({ y: needed, animated: false });
     });
   }
 
@@ -38,8 +36,12 @@ export function FieldScroller({
     <ScrollView
       {...props}
       ref={scroller}
-      onLayout={revealField}
-      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => {
+        inView.current.height = nativeEvent.layout.height;
+        revealField();
+      }}
+      onContentSizeChange={revealField}
+      onScroll={({ nativeEvent }) => (inView.current.top = nativeEvent.contentOffset.y)}
     />
   );
 }

@@ -28,7 +28,12 @@ export function onPushTapped(open: (orderId: string | null) => void): () => void
   function follow(response: NotificationResponse | null): void {
     if (!response) return;
     clearLastNotificationResponse();
-    const orderId = response.notification.request.content.data?.orderId;
+    const { content, trigger } = response.notification.request;
+    // On iOS `data` holds only what Expo's own push service would send. The rest is in the payload.
+    const { orderId } = {
+      ...(trigger && 'payload' in trigger && trigger.payload),
+      ...content.data,
+    };
     open(typeof orderId === 'string' ? orderId : null);
   }
   follow(getLastNotificationResponse());

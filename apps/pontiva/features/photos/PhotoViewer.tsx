@@ -54,7 +54,7 @@ export function PhotoViewer({
   const insets = useSafeAreaInsets();
   const [thumbnail, viewing] = [usePhoto(photo.id, 'thumbnail'), usePhoto(photo.id, 'viewing')];
   const uri = viewing.data ?? thumbnail.data;
-  const { zoom, zoomBy, gestures } = useZoom(uri);
+  const { zoom, zoomBy, gestures, onLoad } = useZoom(uri);
   const place = among.indexOf(photo);
 
   const [zoomIn, zoomOut] = [(): void => zoomBy(zoomStep), (): void => zoomBy(1 / zoomStep)];
@@ -77,6 +77,7 @@ export function PhotoViewer({
               alt={photo.name}
               aria-label={photo.name}
               source={{ uri }}
+              onLoad={onLoad}
               resizeMode="contain"
               style={[styles.picture, { transform }]}
             />

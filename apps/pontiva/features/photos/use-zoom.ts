@@ -1,8 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import {
   Image,
+  Platform,
   useWindowDimensions,
   type GestureResponderEvent,
+  type ImageLoadEvent,
   type ViewProps,
 } from 'react-native';
 import {
@@ -27,6 +29,8 @@ interface Zooming {
   zoomBy: (factor: number, at?: PagePoint) => void;
   /** Drag, pinch and double tap, for a view that fills the window. */
   gestures: ViewProps;
+  /** For the image, whose shape decides how far it can be dragged. */
+  onLoad: (event: ImageLoadEvent) => void;
 }
 
 export function useZoom(uri: string | undefined): Zooming {
@@ -36,9 +40,14 @@ export function useZoom(uri: string | undefined): Zooming {
   const fingers = useRef<Spot[]>([]);
   const lastTap = useRef({ time: 0, pageX: 0, pageY: 0 });
 
-  useEffect(() => {
-    if (uri) Image.getSize(uri, (width, height) => setPicture({ width, height }));
-  }, [uri]);
+  const onLoad = useCallback<Zooming['onLoad']>(
+    ({ nativeEvent }) => {
+      // A browser's event has no size, and on Android getSize fails for a data: address.
+      if (Platform.OS !== 'web') setPicture(nativeEvent.source);
+      else if (uri) Image.getSize(uri, (width, height) => setPicture({ width, height }));
+    },
+    [uri],
+  );
 
   const change = (next: (zoom: Zoom) => Zoom): void =>
     setZoom((present) => keptInView(next(present), stage, picture));
@@ -73,6 +82,7 @@ export function useZoom(uri: string | undefined): Zooming {
   return {
     zoom,
     zoomBy,
+    onLoad,
     gestures: {
       onStartShouldSetResponder: () => true,
       onResponderTerminationRequest: () => false,

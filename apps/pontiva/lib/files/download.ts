@@ -1,4 +1,5 @@
 import { getIdentity } from '@pontiva/queries/auth';
+import { sendRequest } from '@pontiva/queries/transport';
 import { File, type DownloadOptions } from 'expo-file-system';
 import { usableAccessToken } from '../login/actions';
 import { apiRoot } from '../requests';
@@ -12,5 +13,15 @@ export async function downloadFromApi(
   // The download goes around axios, so a call through it first renews an expired token.
   await getIdentity();
   const headers = { Authorization: `Bearer ${await usableAccessToken()}` };
-  await File.downloadFileAsync(apiRoot() + path, target, { ...options, headers, idempotent: true });
+  try {
+    await File.downloadFileAsync(apiRoot() + path, target, {
+      ...options,
+      headers,
+      idempotent: true,
+    });
+  } catch (error) {
+    // Of a refusal the download tells only the status. The same call through axios throws the reason.
+    if (/status:? 4\d\d/.test(String(error))) await sendRequest({ url: path });
+    throw error;
+  }
 }

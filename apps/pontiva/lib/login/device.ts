@@ -3,6 +3,8 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 
 const tokenName = 'pontiva.refresh-token';
+// A refresh may end after the screen has locked, and a backup must not carry the login to another phone.
+const keeping = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** A build may come with its server's address. Otherwise the person gives it once. */
 export const knownServer: string | null = process.env.EXPO_PUBLIC_SERVER_URL ?? null;
@@ -21,6 +23,6 @@ export async function heldRefreshToken(): Promise<string | undefined> {
 
 export function holdRefreshToken(token: string | undefined): Promise<void> {
   return token
-    ? SecureStore.setItemAsync(tokenName, token)
+    ? SecureStore.setItemAsync(tokenName, token, keeping)
     : SecureStore.deleteItemAsync(tokenName);
 }
