@@ -4,6 +4,7 @@ import { heicPhoto, phonePhoto } from '../apps/server/test/photos';
 import { handOver, pickFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 import { button, dialog, expectAccessible, field, shown } from './support/gestures';
+import { storedOn, untilStored } from './support/offline';
 
 const plainFile = (name) => ({
   name,
@@ -51,6 +52,18 @@ test('a clinic attaches files and photos, and gets them back @desktop', async ({
     await shown(page, order.patientRef).click();
     await expect(files.getByRole('button', { name: 'Download' })).toHaveCount(2);
     await expect(files).not.toContainText('mistake.zip');
+  });
+
+  await test.step('a reload loses neither an upload nor the photo of an unsent comment', async () => {
+    await page.route(uploads, () => undefined, { times: 1 });
+    await handOver(page, 'drop', plainFile('bite.dcm'));
+    await pickFiles(page, 'Add photos', 'Choose photos', [await jpeg('blurred.jpg')]);
+    await untilStored(page, 'blurred.jpg');
+    page.once('dialog', (warning) => warning.accept());
+    await page.reload();
+    await expect(button(files, 'Download bite.dcm')).toBeVisible();
+    await button(comments, 'Remove blurred.jpg').click();
+    await expect.poll(() => storedOn(page)).not.toMatch(/blurred|\.upload\./);
   });
 
   await test.step('a pasted photo goes to the files, or to the comment being written', async () => {

@@ -34,7 +34,6 @@ export async function probeServer(): Promise<void> {
   if (probe || useLoginState.getState().serverUrl === null) return;
   clearTimeout(nextProbe);
   const { signal } = (probe = new AbortController());
-  // A Wi-Fi sign-in page answers 200 too, so the body decides.
   const answered = await checkHealth({ timeout: answerWithinMs }, signal).then(
     ({ status }) => status === 'ok',
     () => false,

@@ -1,4 +1,5 @@
-// Teaches the generated hooks' transport the server's address, the login and Idempotency-Key.
+// Teaches the generated hooks' transport the server's address, the login, Idempotency-Key and
+// which replies to believe.
 import { minuteMs } from '@pontiva/domain/calendar';
 import { transport } from '@pontiva/queries/transport';
 import { CanceledError, isAxiosError, type InternalAxiosRequestConfig } from 'axios';
@@ -7,6 +8,7 @@ import { usableAccessToken } from './login/actions';
 import { deviceHeaders } from './login/device';
 import { signedInMemberId, useLoginState } from './login/state';
 import { wentUnanswered } from './problems';
+import { checkReply } from './replies/check';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
@@ -73,6 +75,7 @@ transport.interceptors.request.use(async (request) => {
 
 transport.interceptors.response.use(
   (response) => {
+    checkReply(response);
     markAnswered(response.config);
     return response;
   },

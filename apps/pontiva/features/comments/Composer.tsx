@@ -10,15 +10,20 @@ import { Column, Row } from '@/components/ui/Flex';
 import { atBoxEnd, TextBox } from '@/components/ui/TextBox';
 import { TickBox } from '@/components/ui/Toggles';
 import { touchTarget } from '@/constants/tokens';
-import { flashToast } from '@/lib/feedback';
-import { looksLikePhoto, withinLimits, type LocalFile } from '@/lib/files/local-file';
+import type { LocalFile } from '@/lib/files/local-file';
 import { usePastedFiles } from '@/lib/files/use-dropped-files';
 import { useIdentity } from '@/lib/login/state';
 import { useIsWide } from '@/lib/theme';
-import { queueComment } from '../offline/comments';
 import { DraftPhotos } from '../photos/DraftPhotos';
 import { photoSources } from '../photos/photo-sources';
-import { saysSomething, useCommentDraft } from './drafts';
+import {
+  addDraftPhotos,
+  changeDraft,
+  removeDraftPhoto,
+  saysSomething,
+  sendDraft,
+  useCommentDraft,
+} from './drafts';
 
 export interface ComposerOptions {
   order: Order;
@@ -38,15 +43,6 @@ const styles = StyleSheet.create({
   audienceRow: { marginTop: -4, marginBottom: -8 },
   audience: { textAlign: 'right' },
 });
-
-function withMorePhotos(photos: LocalFile[], offered: LocalFile[]): LocalFile[] {
-  const all = [...photos, ...withinLimits(offered.filter(looksLikePhoto))];
-  if (!offered.every(looksLikePhoto))
-    flashToast({ text: 'A comment takes only photos. Add other files under Files.', failed: true });
-  if (all.length > limits.commentPhotos)
-    flashToast({ text: `A comment takes at most ${limits.commentPhotos} photos.`, failed: true });
-  return all.slice(0, limits.commentPhotos);
-}
 
 function isPlainEnter({ nativeEvent }: TextInputKeyPressEvent): boolean {
   const {
@@ -82,39 +78,23 @@ function AudienceChoice({
 
 export function Composer({ order, inputRef }: ComposerOptions): ReactNode {
   const wide = useIsWide();
-  const [draft, change] = useCommentDraft(order.id);
+  const draft = useCommentDraft(order.id);
   const [focused, setFocused] = useState(false);
   const error = commentDraft.safeParse(draft).error?.issues[0]?.message;
   const sendable = saysSomething(draft) && !error;
 
-  const addPhotos = (offered: LocalFile[]): void =>
-    change({ photos: withMorePhotos(draft.photos, offered) });
+  const addPhotos = (offered: LocalFile[]): void => addDraftPhotos(order.id, offered);
   usePastedFiles(addPhotos, focused);
-
-  async function send(): Promise<void> {
-    // "Internal" stays ticked, so that an afterthought doesn't slip out to the clinic.
-    change({ text: '', photos: [] });
-    const comment = {
-      ...draft,
-      text: draft.text.trim(),
-      orderId: order.id,
-      orderNumber: order.number,
-    };
-    if (!(await queueComment(comment))) change(draft);
-  }
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
     if (!wide || !isPlainEnter(event)) return;
     event.preventDefault();
-    if (sendable) void send();
+    if (sendable) void sendDraft(order);
   }
 
   return (
     <Column gap={8}>
-      <DraftPhotos
-        photos={draft.photos}
-        onRemove={(photo) => change({ photos: draft.photos.filter((other) => other !== photo) })}
-      />
+      <DraftPhotos photos={draft.photos} onRemove={removeDraftPhoto} />
       <TextBox
         ref={inputRef}
         label="Comment"
@@ -124,7 +104,7 @@ export function Composer({ order, inputRef }: ComposerOptions): ReactNode {
         value={draft.text}
         error={error}
         style={styles.input}
-        onChangeText={(text) => change({ text })}
+        onChangeText={(text) => changeDraft(order.id, { text })}
         onKeyPress={sendOnEnter}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
@@ -152,11 +132,14 @@ export function Composer({ order, inputRef }: ComposerOptions): ReactNode {
             paint="brand"
             disabled={!sendable}
             style={[atBoxEnd, styles.send]}
-            onPress={send}
+            onPress={() => void sendDraft(order)}
           />
         }
       />
-      <AudienceChoice internal={draft.internal} onChange={(internal) => change({ internal })} />
+      <AudienceChoice
+        internal={draft.internal}
+        onChange={(internal) => changeDraft(order.id, { internal })}
+      />
     </Column>
   );
 }

@@ -1,48 +1,82 @@
+import { limits } from '@pontiva/contract/limits';
+import type { Order } from '@pontiva/queries/models';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import type { LocalFile } from '@/lib/files/local-file';
+import { flashToast } from '@/lib/feedback';
+import { filesInHand, letGoOf, takeInHand, type FileInHand } from '@/lib/files/in-hand';
+import { looksLikePhoto, withinLimits, type LocalFile } from '@/lib/files/local-file';
 import { onMemberChange } from '@/lib/login/state';
-import { warnBeforeClosing } from '@/lib/unsaved-work';
 import { keepInHand, workInHand } from '@/lib/work-in-hand';
+import { queueComment } from '../offline/comments';
 
-interface CommentInProgress {
+interface DraftWords {
   text: string;
   internal: boolean;
-  photos: LocalFile[];
+}
+
+interface CommentInProgress extends DraftWords {
+  photos: FileInHand[];
 }
 
 const blank: CommentInProgress = { text: '', internal: false, photos: [] };
 const useDrafts = create<Record<string, CommentInProgress>>(() => ({}));
+const draftOn = (orderId: string): CommentInProgress => useDrafts.getState()[orderId] ?? blank;
+const topicOf = (orderId: string): string => `comment.${orderId}`;
 
 export const saysSomething = ({ text, photos }: CommentInProgress): boolean =>
   text.trim() !== '' || photos.length > 0;
 
-const topicOf = (orderId: string): string => `comment.${orderId}`;
-
-function changeDraft(orderId: string, changes: Partial<CommentInProgress>): void {
-  const draft = { ...blank, ...useDrafts.getState()[orderId], ...changes };
+export function changeDraft(orderId: string, changes: Partial<CommentInProgress>): void {
+  const draft = { ...draftOn(orderId), ...changes };
   useDrafts.setState({ [orderId]: draft });
   const { text, internal } = draft;
-  keepInHand(topicOf(orderId), text ? { text, internal } : null);
+  keepInHand(topicOf(orderId), saysSomething(draft) ? { text, internal } : null);
+}
+
+export function addDraftPhotos(orderId: string, offered: LocalFile[]): void {
+  const { photos } = draftOn(orderId);
+  const [usable, room] = [
+    withinLimits(offered.filter(looksLikePhoto)),
+    limits.commentPhotos - photos.length,
+  ];
+  if (!offered.every(looksLikePhoto))
+    flashToast({ text: 'A comment takes only photos. Add other files under Files.', failed: true });
+  if (usable.length > room)
+    flashToast({ text: `A comment takes at most ${limits.commentPhotos} photos.`, failed: true });
+  const added = takeInHand('photo', orderId, usable.slice(0, room));
+  changeDraft(orderId, { photos: [...photos, ...added] });
+}
+
+export function removeDraftPhoto(photo: FileInHand): void {
+  const { photos } = draftOn(photo.orderId);
+  changeDraft(photo.orderId, { photos: photos.filter((other) => other !== photo) });
+  letGoOf(photo);
+}
+
+export async function sendDraft({ id: orderId, number: orderNumber }: Order): Promise<void> {
+  const draft = draftOn(orderId);
+  // "Internal" stays ticked, so that an afterthought doesn't slip out to the clinic.
+  changeDraft(orderId, { text: '', photos: [] });
+  if (await queueComment({ ...draft, text: draft.text.trim(), orderId, orderNumber }))
+    draft.photos.forEach(letGoOf);
+  else changeDraft(orderId, draft);
 }
 
 async function restoreDraft(orderId: string): Promise<void> {
-  const words = await workInHand<Partial<CommentInProgress>>(topicOf(orderId));
-  if (words && !useDrafts.getState()[orderId]) changeDraft(orderId, words);
+  const [words, photos] = await Promise.all([
+    workInHand<DraftWords>(topicOf(orderId)),
+    filesInHand('photo', orderId),
+  ]);
+  if (orderId in useDrafts.getState()) return;
+  // Two tabs may each have added photos.
+  const draft = { ...blank, ...words, photos: photos.slice(0, limits.commentPhotos) };
+  if (saysSomething(draft)) useDrafts.setState({ [orderId]: draft });
 }
 
-/** What is being written on an order. Its words outlast a reload, and its photos a look at another screen. */
-export function useCommentDraft(
-  orderId: string,
-): [CommentInProgress, (changes: Partial<CommentInProgress>) => void] {
+/** What is being written on an order. It outlasts a reload, photos included. */
+export function useCommentDraft(orderId: string): CommentInProgress {
   useEffect(() => void restoreDraft(orderId), [orderId]);
-  return [
-    useDrafts((drafts) => drafts[orderId] ?? blank),
-    (changes) => changeDraft(orderId, changes),
-  ];
+  return useDrafts((drafts) => drafts[orderId] ?? blank);
 }
 
-warnBeforeClosing(() =>
-  Object.values(useDrafts.getState()).some(({ photos }) => photos.length > 0),
-);
 onMemberChange(() => useDrafts.setState({}, true));

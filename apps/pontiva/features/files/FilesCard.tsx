@@ -38,7 +38,7 @@ function RemoveFileButton({ file: { id, name } }: { file: Attachment }): ReactNo
 export function FilesCard({ order }: { order: Order }): ReactNode {
   const { role } = useIdentity().member;
   const transfers = useTransfers(
-    useShallow(({ all }) => all.filter(({ orderId }) => orderId === order.id)),
+    useShallow(({ all }) => all.filter(({ file }) => file.orderId === order.id)),
   );
   return (
     <FilesFrame
@@ -53,7 +53,7 @@ export function FilesCard({ order }: { order: Order }): ReactNode {
         }
       />
       {transfers.map((transfer) => (
-        <TransferRow key={transfer.key} transfer={transfer} />
+        <TransferRow key={transfer.file.key} transfer={transfer} />
       ))}
     </FilesFrame>
   );

@@ -18,7 +18,6 @@ interface FilesFrameOptions {
 
 const useStyles = themedStyles((palette) => ({
   inviting: { borderColor: palette.brand, boxShadow: `0 0 0 1px ${palette.brand}` },
-  add: { marginRight: -8 },
 }));
 
 /** The Files card, which takes files from the camera, the library, a picker, a drop or a paste. */
@@ -29,9 +28,7 @@ export function FilesFrame({ empty, onFiles, children }: FilesFrameOptions): Rea
   const menu = (
     <ActionMenu
       label="Add files"
-      opener={(opener) => (
-        <Button {...opener} kind="plain" label="Add" aria-label="Add files" style={styles.add} />
-      )}
+      opener={(opener) => <Button {...opener} kind="plain" label="Add" aria-label="Add files" />}
       actions={[
         {
           label: 'Choose files',

@@ -10,7 +10,7 @@ import { dropTransfer, retryTransfer, type Transfer } from './transfers';
 
 function TransferState({ transfer: { file, state } }: { transfer: Transfer }): ReactNode {
   const online = useIsOnline();
-  if (state.name === 'failed')
+  if ('reason' in state)
     return (
       <AppText role="alert" variant="caption" paint="alarm">
         {state.reason}
@@ -19,7 +19,7 @@ function TransferState({ transfer: { file, state } }: { transfer: Transfer }): R
   if (state.name === 'waiting')
     return (
       <AppText variant="caption" paint="softInk">
-        {online ? 'Waiting' : 'Uploads when you reconnect. Keep the app open.'}
+        {online ? 'Waiting' : 'Uploads when you reconnect.'}
       </AppText>
     );
   return (

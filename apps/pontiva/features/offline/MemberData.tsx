@@ -3,6 +3,7 @@ import { keepReadsSaved } from '@/lib/cache/saved';
 import { useLiveCache } from '@/lib/live/use-live-cache';
 import { useIdentity } from '@/lib/login/state';
 import { useStages } from '../catalogue/use-catalogue';
+import { resumeTransfers } from '../files/transfers';
 import { keepDispatching } from './dispatch';
 import { outboxOf } from './member-outbox';
 import { keepReadingAhead } from './reading-ahead';
@@ -18,6 +19,7 @@ export function MemberData({ children }: { children: ReactNode }): ReactNode {
   // Any order needs the stages' names, so they are read before the signal can go.
   useStages();
   useEffect(() => keepDispatching(outbox), [outbox]);
+  useEffect(() => void resumeTransfers(), []);
   useEffect(() => (role === 'technician' ? keepReadingAhead(id) : undefined), [id, role]);
   useEffect(() => {
     const [stopSaving, restoring] = keepReadsSaved();

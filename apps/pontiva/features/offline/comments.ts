@@ -1,8 +1,8 @@
 import { useQueries } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { useIsOnline } from '@/lib/connection';
-import type { LocalFile } from '@/lib/files/local-file';
-import { dropPhotos, keepPhotos, keptPhotos } from '@/lib/outbox/photos';
+import { dropCopies, keepCopies, keptCopies } from '@/lib/files/copies';
+import { factsOf, type LocalFile } from '@/lib/files/local-file';
 import { randomKey } from '@/lib/requests';
 import { ownOutbox, sayDeviceIsFull, useOutbox, usePhotoProgress } from './member-outbox';
 
@@ -29,13 +29,12 @@ export async function queueComment({
 }: CommentWords & { orderId: string; orderNumber: number }): Promise<boolean> {
   const [id, outbox] = [randomKey(), ownOutbox()];
   try {
-    if (photos.length > 0) await keepPhotos(id, photos);
-    const described = photos.map(({ name, mime, sizeBytes }) => ({ name, mime, sizeBytes }));
-    await outbox.add({ ...comment, kind: 'comment', id, photos: described });
+    if (photos.length > 0) await keepCopies(id, photos);
+    await outbox.add({ ...comment, kind: 'comment', id, photos: photos.map(factsOf) });
     return true;
   } catch {
     sayDeviceIsFull();
-    await dropPhotos(id).catch(() => undefined);
+    await dropCopies(id).catch(() => undefined);
     return false;
   }
 }
@@ -55,7 +54,7 @@ export function useQueuedComments(orderId: string): UnsentComment[] {
   const photos = useQueries({
     queries: comments.map((comment) => ({
       queryKey: ['queued photos', comment.id],
-      queryFn: () => keptPhotos(comment.id, comment.photos),
+      queryFn: () => keptCopies(comment.id, comment.photos),
       enabled: comment.photos.length > 0,
       networkMode: 'always' as const,
       staleTime: 'static' as const,

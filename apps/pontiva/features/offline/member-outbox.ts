@@ -5,11 +5,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { create, useStore } from 'zustand';
 import { flashToast } from '@/lib/feedback';
+import { dropCopies, keptCopies } from '@/lib/files/copies';
 import { sendFiles } from '@/lib/files/send';
 import { signedInMemberId, useIdentity, useLoginState } from '@/lib/login/state';
-import { courier, type Parcel } from '@/lib/outbox/courier';
+import { courier, PhotosLost, type Parcel } from '@/lib/outbox/courier';
 import { Outbox, type OutboxState } from '@/lib/outbox/outbox';
-import { dropPhotos, keptPhotos } from '@/lib/outbox/photos';
 import { shelfOf } from '@/lib/outbox/shelf';
 import { cacheOwnComment, cacheOwnMove } from './arrivals';
 
@@ -35,11 +35,13 @@ async function postAs<Reply>(memberId: string, parcel: Parcel): Promise<Reply> {
   try {
     if (photos.length === 0)
       return await sendRequest({ url: path, method: 'POST', data: body }, options);
+    const files = await keptCopies(id, photos);
+    if (files.length === 0) throw new PhotosLost();
     return await sendFiles({
       ...options,
       path,
       field: 'photos',
-      files: await keptPhotos(id, photos),
+      files,
       fields: Object.fromEntries(
         Object.entries(body).map(([name, value]) => [name, String(value)]),
       ),
@@ -68,7 +70,7 @@ export function outboxOf({ member, lab }: Identity): Outbox {
         onCommented: (comment) => stillHere() && cacheOwnComment(comment),
       }),
       release: async (change) => {
-        if (change.kind === 'comment' && change.photos.length > 0) await dropPhotos(change.id);
+        if (change.kind === 'comment' && change.photos.length > 0) await dropCopies(change.id);
       },
     });
   outboxes.set(member.id, outbox);

@@ -4,6 +4,7 @@ import { counted } from '@/lib/format';
 import { leaveLogin } from '@/lib/login/actions';
 import { useLoginState } from '@/lib/login/state';
 import { forgetWorkInHand } from '@/lib/work-in-hand';
+import { useTransfers } from '../files/transfers';
 import { outboxOf, ownOutbox } from './member-outbox';
 
 /** Signs out, and leaves nothing of the member on the device. */
@@ -19,7 +20,7 @@ export async function clearDevice(): Promise<void> {
 
 /** Like `clearDevice`, but asks first if changes would be lost. */
 export async function signOutOfDevice(): Promise<void> {
-  const unsent = ownOutbox().store.getState().changes.length;
+  const unsent = ownOutbox().store.getState().changes.length + useTransfers.getState().all.length;
   const agreed =
     unsent === 0 ||
     (await askFirst({

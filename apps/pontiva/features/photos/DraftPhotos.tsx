@@ -21,13 +21,16 @@ const useStyles = themedStyles((palette) => ({
   disc: { padding: 3, borderRadius: corner.pill, backgroundColor: palette.sidebar },
 }));
 
-interface DraftPhotosOptions {
-  photos: LocalFile[];
-  onRemove: (photo: LocalFile) => void;
+interface DraftPhotosOptions<Photo> {
+  photos: Photo[];
+  onRemove: (photo: Photo) => void;
 }
 
 /** Photos that are chosen and not yet sent. */
-export function DraftPhotos({ photos, onRemove }: DraftPhotosOptions): ReactNode {
+export function DraftPhotos<Photo extends LocalFile>({
+  photos,
+  onRemove,
+}: DraftPhotosOptions<Photo>): ReactNode {
   const styles = useStyles();
   if (photos.length === 0) return null;
   return (

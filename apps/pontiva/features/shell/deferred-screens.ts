@@ -1,6 +1,7 @@
 // Every screen but sign-in and each role's home. In a browser they come in one later download:
 // split by route, whatever two routes share (zod, the forms, the lists) would join the first one.
 import './zod-settings';
+import '@/lib/replies/contract-rule';
 
 export { CloseLabPage } from '../account/CloseLabPage';
 export { DeletionPage } from '../account/DeletionPage';

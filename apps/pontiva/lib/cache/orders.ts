@@ -14,10 +14,15 @@ const cachedAt = (wanted: (path: string) => boolean): Query[] =>
     .getQueryCache()
     .findAll({ predicate: (query) => wanted(readBehind(query.queryKey).path) });
 
+/** The rows of every cached list. An order may be among them several times, and in several versions. */
+export const listedOrders = (): OrderSummary[] =>
+  cachedAt(listsOrders).flatMap(({ queryKey }) =>
+    itemsIn(queryCache.getQueryData<OrderRows>(queryKey)),
+  );
+
 /** The newest row that any cached list has of the order. */
 export function listedOrder(orderId: string): OrderSummary | undefined {
-  return cachedAt(listsOrders)
-    .flatMap(({ queryKey }) => itemsIn(queryCache.getQueryData<OrderRows>(queryKey)))
+  return listedOrders()
     .filter(({ id }) => id === orderId)
     .sort((one, other) => other.version - one.version)[0];
 }

@@ -15,6 +15,12 @@ export interface LocalFile extends FileFacts {
   blob?: Blob;
 }
 
+export const factsOf = ({ name, mime, sizeBytes }: FileFacts): FileFacts => ({
+  name,
+  mime,
+  sizeBytes,
+});
+
 export function fromBrowserFile(file: File): LocalFile {
   return {
     name: file.name,

@@ -2,8 +2,9 @@ import type { Identity } from '@pontiva/queries/models';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist, type PersistStorage, type StorageValue } from 'zustand/middleware';
 import { onOtherTabWrite } from '../other-tabs';
+import { parseStored } from '../stored';
 import { knownServer } from './device';
 
 interface LoginState {
@@ -17,10 +18,21 @@ interface LoginState {
 
 const storageName = 'pontiva.login';
 
+/** Has what the first screen needs, before the server has confirmed any of it. */
+const isWhole = ({ state: { identity } }: StorageValue<LoginState>): boolean =>
+  identity === null || Boolean(identity.member.role && identity.lab.timeZone && identity.account);
+
+// With zustand's own JSON storage, a damaged value would keep the app on its splash screen for good.
+const storage: PersistStorage<LoginState> = {
+  getItem: async (name) => parseStored(await AsyncStorage.getItem(name), isWhole),
+  setItem: (name, value) => AsyncStorage.setItem(name, JSON.stringify(value)),
+  removeItem: (name) => AsyncStorage.removeItem(name),
+};
+
 export const useLoginState = create(
   persist<LoginState>(() => ({ serverUrl: knownServer, identity: null, signOutOwed: false }), {
     name: storageName,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage,
   }),
 );
 

@@ -1,4 +1,5 @@
 import type { MoveStep, Position } from '@pontiva/domain/order-flow';
+import type { FileFacts } from '../files/local-file';
 
 export interface Placing extends Position {
   stageName: string | null;
@@ -35,17 +36,11 @@ export interface QueuedMove extends Queued, StageCall {
   to: Placing;
 }
 
-export interface QueuedPhoto {
-  name: string;
-  mime: string;
-  sizeBytes: number;
-}
-
 export interface QueuedComment extends Queued {
   kind: 'comment';
   text: string;
   internal: boolean;
-  photos: QueuedPhoto[];
+  photos: FileFacts[];
 }
 
 export type QueuedChange = QueuedMove | QueuedComment;

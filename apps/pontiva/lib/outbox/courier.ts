@@ -1,7 +1,7 @@
 import type { Order, OrderComment } from '@pontiva/queries/models';
-import { isAxiosError } from 'axios';
-import { problemOf } from '../problems';
-import { callsUpTo, type QueuedChange, type QueuedMove, type QueuedPhoto } from './changes';
+import type { FileFacts } from '../files/local-file';
+import { explain, wasRefused } from '../problems';
+import { callsUpTo, type QueuedChange, type QueuedMove } from './changes';
 
 /** A POST that is the same however often it is sent. */
 export interface Parcel {
@@ -9,7 +9,7 @@ export interface Parcel {
   id: string;
   path: string;
   body: Record<string, string | number | boolean>;
-  photos?: QueuedPhoto[];
+  photos?: FileFacts[];
 }
 
 interface CourierParts {
@@ -20,18 +20,10 @@ interface CourierParts {
 
 export class PhotosLost extends Error {}
 
-/** Neither an expired login nor a rate limit says anything about the change itself. */
-const passingStatuses = [401, 408, 429];
-
 /** Why the change will never be accepted, or nothing if another try may work. */
 export function refusalIn(error: unknown): string | undefined {
   if (error instanceof PhotosLost) return 'Its photos are no longer on this device.';
-  const problem = problemOf(error);
-  if (problem && problem.status < 500 && !passingStatuses.includes(problem.status))
-    return problem.detail;
-  // A proxy in front of the server may have a size limit of its own.
-  const tooLarge = isAxiosError(error) && error.response?.status === 413;
-  return tooLarge ? 'Its photos are too large for the server.' : undefined;
+  return wasRefused(error) ? explain(error) : undefined;
 }
 
 /** Makes the function that takes one change to the server. */

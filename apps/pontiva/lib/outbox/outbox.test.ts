@@ -112,6 +112,17 @@ test('a queue outlasts an expired login, and is never sent as the next member', 
   expect(await commentsOn(order)).toMatchObject([{ authorId: technician.member.id }]);
 });
 
+test('a damaged change on the device holds up no other', async () => {
+  const [order, storage] = [await newOrder(), memoryStorage()];
+  await storage.setItem(`pontiva.outbox.${technician.member.id}.a`, '{"kind":"comm');
+  await storage.setItem(`pontiva.outbox.${technician.member.id}.b`, '{"kind":"move"}');
+  const device = deviceOf(technician, server.url, [order], storage);
+  await device.comment(order, 'From the bench');
+  await device.outbox.send();
+  expect(await commentsOn(order)).toHaveLength(1);
+  expect(device.changes()).toEqual([]);
+});
+
 const eitherOne = fc.constantFrom(0, 1);
 const happening = fc.record({
   what: fc.constantFrom(

@@ -1,3 +1,4 @@
+import { parseStored } from '../stored';
 import type { QueuedChange } from './changes';
 
 /** The part of AsyncStorage that the outbox uses. */
@@ -17,6 +18,9 @@ export interface Shelf {
 
 export const shelfPrefix = 'pontiva.outbox.';
 
+const isWhole = (change: QueuedChange): boolean =>
+  Boolean(change.id) && Array.isArray(change.kind === 'move' ? change.buildsOn : change.photos);
+
 /** A member's stored changes. Each has its own key, so two tabs never write over each other. */
 export function shelfOf(memberId: string, storage: KeyedStorage): Shelf {
   const prefix = `${shelfPrefix}${memberId}.`;
@@ -25,7 +29,7 @@ export function shelfOf(memberId: string, storage: KeyedStorage): Shelf {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
       const stored = await Promise.all(keys.map((key) => storage.getItem(key)));
       return stored
-        .flatMap((json) => (json ? [JSON.parse(json) as QueuedChange] : []))
+        .flatMap((json) => parseStored(json, isWhole) ?? [])
         .sort((one, other) => one.queuedAt - other.queuedAt || one.id.localeCompare(other.id));
     },
     put: (change) => storage.setItem(prefix + change.id, JSON.stringify(change)),

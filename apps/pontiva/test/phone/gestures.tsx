@@ -1,4 +1,5 @@
 import { signIn } from '@pontiva/queries/auth';
+import { transport } from '@pontiva/queries/transport';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
@@ -19,6 +20,8 @@ Dimensions.set({ window: phoneSize, screen: phoneSize });
 View.prototype.measureInWindow = (report) => report(16, 200, 358, 44);
 configure({ asyncUtilTimeout: 30_000 });
 
+export const read = async (path) => (await transport.get(path)).data;
+
 export async function become(role) {
   const email = demoLogins[role];
   const { identity, serverUrl: known } = useLoginState.getState();
@@ -29,6 +32,15 @@ export async function become(role) {
 
 /** Starts the app as a link would. `renderRouter` fakes the timers, which a real server can't follow. */
 export const launchAt = (address) => render(<ExpoRoot context={routeFiles} location={address} />);
+
+/** Closes the app. What it held in memory goes with the member, and what it stored stays. */
+export async function relaunchAt(address) {
+  const { identity } = useLoginState.getState();
+  screen.unmount();
+  await useLoginState.setState({ identity: null });
+  await useLoginState.setState({ identity });
+  launchAt(address);
+}
 
 export const sees = (text) => screen.findAllByText(text);
 

@@ -51,6 +51,7 @@ jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
 jest.mock('@expo/dom-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
