@@ -10,6 +10,7 @@ import { Loaded } from '@/components/ui/Placeholder';
 import { useFormats } from '@/lib/format';
 import { useIsPhone, useIsWide } from '@/lib/theme';
 import { startNewOrder } from '../orders/open-order';
+import { UnchargedRemakes } from '../rework/UnchargedRemakes';
 import { FirstStepsCard } from './FirstStepsCard';
 import { moneyIndicators, revenueIndicator, workIndicators } from './indicators';
 import { IndicatorTiles } from './IndicatorTiles';
@@ -76,6 +77,7 @@ export function OverviewPage(): ReactNode {
       subtitle={fullDay(query.data?.today ?? today)}
       actions={!wide && <AddButton label="New order" onPress={startNewOrder} />}
     >
+      <UnchargedRemakes />
       <Loaded query={query}>{(overview) => <Arranged overview={overview} />}</Loaded>
     </Page>
   );

@@ -35,7 +35,7 @@ export function RunningRevenueCard({
     valueInWords: briefMoney,
   };
   return (
-    <Card title="Revenue" action={<SeriesKey plot={plot} />} style={style}>
+    <Card title="Revenue" aside={<SeriesKey plot={plot} />} style={style}>
       <LazyPlot plot={plot} height={heightOfRows(rows)} />
     </Card>
   );

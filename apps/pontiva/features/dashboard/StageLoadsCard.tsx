@@ -90,7 +90,7 @@ export function StageLoadsCard({
   return (
     <Card
       title="Where work waits"
-      action={bottleneck && <BottleneckFlag stage={bottleneck} />}
+      aside={bottleneck && <BottleneckFlag stage={bottleneck} />}
       style={style}
     >
       {stages.length === 0 ? (

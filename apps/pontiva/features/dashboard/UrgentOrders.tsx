@@ -13,7 +13,7 @@ import { useFormats, type Formats } from '@/lib/format';
 import { useIsPhone, useIsRoomy } from '@/lib/theme';
 import { useAtRiskCount } from '../forecast/use-risk';
 import { openOrder } from '../orders/open-order';
-import { orderColumns } from '../orders/order-columns';
+import { numberColumnWidth, orderColumns } from '../orders/order-columns';
 import { OrderCard } from '../orders/OrderCard';
 import { OrderDashes } from '../orders/OrderDashes';
 
@@ -31,9 +31,13 @@ const progressColumn: TableColumn<OrderSummary> = {
 };
 
 /** The orders list's own columns, with how far each order has come in place of what it costs. */
-function urgentColumns(formats: Formats): TableColumn<OrderSummary>[] {
-  return orderColumns('technician', formats).flatMap((column) =>
-    column.title === 'Stage' ? [progressColumn, column] : column,
+function urgentColumns(
+  orders: OrderSummary[],
+  formats: Formats,
+  roomy: boolean,
+): TableColumn<OrderSummary>[] {
+  return orderColumns('technician', formats, roomy, numberColumnWidth(orders)).flatMap((column) =>
+    roomy && column.title === 'Stage' ? [progressColumn, column] : column,
   );
 }
 
@@ -73,7 +77,7 @@ export function UrgentOrders(): ReactNode {
       </Card>
     );
   }
-  const columns = roomy ? urgentColumns(formats) : orderColumns('technician', formats, false);
+  const columns = urgentColumns(urgentOrders, formats, roomy);
   return !phone ? (
     <Card flush title={sectionTitle} action={<ListLinks />}>
       {urgentOrders.map((order) => (

@@ -79,7 +79,7 @@ export function ChannelsCard({
     </Row>
   );
   return (
-    <Card title={title} action={!named && headings}>
+    <Card title={title} aside={!named && headings}>
       <Column gap={0}>{kinds.map(named ? stackOf : rowOf)}</Column>
       {children}
     </Card>
