@@ -80,7 +80,7 @@ test('a clinic attaches files and photos, and gets them back @desktop', async ({
     await expect(comments.getByRole('article')).toHaveText([/Shade photos/]);
   });
 
-  await test.step('the viewer opens after the access token has expired, and zooms', async () => {
+  await test.step('the viewer opens after the access token has expired, zooms and swipes', async () => {
     server.clock.advance(2 * 3_600_000);
     await button(comments, 'View tab.jpg').click();
     const viewer = dialog(page);
@@ -91,6 +91,11 @@ test('a clinic attaches files and photos, and gets them back @desktop', async ({
     await expect(viewer).toContainText('800%');
     await page.keyboard.press('ArrowRight');
     await expect(viewer).toHaveText(/IMG_7.HEIC.*2 of 2.*100%/);
+    await page.mouse.move(500, 400);
+    await page.mouse.down();
+    await page.mouse.move(700, 420, { steps: 3 });
+    await page.mouse.up();
+    await expect(viewer).toContainText('1 of 2');
     await expectAccessible(page);
     await page.keyboard.press('Escape');
   });

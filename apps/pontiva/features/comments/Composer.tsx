@@ -4,18 +4,16 @@ import type { Order } from '@pontiva/queries/models';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { ActionMenu } from '@/components/ui/ActionMenu';
-import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Flex';
+import { Column } from '@/components/ui/Flex';
 import { atBoxEnd, TextBox } from '@/components/ui/TextBox';
-import { TickBox } from '@/components/ui/Toggles';
 import { touchTarget } from '@/constants/tokens';
 import type { LocalFile } from '@/lib/files/local-file';
 import { usePastedFiles } from '@/lib/files/use-dropped-files';
-import { useIdentity } from '@/lib/login/state';
 import { useIsWide } from '@/lib/theme';
 import { DraftPhotos } from '../photos/DraftPhotos';
 import { photoSources } from '../photos/photo-sources';
+import { AudienceChoice } from './AudienceChoice';
 import {
   addDraftPhotos,
   changeDraft,
@@ -40,8 +38,6 @@ const styles = StyleSheet.create({
   },
   camera: { marginLeft: -12, marginRight: -8, marginVertical: -1, alignSelf: 'flex-end' },
   send: { alignSelf: 'flex-end' },
-  audienceRow: { marginTop: -4, marginBottom: -8 },
-  audience: { textAlign: 'right' },
 });
 
 function isPlainEnter({ nativeEvent }: TextInputKeyPressEvent): boolean {
@@ -51,29 +47,6 @@ function isPlainEnter({ nativeEvent }: TextInputKeyPressEvent): boolean {
     isComposing,
   }: Partial<Pick<KeyboardEvent, 'key' | 'shiftKey' | 'isComposing'>> = nativeEvent;
   return key === 'Enter' && shiftKey === false && !isComposing;
-}
-
-function AudienceChoice({
-  internal,
-  onChange,
-}: {
-  internal: boolean;
-  onChange: (internal: boolean) => void;
-}): ReactNode {
-  if (useIdentity().member.role === 'client') return null;
-  return (
-    <Row style={styles.audienceRow}>
-      <TickBox label="Internal note" value={internal} onChange={onChange} />
-      <AppText
-        grow
-        variant={internal ? 'label' : 'caption'}
-        paint={internal ? 'caution' : 'softInk'}
-        style={styles.audience}
-      >
-        {internal ? 'Only the lab will see it' : 'The clinic will see it'}
-      </AppText>
-    </Row>
-  );
 }
 
 export function Composer({ order, inputRef }: ComposerOptions): ReactNode {

@@ -5,7 +5,11 @@ import { IconButton } from '@/components/ui/Button';
 import { touchTarget } from '@/constants/tokens';
 import { useSaveFile } from '@/lib/files/use-save-file';
 
-export function DownloadButton({ file: { id, name } }: { file: Attachment }): ReactNode {
+export function DownloadButton({
+  file: { id, name },
+}: {
+  file: Pick<Attachment, 'id' | 'name'>;
+}): ReactNode {
   const saving = useSaveFile();
   if (saving.isPending)
     return <ActivityIndicator aria-label={`Downloading ${name}`} style={{ width: touchTarget }} />;

@@ -34,7 +34,8 @@ export function FileLine({ file, note, detail, children }: FileLineOptions): Rea
     <Row gap={12} style={styles.line}>
       <Icon name={glyphFor(file)} paint="brand" size={22} />
       <Column gap={0} grow>
-        <AppText numberOfLines={2}>{file.name}</AppText>
+        {/* In full, since a scanner's long names differ only at their ends. */}
+        <AppText>{file.name}</AppText>
         {detail ?? (
           <AppText variant="caption" paint="softInk">
             {dotted(sizeInWords(file.sizeBytes), note)}

@@ -4,6 +4,7 @@ import { useIsOnline } from '@/lib/connection';
 import { counted } from '@/lib/format';
 import { isWaiting } from '@/lib/outbox/changes';
 import { useNewRelease } from '@/lib/release';
+import { useTransfers } from '../files/transfers';
 import { ownOutbox, useOutbox } from './member-outbox';
 import { PlainHttpHint } from './PlainHttpHint';
 import { RefusedComments } from './RefusedComments';
@@ -11,7 +12,9 @@ import { Strip } from './Strip';
 
 function ConnectionNews(): ReactNode {
   const [online, { switchOver }] = [useIsOnline(), useNewRelease()];
-  const waiting = useOutbox(({ changes }) => changes.filter(isWaiting).length);
+  const waiting =
+    useOutbox(({ changes }) => changes.filter(isWaiting).length) +
+    useTransfers(({ all }) => all.filter(({ state }) => state.name === 'waiting').length);
   const stuck = useOutbox(({ failedRounds }) => failedRounds > 1);
 
   if (!online) {

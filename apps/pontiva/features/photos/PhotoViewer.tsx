@@ -54,13 +54,15 @@ export function PhotoViewer({
   const insets = useSafeAreaInsets();
   const [thumbnail, viewing] = [usePhoto(photo.id, 'thumbnail'), usePhoto(photo.id, 'viewing')];
   const uri = viewing.data ?? thumbnail.data;
-  const { zoom, zoomBy, gestures, onLoad } = useZoom(uri);
   const place = among.indexOf(photo);
+  const showOther = (places: number): void =>
+    onShow((among.at((place + places) % among.length) ?? photo).id);
+  const { zoom, zoomBy, gestures, onLoad } = useZoom(uri, showOther);
 
   const [zoomIn, zoomOut] = [(): void => zoomBy(zoomStep), (): void => zoomBy(1 / zoomStep)];
   const stepBy = (places: number) => (): void => {
     zoomBy(1 / closestScale);
-    onShow((among.at((place + places) % among.length) ?? photo).id);
+    showOther(places);
   };
   useDeskControls(
     { ArrowLeft: stepBy(-1), ArrowRight: stepBy(1), '+': zoomIn, '-': zoomOut },

@@ -8,9 +8,11 @@ import {
   type ViewProps,
 } from 'react-native';
 import {
+  closestScale,
   fitted,
   followFingers,
   keptInView,
+  swipeOf,
   zoomedAbout,
   type Extent,
   type Spot,
@@ -27,17 +29,19 @@ export interface PagePoint {
 interface Zooming {
   zoom: Zoom;
   zoomBy: (factor: number, at?: PagePoint) => void;
-  /** Drag, pinch and double tap, for a view that fills the window. */
+  /** Drag, pinch, double tap and swipe, for a view that fills the window. */
   gestures: ViewProps;
   /** For the image, whose shape decides how far it can be dragged. */
   onLoad: (event: ImageLoadEvent) => void;
 }
 
-export function useZoom(uri: string | undefined): Zooming {
+export function useZoom(uri: string | undefined, onSwipe: (places: number) => void): Zooming {
   const stage = useWindowDimensions();
   const [picture, setPicture] = useState<Extent>(stage);
   const [zoom, setZoom] = useState(fitted);
   const fingers = useRef<Spot[]>([]);
+  /** Set while one finger is on a picture that is not enlarged. */
+  const swipeStart = useRef<Spot>(undefined);
   const lastTap = useRef({ time: 0, pageX: 0, pageY: 0 });
 
   const onLoad = useCallback<Zooming['onLoad']>(
@@ -62,6 +66,7 @@ export function useZoom(uri: string | undefined): Zooming {
 
   function noteFingers({ nativeEvent }: GestureResponderEvent): Spot[] {
     fingers.current = Array.from(nativeEvent.touches, spotOf);
+    if (fingers.current.length > 1) swipeStart.current = undefined;
     return fingers.current;
   }
 
@@ -76,7 +81,13 @@ export function useZoom(uri: string | undefined): Zooming {
       tap.time - earlier.time < doubleTap.withinMs &&
       Math.hypot(pageX - earlier.pageX, pageY - earlier.pageY) < doubleTap.withinPoints;
     lastTap.current = doubled ? { ...tap, time: 0 } : tap;
-    if (doubled) zoomBy(zoom.scale > 1 ? 1 / zoom.scale : doubleTap.factor, tap);
+    swipeStart.current = zoom.scale === 1 && !doubled ? spotOf(tap) : undefined;
+    if (doubled) zoomBy(zoom.scale > 1 ? 1 / closestScale : doubleTap.factor, tap);
+  }
+
+  function onResponderRelease({ nativeEvent }: GestureResponderEvent): void {
+    const places = swipeStart.current && swipeOf(swipeStart.current, spotOf(nativeEvent));
+    if (places) onSwipe(places);
   }
 
   return {
@@ -90,6 +101,7 @@ export function useZoom(uri: string | undefined): Zooming {
       onResponderStart: noteFingers,
       onResponderEnd: noteFingers,
       onResponderMove,
+      onResponderRelease,
     },
   };
 }

@@ -44,6 +44,14 @@ function gripOf([first, second = first]: Spot[]): (Spot & { span: number }) | un
   };
 }
 
+const shortestSwipe = 60;
+
+/** 1 for a swipe towards the next picture, -1 towards the previous, and 0 for any other drag. */
+export function swipeOf(from: Spot, to: Spot): number {
+  const [across, down] = [from.x - to.x, from.y - to.y];
+  return Math.abs(across) > Math.max(shortestSwipe, Math.abs(down)) ? Math.sign(across) : 0;
+}
+
 /** The picture can't be pulled further than its own edges. */
 export function keptInView({ scale, x, y }: Zoom, stage: Extent, picture: Extent): Zoom {
   const drawn = scale * Math.min(stage.width / picture.width, stage.height / picture.height);

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { Meter } from '@/components/ui/Progress';
 import { gutter } from '@/constants/tokens';
+import { useIsOnline } from '@/lib/connection';
 import { sizeInWords } from '@/lib/format';
 import { usePalette } from '@/lib/theme';
 import type { OpenMesh } from './use-meshes';
@@ -57,7 +58,7 @@ function Arriving({ meshes }: { meshes: OpenMesh[] }): ReactNode {
   );
 }
 
-function newsOf({ meshes, hasGraphics }: CanvasNewsOptions): ReactNode {
+function newsOf({ meshes, hasGraphics }: CanvasNewsOptions, online: boolean): ReactNode {
   const steps = meshes.map((mesh) => mesh.progress.step);
   if (!hasGraphics)
     return (
@@ -69,6 +70,14 @@ function newsOf({ meshes, hasGraphics }: CanvasNewsOptions): ReactNode {
     );
   if (steps.includes('fetching') || steps.includes('reading')) return <Arriving meshes={meshes} />;
   if (steps.includes('shown')) return null;
+  if (!online)
+    return (
+      <Placeholder
+        icon="cloud-offline-outline"
+        title="You are offline"
+        text="The scans will load when you reconnect."
+      />
+    );
   return (
     <Placeholder
       icon="alert-circle-outline"
@@ -80,7 +89,7 @@ function newsOf({ meshes, hasGraphics }: CanvasNewsOptions): ReactNode {
 
 /** Lies over the canvas while files arrive, or when there is nothing to draw. */
 export function CanvasNews(options: CanvasNewsOptions): ReactNode {
-  const news = newsOf(options);
+  const news = newsOf(options, useIsOnline());
   return news ? (
     <View style={styles.over}>
       <Card style={styles.card}>{news}</Card>

@@ -5,16 +5,16 @@ import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { corner, gutter } from '@/constants/tokens';
-import { useSaveFile } from '@/lib/files/use-save-file';
 import { counted, sizeInWords } from '@/lib/format';
 import { themedStyles } from '@/lib/theme';
+import { DownloadButton } from '../files/DownloadButton';
 import type { OpenMesh, OpenMeshes } from './use-meshes';
 
 type MeshRowOptions = { mesh: OpenMesh } & Pick<OpenMeshes, 'change' | 'fetchAgain'>;
 
 const useStyles = themedStyles((palette) => ({
   row: { minHeight: 52, paddingLeft: gutter, paddingRight: 8, paddingVertical: 4 },
-  key: { width: 24 },
+  key: { minWidth: 18, marginRight: 6 },
   swatch: {
     width: 16,
     height: 16,
@@ -42,7 +42,7 @@ function progressInWords({ progress, sizeBytes }: OpenMesh): string {
 
 function MeshActions({ mesh, change, fetchAgain }: MeshRowOptions): ReactNode {
   const { id, name, hidden, seeThrough, progress } = mesh;
-  const [styles, save] = [useStyles(), useSaveFile()];
+  const styles = useStyles();
   if (progress.step === 'unfetched')
     return (
       <IconButton
@@ -52,15 +52,7 @@ function MeshActions({ mesh, change, fetchAgain }: MeshRowOptions): ReactNode {
         onPress={() => fetchAgain(id)}
       />
     );
-  if (progress.step === 'unreadable')
-    return (
-      <IconButton
-        label={`Download ${name}`}
-        icon="download-outline"
-        paint="brand"
-        onPress={() => save.mutate({ path: `/files/${id}`, name })}
-      />
-    );
+  if (progress.step === 'unreadable') return <DownloadButton file={mesh} />;
   return (
     <>
       <IconButton
@@ -99,9 +91,7 @@ export function MeshRow(options: MeshRowOptions): ReactNode {
         {failed ? <Icon name="alert-circle" size={18} paint="alarm" /> : <MeshColour mesh={mesh} />}
       </View>
       <Column gap={0} grow>
-        <AppText variant="medium" numberOfLines={1} ellipsizeMode="middle">
-          {mesh.name}
-        </AppText>
+        <AppText variant="medium">{mesh.name}</AppText>
         <AppText variant="caption" paint={failed ? 'alarm' : 'softInk'}>
           {progressInWords(mesh)}
         </AppText>

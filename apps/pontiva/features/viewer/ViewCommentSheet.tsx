@@ -2,7 +2,7 @@ import { commentDraft } from '@pontiva/contract/schemas/comments';
 import { useReadOrder } from '@pontiva/queries/orders';
 import type { ReactNode } from 'react';
 import { Image } from 'react-native';
-import { FormOnOff, FormText } from '@/components/form/fields';
+import { FormText } from '@/components/form/fields';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
@@ -15,6 +15,7 @@ import type { LocalFile } from '@/lib/files/local-file';
 import { useAskBeforeClosing } from '@/lib/leaving';
 import { useIdentity } from '@/lib/login/state';
 import { themedStyles } from '@/lib/theme';
+import { AudienceChoice } from '../comments/AudienceChoice';
 import { queueComment } from '../offline/comments';
 
 interface ViewCommentOptions {
@@ -95,11 +96,9 @@ function CommentForm({
               />
             ))}
           </ChipStrip>
-          <FormOnOff
-            form={form}
-            name="internal"
-            label="Internal note"
-            hint="The clinic doesn't see it."
+          <AudienceChoice
+            internal={form.watch('internal') === true}
+            onChange={(internal) => form.setValue('internal', internal)}
           />
         </>
       )}

@@ -20,7 +20,7 @@ interface ViewerFrameOptions {
 const useStyles = themedStyles((palette) => ({
   window: { flex: 1, backgroundColor: palette.card, overflow: 'hidden' },
   dialog: { margin: wideGutter, borderRadius: corner.sheet },
-  head: { minHeight: topBarHeight, paddingLeft: gutter, paddingRight: 8 },
+  head: { minHeight: topBarHeight, paddingLeft: gutter, paddingRight: 8, paddingVertical: 4 },
   body: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   canvas: { flex: 1, backgroundColor: palette.backdrop },

@@ -1,4 +1,5 @@
 import type { Attachment } from '@pontiva/queries/models';
+import { onlineManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { meshColours } from '@/constants/palette';
 import { explain } from '@/lib/problems';
@@ -61,6 +62,15 @@ export function useMeshes(files: Attachment[]): OpenMeshes {
   useEffect(() => {
     for (const { id } of files) if (!downloads.has(id)) download(id);
   }, [files, downloads, download]);
+
+  useEffect(
+    () =>
+      onlineManager.subscribe((online) => {
+        for (const [id, { progress }] of Object.entries(changed))
+          if (online && progress?.step === 'unfetched') download(id);
+      }),
+    [changed, download],
+  );
 
   useEffect(
     () => () => {

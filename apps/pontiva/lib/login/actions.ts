@@ -63,12 +63,11 @@ export async function moveToServer(serverUrl: string): Promise<void> {
 /** Only the server's word ends a login. An outage leaves the person signed in. */
 function heedRefusal(error: unknown): void {
   const problem = problemOf(error);
-  if (problem?.status !== 401) return;
+  if (problem?.status !== 401 || !useLoginState.getState().identity) return;
   const ended = problem.code === 'access_ended';
   if (ended) void forgetWorkInHand();
   useLoginState.setState({ identity: null });
-  if (!ended) return;
-  void forgetSavedReads();
+  if (ended) void forgetSavedReads();
   flashToast({ text: problem.detail });
 }
 

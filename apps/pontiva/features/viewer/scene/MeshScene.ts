@@ -165,6 +165,7 @@ export class MeshScene {
   }
 
   private draw(detail: Detail): void {
+    if (detail === 'exact') clearTimeout(this.restTimer);
     for (const { surface, mesh } of this.parts.values()) mesh.geometry = surface[detail];
     this.renderer.render(this.scene, this.rig.camera);
   }
