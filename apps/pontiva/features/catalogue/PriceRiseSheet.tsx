@@ -15,16 +15,17 @@ import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { flashToast } from '@/lib/feedback';
 import { counted, useFormats } from '@/lib/format';
+import { useTextScale } from '@/lib/text-size';
 import { useServices } from './use-catalogue';
 
 const styles = StyleSheet.create({
   line: { rowGap: 0 },
-  name: { flexGrow: 1, flexBasis: 120, minWidth: 0 },
+
   raised: { minWidth: 64 },
 });
 
 export function PriceRiseSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { money } = useFormats();
+  const [{ money }, scale] = [useFormats(), useTextScale()];
   const offered = useServices().data?.filter(({ archived }) => !archived) ?? [];
   const form = useApiForm({
     schema: priceListChange,
@@ -58,7 +59,7 @@ export function PriceRiseSheet({ onClose }: { onClose: () => void }): ReactNode 
         {offered.length === 0 && <AppText paint="softInk">No service is on offer yet.</AppText>}
         {offered.map(({ id, name, price = noMoney }) => (
           <Row key={id} wrap justify="flex-end" style={styles.line}>
-            <AppText numberOfLines={2} style={styles.name}>
+            <AppText numberOfLines={2} style={{ flexGrow: 1, flexBasis: 120 * scale }}>
               {name}
             </AppText>
             <Amount variant="body" paint="softInk" value={price} />

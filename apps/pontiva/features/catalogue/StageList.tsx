@@ -11,7 +11,7 @@ import { Column } from '@/components/ui/Flex';
 import { Loaded, Placeholder } from '@/components/ui/Placeholder';
 import { askFirst } from '@/lib/feedback';
 import { counted, dotted } from '@/lib/format';
-import { useIsWide } from '@/lib/theme';
+import { useIsPhone, useIsWide } from '@/lib/theme';
 import { useStaffChoices } from '../team/use-staff-choices';
 import { useServices, useStages } from './use-catalogue';
 
@@ -70,6 +70,7 @@ export function StageList({ header, onEdit }: StageListOptions): ReactNode {
 }
 
 function StageWords({ stage }: { stage: Stage }): ReactNode {
+  const phone = useIsPhone();
   const assignee = useStaffChoices().find(({ value }) => value === stage.defaultAssigneeId);
   const passing = useServices().data?.filter(
     ({ stageIds, archived }) => !archived && stageIds.includes(stage.id),
@@ -82,7 +83,7 @@ function StageWords({ stage }: { stage: Stage }): ReactNode {
       <AppText variant="caption" paint="softInk">
         {dotted(
           passing && counted(passing.length, 'service'),
-          assignee && `goes to ${assignee.label}`,
+          assignee && (phone ? assignee.label : `its orders go to ${assignee.label}`),
         )}
       </AppText>
     </Column>

@@ -68,13 +68,18 @@ export function moneyIndicators(overview: LabOverview, formats: Formats): Indica
   const month = monthAround(today);
   const listOf = (tab: string): Href =>
     `/finance?tab=${tab}&dueFrom=${month.from}&dueTo=${month.to}`;
+  // A new lab's first invoices fall due next month, and a bare zero looks as if they were lost.
+  const zeroNeedsWords =
+    overview.receivablesDueThisMonth === noMoney && isAboveZero(overview.revenueLast30Days);
   const pastDue = (amount: Money): string | false =>
     isAboveZero(amount) && `+\u00A0${exactly(amount)} past due`;
   return [
     {
       label: 'Receivables this month',
       figure: exactly(overview.receivablesDueThisMonth),
-      note: pastDue(overview.receivablesFromEarlierMonths),
+      note:
+        pastDue(overview.receivablesFromEarlierMonths) ||
+        (zeroNeedsWords && `None due in ${formats.month(today)}`),
       brief: { label: `Receivables, ${formats.month(today)}` },
       opens: listOf('receivables'),
     },

@@ -1,7 +1,7 @@
 import { labChanges } from '@pontiva/contract/schemas/lab';
 import { editLab, useReadLab } from '@pontiva/queries/lab';
 import type { LabInFull } from '@pontiva/queries/models';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { FormSegments, FormText } from '@/components/form/fields';
 import { SavingNotice } from '@/components/form/SheetForm';
@@ -29,7 +29,10 @@ const papers = [
 
 export function LabSettingsPage(): ReactNode {
   const lab = useReadLab({ query: { refetchOnMount: 'always' } });
-  if (lab.data && lab.isFetchedAfterMount) return <LabForm lab={lab.data} />;
+  // The form starts from fresh values or, offline, from the saved ones. Once open it stays open.
+  const [opened, setOpened] = useState(false);
+  if (!opened && (lab.isFetchedAfterMount || lab.isPaused)) setOpened(true);
+  if (lab.data && opened) return <LabForm lab={lab.data} />;
   return (
     <Page {...frame}>
       <Unloaded query={lab} />

@@ -13,9 +13,13 @@ interface MailButtonOptions extends ButtonOptions {
 }
 
 function MailButton({ order, question, disabled, ...button }: MailButtonOptions): ReactNode {
-  const mailing = useMailMonthEnd();
+  const [mailing, { today }] = [useMailMonthEnd(), useFormats()];
+  const soFar = today.startsWith(order.month)
+    ? ' The month is not over, so it runs up to today.'
+    : '';
   async function mailIfAgreed(): Promise<void> {
-    if (await askFirst(question)) mailing.mutate({ data: order });
+    if (await askFirst({ ...question, text: question.text + soFar }))
+      mailing.mutate({ data: order });
   }
   return (
     <Button
@@ -31,10 +35,8 @@ function MailButton({ order, question, disabled, ...button }: MailButtonOptions)
 
 /** `waiting` counts the statements that have yet to be mailed. */
 export function MailAllButton({ month, waiting }: { month: string; waiting: number }): ReactNode {
-  const { today } = useFormats();
-  const soFar = today.startsWith(month) ? ' The month is not over, so they run up to today.' : '';
   const label = waiting > 0 ? `Mail ${counted(waiting, 'statement')}` : 'Mail statements';
-  const text = `Each client gets its own as a PDF, without patient references.${soFar}`;
+  const text = 'Each client gets its own as a PDF, without patient references.';
   return (
     <MailButton
       label={label}

@@ -91,7 +91,7 @@ export function ReceiptSheet({
   const clientId = useWatch({ control: form.control, name: 'clientId' });
   return (
     <SheetForm
-      form={form}
+      form={clientId ? form : { ...form, submit: () => void form.trigger('clientId') }}
       width={560}
       title="Receive payment"
       submitLabel="Record payment"
