@@ -23,8 +23,8 @@ test('every outline stays on the chart', () => {
   expect(inside).toHaveLength(points.length);
 });
 
-test('a touch within 12 points of a tooth is that tooth, and one on the palate is none', () => {
-  const offset = fc.integer({ min: -8, max: 8 });
+test('a touch within 17 points of a tooth is that tooth, and one on the palate is none', () => {
+  const offset = fc.integer({ min: -12, max: 12 });
   fc.assert(
     fc.property(fc.constantFrom(...chartedTeeth), offset, offset, ({ tooth, x, y }, dx, dy) => {
       expect(toothNear(x + dx, y + dy)).toBe(tooth);

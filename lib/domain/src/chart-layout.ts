@@ -11,10 +11,11 @@ interface ChartedTooth {
   outline: string;
 }
 
-export const chartSize = { width: 288, height: 436 };
+export const chartSize = { width: 288, height: 492 };
 
 const centre = { x: chartSize.width / 2, y: chartSize.height / 2 };
-const arch = { halfWidth: 123, depth: 192, fromMiddle: 9 };
+// Fuller than a jaw, and evenly shared, so that every tooth is as wide as a phone allows.
+const arch = { halfWidth: 124, depth: 222, fromMiddle: 6, fullness: 0.76 };
 
 export const sideCaptions = [
   { words: 'R', x: 54, y: centre.y },
@@ -36,34 +37,38 @@ const halfCrowns = {
 
 /** From the midline back. */
 const crowns = [
-  { name: 'central incisor', half: halfCrowns.incisor, width: 29, depth: 28 },
-  { name: 'lateral incisor', half: halfCrowns.incisor, width: 28, depth: 27 },
-  { name: 'canine', half: halfCrowns.canine, width: 29, depth: 29 },
-  { name: 'first premolar', half: halfCrowns.premolar, width: 28, depth: 31 },
-  { name: 'second premolar', half: halfCrowns.premolar, width: 28, depth: 32 },
-  { name: 'first molar', half: halfCrowns.molar, width: 35, depth: 36 },
-  { name: 'second molar', half: halfCrowns.molar, width: 33, depth: 35 },
-  { name: 'third molar', half: halfCrowns.molar, width: 31, depth: 34 },
+  { name: 'central incisor', half: halfCrowns.incisor, depth: 31 },
+  { name: 'lateral incisor', half: halfCrowns.incisor, depth: 30 },
+  { name: 'canine', half: halfCrowns.canine, depth: 33 },
+  { name: 'first premolar', half: halfCrowns.premolar, depth: 33 },
+  { name: 'second premolar', half: halfCrowns.premolar, depth: 33 },
+  { name: 'first molar', half: halfCrowns.molar, depth: 37 },
+  { name: 'second molar', half: halfCrowns.molar, depth: 36 },
+  { name: 'third molar', half: halfCrowns.molar, depth: 35 },
 ];
+const crownWidth = 34;
 
-/** `turn` runs from 0 at the midline to a right angle behind the last molar. */
-const onArch = (turn: number): Point => [
-  arch.halfWidth * Math.sin(turn),
-  -arch.fromMiddle - arch.depth * Math.cos(turn),
-];
-const headingAt = (turn: number): Point => [
-  arch.halfWidth * Math.cos(turn),
-  arch.depth * Math.sin(turn),
-];
+/** A Bézier curve. `turn` runs from 0 at the midline to 1 behind the last molar. */
+function onArch(turn: number): Point {
+  const rise = (part: number): number =>
+    1 - (1 - part) ** 3 - 3 * (1 - arch.fullness) * part * (1 - part) ** 2;
+  return [arch.halfWidth * rise(turn), -arch.fromMiddle - arch.depth * rise(1 - turn)];
+}
 
-const sumOf = (numbers: number[]): number => numbers.reduce((sum, number) => sum + number, 0);
-const turns = Array.from({ length: 360 }, (_, step) => (step / 360) * (Math.PI / 2));
-const strides = turns.map((turn) => Math.hypot(...headingAt(turn)));
+const steps = 1000;
 
-/** An ellipse's length has no formula, so this walks it. */
+function headingAt(turn: number): Point {
+  const [[x, y], [nextX, nextY]] = [onArch(turn), onArch(turn + 1 / steps)];
+  return [nextX - x, nextY - y];
+}
+
+const strides = Array.from({ length: steps }, (_, step) => Math.hypot(...headingAt(step / steps)));
+const archLength = strides.reduce((sum, stride) => sum + stride);
+
+/** The curve's length has no formula, so this walks it. */
 function turnAfter(share: number): number {
-  let left = share * sumOf(strides);
-  return turns[strides.findIndex((stride) => (left -= stride) <= 0)] ?? Math.PI / 2;
+  let left = share * archLength;
+  return strides.findIndex((stride) => (left -= stride) <= 0) / steps;
 }
 
 function roundedPath(corners: Point[]): string {
@@ -78,16 +83,15 @@ function roundedPath(corners: Point[]): string {
 const isOnPatientsRight = (tooth: number): boolean => [1, 4].includes(Math.floor(tooth / 10));
 
 function quadrantLayout(quadrant: number): ChartedTooth[] {
-  const widths = crowns.map(({ width }) => width);
-  return crowns.map(({ half, width, depth }, index) => {
+  return crowns.map(({ half, depth }, index) => {
     const tooth = quadrant * 10 + index + 1;
-    const turn = turnAfter((sumOf(widths.slice(0, index)) + width / 2) / sumOf(widths));
+    const turn = turnAfter((index + 0.5) / crowns.length);
     const [[archX, archY], [runX, runY]] = [onArch(turn), headingAt(turn)];
     const [cos, sin] = [runX / Math.hypot(runX, runY), runY / Math.hypot(runX, runY)];
     const [flipX, flipY] = [isOnPatientsRight(tooth) ? -1 : 1, upperArch.includes(tooth) ? 1 : -1];
     const placed = ([along, inward]: Point): Point => [
-      centre.x + flipX * (archX + along * width * cos - inward * depth * sin),
-      centre.y + flipY * (archY + along * width * sin + inward * depth * cos),
+      centre.x + flipX * (archX + along * crownWidth * cos - inward * depth * sin),
+      centre.y + flipY * (archY + along * crownWidth * sin + inward * depth * cos),
     ];
     const otherHalf = half.map(([along, inward]): Point => [-along, inward]).reverse();
     const [x, y] = placed([0, 0]);
@@ -97,7 +101,7 @@ function quadrantLayout(quadrant: number): ChartedTooth[] {
 
 export const chartedTeeth = [1, 2, 3, 4].flatMap(quadrantLayout);
 
-const thumbReach = 34;
+const thumbReach = 40;
 
 /** Teeth are smaller than a thumb, so a touch beside one counts for the nearest. */
 export function toothNear(x: number, y: number): number | undefined {

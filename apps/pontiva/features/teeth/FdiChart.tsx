@@ -11,8 +11,8 @@ interface FdiChartOptions {
   width?: number;
 }
 
-const lettering = { fontFamily: typeface.semibold, fontSize: 12, textAnchor: 'middle' } as const;
-const toBaseline = 4.3;
+const lettering = { fontFamily: typeface.semibold, fontSize: 14, textAnchor: 'middle' } as const;
+const toBaseline = 5;
 
 /** The bare drawing, which says nothing to a screen reader. */
 export function ArchDrawing({
@@ -58,7 +58,7 @@ export function ArchDrawing({
 }
 
 /** A picture of both arches with some teeth marked. */
-export function FdiChart({ teeth, width = 220 }: FdiChartOptions): ReactNode {
+export function FdiChart({ teeth, width = 200 }: FdiChartOptions): ReactNode {
   return (
     <View
       role="img"

@@ -23,20 +23,21 @@ interface TeethPickerOptions {
   onChange: (teeth: number[]) => void;
 }
 
-const spot = 24;
+/** On a phone a round view takes touches in its corners too, which must not reach a neighbour. */
+const spot = Platform.select({ web: 36.5, default: 26 });
 const largestScale = 1.25;
 const fromCardEdge = 5;
 
 const styles = StyleSheet.create({
   chart: { alignSelf: 'center' },
   untouchable: { pointerEvents: 'none' },
-  tooth: { position: 'absolute', width: spot, height: spot, borderRadius: spot, outlineOffset: 4 },
+  tooth: { position: 'absolute', borderRadius: corner.pill },
   palate: {
     position: 'absolute',
     top: '17%',
     bottom: '17%',
-    left: '24%',
-    right: '24%',
+    left: '21%',
+    right: '21%',
     pointerEvents: 'box-none',
   },
   arch: {
@@ -56,6 +57,7 @@ function useChartScale(): number {
 /** The chart as a field. It is one tab stop: arrows move, Space picks, and Shift makes a range. */
 export function TeethPicker({ teeth, onChange }: TeethPickerOptions): ReactNode {
   const scale = useChartScale();
+  const side = spot * scale;
   const [spots] = useState(() => new Map<number, View | null>());
   const [focused, setFocused] = useState(teeth[0] ?? 11);
   const [lastPicked, setLastPicked] = useState<number>();
@@ -119,7 +121,7 @@ export function TeethPicker({ teeth, onChange }: TeethPickerOptions): ReactNode 
           onFocus={() => setFocused(tooth)}
           onPress={({ nativeEvent }) => pick(tooth, ranging || holdsShift(nativeEvent))}
           {...keysOn(tooth)}
-          style={[styles.tooth, { left: x * scale - spot / 2, top: y * scale - spot / 2 }]}
+          style={[styles.tooth, { width: side, height: side, left: x * scale - side / 2, top: y * scale - side / 2 }]}
         />
       ))}
       <Column align="center" justify="space-between" style={styles.palate}>
