@@ -1,2 +1,2 @@
 export { AppRoot as default } from '@/features/shell/AppRoot';
-export { CrashPage as ErrorBoundary } from '@/features/shell/DeadEnds';
+export { AppCrash as ErrorBoundary } from '@/features/shell/DeadEnds';

@@ -2,9 +2,14 @@ import { lazy, Suspense, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsCramped, useModestScale, useTextScale } from '@/lib/text-size';
 import { useMeasuredWidth } from '@/lib/use-measured-width';
+import { AppText } from '../ui/AppText';
 import type { Plot } from './plots';
 
-const DrawnPlot = lazy(() => import('./DrawnPlot'));
+function MissingPlot(): ReactNode {
+  return <AppText paint="softInk">The chart did not load. Reload the page to see it.</AppText>;
+}
+
+const DrawnPlot = lazy(() => import('./DrawnPlot').catch(() => ({ default: MissingPlot })));
 
 /** The height that a plot of `count` rows needs. */
 export const heightOfRows = (count: number): number => 18 + 30 * count;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { corner, gutter } from '@/constants/tokens';
 import { useIsCramped } from '@/lib/text-size';
@@ -22,6 +22,9 @@ interface CardOptions {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
+
+/** Tells what stands in for the rows to keep its own distance from the edges. */
+export const InFlushCard = createContext(false);
 
 const useStyles = themedStyles((palette) => ({
   card: {
@@ -76,7 +79,7 @@ export function Card({
           {action ? <View style={[opposite, styles.action]}>{action}</View> : null}
         </Row>
       )}
-      {children}
+      <InFlushCard value={Boolean(flush)}>{children}</InFlushCard>
     </View>
   );
 }

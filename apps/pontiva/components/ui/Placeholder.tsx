@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { corner } from '@/constants/tokens';
+import { corner, gutter } from '@/constants/tokens';
 import { explain, isWithdrawn, problemOf } from '@/lib/problems';
 import { useTextScale } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
 import { AppText, Heading } from './AppText';
 import { Button } from './Button';
+import { InFlushCard } from './Card';
 import { Column, Row } from './Flex';
 import { Icon, type Glyph } from './Icon';
 
@@ -35,6 +36,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  inset: { margin: gutter },
   bone: { height: 64, borderRadius: corner.card, backgroundColor: palette.faintLine },
 }));
 
@@ -61,12 +63,13 @@ export function Placeholder({ icon, title, text, action }: PlaceholderOptions): 
   );
 }
 
-export function NotAllowed(): ReactNode {
+export function NotAllowed({ action }: Pick<PlaceholderOptions, 'action'>): ReactNode {
   return (
     <Placeholder
       icon="lock-closed-outline"
       title="Not allowed"
       text="Your role doesn't include this. Ask the lab's admin if you need it."
+      action={action}
     />
   );
 }
@@ -80,7 +83,7 @@ export interface Reading<Data> {
 
 /** Why a read has nothing to show yet: loading, offline, forbidden, missing or failed. */
 export function Unloaded({ query }: { query: Reading<unknown> }): ReactNode {
-  const styles = useStyles();
+  const [styles, flush] = [useStyles(), use(InFlushCard)];
   const status = problemOf(query.error)?.status;
   if (status === 403) return <NotAllowed />;
   if (status === 404)
@@ -104,7 +107,7 @@ export function Unloaded({ query }: { query: Reading<unknown> }): ReactNode {
     );
   }
   return (
-    <Column role="progressbar" aria-label="Loading">
+    <Column role="progressbar" aria-label="Loading" style={flush && styles.inset}>
       {[1, 0.7, 0.4].map((opacity) => (
         <View key={opacity} style={[styles.bone, { opacity }]} />
       ))}

@@ -2,6 +2,7 @@ import { Stack, useIsFocused } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useIsWide, usePalette } from '@/lib/theme';
+import { ScreenCrash } from './DeadEnds';
 import { isDestination, opensAsDrawer } from './destinations';
 import { FocusScope } from './FocusScope';
 import { ListBehind } from './ListBehind';
@@ -29,6 +30,7 @@ export function ScreenStack(): ReactNode {
   const [wide, { page }] = [useIsWide(), usePalette()];
   return (
     <Stack
+      unstable_screenErrorBoundary={ScreenCrash}
       screenLayout={({ route, children }) => <Stacked route={route}>{children}</Stacked>}
       screenOptions={({ route }) => {
         const overList = wide && opensAsDrawer(route.name);

@@ -7,7 +7,7 @@ import {
 } from '@pontiva/domain/chart-layout';
 import { everyTooth, lowerArch, teethFromTo, teethInWords, upperArch } from '@pontiva/domain/teeth';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -121,7 +121,10 @@ export function TeethPicker({ teeth, onChange }: TeethPickerOptions): ReactNode 
           onFocus={() => setFocused(tooth)}
           onPress={({ nativeEvent }) => pick(tooth, ranging || holdsShift(nativeEvent))}
           {...keysOn(tooth)}
-          style={[styles.tooth, { width: side, height: side, left: x * scale - side / 2, top: y * scale - side / 2 }]}
+          style={[
+            styles.tooth,
+            { width: side, height: side, left: x * scale - side / 2, top: y * scale - side / 2 },
+          ]}
         />
       ))}
       <Column align="center" justify="space-between" style={styles.palate}>
