@@ -21,12 +21,21 @@ export default defineConfig({
     serviceWorkers: 'block',
   },
   // A journey runs at both widths unless its title ends in @phone or @desktop.
+  // The phone is worked by pointer and the computer by keyboard, unless INPUT names one for both.
   projects: [
     {
       name: 'phone',
       grepInvert: /@desktop/,
-      use: { viewport: { width: 390, height: 844 }, hasTouch: true },
+      use: {
+        viewport: { width: 390, height: 844 },
+        hasTouch: true,
+        byKeyboard: process.env.INPUT === 'keyboard',
+      },
     },
-    { name: 'desktop', grepInvert: /@phone/, use: { viewport: { width: 1440, height: 900 } } },
+    {
+      name: 'desktop',
+      grepInvert: /@phone/,
+      use: { viewport: { width: 1440, height: 900 }, byKeyboard: process.env.INPUT !== 'pointer' },
+    },
   ],
 });

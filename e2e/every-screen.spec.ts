@@ -3,6 +3,7 @@ import { seedSmallLab } from '../dev/demo/seed';
 import { test as base, expect } from './support/fixtures';
 import { expectAccessible, shown } from './support/gestures';
 import { addressOf, routesByRole } from './support/routes';
+import { doubleTextSize, textFaults } from './support/text-faults';
 
 // A worker's fixture, so the lab is filled once and on a server that no other journey uses.
 const test = base.extend({
@@ -13,10 +14,8 @@ const test = base.extend({
 });
 test.describe.configure({ mode: 'default', timeout: 360_000 });
 
-const devices = [
-  { colorScheme: 'light' },
-  { colorScheme: 'dark', viewport: { width: 360, height: 740 }, hasTouch: true },
-];
+const computer = { colorScheme: 'light' };
+const smallPhone = { colorScheme: 'dark', viewport: { width: 360, height: 740 }, hasTouch: true };
 
 /** Gives a way to open an address without loading the app again, and to wait for all its reads. */
 function visitorOf(page) {
@@ -64,12 +63,13 @@ async function walk(page, addresses) {
       await visit(address);
       await expectAccessible(page);
       expect(await page.evaluate(sidewaysOverflow)).toEqual([]);
+      await expect.poll(() => page.evaluate(textFaults)).toEqual([]);
       await expect(shown(page, /ran into a problem|could not be loaded|^Not allowed/)).toBeHidden();
     });
 }
 
 for (const [role, routes] of Object.entries(routesByRole))
-  test(`${role}: every screen has a title, fits and passes axe, light on a computer and dark on a phone @desktop`, async ({
+  test(`${role}: every screen has a title, fits and passes axe, light on a computer and dark on a phone with text at 200% @desktop`, async ({
     openAs,
     server,
   }) => {
@@ -79,7 +79,9 @@ for (const [role, routes] of Object.entries(routesByRole))
       routes.map(([file, , address]) => addressOf(reader?.get, file, address)),
     );
     const start = person ? '/more' : '/nowhere';
-    await Promise.all(
-      devices.map(async (device) => walk(await openAs(person, start, device), addresses)),
+    const [desk, phone] = await Promise.all(
+      [computer, smallPhone].map((device) => openAs(person, start, device)),
     );
+    await doubleTextSize(phone);
+    await Promise.all([walk(desk, addresses), walk(phone, addresses)]);
   });

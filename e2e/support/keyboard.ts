@@ -42,25 +42,28 @@ function focusFault() {
 }
 
 /** Brings the focus to `target` with Tab and the arrows, and checks that it shows there. */
-export async function reach(target) {
-  await expect(target).toBeVisible();
+async function reach(target) {
   await expect(target).toBeEnabled();
   const page = target.page();
   for (let moves = 0; moves < 100; moves += 1) {
     const keys = await target.evaluate(keysTowards);
-    if (keys.length === 0) {
-      const fault = await page.evaluate(focusFault);
-      return expect(fault, `The focus on ${target}`).toBeUndefined();
-    }
+    if (keys.length === 0)
+      return expect.poll(() => page.evaluate(focusFault), `The focus on ${target}`).toBeUndefined();
     for (const key of keys) await page.keyboard.press(key);
   }
   throw new Error(`The keyboard does not reach ${target}`);
 }
 
+/** Runs in the page. A field needs nothing but the focus. */
+function pressingKey() {
+  if (document.activeElement.matches('input, textarea')) return undefined;
+  return document.activeElement.matches('[aria-checked]') ? 'Space' : 'Enter';
+}
+
 async function click({ modifiers = [] } = {}) {
   await reach(this);
-  const ticks = await this.evaluate((target) => target.closest('[aria-checked]') !== null);
-  await this.page().keyboard.press([...modifiers, ticks ? 'Space' : 'Enter'].join('+'));
+  const key = await this.page().evaluate(pressingKey);
+  if (key) await this.page().keyboard.press([...modifiers, key].join('+'));
 }
 
 async function setChecked(checked) {

@@ -32,13 +32,18 @@ const mostToasts = 2;
 let toastsShown = 0;
 let heldToast: number | undefined;
 
-/** A toast that the keyboard has reached stays until it is dismissed. */
-export function holdToast(id: number): void {
+/** A toast stays for as long as the keyboard is in it. */
+export function holdToast(id: number | undefined): void {
   heldToast = id;
 }
 
 export function dropToast(id: number): void {
+  if (id === heldToast) holdToast(undefined);
   useFeedback.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+}
+
+function dropToastAfter(id: number, ms: number): void {
+  setTimeout(() => (id === heldToast ? dropToastAfter(id, ms) : dropToast(id)), ms);
 }
 
 /** Takes back a toast that has stopped being true. */
@@ -58,7 +63,7 @@ export function flashToast(note: ToastNote): void {
   }));
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(note.text);
-  setTimeout(() => id !== heldToast && dropToast(id), note.action || note.failed ? 9000 : 4000);
+  dropToastAfter(id, note.action || note.failed ? 9000 : 4000);
 }
 
 export function askFirst(question: Question): Promise<boolean> {

@@ -7,10 +7,13 @@ import { warnBeforeClosing } from './unsaved-work';
 let unsavedForms = 0;
 warnBeforeClosing(() => unsavedForms > 0);
 
+/** A press of the browser's Back or Forward that can still be stopped. */
+export const isByHistoryButton = (event: NavigateEvent): boolean =>
+  event.navigationType === 'traverse' && event.userInitiated && event.cancelable;
+
 // The router follows a browser's Back button without consulting usePreventRemove.
 globalThis.navigation?.addEventListener('navigate', (event) => {
-  const byButton = event.navigationType === 'traverse' && event.userInitiated;
-  if (!byButton || !event.cancelable || unsavedForms === 0) return;
+  if (!isByHistoryButton(event) || unsavedForms === 0) return;
   event.preventDefault();
   leaveForms(() => globalThis.navigation.traverseTo(event.destination.key));
 });

@@ -26,6 +26,8 @@
       }
       :focus-visible {
         outline: 2px solid var(--focus-ring);
+        /* Clear of the edges, and of a toast. */
+        scroll-margin: 8px 16px 72px;
       }
       /* Without specificity, so that a component's own offset wins. */
       :where(:focus-visible) {

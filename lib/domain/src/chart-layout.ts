@@ -46,7 +46,7 @@ const crowns = [
   { name: 'second molar', half: halfCrowns.molar, depth: 36 },
   { name: 'third molar', half: halfCrowns.molar, depth: 35 },
 ];
-const crownWidth = 34;
+const crownWidth = 33;
 
 /** A Bézier curve. `turn` runs from 0 at the midline to 1 behind the last molar. */
 function onArch(turn: number): Point {

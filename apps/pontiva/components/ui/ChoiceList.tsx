@@ -5,6 +5,7 @@ import { corner, touchTarget } from '@/constants/tokens';
 import { arrowsGoRound } from '@/lib/key-strokes';
 import { themedStyles, useIsWide } from '@/lib/theme';
 import { AppText } from './AppText';
+import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { TextBox } from './TextBox';
@@ -58,6 +59,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.badge,
     outlineOffset: -2,
   },
+  words: { paddingVertical: 6, rowGap: 0 },
   active: { backgroundColor: palette.inset, boxShadow: `inset 3px 0 0 ${palette.brand}` },
 }));
 
@@ -81,7 +83,8 @@ export function ChoiceList<Value extends string>(options: ChoiceListOptions<Valu
       Math.min(matching.length - 1, active + (key === 'ArrowDown' ? 1 : -1)),
     );
     setActive(next);
-    list.current?.scrollToOffset({ offset: (next - 3) * touchTarget, animated: false });
+    if (matching[next])
+      list.current?.scrollToIndex({ index: next, viewPosition: 0.5, animated: false });
   }
 
   return (
@@ -125,6 +128,7 @@ export function ChoiceList<Value extends string>(options: ChoiceListOptions<Valu
         data={matching}
         extraData={active}
         initialNumToRender={50}
+        onScrollToIndexFailed={() => list.current?.scrollToEnd({ animated: false })}
         keyExtractor={(choice) => choice.value}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
@@ -137,14 +141,14 @@ export function ChoiceList<Value extends string>(options: ChoiceListOptions<Valu
             onPress={() => onChange(item.value)}
             style={[styles.choice, wide && index === active && styles.active]}
           >
-            <AppText grow variant={item.value === value ? 'strong' : 'body'}>
-              {item.label}
-            </AppText>
-            {item.detail ? (
-              <AppText variant="caption" paint="softInk">
-                {item.detail}
-              </AppText>
-            ) : null}
+            <Row grow wrap justify="space-between" style={styles.words}>
+              <AppText variant={item.value === value ? 'strong' : 'body'}>{item.label}</AppText>
+              {item.detail ? (
+                <AppText variant="caption" paint="softInk">
+                  {item.detail}
+                </AppText>
+              ) : null}
+            </Row>
             {item.value === value && <Icon name="checkmark" size={18} paint="brand" />}
           </Tappable>
         )}

@@ -24,7 +24,12 @@ const toastWidth = 368;
 function Toast({ id, text, failed, action }: ShownToast): ReactNode {
   const maxWidth = toastWidth * useTextScale();
   return (
-    <Row justify="flex-end" style={[styles.toast, { maxWidth }]} onFocus={() => holdToast(id)}>
+    <Row
+      justify="flex-end"
+      style={[styles.toast, { maxWidth }]}
+      onFocus={() => holdToast(id)}
+      onBlur={() => holdToast(undefined)}
+    >
       {failed && <Icon name="alert-circle" paint="alarm" />}
       <AppText grow style={styles.words}>
         {text}

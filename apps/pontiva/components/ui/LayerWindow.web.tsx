@@ -1,6 +1,7 @@
 import { useEffect, useRef, type CSSProperties, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { tabStopsIn } from '@/lib/key-strokes';
+import { isByHistoryButton } from '@/lib/leaving';
 import { handFocusBack } from '@/lib/page-focus';
 import { useLatest } from '@/lib/use-latest';
 import { usePlaceInPile } from '@/lib/use-place-in-pile';
@@ -32,12 +33,20 @@ export function LayerWindow({ label, onClose, children }: LayerWindowOptions): R
       event.stopPropagation();
       close.current();
     }
+    function closeOnBack(event: NavigateEvent): void {
+      if (!isByHistoryButton(event)) return;
+      event.preventDefault();
+      event.stopImmediatePropagation();
+      close.current();
+    }
     function keepFocus(): void {
       if (document.activeElement?.closest('#root')) focusStop(frame.current, first);
     }
     const listening = new AbortController();
-    window.addEventListener('keydown', closeOnEscape, { capture: true, signal: listening.signal });
-    window.addEventListener('focusin', keepFocus, { signal: listening.signal });
+    const early = { capture: true, signal: listening.signal };
+    window.addEventListener('keydown', closeOnEscape, early);
+    globalThis.navigation?.addEventListener('navigate', closeOnBack, early);
+    window.addEventListener('focusin', keepFocus, early);
     return () => listening.abort();
   }, [covered, close]);
 

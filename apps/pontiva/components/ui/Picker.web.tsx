@@ -25,7 +25,12 @@ export function Picker<Value extends string>(options: PickerOptions<Value>): Rea
             disabled={disabled}
             style={[styles.box, Boolean(error) && styles.wrong, disabled && styles.locked]}
           >
-            <AppText grow numberOfLines={1} paint={filled ? 'ink' : 'softInk'}>
+            <AppText
+              grow
+              numberOfLines={1}
+              paint={filled ? 'ink' : 'softInk'}
+              style={{ marginVertical: 8 }}
+            >
               {words}
             </AppText>
             <Icon name="chevron-down" size={16} paint="softInk" />

@@ -108,7 +108,7 @@ export function Unloaded({ query }: { query: Reading<unknown> }): ReactNode {
   }
   return (
     <Column role="progressbar" aria-label="Loading" style={flush && styles.inset}>
-      {[1, 0.7, 0.4].map((opacity) => (
+      {(flush ? [1] : [1, 0.7, 0.4]).map((opacity) => (
         <View key={opacity} style={[styles.bone, { opacity }]} />
       ))}
     </Column>

@@ -17,6 +17,7 @@ import { useLoginState } from '@/lib/login/state';
 import { installRelease } from '@/lib/release';
 import { SchemeContext } from '@/lib/theme';
 import { Appearance } from './Appearance';
+import { AppCrash } from './DeadEnds';
 import { DeviceRoot } from './DeviceRoot';
 
 void SplashScreen.preventAutoHideAsync();
@@ -35,6 +36,7 @@ function RootStack(): ReactNode {
     <>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack
+        unstable_screenErrorBoundary={AppCrash}
         screenOptions={{
           headerShown: false,
           animation: 'none',

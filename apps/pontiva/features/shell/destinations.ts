@@ -85,7 +85,10 @@ export const opensAsDrawer = (routeName: string): boolean =>
 
 export function goToDestination({ path }: Destination): void {
   // A browser's Back retraces every step. On a phone, a tab starts afresh.
-  if (Platform.OS === 'web') return leaveForms(() => router.push(path));
+  if (Platform.OS === 'web') {
+    const there = location.pathname + location.search === path;
+    return there ? undefined : leaveForms(() => router.push(path));
+  }
   if (router.canDismiss()) router.dismissAll();
   router.replace(path);
 }

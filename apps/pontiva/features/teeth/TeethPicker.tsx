@@ -25,7 +25,7 @@ interface TeethPickerOptions {
 
 /** On a phone a round view takes touches in its corners too, which must not reach a neighbour. */
 const spot = Platform.select({ web: 36.5, default: 26 });
-const largestScale = 1.25;
+const [scaleForMouse, largestScale] = [0.88, 1.25];
 const fromCardEdge = 5;
 
 const styles = StyleSheet.create({
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
 /** For fingers the chart grows as far as its card goes, over the card's padding. */
 function useChartScale(): number {
   const room = useWindowDimensions().width - 2 * (gutter + fromCardEdge);
-  return useIsWide() ? 1 : Math.min(Math.max(room / chartSize.width, 1), largestScale);
+  return useIsWide() ? scaleForMouse : Math.min(Math.max(room / chartSize.width, 1), largestScale);
 }
 
 /** The chart as a field. It is one tab stop: arrows move, Space picks, and Shift makes a range. */
