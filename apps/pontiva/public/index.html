@@ -24,14 +24,12 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      /* Without specificity, so that a component's own colour and offset win. */
+      :where(:focus-visible) {
         outline: 2px solid var(--focus-ring);
+        outline-offset: 1px;
         /* Clear of the edges, and of a toast. */
         scroll-margin: 8px 16px 72px;
-      }
-      /* Without specificity, so that a component's own offset wins. */
-      :where(:focus-visible) {
-        outline-offset: 1px;
       }
       /* A field's frame shows its focus. */
       input:focus-visible,

@@ -4,7 +4,7 @@ import { View, type ScrollView } from 'react-native';
 import { corner, gutter, wideGutter } from '@/constants/tokens';
 import { goBackOr } from '@/lib/navigation';
 import { useIsCramped, useTextScale } from '@/lib/text-size';
-import { themedStyles, useIsWide } from '@/lib/theme';
+import { themedStyles, useIsPhone, useIsWide } from '@/lib/theme';
 import { AppText, Heading } from '../ui/AppText';
 import { BottomBar } from '../ui/BottomBar';
 import { IconButton } from '../ui/Button';
@@ -61,10 +61,10 @@ export const usePageStyles = themedStyles((palette) => ({
 const widestFooter = 608;
 
 export function PageFooter({ children }: { children: ReactNode }): ReactNode {
-  const [wide, maxWidth] = [useIsWide(), widestFooter * useTextScale()];
+  const [phone, wide, maxWidth] = [useIsPhone(), useIsWide(), widestFooter * useTextScale()];
   return (
     <BottomBar inView={useIsFocused()} justify="center" style={usePageStyles().foot}>
-      <Row grow style={!wide && { maxWidth }}>
+      <Row grow style={!phone && !wide && { maxWidth }}>
         {children}
       </Row>
     </BottomBar>

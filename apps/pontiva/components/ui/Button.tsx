@@ -44,6 +44,7 @@ const useStyles = themedStyles((palette) => ({
   square: {
     width: touchTarget,
     height: touchTarget,
+    outlineOffset: -2,
     borderRadius: corner.field,
     alignItems: 'center',
     justifyContent: 'center',

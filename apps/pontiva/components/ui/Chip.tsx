@@ -26,6 +26,10 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'center',
     borderRadius: corner.pill,
     flexShrink: 1,
+    // The focus ring lies in the room around the chip, where a strip can't cut it off.
+    paddingHorizontal: 4,
+    marginHorizontal: -4,
+    outlineOffset: -2,
   },
   chip: {
     minHeight: 34,

@@ -55,7 +55,7 @@ export function DayPicker({
           style={{
             flex: 1,
             minWidth: 0,
-            height: touchTarget - 2 + lineHeight * (scale - 1),
+            height: Math.max(touchTarget - 2, lineHeight * scale + 16),
             padding: 0,
             border: 0,
             outline: 0,

@@ -39,8 +39,10 @@ export function LayerWindow({ label, onClose, children }: LayerWindowOptions): R
       event.stopImmediatePropagation();
       close.current();
     }
-    function keepFocus(): void {
-      if (document.activeElement?.closest('#root')) focusStop(frame.current, first);
+    function keepFocus({ relatedTarget: left }: FocusEvent): void {
+      if (!document.activeElement?.closest('#root')) return;
+      if (left instanceof HTMLElement && frame.current?.contains(left)) left.focus();
+      else focusStop(frame.current, first);
     }
     const listening = new AbortController();
     const early = { capture: true, signal: listening.signal };

@@ -1,6 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner, gutter } from '@/constants/tokens';
+import { queryCache } from '@/lib/cache/client';
 import { explain, isWithdrawn, problemOf } from '@/lib/problems';
 import { useTextScale } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
@@ -81,6 +82,16 @@ export interface Reading<Data> {
   refetch: () => Promise<unknown>;
 }
 
+/** With every other failed read on the screen, such as a list's totals. */
+function readAgain(query: Reading<unknown>): void {
+  void query.refetch();
+  void queryCache.refetchQueries({
+    type: 'active',
+    fetchStatus: 'idle',
+    predicate: ({ state }) => state.status === 'error',
+  });
+}
+
 /** Why a read has nothing to show yet: loading, offline, forbidden, missing or failed. */
 export function Unloaded({ query }: { query: Reading<unknown> }): ReactNode {
   const [styles, flush] = [useStyles(), use(InFlushCard)];
@@ -102,7 +113,7 @@ export function Unloaded({ query }: { query: Reading<unknown> }): ReactNode {
         icon="alert-circle-outline"
         title="This could not be loaded"
         text={explain(query.error)}
-        action={<Button kind="outlined" label="Try again" onPress={() => void query.refetch()} />}
+        action={<Button kind="outlined" label="Try again" onPress={() => readAgain(query)} />}
       />
     );
   }

@@ -24,6 +24,8 @@ const useStyles = themedStyles((palette) => ({
     pointerEvents: 'none',
     zIndex: -1,
   },
+  // Sign-in, toasts and the viewers are dark in either theme.
+  focusRing: { outlineColor: palette.brand },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.5 },
 }));
@@ -37,7 +39,12 @@ export function Tappable({ style, children, ...rest }: TappableProps): ReactNode
       // A phone's screen reader knows neither aria-pressed nor aria-current.
       accessibilityState={{ selected: Boolean(rest['aria-pressed'] ?? rest['aria-current']) }}
       {...rest}
-      style={({ pressed }) => [rest.disabled && styles.disabled, style, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.focusRing,
+        rest.disabled && styles.disabled,
+        style,
+        pressed && styles.pressed,
+      ]}
     >
       {({ hovered }) => (
         <>

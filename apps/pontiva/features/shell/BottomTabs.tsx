@@ -54,7 +54,7 @@ export function BottomTabs(): ReactNode {
               variant={current ? 'label' : 'caption'}
               paint={paint}
               numberOfLines={1}
-              maxFontSizeMultiplier={modestTextScale}
+              maxFontSizeMultiplier={cramped ? modestTextScale : undefined}
               style={styles.label}
             >
               {tab.label}
