@@ -115,6 +115,7 @@ test('a refusal names the row that a spreadsheet shows, its column and the cause
     '"Oak, North",,2026-03-01,sixty',
     '"Oak, North",,2026-03-01,99,50',
     '"Oak, North",Nul\0,2026-03-01,10000000000',
+    '"Oak, North",,2026-03-01,10%',
   );
   expect(causes(await invoices(file))).toEqual([
     'C5 "2026-02-30" is not a real date.',
@@ -123,6 +124,7 @@ test('a refusal names the row that a spreadsheet shows, its column and the cause
     expect.stringContaining('E9 This row has more cells than there are headings.'),
     'B10 Remove the characters that are not text.',
     'D10 An amount can be at most 9,999,999,999.99.',
+    'D11 "10%" is not an amount.',
   ]);
   expect(await commit(lab, 'open-invoices', file)).toMatchObject({ status: 400 });
   expect((await lab.admin.get('/finance/entries')).items).toEqual([]);

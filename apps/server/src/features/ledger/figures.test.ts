@@ -23,7 +23,7 @@ test("a delivery and payment late on 31 March are in March by the lab's calendar
 });
 
 test('a void invoice is in no total, and cannot be paid', async () => {
-  const { admin, invoice, makeVoid, account, report } = await newBooks(server);
+  const { admin, invoice, makeVoid, account, report, today } = await newBooks(server);
   await invoice('200');
   const { id } = await makeVoid(await invoice('80'));
   expect(
@@ -44,6 +44,8 @@ test('a void invoice is in no total, and cannot be paid', async () => {
       .split('\r\n')
       .map((line) => line.split(',').slice(-5).join()),
   ).toEqual(['Status,Amount,Paid,Left,Voided', 'Void,,,0.00,80.00', 'Open,200.00,0.00,200.00,']);
+  const ageing = `/reports/receivables-by-age?from=${today()}&to=${today()}&format=csv`;
+  expect((await admin.send('get', ageing)).text).toContain('0–30 days,200.00');
 });
 
 test('ageing counts days past due, and a later payment does not change a past day', async () => {

@@ -27,7 +27,9 @@ function readCell(cell: Cell, field: Field, settled: Map<Convention, Settled>): 
   const [text, other] = (convention && settled.get(convention)?.readingsOf(cell)) ?? [String(cell)];
   if (other !== undefined) return 'in doubt';
   const { read, expected } = cellReaders[holds];
-  const value = text === undefined ? null : read(text);
+  // In a price list, "10%" is a discount and not a price of ten.
+  const misplaced = holds === 'amount' && String(cell).includes('%');
+  const value = text === undefined || misplaced ? null : read(text);
   return value === null ? { cause: `"${excerpt(cell)}" is not ${expected}.` } : { value };
 }
 
