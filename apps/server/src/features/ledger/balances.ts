@@ -10,7 +10,7 @@ import { found } from '../../core/refusal';
 import { mentions } from '../../core/sql-parts';
 import { clientById } from '../clients/clients';
 import { moneySum } from './balance-sql';
-import { balanceRows, movementRows } from './figures';
+import { balanceRows, movementRows, type Balances } from './figures';
 
 export type BalanceView = ResultOf<typeof api.readBalance>;
 type MovementView = ResultOf<typeof api.listMovements>['items'][number];
@@ -19,10 +19,7 @@ type Filters = QueryOf<typeof api.totalBalances>;
 // A sum of amounts may pass the largest single amount.
 const anySum = z.string().regex(/^\d{1,20}\.\d\d$/);
 
-function matching(
-  rows: ReturnType<typeof balanceRows>,
-  { show = 'all', q, clientId }: Filters,
-): SQL | undefined {
+function matching(rows: Balances, { show = 'all', q, clientId }: Filters): SQL | undefined {
   const [owing, credit] = [gt(rows.balance, noMoney), gt(rows.credit, noMoney)];
   const shownBy = {
     all: clientId ? undefined : or(not(rows.archived), owing, credit),

@@ -19,14 +19,40 @@ import {
   not,
   or,
   sql,
+  type ColumnsSelection,
+  type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
+import type { SubqueryWithSelection } from 'drizzle-orm/pg-core';
 import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
 import { inRange } from '../../core/sql-parts';
 import { holdsCredit, isReceivable, isUnpaid, leftToPay, moneySum } from './balance-sql';
 
 type Reader = Pick<LabContext, 'db' | 'scope'>;
+type Rows<Fields extends ColumnsSelection> = SubqueryWithSelection<Fields, string>;
+type Computed<Row> = { [Name in keyof Row]: SQL.Aliased<Row[Name]> };
+type OfEntry<Name extends keyof typeof entries> = Pick<typeof entries, Name>;
+type Movement = { id: string; kind: SettlementKind | 'invoice'; date: Day; amount: Money };
+
+export type Revenue = Rows<typeof invoice & Computed<Movement>>;
+type Invoiced = Rows<OfEntry<'orderId'>>;
+type Cash = Rows<Pick<typeof settlements, 'date'> & Computed<{ cashIn: Money; cashOut: Money }>>;
+type Owed = Rows<OfEntry<'clientId' | 'dueDate'> & Computed<{ amount: Money }>>;
+type Movements = Rows<
+  OfEntry<'clientId' | 'number' | 'orderId'> &
+    Computed<
+      Movement & { description: string | null; method: WayToPay | null; reference: string | null }
+    >
+>;
+export type Balances = Rows<
+  { clientId: typeof clients.id } & Pick<
+    typeof clients,
+    'clinicName' | 'archived' | 'creditLimit'
+  > &
+    Computed<Record<'balance' | 'overdue' | 'credit', Money>> &
+    Computed<{ overLimit: boolean; unpaidInvoices: number; earliestDueDate: Day | null }>
+>;
 
 const entries = financeEntries;
 const isInvoice = and(isReceivable, isNull(entries.voidedAt));
@@ -37,8 +63,20 @@ export const isReduction = sql`(${settlements.kind} in ('credit_note', 'write_of
 
 const invoice = { entryId: entries.id, clientId: entries.clientId, orderId: entries.orderId };
 
-const issued = ({ db, scope }: Reader, { from, to }: Period) =>
-  db
+const issuedIn = ({ scope }: Reader, { from, to }: Period): SQL | undefined =>
+  and(inScope(entries, scope), earns, inRange(entries.issueDate, from, to));
+
+/** Only the invoices of `revenueRows`, for large joins: a union hides statistics from the planner. */
+export const invoicedRows = (reader: Reader, days: Period): Invoiced =>
+  reader.db
+    .select({ orderId: entries.orderId })
+    .from(entries)
+    .where(issuedIn(reader, days))
+    .as('invoiced');
+
+/** Invoices by issue date, and as negative rows their credit notes and write-offs by their own. */
+export const revenueRows = ({ db, scope }: Reader, { from, to }: Period): Revenue => {
+  const issued = db
     .select({
       ...invoice,
       id: sql<string>`${entries.id}`.as('revenue_id'),
@@ -47,13 +85,7 @@ const issued = ({ db, scope }: Reader, { from, to }: Period) =>
       amount: sql<Money>`${entries.amount}`.as('revenue_amount'),
     })
     .from(entries)
-    .where(and(inScope(entries, scope), earns, inRange(entries.issueDate, from, to)));
-
-/** Only the invoices of `revenueRows`, for large joins: a union hides statistics from the planner. */
-export const invoicedRows = (reader: Reader, days: Period) => issued(reader, days).as('invoiced');
-
-/** Invoices by issue date, and as negative rows their credit notes and write-offs by their own. */
-export const revenueRows = ({ db, scope }: Reader, { from, to }: Period) => {
+    .where(issuedIn({ db, scope }, { from, to }));
   const reduced = db
     .select({
       ...invoice,
@@ -65,7 +97,7 @@ export const revenueRows = ({ db, scope }: Reader, { from, to }: Period) => {
     .from(settlements)
     .innerJoin(entries, and(eq(entries.id, settlements.entryId), earns))
     .where(and(inScope(settlements, scope), isReduction, inRange(settlements.date, from, to)));
-  return issued({ db, scope }, { from, to }).unionAll(reduced).as('revenue');
+  return issued.unionAll(reduced).as('revenue');
 };
 
 export const isCash = sql`(${settlements.kind} in ('payment', 'refund') and ${stands})`;
@@ -74,7 +106,7 @@ export const isCash = sql`(${settlements.kind} in ('payment', 'refund') and ${st
 export const comesIn = sql`((${settlements.kind} = 'payment') = (${settlements.side} = 'receivable'))`;
 
 /** Payments and refunds, by their own dates. */
-export const cashRows = ({ db, scope }: Reader, { from, to }: Period) =>
+export const cashRows = ({ db, scope }: Reader, { from, to }: Period): Cash =>
   db
     .select({
       date: settlements.date,
@@ -93,10 +125,10 @@ export const cashRows = ({ db, scope }: Reader, { from, to }: Period) =>
  * The invoices with something left at the end of `day`. It works back from what is left now, so it
  * reads only those invoices, however long the lab's history.
  */
-export const wasOwedOn = (day: Day) =>
+export const wasOwedOn = (day: Day): SQL | undefined =>
   and(isInvoice, lte(entries.issueDate, day), or(isUnpaid, gt(entries.lastPaidOn, day)));
 
-export const leftOn = (day: Day) => {
+export const leftOn = (day: Day): SQL<Money> => {
   const since = and(
     eq(allocations.entryId, entries.id),
     isNull(allocations.releasedAt),
@@ -107,10 +139,9 @@ export const leftOn = (day: Day) => {
   return sql<Money>`(${leftToPay} + ${paidSince})`;
 };
 
-export const owedOn = ({ db, scope }: Reader, day: Day) =>
+export const owedOn = ({ db, scope }: Reader, day: Day): Owed =>
   db
     .select({
-      entryId: entries.id,
       clientId: entries.clientId,
       dueDate: entries.dueDate,
       amount: leftOn(day).as('owed_amount'),
@@ -122,9 +153,9 @@ export const owedOn = ({ db, scope }: Reader, day: Day) =>
 /**
  * Every line of clients' accounts. Invoices and refunds are positive and the rest negative, so a
  * client's lines up to a day add up to what they owed on it, less the credit that they held.
- * Order them by `date`, then `id`. `entryId` and `number` are those of the invoice concerned.
+ * Order them by `date`, then `id`. `number` is that of the invoice concerned.
  */
-export const movementRows = ({ db, scope }: Reader) => {
+export const movementRows = ({ db, scope }: Reader): Movements => {
   const invoiced = db
     .select({
       id: sql<string>`${entries.id}`.as('movement_id'),
@@ -132,7 +163,6 @@ export const movementRows = ({ db, scope }: Reader) => {
       kind: sql<SettlementKind | 'invoice'>`'invoice'`.as('movement_kind'),
       date: sql<Day>`${entries.issueDate}`.as('movement_date'),
       amount: sql<Money>`${entries.amount}`.as('movement_amount'),
-      entryId: sql<string | null>`${entries.id}`.as('movement_entry_id'),
       number: entries.number,
       orderId: entries.orderId,
       description: sql<string | null>`${entries.description}`.as('movement_description'),
@@ -151,7 +181,6 @@ export const movementRows = ({ db, scope }: Reader) => {
         sql<Money>`${settlements.amount} * case ${settlements.kind} when 'refund' then 1 else -1 end`.as(
           'movement_amount',
         ),
-      entryId: sql<string | null>`${settlements.entryId}`.as('movement_entry_id'),
       number: entries.number,
       orderId: entries.orderId,
       description: sql<string | null>`null::text`.as('movement_description'),
@@ -168,7 +197,7 @@ export const movementRows = ({ db, scope }: Reader) => {
 };
 
 /** Every client with their balance and credit now. */
-export const balanceRows = ({ db, scope, today }: LabContext) => {
+export const balanceRows = ({ db, scope, today }: LabContext): Balances => {
   const unpaid = db
     .select({
       clientId: entries.clientId,
@@ -190,7 +219,7 @@ export const balanceRows = ({ db, scope, today }: LabContext) => {
     .where(and(inScope(settlements, scope), holdsCredit))
     .groupBy(settlements.clientId)
     .as('held');
-  const orZero = (sum: SQLWrapper) => sql<Money>`coalesce(${sum}, 0.00)`;
+  const orZero = (sum: SQLWrapper): SQL<Money> => sql<Money>`coalesce(${sum}, 0.00)`;
   const exposure = sql`${orZero(unpaid.left)} - ${orZero(held.credit)}`;
   return db
     .select({

@@ -12,9 +12,9 @@ import { byId, keyset } from '../../core/paging';
 import { found } from '../../core/refusal';
 import { idInScope } from '../../core/scope';
 import { moneySum } from '../ledger/balance-sql';
-import { revenueRows } from '../ledger/figures';
+import { revenueRows, type Revenue } from '../ledger/figures';
 import { counterpartyOf } from '../ledger/records';
-import { billsOrderLines, lineAmount, otherRowName, type Revenue } from './revenue';
+import { billsOrderLines, lineAmount, otherRowName } from './revenue';
 
 type Asked = QueryOf<typeof api.listRevenueLines>;
 type RevenueLines = ResultOf<typeof api.listRevenueLines>;

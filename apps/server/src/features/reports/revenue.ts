@@ -11,10 +11,9 @@ import type { LabContext } from '../../core/context';
 import { inScope } from '../../core/scope';
 import { countWhere } from '../../core/sql-parts';
 import { moneySum } from '../ledger/balance-sql';
-import { invoicedRows, revenueRows } from '../ledger/figures';
+import { invoicedRows, revenueRows, type Revenue } from '../ledger/figures';
 
 export type RevenueSplit = z.input<typeof revenueReport>;
-export type Revenue = ReturnType<typeof revenueRows>;
 
 export const otherRowName = 'Other';
 
