@@ -118,6 +118,15 @@ test('after erasure no table holds a name or an address, and every total stands'
   ).toBe(409);
 });
 
+test('a name that a colleague bears too stays in what people wrote', async () => {
+  const lab = await server.newLab();
+  const order = await lab.addOrder({ notes: 'Ask Ana Ribeiro' });
+  await leave(await lab.addMember('technician', null, 'Ana Ribeiro'));
+  await afterDays(14);
+  expect((await lab.admin.get('/members?q=former')).items).toHaveLength(1);
+  expect((await lab.admin.get(`/orders/${order.id}`)).notes).toBe('Ask Ana Ribeiro');
+});
+
 test('a request signs out everywhere and drops push tokens, and the account can be kept', async () => {
   const technician = await (await server.newLab()).addMember('technician');
   const phone = await server.signInAgain(technician);

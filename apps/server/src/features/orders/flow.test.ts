@@ -5,8 +5,9 @@ import { useTestServer } from '../../../test/server';
 const server = useTestServer();
 
 test('an order passes its three stages, becomes ready and is invoiced on delivery', async () => {
+  server.clock.set('2027-03-22T12:00:00Z');
   const lab = await server.newLab();
-  const order = await lab.addOrder();
+  const order = await lab.addOrder({ client: await lab.addClient({ termsDays: 15 }) });
   expect(order).toMatchObject({ number: 1, total: '200.00', status: 'received' });
 
   const delivered = await lab.deliver(order);
@@ -21,9 +22,9 @@ test('an order passes its three stages, becomes ready and is invoiced on deliver
   expect((await lab.admin.get('/orders?q=1&status=delivered')).items).toMatchObject([
     { id: order.id },
   ]);
-  expect(
-    await server.sql('select amount from finance_entries where order_id = $1', [order.id]),
-  ).toEqual([{ amount: '200.00' }]);
+  expect((await lab.admin.get('/finance/entries')).items).toMatchObject([
+    { orderId: order.id, amount: '200.00', issueDate: '2027-03-22', dueDate: '2027-04-06' },
+  ]);
 });
 
 test('staff move an order anywhere on its route, also back from ready, and nowhere else', async () => {

@@ -86,7 +86,12 @@ test('bad input is refused at its field and uses up no number', async () => {
   const lab = await server.newLab();
   const [client, service] = [await lab.addClient(), await lab.addService()];
   const line = { serviceId: service.id, qty: 2 };
+  const [formerClient, formerService] = [await lab.addClient(), await lab.addService()];
+  await lab.admin.patch(`/clients/${formerClient.id}`, { archived: true });
+  await lab.admin.patch(`/services/${formerService.id}`, { archived: true });
   const faults = [
+    ['clientId', { clientId: formerClient.id }],
+    ['lines.0.serviceId', { lines: [{ ...line, serviceId: formerService.id }] }],
     ['clientId', { clientId: undefined }],
     ['patientRef', { patientRef: 'x'.repeat(41) }],
     ['dueDate', { dueDate: '2027-02-30' }],

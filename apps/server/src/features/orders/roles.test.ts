@@ -35,6 +35,7 @@ test("a client user sees progress and prices, but nothing of the lab's staff", a
     new RegExp(`history|assignee|Lena|${technician.member.id}`),
   );
   expect((await dentist.refused('get', '/board')).status).toBe(403);
+  expect(await dentist.get('/orders?assigneeId=none')).toEqual(await dentist.get('/orders'));
 });
 
 test("another client's or lab's order is not there, by any path", async () => {

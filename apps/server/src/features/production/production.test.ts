@@ -67,6 +67,14 @@ test("figures follow the lab's calendar, and a split loses neither days nor unit
   ]);
 });
 
+test('an order with one service on two lines counts once in its turnaround', async () => {
+  server.clock.set('2027-04-30T23:59:00Z');
+  const lab = await server.newLab();
+  const line = { serviceId: (await lab.addService({ stages: [] })).id, qty: 1 };
+  await lab.makeReady(await lab.addOrder({ lines: [line, line] }));
+  expect((await report(lab, 'turnaround-by-service')).rows).toMatchObject([{ finished: 1 }]);
+});
+
 test('remakes are grouped by client and reason in any case, without cancelled ones', async () => {
   server.clock.set('2027-03-22T12:00:00Z');
   const lab = await server.newLab();
