@@ -6,7 +6,7 @@ import { sql } from 'drizzle-orm';
 import type { LabContext, Runtime } from '../../core/context';
 import { byteOrderMark, csvLines } from '../../core/csv';
 import { Download } from '../../http/download';
-import { originalPhoto } from '../files/photos';
+import { originalPhoto } from '../files/photo-original';
 import { exportedTables } from './exported-tables';
 import { fileList } from './file-list';
 import { rowsOf, type Listing, type TextRow } from './listing';
@@ -67,7 +67,7 @@ function unlessGone(error: NodeJS.ErrnoException): undefined {
 
 async function contentOf(runtime: Runtime, key: string, isPhoto: boolean): Promise<Readable> {
   return isPhoto
-    ? Readable.from(await originalPhoto(runtime, key))
+    ? originalPhoto(runtime, key)
     : (await open(runtime.files.pathOf(key))).createReadStream();
 }
 

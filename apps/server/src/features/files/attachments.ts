@@ -8,7 +8,8 @@ import { Download } from '../../http/download';
 import type { AttachmentView } from './attachment-views';
 import { readableFile } from './file-access';
 import { keyOfCopy } from './photo-copies';
-import { originalPhoto, photoMimeOf } from './photos';
+import { originalPhoto } from './photo-original';
+import { photoMimeOf } from './photos';
 
 interface FileOwner {
   orderId?: string | null;

@@ -155,10 +155,12 @@ test("a photo's copies are upright, carry no location, and are made once", async
 
 test("a photo's original comes back with its picture untouched, and without its location", async () => {
   const photo = await phonePhoto();
+  const stored = await storedCount();
   const { body } = await download((await attach(photo, 'IMG_3.jpg')).body);
   expect([tellsPlace(photo), tellsPlace(body)]).toEqual([true, false]);
   const pictureOf = (jpeg) => jpeg.subarray(jpeg.indexOf('ICC_PROFILE'));
   expect(pictureOf(body)).toEqual(pictureOf(photo));
+  await expect.poll(storedCount).toBe(stored + 1);
 });
 
 test('a HEIC photo is shown as a JPEG, and a damaged one can still be downloaded', async () => {

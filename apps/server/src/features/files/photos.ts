@@ -1,12 +1,10 @@
 import { createReadStream } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { limitInWords, limits } from '@pontiva/contract/limits';
 import type { Runtime } from '../../core/context';
 import type { ReceivedFile } from '../../core/received-files';
 import { refuse } from '../../core/refusal';
 import { inThread } from '../../threads/run';
-import { wipeLocation } from './location';
 
 // How each format's files begin, as Latin-1.
 const openings = {
@@ -36,9 +34,4 @@ export async function admitAsPhoto(runtime: Runtime, file: ReceivedFile): Promis
   if (pixels > limits.photoPixels)
     throw refuse.tooLarge(`A photo can have at most ${limits.photoPixels / 1e6} megapixels.`);
   return true;
-}
-
-/** A photo as it was sent, less where it was taken. */
-export async function originalPhoto({ files }: Runtime, key: string): Promise<Buffer> {
-  return wipeLocation(await readFile(files.pathOf(key)));
 }
