@@ -49,10 +49,7 @@ export default defineConfig(
   },
   // Drizzle carries a column's name, type and nullability in a type that only inference can write.
   {
-    files: [
-      'lib/database/src/{columns.ts,schema/*.ts}',
-      'apps/server/src/features/ledger/figures.ts',
-    ],
+    files: ['lib/database/src/{columns.ts,schema/*.ts}'],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   // Jest's mock factories can only use require.
