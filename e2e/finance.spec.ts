@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { booksOf } from '../apps/server/test/ledger/books';
 import { expect, test } from './support/fixtures';
 import { button, choose, dialog, expectAccessible, field, goTo, shown } from './support/gestures';
+import { countTaps } from './support/taps';
 
 const sum = (page, name) => page.getByRole('group', { name, exact: true });
 const row = (within, name) => within.getByRole('button', { name });
@@ -50,10 +51,7 @@ test('a payment on account is spread by hand, the clinic sees it, and another ta
   for (const amount of ['4', '6']) await last.invoice(amount);
   await page.goBack();
   await goTo(page, 'Dashboard');
-  await page.evaluate(() => {
-    window.taps = 0;
-    addEventListener('pointerdown', () => window.taps++, true);
-  });
+  const taps = await countTaps(page);
   await goTo(page, 'Finance');
   await button(page, 'Receive payment').click();
   await page.getByRole('option', { name: 'Zenith Dental' }).click();
@@ -62,7 +60,7 @@ test('a payment on account is spread by hand, the clinic sees it, and another ta
   await button(page, 'Record payment').click();
   await expect(shown(page, /Payment of \S*10\.00 recorded/)).toBeVisible();
   expect(await last.account()).toMatchObject({ balance: '0.00', credit: '0.00' });
-  expect(await page.evaluate(() => window.taps)).toBe(4);
+  expect(await taps()).toBe(4);
 });
 
 test('monthly rent is added, paid, reversed and exported, but not while offline @desktop', async ({

@@ -4,7 +4,7 @@ import { billingOf } from '../apps/server/test/billing';
 import { pagesOf } from '../apps/server/test/papers';
 import { downloadFrom } from './support/files';
 import { expect, test } from './support/fixtures';
-import { button, dialog, expectAccessible, field, goTo, shown } from './support/gestures';
+import { button, choose, dialog, expectAccessible, field, goTo, shown } from './support/gestures';
 
 const today = () => new Date().toISOString().slice(0, 10);
 const pressable = (page, name) => page.getByRole('button', { name });
@@ -22,9 +22,18 @@ test('an owner closes a month, and the clinic gets its statement @desktop', asyn
   await invoice(riverside, '400.00', daysAfter(from, -5));
   await invoice(riverside, '250.00', from);
   await receive(riverside, '300.00', to);
-  await invoice(await lab.addClient({ clinicName: 'Oak Street Clinic' }), '70.00', to);
+  await lab.addClient({ clinicName: 'Oak Street Clinic', termsDays: 14 });
 
   const page = await openAs(lab.admin, '/finance');
+  await button(page, 'Add receivable').click();
+  await choose(page, 'Owed by', 'Oak Street Clinic');
+  await field(page, 'Description').fill('Courier');
+  await field(page, 'Amount').fill('70');
+  await field(page, 'Issue date').fill(to);
+  await expect(field(page, 'Due date')).toHaveValue(daysAfter(to, 14));
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Invoice #3 added.')).toBeVisible();
+
   await button(page, 'Month end').click();
   await button(page, 'Previous month').click();
   await expect(figure(page, 'Invoiced')).toContainText('$320.00');

@@ -59,7 +59,7 @@ export function PriceRiseSheet({ onClose }: { onClose: () => void }): ReactNode 
         {offered.length === 0 && <AppText paint="softInk">No service is on offer yet.</AppText>}
         {offered.map(({ id, name, price = noMoney }) => (
           <Row key={id} wrap justify="flex-end" style={styles.line}>
-            <AppText numberOfLines={2} style={{ flexGrow: 1, flexBasis: 120 * scale }}>
+            <AppText numberOfLines={2} style={{ flexGrow: 1, flexBasis: 96 * scale }}>
               {name}
             </AppText>
             <Amount variant="body" paint="softInk" value={price} />

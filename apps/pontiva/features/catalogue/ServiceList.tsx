@@ -2,18 +2,19 @@ import { folded } from '@pontiva/domain/folding';
 import { noMoney } from '@pontiva/domain/money';
 import type { Service } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
-import { ArchiveChips } from '@/components/ui/ArchiveChips';
-import { FilterBar } from '@/components/ui/FilterBar';
-import { useUrlValues } from '@/lib/navigation';
-import { NextStepNotice } from '../dashboard/NextStepNotice';
-import { ImportButton } from '../imports/ImportButton';
 import { AppText } from '@/components/ui/AppText';
+import { ArchiveChips } from '@/components/ui/ArchiveChips';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FilterBar } from '@/components/ui/FilterBar';
 import { Column, Row } from '@/components/ui/Flex';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
 import { counted, useFormats } from '@/lib/format';
+import { useUrlValues } from '@/lib/navigation';
+import { NextStepNotice } from '../dashboard/NextStepNotice';
+import { NamedAmount } from '../finance/NamedAmount';
+import { ImportButton } from '../imports/ImportButton';
 import { useServices, useStages } from './use-catalogue';
 import { useStarterCatalogue } from './use-starter-catalogue';
 
@@ -124,14 +125,7 @@ export function ServiceList({ header, onEdit }: ServiceListOptions): ReactNode {
       card={(service) => (
         <Card onPress={() => onEdit(service)}>
           <Column gap={4}>
-            <Row align="flex-start">
-              <AppText grow variant="strong" numberOfLines={3}>
-                {service.name}
-              </AppText>
-              <AppText numeric variant="strong">
-                {priceOf(service)}
-              </AppText>
-            </Row>
+            <NamedAmount name={service.name} value={service.price ?? noMoney} />
             <Row>
               <AppText grow paint="softInk">
                 {leadTimeOf(service)}

@@ -37,6 +37,7 @@ export function StageSheet({ stage, onSaved, onClose }: StageSheetOptions): Reac
     >
       <FormText form={form} name="name" label="Stage name" autoFocus />
       <Picker
+        ref={field.ref}
         label="Default assignee"
         hint="Gets each order as it arrives in this stage."
         placeholder="No longer on the staff"

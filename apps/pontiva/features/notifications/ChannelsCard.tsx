@@ -7,7 +7,7 @@ import { Column, Row, Rule } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { OnOff } from '@/components/ui/Toggles';
 import { modestTextScale } from '@/constants/tokens';
-import { useTextScale } from '@/lib/text-size';
+import { useModestScale, useTextScale } from '@/lib/text-size';
 import { lookOfKind } from './kinds';
 
 type KindChoice = Hearing['kinds'][number];
@@ -24,7 +24,7 @@ const channels = [
 ] as const;
 
 const styles = StyleSheet.create({
-  cell: { width: 52, alignItems: 'center' },
+  cell: { alignItems: 'center' },
   stacked: { paddingBottom: 12 },
 });
 
@@ -38,12 +38,13 @@ export function ChannelsCard({
 }: ChannelsCardOptions): ReactNode {
   // Under large text the columns have no room for headings, so each switch is named beside it.
   const named = useTextScale() > modestTextScale;
+  const cell = [styles.cell, { width: 52 * useModestScale() }];
   const offered = channels.filter(({ channel }) => available[channel]);
   if (offered.length === 0) return null;
   const headings = (
     <Row aria-hidden>
       {offered.map(({ name }) => (
-        <View key={name} style={styles.cell}>
+        <View key={name} style={cell}>
           <AppText variant="label" paint="softInk">
             {name}
           </AppText>
@@ -72,7 +73,7 @@ export function ChannelsCard({
       <Icon name={lookOfKind[kind.type].icon} paint="softInk" />
       <AppText style={{ flex: 1 }}>{lookOfKind[kind.type].name}</AppText>
       {offered.map((way) => (
-        <View key={way.channel} style={styles.cell}>
+        <View key={way.channel} style={cell}>
           {switchOf(kind, way)}
         </View>
       ))}

@@ -6,12 +6,12 @@ import { Page } from '@/components/page/Page';
 import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Flex';
 import { RecordList } from '@/components/ui/RecordList';
 import { Sums } from '@/components/ui/Sums';
 import { paged } from '@/lib/cache/paging';
 import { dotted, useFormats } from '@/lib/format';
 import { useUrlValues } from '@/lib/navigation';
+import { NamedAmount } from '../finance/NamedAmount';
 import { useOpenEntry } from '../finance/use-open-entry';
 import { entryTitle } from '../finance/words';
 import { useUrlPeriod } from './use-url-period';
@@ -62,12 +62,7 @@ export function RevenueLinesPage(): ReactNode {
         ]}
         card={(line) => (
           <Card onPress={() => open(line)} style={{ gap: 4, paddingVertical: 12 }}>
-            <Row>
-              <AppText grow variant="strong" numberOfLines={1}>
-                {line.counterparty}
-              </AppText>
-              <Amount value={line.amount} />
-            </Row>
+            <NamedAmount name={line.counterparty} value={line.amount} />
             <AppText paint="softInk" numberOfLines={2}>
               {dotted(day(line.date), lineTitle(line), line.description)}
             </AppText>

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import type { RowsPlot } from '@/components/charts/plots';
 import { Loaded } from '@/components/ui/Placeholder';
 import { steadily } from '@/lib/cache/paging';
-import { counted, useFormats } from '@/lib/format';
+import { counted, dotted, useFormats } from '@/lib/format';
 import { barText, shareInWords } from './report-figures';
 import { ReportChart } from './ReportChart';
 import { ReportRows } from './ReportRows';
@@ -93,7 +93,7 @@ function RevenueFigures({
         ]}
         inBrief={({ name, count, amount }) => ({
           title: name,
-          caption: `${counted(count, one)} · ${shareInWords(amount, total)}`,
+          caption: dotted(count > 0 && counted(count, one), shareInWords(amount, total)),
           figure: money(amount),
         })}
       />

@@ -8,7 +8,9 @@ import { Row } from '@/components/ui/Flex';
 import { digitWidth, type TableColumn } from '@/components/ui/Table';
 import { sidebarWidth } from '@/constants/tokens';
 import { useFormats } from '@/lib/format';
+import { useTextScale } from '@/lib/text-size';
 import { useIsWide } from '@/lib/theme';
+import { NamedAmount } from '../finance/NamedAmount';
 import { MailStandingBadge } from './MailStandingBadge';
 import type { ClientStatement } from './use-month-end';
 
@@ -47,7 +49,7 @@ export function useMonthEndColumns(
   const { money } = useFormats();
   const lengths = rows.flatMap((row) => sumLabels.map(([sum]) => money(row[sum]).length));
   const width = Math.max(narrowestSum, digitWidth * Math.max(...lengths));
-  const pageWidth = useWindowDimensions().width - (useIsWide() ? sidebarWidth : 0);
+  const pageWidth = useWindowDimensions().width / useTextScale() - (useIsWide() ? sidebarWidth : 0);
   const fitting = Math.floor((pageWidth - widthBesideSums) / width);
   const sumColumns = sumLabels
     .slice(-Math.max(1, fitting))
@@ -72,12 +74,7 @@ export function ClientStatementCard({
   const { money } = useFormats();
   return (
     <Card onPress={onPress} style={{ gap: 4, paddingVertical: 12 }}>
-      <Row>
-        <AppText grow variant="strong" numberOfLines={1}>
-          {statement.clientName}
-        </AppText>
-        <Amount value={statement.closing} />
-      </Row>
+      <NamedAmount name={statement.clientName} value={statement.closing} />
       <AppText variant="caption" paint="softInk">
         Invoiced {money(statement.invoiced)} · settled {money(statement.settled)}
       </AppText>

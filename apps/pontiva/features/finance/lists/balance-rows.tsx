@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import type { TableColumn } from '@/components/ui/Table';
 import type { Paint } from '@/constants/palette';
 import { counted, useFormats } from '@/lib/format';
+import { NamedAmount } from '../NamedAmount';
 
 function Flags({ account }: { account: ClientBalance }): ReactNode {
   return (
@@ -87,12 +88,7 @@ export function AccountSummary({
   return (
     <Card onPress={onPress}>
       <Column gap={8}>
-        <Row>
-          <AppText grow variant="strong" numberOfLines={2}>
-            {clinicName}
-          </AppText>
-          <Amount variant="heading" value={balance} />
-        </Row>
+        <NamedAmount name={clinicName} variant="heading" value={balance} />
         <Row wrap>
           <AppText variant="caption" paint="softInk">
             {unpaidInvoices > 0 ? counted(unpaidInvoices, 'unpaid invoice') : 'Nothing unpaid'}

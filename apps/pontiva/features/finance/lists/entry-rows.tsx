@@ -7,8 +7,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { digitWidth, type TableColumn } from '@/components/ui/Table';
+import type { TableColumn } from '@/components/ui/Table';
 import { counted, useFormats } from '@/lib/format';
+import { numberColumnWidth } from '../../orders/order-columns';
 import { EntryStatusBadge } from '../EntryStatusBadge';
 import { useOpenEntry } from '../use-open-entry';
 import { whatItIsFor } from '../words';
@@ -32,11 +33,11 @@ export function useEntryColumns(
   entries: EntrySummary[],
 ): TableColumn<EntrySummary>[] {
   const { day } = useFormats();
-  const highestNumber = entries.reduce((most, { number }) => Math.max(most, number ?? 0), 0);
+
   const columns: Record<ColumnName, TableColumn<EntrySummary>> = {
     number: {
       title: 'Invoice',
-      width: Math.max(64, (digitWidth + 1) * `#${highestNumber}`.length),
+      width: numberColumnWidth(entries.map(({ number }) => ({ number: number ?? 0 }))),
       cell: (entry) => <AppText variant="strong">#{entry.number}</AppText>,
     },
     who: {

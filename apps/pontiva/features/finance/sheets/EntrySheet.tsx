@@ -1,79 +1,18 @@
-import { entryChanges, entryDraft } from '@pontiva/contract/schemas/ledger-inputs';
-import { daysAfter } from '@pontiva/domain/calendar';
 import { deliveryCategory } from '@pontiva/domain/ledger';
 import type { EntryKind } from '@pontiva/domain/vocabulary';
 import { addEntry, editEntry, useSuggestForEntry } from '@pontiva/queries/entries';
 import type { Entry } from '@pontiva/queries/models';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
-import type { z } from 'zod';
 import { FormAmount, FormDay, FormOnOff, FormPicker, FormText } from '@/components/form/fields';
 import { SheetForm } from '@/components/form/SheetForm';
-import { useApiForm, type ApiForm } from '@/components/form/use-api-form';
+import { useApiForm } from '@/components/form/use-api-form';
 import { Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
-import { Picker } from '@/components/ui/Picker';
 import { flashToast } from '@/lib/feedback';
 import { useFormats } from '@/lib/format';
-import { useEveryClient } from '../../clients/use-client-choices';
 import { useOpenEntry } from '../use-open-entry';
 import { entryTitle } from '../words';
-
-const entryForm = entryDraft.extend({
-  // The form fills it in for a client too.
-  counterparty: entryDraft.shape.counterparty.unwrap().min(1, 'Choose a name, or type a new one.'),
-  laterMonthsToo: entryChanges.shape.laterMonthsToo,
-});
-
-interface CounterpartyOptions {
-  form: ApiForm<z.input<typeof entryForm>, z.output<typeof entryForm>>;
-  kind: EntryKind;
-  entry: Entry | undefined;
-}
-
-/** A client, an earlier name or a new one. On a new entry it proposes the due date or category. */
-function CounterpartyField({ form, kind, entry }: CounterpartyOptions): ReactNode {
-  const clientId = useWatch({ control: form.control, name: 'clientId' });
-  const { field, fieldState } = useController({ control: form.control, name: 'counterparty' });
-  const { dirtyFields } = form.formState;
-  const earlier = useSuggestForEntry({ kind }).data?.counterparties ?? [];
-  const clients = (useEveryClient().data ?? []).filter(
-    ({ id, archived }) => kind === 'receivable' && (!archived || id === clientId),
-  );
-
-  function choose(value: string): void {
-    const client = clients.find(({ id }) => id === value);
-    const known = earlier.find(({ name }) => name === value);
-    form.setValue('clientId', client?.id ?? null, { shouldDirty: true, shouldValidate: true });
-    field.onChange(client?.clinicName ?? value);
-    if (entry) return;
-    const issueDate = form.getValues('issueDate');
-    if (client && issueDate && !dirtyFields.dueDate)
-      form.setValue('dueDate', daysAfter(issueDate, client.termsDays ?? 0));
-    if (known && !dirtyFields.category)
-      form.setValue('category', known.category, { shouldValidate: true });
-  }
-
-  return (
-    <Picker
-      acceptsTyped
-      label={kind === 'payable' ? 'Pay to' : 'Owed by'}
-      placeholder="Choose, or type a name"
-      disabled={Boolean(entry?.orderId)}
-      choices={[
-        ...clients.map(({ id, clinicName }) => ({ value: id, label: clinicName })),
-        ...earlier.map(({ name }) => ({
-          value: name,
-          label: name,
-          detail: kind === 'receivable' ? 'not a client' : undefined,
-        })),
-      ]}
-      value={clients.some(({ id }) => id === clientId) ? clientId : field.value}
-      onChange={choose}
-      error={fieldState.error?.message}
-    />
-  );
-}
+import { CounterpartyField, entryForm } from './CounterpartyField';
 
 interface EntrySheetOptions {
   kind: EntryKind;

@@ -1,4 +1,5 @@
 import { receiptDraft } from '@pontiva/contract/schemas/ledger-inputs';
+import { isAboveZero } from '@pontiva/domain/money';
 import type { ClientBalance } from '@pontiva/queries/models';
 import { spendClientCredit } from '@pontiva/queries/payments';
 import type { ReactNode } from 'react';
@@ -10,6 +11,9 @@ import { flashToast } from '@/lib/feedback';
 import { useFormats } from '@/lib/format';
 import { SpreadFields } from './SpreadFields';
 import { useUnpaidInvoices } from './use-unpaid-invoices';
+
+export const hasCreditToApply = ({ credit, balance }: ClientBalance): boolean =>
+  isAboveZero(credit) && isAboveZero(balance);
 
 export function SpendCreditSheet({
   account,

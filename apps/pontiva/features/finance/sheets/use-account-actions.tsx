@@ -6,7 +6,7 @@ import type { MenuAction } from '@/components/ui/ActionMenu';
 import { useFormats } from '@/lib/format';
 import { CashSheet } from './CashSheet';
 import { ReceiptSheet } from './ReceiptSheet';
-import { SpendCreditSheet } from './SpendCreditSheet';
+import { hasCreditToApply, SpendCreditSheet } from './SpendCreditSheet';
 import { useSheetActions } from './use-sheet-actions';
 
 /** What can be done with a client's account, the main action first, and the sheet that is open. */
@@ -17,7 +17,7 @@ export function useAccountActions(): {
   const [{ money }, { opening, close, sheet }] = [useFormats(), useSheetActions()];
 
   function actionsFor(account: ClientBalance): MenuAction[] {
-    const { clientId, clinicName, balance, credit } = account;
+    const { clientId, clinicName, credit } = account;
     const refund = (
       <CashSheet
         title="Record refund"
@@ -33,8 +33,7 @@ export function useAccountActions(): {
         'cash-outline',
         <ReceiptSheet clientId={clientId} onClose={close} />,
       ),
-      isAboveZero(credit) &&
-        isAboveZero(balance) &&
+      hasCreditToApply(account) &&
         opening(
           'Apply credit',
           'wallet-outline',
