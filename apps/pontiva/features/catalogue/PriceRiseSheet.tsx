@@ -51,8 +51,9 @@ export function PriceRiseSheet({ onClose }: { onClose: () => void }): ReactNode 
         form={form}
         name="percent"
         label="Raise by, %"
-        inputMode="decimal"
-        hint="Orders that exist already keep their prices."
+        // A phone's decimal pad has no minus.
+        inputMode="text"
+        hint="A minus lowers them. Orders that exist already keep their prices."
       />
       <FormOnOff form={form} name="clientPricesToo" label="Raise clients' own prices too" />
       <Card title="Preview">

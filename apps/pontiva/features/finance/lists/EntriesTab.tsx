@@ -2,12 +2,13 @@ import type { EntryKind } from '@pontiva/domain/vocabulary';
 import { useTotalEntries } from '@pontiva/queries/entries';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import type { PlaceholderOptions } from '@/components/ui/Placeholder';
 import { RecordList } from '@/components/ui/RecordList';
 import { Sums, type Sum } from '@/components/ui/Sums';
 import { steadily } from '@/lib/cache/paging';
 import { itemsIn } from '@/lib/cache/reads';
-import { dotted } from '@/lib/format';
+import { dotted, useFormats } from '@/lib/format';
 import { useIsPhone } from '@/lib/theme';
 import { useOpenEntry } from '../use-open-entry';
 import { nothingMatches } from './empty-lists';
@@ -34,6 +35,7 @@ export function EntriesTab({ kind }: { kind: EntryKind }): ReactNode {
   const { filters, status, narrowed, sorting, query } = useEntryList(kind);
   const columns = useEntryColumns(kind, itemsIn(query.data));
   const totals = useTotalEntries(filters, steadily).data;
+  const { day, today } = useFormats();
   const receivable = kind === 'receivable';
   const sums: Sum[] = [
     { label: receivable ? 'Left to receive' : 'Left to pay', amount: totals?.left },
@@ -70,6 +72,12 @@ export function EntriesTab({ kind }: { kind: EntryKind }): ReactNode {
           >
             <EntryChips kind={kind} status={status} />
           </ListTools>
+          {filters.owedOn && filters.owedOn < today && (
+            <Notice
+              tone="quiet"
+              text={`Amounts are as they stood on ${day(filters.owedOn)}. Each status is today's.`}
+            />
+          )}
         </>
       }
     />
