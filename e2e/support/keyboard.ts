@@ -55,14 +55,14 @@ async function reach(target) {
 }
 
 /** Runs in the page. A field needs nothing but the focus. */
-function pressingKey() {
-  if (document.activeElement.matches('input, textarea')) return undefined;
-  return document.activeElement.matches('[aria-checked]') ? 'Space' : 'Enter';
+function pressingKey(target) {
+  if (target.matches('input, textarea')) return undefined;
+  return target.closest('[aria-checked]') ? 'Space' : 'Enter';
 }
 
 async function click({ modifiers = [] } = {}) {
   await reach(this);
-  const key = await this.page().evaluate(pressingKey);
+  const key = await this.evaluate(pressingKey);
   if (key) await this.page().keyboard.press([...modifiers, key].join('+'));
 }
 

@@ -38,7 +38,7 @@ const useStyles = themedStyles((palette) => ({
   },
   primary: { backgroundColor: palette.brand },
   outlined: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.line },
-  plain: { paddingHorizontal: 8 },
+  plain: { paddingHorizontal: 8, outlineOffset: -2 },
   danger: { backgroundColor: palette.alarmWash },
   grow: { flexGrow: 1, flexShrink: 1 },
   square: {

@@ -38,15 +38,16 @@ export const useFieldStyles = themedStyles((palette) => ({
   faintWords: { ...textStyles.body, color: palette.softInk },
 }));
 
-/** A field's label above it, and its hint or error below. */
+/** A field's label above it, and its hint or error below. `noteId` lets the field name that as its description. */
 export function FieldFrame({
   label,
   hideLabel,
   hint,
   error,
   grow,
+  noteId,
   children,
-}: FieldOptions & { children: ReactNode }): ReactNode {
+}: FieldOptions & { noteId?: string; children: ReactNode }): ReactNode {
   return (
     <Column gap={4} grow={grow}>
       {!hideLabel && (
@@ -56,12 +57,12 @@ export function FieldFrame({
       )}
       {children}
       {error ? (
-        <AppText role="alert" variant="caption" paint="alarm">
+        <AppText id={noteId} role="alert" variant="caption" paint="alarm">
           {error}
         </AppText>
       ) : null}
       {hint && !error ? (
-        <AppText variant="caption" paint="softInk">
+        <AppText id={noteId} variant="caption" paint="softInk">
           {hint}
         </AppText>
       ) : null}

@@ -20,7 +20,7 @@ const narrowestSentence = 200;
 
 const styles = StyleSheet.create({
   notice: { borderRadius: corner.field, paddingHorizontal: 12, rowGap: 0 },
-  sentence: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 },
+  sentence: { flexGrow: 1, maxWidth: '100%', paddingVertical: 8 },
 });
 
 /** A sentence on a coloured ground. In the alarm tone it is read out as it appears. */

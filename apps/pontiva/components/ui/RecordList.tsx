@@ -51,7 +51,8 @@ const useStyles = themedStyles((palette) => ({
   card: { paddingBottom: 8 },
   wide: { padding: wideGutter, paddingTop: 4 },
   aroundTable: { flexGrow: 1, gap: 12 },
-  filling: { flexGrow: 1, flexBasis: 0, minHeight: 260 },
+  // Inside a scroller a phone ignores flexBasis, and would draw every row.
+  filling: { flexGrow: 1, height: 260 },
   table: {
     backgroundColor: palette.card,
     borderRadius: corner.card,
@@ -60,7 +61,7 @@ const useStyles = themedStyles((palette) => ({
     overflow: 'hidden',
   },
   end: { width: touchTarget },
-  start: { width: touchTarget, marginRight: -gutter, zIndex: 1 },
+  start: { width: touchTarget, marginRight: -10, zIndex: 1 },
 }));
 
 /**

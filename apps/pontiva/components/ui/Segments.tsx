@@ -27,7 +27,6 @@ const useStyles = themedStyles((palette) => ({
   hugging: { alignSelf: 'flex-start' },
   wrapping: { flexWrap: 'wrap' },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: touchTarget,
     paddingHorizontal: 12,
@@ -37,7 +36,7 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 3,
     borderColor: palette.well,
   },
-  narrowSegment: { paddingHorizontal: 4 },
+  narrowSegment: { flexGrow: 1, paddingHorizontal: 4 },
   chosen: { backgroundColor: palette.card, boxShadow: `inset 0 0 0 1px ${palette.firmLine}` },
 }));
 

@@ -1,7 +1,7 @@
 import { noMoney, type Money } from '@pontiva/domain/money';
 import { useMemo, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { gutter, touchTarget } from '@/constants/tokens';
+import { corner, gutter, touchTarget } from '@/constants/tokens';
 import type { Formats } from '@/lib/format';
 import { useTextScale } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
@@ -66,6 +66,7 @@ const useStyles = themedStyles((palette) => ({
   },
   headCells: { minHeight: 36 },
   cell: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 36 },
+  sorter: { minHeight: 28, borderRadius: corner.badge, outlineOffset: 2 },
   marked: { backgroundColor: palette.inset },
 }));
 
@@ -117,7 +118,8 @@ export function TableHeadings<Item>({
               aria-label={`Sort by ${title}`}
               aria-pressed={rising || falling}
               onPress={() => sorting.onChange(rising ? `-${sortBy}` : sortBy)}
-              style={[styles.cell, sizeOf(column, scale)]}
+              hitSlop={8}
+              style={[styles.cell, styles.sorter, sizeOf(column, scale)]}
             >
               {words}
               {(rising || falling) && (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { largestTextScale, touchTarget } from '@/constants/tokens';
 import { enlargedInBrowser, useTextScale } from '@/lib/text-size';
@@ -37,10 +37,11 @@ export function TextBox({
   ...input
 }: TextBoxOptions): ReactNode {
   const [field, palette, scale] = [useFieldStyles(), usePalette(), useTextScale()];
+  const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   return (
-    <FieldFrame {...{ label, hideLabel, hint, error, grow }}>
+    <FieldFrame {...{ label, hideLabel, hint, error, grow, noteId }}>
       <View
         style={[
           field.box,
@@ -52,6 +53,7 @@ export function TextBox({
         {leading}
         <TextInput
           aria-label={label}
+          aria-describedby={error || hint ? noteId : undefined}
           aria-invalid={Boolean(error)}
           readOnly={disabled}
           placeholderTextColor={palette.softInk}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 import { typeface } from '@/constants/tokens';
+import { useModestScale } from '@/lib/text-size';
 import { usePalette } from '@/lib/theme';
 
 interface FdiChartOptions {
@@ -65,7 +66,7 @@ export function FdiChart({ teeth, width = 200 }: FdiChartOptions): ReactNode {
       aria-label={`Tooth chart: ${teethInWords(teeth) || 'no teeth marked'}`}
       style={{ alignSelf: 'center' }}
     >
-      <ArchDrawing namesArches teeth={teeth} width={width} />
+      <ArchDrawing namesArches teeth={teeth} width={width * useModestScale()} />
     </View>
   );
 }
