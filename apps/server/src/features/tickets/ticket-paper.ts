@@ -28,7 +28,7 @@ export interface TicketsToDraw {
   tickets: WorkTicket[];
 }
 
-const [codeWidth, chartWidth, gap, inset] = [112, 190, 20, 12];
+const [codeWidth, chartWidth, gap, inset] = [112, 170, 20, 12];
 
 function drawHead(pdf: Pdf, ticket: WorkTicket): void {
   const { number, clientName, patientRef, dentist, status, parentLink } = ticket;
