@@ -1,4 +1,4 @@
-import { calendarDay, reference, textUpTo } from '@pontiva/contract/inputs';
+import { calendarDay, textUpTo } from '@pontiva/contract/inputs';
 import type { QueryOf, ResultOf } from '@pontiva/contract/operation';
 import type * as api from '@pontiva/contract/operations/payments';
 import { noMoney, type Money } from '@pontiva/domain/money';

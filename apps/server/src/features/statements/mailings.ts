@@ -1,8 +1,24 @@
 import type { BodyOf, ResultOf } from '@pontiva/contract/operation';
 import * as api from '@pontiva/contract/operations/statements';
+import { financeEntries } from '@pontiva/database/schema/entries';
+import { settlements } from '@pontiva/database/schema/settlements';
 import { statementMailings } from '@pontiva/database/schema/statement-mailings';
+import { instantOn, monthsAfter, type Day } from '@pontiva/domain/calendar';
 import { failedMailingStates } from '@pontiva/domain/statements';
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  gte,
+  inArray,
+  lt,
+  ne,
+  not,
+  or,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
 import type { LabContext, LabWriteContext } from '../../core/context';
 import { refuse } from '../../core/refusal';
 import { inScope } from '../../core/scope';
@@ -17,11 +33,21 @@ type MailingOrder = BodyOf<typeof api.mailMonthEnd>;
 
 const { id, labId, clientId, firstDay, state, changedAt } = statementMailings;
 
+/** Sent before its month was over, and since outgrown. It counts as not yet mailed. */
+function isOutgrown({ lab }: LabContext, from: Day): SQL {
+  const nextMonth = monthsAfter(from, 1);
+  const gainedSince = (table: typeof financeEntries | typeof settlements, date: Column): SQL =>
+    sql`exists (select from ${table} where ${and(eq(table.clientId, clientId), gte(date, from), lt(date, nextMonth), gt(table.createdAt, changedAt))})`;
+  return sql`(${state} = 'sent' and ${lt(changedAt, instantOn(nextMonth, lab.timeZone))}
+    and (${gainedSince(financeEntries, financeEntries.issueDate)} or ${gainedSince(settlements, settlements.date)}))`;
+}
+
 export async function mailingsOf(
   context: LabContext,
   month: string,
 ): Promise<ResultOf<typeof api.readMailings>> {
-  const ofMonth = eq(firstDay, periodOfMonth(context, month).from);
+  const { from } = periodOfMonth(context, month);
+  const ofMonth = and(eq(firstDay, from), not(isOutgrown(context, from)));
   return {
     rows: await context.db
       .select({ clientId, state, changedAt })
@@ -64,7 +90,9 @@ export async function queueMailings(
     .onConflictDoUpdate({
       target: [labId, firstDay, clientId],
       set: waiting,
-      setWhere: order.clientId ? ne(state, 'queued') : inArray(state, failedMailingStates),
+      setWhere: order.clientId
+        ? ne(state, 'queued')
+        : or(inArray(state, failedMailingStates), isOutgrown(context, from)),
     })
     .returning({ id });
   await queueJobs(

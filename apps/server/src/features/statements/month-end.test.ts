@@ -80,6 +80,20 @@ test('a month is previewed, printed as one file, and mailed once without patient
   expect(counts()).toEqual([1, 2, 1, 0]);
 });
 
+test('a statement mailed before its month was over is mailed again if the month gained a line', async () => {
+  const lab = await labOwedBy('early@clinic.example');
+  const [client] = (await lab.admin.get('/clients')).items;
+  expect([await mailMonth(lab), await mailMonth(lab)]).toEqual([1, 0]);
+
+  server.clock.set('2027-04-01T09:00:00Z');
+  await billingOf(lab).invoice(client, '20.00', '2027-04-01');
+  expect(await statesOf(lab)).toEqual(['sent']);
+  await billingOf(lab).receive(client, '5.00', '2027-03-31');
+  expect([await statesOf(lab), await mailMonth(lab)]).toEqual([[], 1]);
+  await billingOf(lab).invoice(client, '30.00', '2027-03-31');
+  expect([await statesOf(lab), await mailMonth(lab)]).toEqual([['sent'], 0]);
+});
+
 test('a statement that the mail server could not take is tried again, and arrives once', async () => {
   const lab = await labOwedBy('later@clinic.example');
   vi.spyOn(server.runtime.log, 'error').mockReturnValue();
