@@ -13,7 +13,6 @@ export type OrderStatus = (typeof orderStatuses)[number];
 
 /** Orders that can still be late: the lab has work left on them. */
 export const unfinishedStatuses = ['received', 'in_production', 'on_hold'] as const;
-export const openStatuses = [...unfinishedStatuses, 'ready'] as const;
 
 export const orderSources = ['manual', 'scanner'] as const;
 
