@@ -29,13 +29,7 @@ export interface ComposerOptions {
 }
 
 const styles = StyleSheet.create({
-  // A browser's box grows with its text only when told to.
-  input: {
-    minHeight: touchTarget - 2,
-    maxHeight: 160,
-    paddingVertical: 11,
-    ...{ fieldSizing: 'content' },
-  },
+  input: { minHeight: touchTarget - 2, maxHeight: 160, paddingVertical: 11 },
   camera: { marginLeft: -12, marginRight: -8, marginVertical: -1, alignSelf: 'flex-end' },
   send: { alignSelf: 'flex-end' },
 });

@@ -4,7 +4,8 @@ import { useIsOnline } from '@/lib/connection';
 import { dropCopies, keepCopies, keptCopies } from '@/lib/files/copies';
 import { factsOf, type LocalFile } from '@/lib/files/local-file';
 import { randomKey } from '@/lib/requests';
-import { ownOutbox, sayDeviceIsFull, useOutbox, usePhotoProgress } from './member-outbox';
+import { ownOutbox, sayDeviceIsFull, useOutbox } from './member-outbox';
+import { usePhotoProgress } from './posting';
 
 interface CommentWords {
   text: string;
