@@ -4,7 +4,7 @@ import { RowBars } from './RowBars';
 import { SeriesOverTime } from './SeriesOverTime';
 
 /** The one way into the chart library. Only LazyPlot imports it. */
-export default function DrawnPlot({ plot, ...size }: { plot: Plot } & PlotSize): ReactNode {
+export function DrawnPlot({ plot, ...size }: { plot: Plot } & PlotSize): ReactNode {
   return plot.kind === 'rows' ? (
     <RowBars {...plot} {...size} />
   ) : (

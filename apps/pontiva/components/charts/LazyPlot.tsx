@@ -9,7 +9,12 @@ function MissingPlot(): ReactNode {
   return <AppText paint="softInk">The chart did not load. Reload the page to see it.</AppText>;
 }
 
-const DrawnPlot = lazy(() => import('./DrawnPlot').catch(() => ({ default: MissingPlot })));
+const DrawnPlot = lazy(() =>
+  import('./DrawnPlot').then(
+    ({ DrawnPlot }) => ({ default: DrawnPlot }),
+    () => ({ default: MissingPlot }),
+  ),
+);
 
 /** The height that a plot of `count` rows needs. */
 export const heightOfRows = (count: number): number => 18 + 30 * count;

@@ -16,7 +16,7 @@ import { useDragSurface } from './use-drag-surface';
 const longPressMs = 280;
 const slack = 4;
 
-export default function DragGesture(options: DraggableOptions): ReactNode {
+export function DragGesture(options: DraggableOptions): ReactNode {
   const { afterLongPress, disabled = false, children } = options;
   const latest = useLatest(options);
   const lifted = useRef(false);

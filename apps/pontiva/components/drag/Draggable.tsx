@@ -3,9 +3,12 @@ import type { DraggableOptions } from './grasp';
 
 // If the network fails to bring it, whatever drags can still be moved by its buttons.
 const DragGesture = lazy(() =>
-  import('./DragGesture').catch(() => ({
-    default: ({ children }: DraggableOptions): ReactNode => children,
-  })),
+  import('./DragGesture').then(
+    ({ DragGesture }) => ({ default: DragGesture }),
+    () => ({
+      default: ({ children }: DraggableOptions): ReactNode => children,
+    }),
+  ),
 );
 
 /** Reports drags of its children, which show at once while the gesture libraries load. */
