@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { button, choose, expectAccessible, field, goTo, shown, signIn } from './support/gestures';
+import { region } from './support/orders';
 import { countTaps } from './support/taps';
 
 const tooth = (page, number) => page.getByRole('checkbox', { name: `Tooth ${number}` });
@@ -63,7 +64,7 @@ test('an order without a client keeps its lines and files, and is then saved and
   await tooth(page, 17).click();
   await button(page, 'Add another service').click();
   await choose(page, 'Service', 'Night guard');
-  await button(page, 'Whole upper arch').click();
+  await button(region(page, 'Line 2'), 'Whole upper arch').click();
   await field(page, 'Unit price').last().fill('50,50');
   await expect(total(page)).toContainText('$230.50');
   await button(page, 'Save changes').click();
@@ -119,6 +120,7 @@ test('a repeat crown takes a dentist 5 taps from home, and staff 7', async ({
     await field(page, 'Patient reference').fill(`PT-${person.member.role}`);
     await button(page, 'Crown').click();
     await tooth(page, 36).click();
+    await expect(total(page)).toContainText('no shade yet');
     await button(page, 'Shade A3').click();
     await button(page, isStaff ? 'Create order' : 'Send to the lab').click();
     expect((await savedOrder(page, lab)).lines).toMatchObject([
@@ -151,6 +153,9 @@ test('a clinic repeats an order in the room that a keyboard leaves on a small ph
   await expect(tooth(page, 48)).toBeChecked();
   await button(page, 'Range').tap();
   await tooth(page, 46).tap();
+  await button(page, 'Add another service').tap();
+  await expect(button(page, 'Service: Choose')).toBeInViewport();
+  await button(page, 'Remove line 2').tap();
   await field(page, 'Due date').fill(new Date(Date.now() + 86_400_000).toISOString().slice(0, 10));
   await expect(page.getByText('it will go as a rush order')).toBeVisible();
 

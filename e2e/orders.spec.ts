@@ -56,6 +56,7 @@ test('a technician assigns, moves, holds, resumes and cancels an order @phone', 
   await field(page, 'Reason').fill('The bite is missing');
   await button(dialog(page), 'Put on hold').click();
   await expect(shown(page, 'On hold: The bite is missing').first()).toBeVisible();
+  expect(await button(page, 'Undo').count()).toBe(0);
   await button(page, 'Resume').click();
   await expect(button(page, 'Move to Glaze')).toBeVisible();
   await expectAccessible(page);

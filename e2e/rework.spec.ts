@@ -146,7 +146,9 @@ test("a technician's remake stays off the round until an admin sets its charge @
   await lab.makeReady(
     await technician.post(`/orders/${original.id}/remake`, { reason: 'Fit', fault: 'lab' }),
   );
-  const page = await openAs(lab.admin, '/deliveries');
+  const page = await openAs(lab.admin);
+  await expect(shown(page, '1 remake needs its charge')).toBeVisible();
+  await goTo(page, 'Deliveries');
   await expect(page.getByRole('checkbox', { name: 'Take #2 on the round' })).not.toBeChecked();
 
   await page.getByRole('button', { name: 'Needs charge' }).click();

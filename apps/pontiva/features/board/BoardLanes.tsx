@@ -4,6 +4,7 @@ import { selectionAsync } from 'expo-haptics';
 import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 import { corner, gutter, wideGutter } from '@/constants/tokens';
+import { useTextScale } from '@/lib/text-size';
 import { themedStyles, useIsWide } from '@/lib/theme';
 import { useAllWithQueuedMoves, useMoveOrder } from '../offline/moves';
 import { MoveSheet } from '../orders/MoveSheet';
@@ -54,7 +55,12 @@ export function BoardLanes({
     [columns, orders],
   );
 
-  const layout = layOutLanes(frameWidth, columns.length, wide ? wideGutter : gutter);
+  const layout = layOutLanes(
+    frameWidth,
+    columns.length,
+    wide ? wideGutter : gutter,
+    useTextScale(),
+  );
   const { grip, carried, over, place, frame, scrolling } = useCardDrag(layout, (order, lane) => {
     const step = columns[lane] && stepInto(order, columns[lane].id);
     if (step) move(order, step);

@@ -8,7 +8,7 @@ import { gutter, wideGutter } from '@/constants/tokens';
 import { steadily } from '@/lib/cache/paging';
 import { useIsOnline } from '@/lib/connection';
 import { useIsWide } from '@/lib/theme';
-import { noOrdersYet } from '../orders/no-orders';
+import { noOrdersFound, noOrdersYet } from '../orders/no-orders';
 import { OrderFilterBar } from '../orders/OrderFilterBar';
 import { OrderSearch } from '../orders/OrderSearch';
 import { OrderShortcuts } from '../orders/OrderShortcuts';
@@ -31,7 +31,9 @@ export function BoardPage(): ReactNode {
   const asked = JSON.stringify(filtering.filters);
   const [answered, setAnswered] = useState(asked);
   if (answered !== asked && !board.isPlaceholderData) setAnswered(asked);
-  const unused = counts?.everOrdered === false && board.data?.items.length === 0;
+  const whyEmpty =
+    counts?.everOrdered === false ? noOrdersYet : filtering.narrowed && noOrdersFound(filtering);
+  const nothing = board.data?.items.length === 0 && whyEmpty;
 
   return (
     <Page
@@ -45,9 +47,9 @@ export function BoardPage(): ReactNode {
       >
         <OrderFilterBar withoutStatuses filtering={filtering} counts={counts} />
         {!board.data && <Unloaded query={board} />}
-        {unused && <Placeholder {...noOrdersYet} />}
+        {nothing && <Placeholder {...nothing} />}
       </Column>
-      {board.data && !unused && (
+      {board.data && !nothing && (
         <BoardLanes key={answered} board={board.data} onEndReached={deepen} />
       )}
     </Page>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText, Heading } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
+import { ListCell } from '@/components/ui/ListCell';
 import { corner } from '@/constants/tokens';
 import { spanInWords } from '@/lib/format';
 import { themedStyles } from '@/lib/theme';
@@ -41,7 +42,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   slot: {
-    height: 116,
+    minHeight: 116,
     padding: 12,
     marginHorizontal: lanePadding,
     marginBottom: 8,
@@ -91,6 +92,7 @@ export const Lane = memo(function Lane({
       {filled && (
         <FlashList
           data={orders}
+          CellRendererComponent={ListCell}
           keyExtractor={(order) => order.id}
           contentContainerStyle={styles.cards}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -12,14 +12,18 @@ const [narrowest, widest] = [252, 320];
 const [edgeWidth, fastestScroll] = [56, 0.9];
 
 /** Lanes share a wide screen. On a phone one fills it, with the next peeping in. */
-export function layOutLanes(frameWidth: number, lanes: number, margin: number): LaneLayout {
-  const room = frameWidth - 2 * margin;
-  const share = room < 2 * narrowest ? room - edgeWidth : (room + laneGap) / lanes - laneGap;
-  return {
-    frameWidth,
-    margin,
-    laneWidth: Math.floor(Math.min(widest, Math.max(narrowest, share))),
-  };
+export function layOutLanes(
+  frameWidth: number,
+  lanes: number,
+  margin: number,
+  textScale: number,
+): LaneLayout {
+  const [room, least] = [frameWidth - 2 * margin, narrowest * textScale];
+  const width =
+    room < 2 * least
+      ? Math.max(narrowest, room - edgeWidth / textScale)
+      : Math.max(least, (room + laneGap) / lanes - laneGap);
+  return { frameWidth, margin, laneWidth: Math.floor(Math.min(widest * textScale, width)) };
 }
 
 /** How far to scroll from the start for a lane to be in view. */

@@ -1,7 +1,8 @@
 import { minuteMs } from '@pontiva/domain/calendar';
 import { isUnfinished } from '@pontiva/domain/deadlines';
 import { useGetForecast } from '@pontiva/queries/forecast';
-import type { OrderSummary, Risk } from '@pontiva/queries/models';
+import type { Forecast, OrderSummary, Risk } from '@pontiva/queries/models';
+import { useCallback } from 'react';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 
@@ -18,7 +19,10 @@ export function useRisk({ id, status, dueDate }: DatedOrder): Risk | undefined {
       enabled: member.role !== 'client',
       staleTime: goodForMs,
       refetchInterval: goodForMs,
-      select: ({ atRisk }) => atRisk.find(({ orderId }) => orderId === id),
+      select: useCallback(
+        ({ atRisk }: Forecast) => atRisk.find(({ orderId }) => orderId === id),
+        [id],
+      ),
     },
   });
   // The order may have been finished, or given more time, since the forecast was read.

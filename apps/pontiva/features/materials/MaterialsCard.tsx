@@ -52,7 +52,7 @@ export function MaterialsCard({
       kind="plain"
       label="Add"
       aria-label="Add material"
-      style={{ marginRight: -8 }}
+
       onPress={opening(MaterialSheet)}
     />
   );

@@ -85,7 +85,7 @@ export function StagesCard({ order }: { order: Order }): ReactNode {
   const unrecorded = !present && (queued || stageId !== null);
   const [begun, ahead] = [stageEvents.length > 0 || unrecorded, stagesAhead(order)];
   return (
-    <Card title="Stages" action={isStaff && <AssigneeChip order={order} />}>
+    <Card title="Stages" aside={isStaff && <AssigneeChip order={order} />}>
       {begun && (
         <Column role="list" aria-label="Timeline" gap={8}>
           {stageEvents.map((stay) => (

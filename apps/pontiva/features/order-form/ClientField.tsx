@@ -8,7 +8,7 @@ import { textStyles } from '@/constants/tokens';
 import { useIdentity } from '@/lib/login/state';
 import { useTextScale } from '@/lib/text-size';
 import { ClientSheet } from '../clients/ClientSheet';
-import { useClientChoices } from '../clients/use-client-choices';
+import { useClientChoices, useEveryClient } from '../clients/use-client-choices';
 
 interface ClientFieldOptions<Values extends FieldValues, Checked> extends Pick<
   FieldOptions,
@@ -28,6 +28,7 @@ export function ClientField<Values extends FieldValues, Checked>({
   const [scale, isAdmin] = [useTextScale(), useIdentity().member.role === 'admin'];
   const [adding, setAdding] = useState(false);
   const [active, every] = [useClientChoices(), useClientChoices({ archivedToo: true })];
+  const noneYet = useEveryClient().data?.length === 0;
   const chosenIsArchived =
     Boolean(field.value) && !active.some(({ value }) => value === field.value);
   return (
@@ -35,6 +36,11 @@ export function ClientField<Values extends FieldValues, Checked>({
       <Picker<string>
         {...frame}
         grow
+        ref={field.ref}
+        hint={
+          frame.hint ??
+          (noneYet && !isAdmin ? "The lab's admin has not added a client yet." : undefined)
+        }
         label="Client"
         choices={chosenIsArchived ? every : active}
         value={field.value}

@@ -21,19 +21,10 @@ interface LineCardOptions {
   index: number;
   clientId: string | undefined;
   standardPrice: Money | undefined;
-  showsChart: boolean;
-  onShowChart: () => void;
   onRemove?: () => void;
 }
 
-export function LineCard({
-  index,
-  clientId,
-  standardPrice,
-  showsChart,
-  onShowChart,
-  onRemove,
-}: LineCardOptions): ReactNode {
+export function LineCard({ index, clientId, standardPrice, onRemove }: LineCardOptions): ReactNode {
   const [formats, { role }] = [useFormats(), useIdentity().member];
   const { control, getValues, setValue } = useFormContext<{ lines: LineValues[] }>();
   const form = { control, submit: () => Keyboard.dismiss() };
@@ -44,6 +35,8 @@ export function LineCard({
     name: `lines.${index}.shade`,
   });
   const services = useOfferedServices(clientId);
+  // A chart never folds again, which would pull the form from under the thumb.
+  const [showsChart, setShowsChart] = useState(index === 0 || !service.field.value);
   const [qtyTyped, setQtyTyped] = useState(false);
 
   function proposal(): number {
@@ -62,6 +55,7 @@ export function LineCard({
   const serviceField = (
     <ServiceField
       clientId={clientId}
+      ref={service.field.ref}
       value={service.field.value}
       error={service.fieldState.error?.message}
       onChange={(id) => withProposal(() => service.field.onChange(id))}
@@ -77,7 +71,7 @@ export function LineCard({
       kind="outlined"
       endIcon="chevron-down"
       label={`Teeth: ${teethInWords(teeth.value ?? []) || 'none'}`}
-      onPress={onShowChart}
+      onPress={() => setShowsChart(true)}
     />
   );
   const sideBySide = !useIsPhone() && showsChart;

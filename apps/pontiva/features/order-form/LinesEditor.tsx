@@ -1,5 +1,5 @@
 import { limits } from '@pontiva/contract/limits';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
@@ -17,13 +17,7 @@ export function LinesEditor(basis: PricingBasis): ReactNode {
   });
   const { errors } = useFormState<{ lines: LineValues[] }>({ name: 'lines' });
   const lines = usePricedLines(basis);
-  const [charted, setCharted] = useState(0);
   const refusal = errors.lines?.message ?? errors.lines?.root?.message;
-
-  function removeLine(index: number): void {
-    remove(index);
-    if (index < charted) setCharted(charted - 1);
-  }
 
   return (
     <Column>
@@ -33,9 +27,7 @@ export function LinesEditor(basis: PricingBasis): ReactNode {
           index={index}
           clientId={basis.clientId}
           standardPrice={lines[index]?.standardPrice}
-          showsChart={index === Math.min(charted, fields.length - 1)}
-          onShowChart={() => setCharted(index)}
-          onRemove={fields.length > 1 ? () => removeLine(index) : undefined}
+          onRemove={fields.length > 1 ? () => remove(index) : undefined}
         />
       ))}
       {refusal ? <Notice tone="alarm" text={refusal} /> : null}
@@ -44,10 +36,7 @@ export function LinesEditor(basis: PricingBasis): ReactNode {
           kind="outlined"
           icon="add"
           label="Add another service"
-          onPress={() => {
-            append(blankLine, { shouldFocus: false });
-            setCharted(fields.length);
-          }}
+          onPress={() => append(blankLine, { focusName: `lines.${fields.length}.serviceId` })}
         />
       )}
     </Column>

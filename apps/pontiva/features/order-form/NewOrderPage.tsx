@@ -4,9 +4,11 @@ import type { ReactNode } from 'react';
 import { DrawerPage } from '@/components/page/DrawerPage';
 import { Button } from '@/components/ui/Button';
 import { Placeholder, Unloaded } from '@/components/ui/Placeholder';
+import { flashToast } from '@/lib/feedback';
 import { useIdentity } from '@/lib/login/state';
 import { asRecordId, useUrlValues } from '@/lib/navigation';
 import { useServices } from '../catalogue/use-catalogue';
+import { switchToOrder } from '../orders/open-order';
 import { blankOrder, valuesToRepeat } from './order-values';
 import { OrderForm } from './OrderForm';
 
@@ -33,7 +35,10 @@ export function NewOrderPage(): ReactNode {
         earlier.data ? valuesToRepeat(earlier.data) : blankOrder(member.clientId ?? clientId)
       }
       send={(values) => placeOrder(values)}
-      onSaved={({ id }) => router.replace(`/orders/${id}`)}
+      onSaved={(order) => {
+        if (member.role === 'client') flashToast({ text: 'The lab has your order.' });
+        switchToOrder(order);
+      }}
     />
   );
 }

@@ -14,6 +14,7 @@ import { goBackOr } from '@/lib/navigation';
 import { useEveryClient } from '../clients/use-client-choices';
 import { DraftFiles } from '../files/DraftFiles';
 import { attachToOrder } from '../files/transfers';
+import { showResult } from '../orders/order-writes';
 import { FurtherDetails } from './FurtherDetails';
 import { LinesEditor } from './LinesEditor';
 import type { CheckedOrder, OrderValues } from './order-values';
@@ -50,6 +51,7 @@ export function OrderForm({
     defaultValues: initial,
     send,
     onDone: (order) => {
+      showResult(order);
       attachToOrder(order.id, files);
       setSaved({ leave: () => onSaved(order) });
     },
@@ -63,7 +65,7 @@ export function OrderForm({
     saved?.leave();
   }, [saved]);
 
-  // A picker takes no focus, so an error at one would stay out of sight.
+  // A phone's own picker takes no focus, so an error at one would stay out of sight.
   const scroller = useRef<ScrollView>(null);
   const { errors, submitCount } = form.formState;
   const wrongAtTop = Boolean(errors.clientId ?? errors.dueDate ?? errors.lines?.[0]?.serviceId);

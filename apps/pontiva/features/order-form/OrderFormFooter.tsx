@@ -1,19 +1,17 @@
-import { lineDraft } from '@pontiva/contract/schemas/order-inputs';
-import { totalOfLines } from '@pontiva/domain/pricing';
 import type { ReactNode } from 'react';
 import { SavingNotice } from '@/components/form/SheetForm';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { useIsOnline } from '@/lib/connection';
-import { counted, useFormats } from '@/lib/format';
+import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { useTextScale } from '@/lib/text-size';
 import { numbersInWords } from '../orders/order-words';
 import type { OrderFormState } from './order-values';
+import { RunningTotal } from './RunningTotal';
 import { useDraftWarnings } from './use-draft-warnings';
-import { usePricedLines, type PricingBasis } from './use-priced-lines';
+import type { PricingBasis } from './use-priced-lines';
 
 interface OrderFormFooterOptions extends PricingBasis {
   form: OrderFormState;
@@ -77,27 +75,6 @@ function Warnings({ orderId }: { orderId: string | undefined }): ReactNode {
   return (
     <Column role="alert">
       <Notice icon="warning" text={sentences.join(' ')} />
-    </Column>
-  );
-}
-
-function RunningTotal(basis: PricingBasis): ReactNode {
-  const [{ money }, { role }] = [useFormats(), useIdentity().member];
-  const lines = usePricedLines(basis).filter(
-    ({ service, qty }) => service && lineDraft.shape.qty.safeParse(qty).success,
-  );
-  const priced = lines.flatMap(({ qty, unitPrice: typed, standardPrice }) => {
-    const unitPrice = typed ?? standardPrice;
-    return unitPrice ? { qty, unitPrice } : [];
-  });
-  const units = lines.reduce((sum, { qty }) => sum + qty, 0);
-  const amount = priced.length === lines.length ? money(totalOfLines(priced)) : '–';
-  return (
-    <Column gap={0} role="status" aria-label="Total">
-      <AppText variant="caption" paint="softInk">
-        Total
-      </AppText>
-      <AppText variant="heading">{role === 'technician' ? counted(units, 'unit') : amount}</AppText>
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import type { Service } from '@pontiva/queries/models';
 import { useListOrders } from '@pontiva/queries/orders';
 import type { ReactNode } from 'react';
 import { Chip, ChipStrip } from '@/components/ui/Chip';
+import type { FieldRef } from '@/components/ui/FieldFrame';
 import { Column } from '@/components/ui/Flex';
 import { Picker } from '@/components/ui/Picker';
 import { counted, dotted, useFormats } from '@/lib/format';
@@ -9,6 +10,7 @@ import { useOfferedServices } from './use-priced-lines';
 
 interface ServiceFieldOptions {
   clientId: string | undefined;
+  ref: FieldRef;
   value: string;
   error: string | undefined;
   onChange: (serviceId: string) => void;

@@ -61,6 +61,7 @@ export function WhoAndWhen({ form, ...basis }: PricingBasis & { form: OrderFormS
         />
         <DayPicker
           grow
+          ref={field.ref}
           label="Due date"
           value={dueDate}
           earliest={isClient ? today : undefined}

@@ -11,7 +11,7 @@ export interface PricingBasis {
   edited?: Order;
 }
 
-interface PricedLine extends LineValues {
+export interface PricedLine extends LineValues {
   service: Service | undefined;
   /** What the server will charge for a unit unless an admin types a price. Unknown to technicians. */
   standardPrice: Money | undefined;

@@ -1,4 +1,5 @@
 import { runsLate } from '@pontiva/domain/deadlines';
+import { finalObstacle } from '@pontiva/domain/order-flow';
 import type { OrderSummary } from '@pontiva/queries/models';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -63,7 +64,8 @@ const ForClinic = memo(function ForClinic({
   order: OrderSummary;
   late: boolean;
 }): ReactNode {
-  const { weekday } = useFormats();
+  const { weekday, moment } = useFormats();
+  const due = `${late ? 'Was due' : 'Due'} ${weekday(order.dueDate)}`;
   return (
     <>
       <OrderHeadline order={order}>
@@ -78,7 +80,7 @@ const ForClinic = memo(function ForClinic({
           {progressInWords(order)}
         </AppText>
         <AppText variant={late ? 'label' : 'caption'} paint={late ? 'alarm' : 'softInk'}>
-          {late ? 'Was due' : 'Due'} {weekday(order.dueDate)}
+          {finalObstacle(order.status) ? `Ordered ${moment(order.createdAt)}` : due}
         </AppText>
       </Row>
     </>

@@ -16,12 +16,19 @@ export const noOrdersYet: PlaceholderOptions = {
   ),
 };
 
-export function noOrdersFound({ narrowed, clear, change }: OrderFiltering): PlaceholderOptions {
+export function noOrdersFound({
+  filters,
+  narrowed,
+  clear,
+  change,
+}: OrderFiltering): PlaceholderOptions {
   if (narrowed)
     return {
       icon: 'search-outline',
       title: 'No orders match',
-      text: 'Check the number or reference, or loosen the filters.',
+      text: filters.q
+        ? 'Check the number or reference, or loosen the filters.'
+        : 'There are none with these filters.',
       action: <Button kind="outlined" label="Clear the filters" onPress={clear} />,
     };
   return {

@@ -2,10 +2,17 @@ import type { Order, OrderSummary } from '@pontiva/queries/models';
 import { useState } from 'react';
 import { cacheOrder } from '@/lib/cache/orders';
 import { useIsOnline } from '@/lib/connection';
+import { dropToastOn } from '@/lib/feedback';
 import { problemOf } from '@/lib/problems';
-import { useHasQueuedMove } from '../offline/moves';
+import { moveTopic, useHasQueuedMove } from '../offline/moves';
 
-export const showingResult = { mutation: { onSuccess: cacheOrder } };
+/** Shows the order as a write left it. After any change, its last move can't be undone. */
+export function showResult(order: Order): void {
+  cacheOrder(order);
+  dropToastOn(moveTopic(order.id));
+}
+
+export const showingResult = { mutation: { onSuccess: showResult } };
 
 type SendAsSeen = <Body>(
   write: (id: string, body: NoInfer<Body> & { version: number }) => Promise<Order>,
@@ -25,7 +32,7 @@ export function useSendAsSeen(order: OrderSummary): SendAsSeen {
         ...body,
         version: told ? order.version : versionAtFirst,
       });
-      cacheOrder(result);
+      showResult(result);
       return result;
     } catch (error) {
       if (problemOf(error)?.code === 'stale_version') setTold(true);

@@ -13,12 +13,11 @@ import { useApiForm } from '@/components/form/use-api-form';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
-import { cacheOrder } from '@/lib/cache/orders';
 import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { switchToOrder } from '../orders/open-order';
 import type { OrderSheetOptions } from '../orders/order-sheet';
-import { useSendAsSeen } from '../orders/order-writes';
+import { showResult, useSendAsSeen } from '../orders/order-writes';
 import { LineTicks } from './LineTicks';
 import { faultNames } from './words';
 
@@ -56,7 +55,7 @@ export function RemakeOrderSheet({ order, onClose }: OrderSheetOptions): ReactNo
     send: (remake) => remakeOrder(order.id, remake),
     onDone: (remade) => {
       onClose();
-      cacheOrder(remade);
+      showResult(remade);
       switchToOrder(remade);
     },
   });

@@ -51,6 +51,7 @@ export function TryInSheet({ order, onClose }: OrderSheetOptions): ReactNode {
         It stays on hold until it is back, and the clinic is asked how it went.
       </AppText>
       <DayPicker
+        ref={field.ref}
         label="Expected back"
         earliest={today}
         value={field.value}

@@ -25,7 +25,7 @@ function LinkForm(): ReactNode {
     send: (values) => linkScanner(values),
   });
   return (
-    <Card title={title} action={<Badge label="Not linked" />}>
+    <Card title={title} aside={<Badge label="Not linked" />}>
       <AppText paint="softInk">
         Link the lab's account at the scanner service, and new scans arrive within a minute or two.
       </AppText>
@@ -69,7 +69,7 @@ function LinkedScanner({ account }: { account: NonNullable<ScannerLink['account'
   return (
     <Card
       title={title}
-      action={
+      aside={
         failing ? <Badge tone="caution" label="Retrying" /> : <Badge tone="done" label="Linked" />
       }
     >
@@ -97,7 +97,7 @@ function LinkedScanner({ account }: { account: NonNullable<ScannerLink['account'
 export function ScannerAccountCard({ link }: { link: ScannerLink }): ReactNode {
   if (link.available) return link.account ? <LinkedScanner account={link.account} /> : <LinkForm />;
   return (
-    <Card title={title} action={<Badge label="Not set up" />}>
+    <Card title={title} aside={<Badge label="Not set up" />}>
       <AppText paint="softInk">
         This server is not connected to a scanner service. Whoever runs it can connect one. Scans
         still arrive when you add their files to the Scan inbox, or a program sends them with an

@@ -8,11 +8,12 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/lib/connection';
-import { askFirst, flashToast } from '@/lib/feedback';
+import { askFirst, dropToastOn, flashToast } from '@/lib/feedback';
 import { useSaveFile } from '@/lib/files/use-save-file';
 import { useFormats } from '@/lib/format';
 import { deliveryQuestion } from '../deliveries/delivery-question';
 import { ownOutbox } from '../offline/member-outbox';
+import { moveTopic } from '../offline/moves';
 import { doneInWords, OutcomeSheet, type ToldOutcome } from './OutcomeSheet';
 import { deliveryNotesOf } from './papers';
 
@@ -41,6 +42,7 @@ export function useJointActions(onDone?: () => void): JointActions {
     mutationFn: (call: () => Promise<ToldOutcome>) => ownOutbox().send().then(call),
     onSuccess: (outcome) => {
       onDone?.();
+      for (const { id } of outcome.done) dropToastOn(moveTopic(id));
       if (outcome.refused.length > 0) setTold(outcome);
       else flashToast({ text: doneInWords(outcome), action: outcome.followUp });
     },

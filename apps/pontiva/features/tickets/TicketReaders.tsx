@@ -3,13 +3,22 @@ import { lazy, Suspense, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { TextBox } from '@/components/ui/TextBox';
 import { useIsWide } from '@/lib/theme';
 import { useKeyShortcut } from '@/lib/use-key-shortcut';
 import { CameraStarting } from './CameraStarting';
 import { orderOnTicket, orderTypedAs, type Finding } from './find-order';
 
-const TicketCamera = lazy(() => import('./TicketCamera'));
+const CameraNotLoaded = (): ReactNode => (
+  <Notice
+    icon="videocam-off-outline"
+    text="The camera could not be loaded. Reload the page once you are online, or type the order's number."
+  />
+);
+const TicketCamera = lazy(() =>
+  import('./TicketCamera').catch(() => ({ default: CameraNotLoaded })),
+);
 const cameraHeight = 220;
 
 /** The camera, and the box that a desk scanner types in. A desk starts with its camera off. */

@@ -3,7 +3,7 @@ import type { Order, OrderSummary } from '@pontiva/queries/models';
 import { getReadOrderQueryKey, listOrders, readOrder } from '@pontiva/queries/orders';
 import { onlineManager } from '@tanstack/react-query';
 import { queryCache } from '@/lib/cache/client';
-import { listedOrder } from '@/lib/cache/orders';
+import { listedOrder, listedOrders } from '@/lib/cache/orders';
 import { explain, problemOf, wentUnanswered } from '@/lib/problems';
 
 /** The order, or a sentence that says why there is none. */
@@ -20,6 +20,12 @@ function savedOrder(orderId: string): Finding {
   return newest ?? 'That order is not saved on this device. Read it again when you reconnect.';
 }
 
+/** A tray or a reference could also match an order that this device does not have. */
+function savedOrderNumbered(typed: string): Finding {
+  if (!typed.startsWith('#')) return "You are offline. Type the order's number with its #.";
+  return savedOrder(listedOrders().find(({ number }) => `#${number}` === typed)?.id ?? '');
+}
+
 export async function orderOnTicket(code: string): Promise<Finding> {
   const orderId = orderIdOnTicket(code);
   if (!orderId) return 'That code is not a work ticket.';
@@ -33,6 +39,7 @@ export async function orderOnTicket(code: string): Promise<Finding> {
 /** What a desk scanner typed, or a number, tray or reference typed by hand. */
 export async function orderTypedAs(q: string): Promise<Finding> {
   if (orderIdOnTicket(q)) return orderOnTicket(q);
+  if (!onlineManager.isOnline()) return savedOrderNumbered(q);
   return listOrders({ q, exact: true, limit: 2 }).then(({ items: [match, another] }) => {
     if (another) return `Several orders match "${q}". Type the number with its #.`;
     return match ?? `No order matches "${q}".`;
