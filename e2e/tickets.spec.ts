@@ -46,6 +46,9 @@ test('the camera reads a printed ticket, offline too, and moves its order once @
   await button(page, 'Try again').last().click();
   await expect(region(page, 'This batch · 1 moved')).toContainText(/Received → Model.*Queued/);
   await expectAccessible(page);
+  await field(page, 'Ticket, order number or tray').fill('#1');
+  await page.keyboard.press('Enter');
+  await expect(shown(page, 'Order #1 is already in this batch.')).toBeVisible();
   await device.setOffline(false);
   await expect.poll(() => staysOf(lab, order)).toEqual(['Model']);
 

@@ -15,6 +15,7 @@ import { useCardDrag } from './use-card-drag';
 
 const useStyles = themedStyles((palette) => ({
   frame: { flex: 1 },
+  scroller: { outlineOffset: -2 },
   lanes: { gap: laneGap, paddingBottom: 12, height: '100%' },
   carried: {
     position: 'absolute',
@@ -98,6 +99,7 @@ export function BoardLanes({
         {...scrolling}
         horizontal
         tabIndex={0}
+        style={styles.scroller}
         decelerationRate="fast"
         snapToInterval={wide || carried ? undefined : layout.laneWidth + laneGap}
         contentContainerStyle={[styles.lanes, { paddingHorizontal: layout.margin }]}
