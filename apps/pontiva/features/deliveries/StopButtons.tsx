@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flex';
 import { SaveFileButton } from '@/components/ui/SaveFileButton';
-import { useFormats } from '@/lib/format';
+import { counted, useFormats } from '@/lib/format';
 import { useIsPhone } from '@/lib/theme';
 import { deliveryNotesOf } from '../selection/papers';
 import type { JointActions } from '../selection/use-joint-actions';
@@ -17,7 +17,7 @@ interface StopButtonsOptions {
 
 export function StopButtons({ clinicName, orders, actions }: StopButtonsOptions): ReactNode {
   const [grow, { today }, none] = [useIsPhone(), useFormats(), orders.length === 0];
-  const deliver = `Deliver ${clinicName ? '' : 'all '}${orders.length}`;
+  const deliver = `Deliver ${clinicName ? orders.length : counted(orders.length, 'order')}`;
   return (
     <Row>
       <SaveFileButton
