@@ -8,8 +8,11 @@ import { Column } from '@/components/ui/Flex';
 import { AboveKeyboard, FieldScroller } from '@/components/ui/Keyboard';
 import { palettes } from '@/constants/palette';
 import { corner, wideGutter } from '@/constants/tokens';
+import { useTextScale } from '@/lib/text-size';
 import { SchemeContext, useIsWide } from '@/lib/theme';
 import { BrandMark } from '../shell/BrandMark';
+
+const [formWidth, panelPadding] = [400, 36];
 
 /** The dark navy frame of every screen before sign-in. */
 export function EntryPage({
@@ -21,7 +24,8 @@ export function EntryPage({
   text: string;
   children: ReactNode;
 }): ReactNode {
-  const wide = useIsWide();
+  const [wide, scale] = [useIsWide(), useTextScale()];
+  const maxWidth = formWidth * scale + (wide ? 2 * panelPadding : 0);
   useWindowTitle(title);
   return (
     <SchemeContext value="dark">
@@ -29,7 +33,7 @@ export function EntryPage({
       <AboveKeyboard role="main" style={styles.page}>
         <SafeAreaView style={styles.page}>
           <FieldScroller keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centred}>
-            <Column gap={16} style={[styles.form, wide && styles.panel]}>
+            <Column gap={16} style={[styles.form, wide && styles.panel, { maxWidth }]}>
               <Column gap={8} align="center">
                 <BrandMark size={64} />
                 <Heading level={1} centred>
@@ -51,10 +55,9 @@ export function EntryPage({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palettes.dark.page },
   centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: wideGutter },
-  form: { width: '100%', maxWidth: 400 },
+  form: { width: '100%' },
   panel: {
-    maxWidth: 472,
-    padding: 36,
+    padding: panelPadding,
     borderRadius: corner.sheet,
     borderWidth: 1,
     borderColor: palettes.dark.faintLine,

@@ -21,7 +21,7 @@ const showChoices = [
   { value: 'cash', label: 'Cash in and out' },
   { value: 'in', label: 'Cash in' },
   { value: 'out', label: 'Cash out' },
-  { value: 'reductions', label: 'Credit notes and write-offs' },
+  { value: 'reductions', label: 'Credited, written off' },
   { value: 'reversed', label: 'Reversed' },
 ];
 

@@ -9,13 +9,14 @@ import { Column, Row } from '@/components/ui/Flex';
 import { ItemRow } from '@/components/ui/Rows';
 import { gutter } from '@/constants/tokens';
 import { counted, dotted, useFormats } from '@/lib/format';
+import { useTextScale } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
 
 const mostLinesShown = 100;
+const narrowestBand = 88;
 
 const useStyles = themedStyles((palette) => ({
   balance: { backgroundColor: palette.inset, paddingHorizontal: gutter, paddingVertical: 12 },
-  band: { minWidth: 92 },
 }));
 
 function BalanceLine({ label, amount }: { label: string; amount: Money }): ReactNode {
@@ -47,7 +48,7 @@ function StatedRow({ line }: { line: StatedMovement }): ReactNode {
 }
 
 export function StatementFigures({ statement }: { statement: AccountStatement }): ReactNode {
-  const [styles, { day }] = [useStyles(), useFormats()];
+  const [{ day }, scale] = [useFormats(), useTextScale()];
   const { opening, closing, lines, ageing, agedOn, credit } = statement;
   const bands = isAboveZero(credit) ? [...ageing, { name: 'Less credit', amount: credit }] : ageing;
   return (
@@ -71,7 +72,7 @@ export function StatementFigures({ statement }: { statement: AccountStatement })
       </Heading>
       <Row wrap gap={12}>
         {bands.map(({ name, amount }) => (
-          <Column key={name} gap={0} align="flex-start" style={styles.band}>
+          <Column key={name} gap={0} align="flex-start" style={{ minWidth: narrowestBand * scale }}>
             <AppText variant="caption" paint="softInk">
               {name}
             </AppText>
