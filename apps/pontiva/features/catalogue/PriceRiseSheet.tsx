@@ -14,7 +14,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { flashToast } from '@/lib/feedback';
-import { counted, useFormats } from '@/lib/format';
+import { counted } from '@/lib/format';
 import { useTextScale } from '@/lib/text-size';
 import { useServices } from './use-catalogue';
 
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
 });
 
 export function PriceRiseSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const [{ money }, scale] = [useFormats(), useTextScale()];
+  const scale = useTextScale();
   const offered = useServices().data?.filter(({ archived }) => !archived) ?? [];
   const form = useApiForm({
     schema: priceListChange,

@@ -1,17 +1,17 @@
 import { serviceDraft } from '@pontiva/contract/schemas/catalogue';
 import { pricingUnits } from '@pontiva/domain/vocabulary';
 import type { Service } from '@pontiva/queries/models';
-import { addService, editService, useDropService, useEditService } from '@pontiva/queries/services';
+import { addService, editService } from '@pontiva/queries/services';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { FormAmount, FormNumber, FormSegments, FormText } from '@/components/form/fields';
 import { SheetForm } from '@/components/form/SheetForm';
 import { useApiForm } from '@/components/form/use-api-form';
-import { Button } from '@/components/ui/Button';
-import { Row, Rule } from '@/components/ui/Flex';
-import { askFirst, flashToast } from '@/lib/feedback';
+import { Row } from '@/components/ui/Flex';
 import { capitalised } from '@/lib/format';
+import { useIsWide } from '@/lib/theme';
 import { RouteEditor } from './RouteEditor';
+import { ServiceWithdrawal } from './ServiceWithdrawal';
 
 const units = pricingUnits.map((unit) => ({ value: unit, label: capitalised(unit) }));
 
@@ -34,6 +34,7 @@ export function ServiceSheet({
     send: (values, changes) => (service ? editService(service.id, changes) : addService(values)),
     onDone: onClose,
   });
+  const wide = useIsWide();
   const route = useController({ control: form.control, name: 'stageIds' });
   return (
     <SheetForm
@@ -45,7 +46,13 @@ export function ServiceSheet({
     >
       <FormText form={form} name="name" label="Service name" autoFocus={!service} />
       <Row align="flex-start">
-        <FormAmount grow form={form} name="price" label="Price" />
+        <FormAmount
+          grow
+          form={form}
+          name="price"
+          label="Price"
+          autoFocus={Boolean(service) && wide}
+        />
         <FormNumber grow form={form} name="leadDays" label="Lead time, working days" />
       </Row>
       <FormSegments form={form} name="pricedPer" label="Priced per" choices={units} />
@@ -59,52 +66,7 @@ export function ServiceSheet({
         }
         error={route.fieldState.error?.message}
       />
-      {service && <Withdrawal service={service} onDone={onClose} />}
+      {service && <ServiceWithdrawal service={service} onDone={onClose} />}
     </SheetForm>
-  );
-}
-
-function Withdrawal({
-  service: { id, name, archived },
-  onDone,
-}: {
-  service: Service;
-  onDone: () => void;
-}): ReactNode {
-  const finishing = (outcome: string): { onSuccess: () => void } => ({
-    onSuccess: () => {
-      onDone();
-      flashToast({ text: `${name} was ${outcome}.` });
-    },
-  });
-  const archiving = useEditService({ mutation: finishing(archived ? 'restored' : 'archived') });
-  const dropping = useDropService({ mutation: finishing('deleted') });
-
-  async function drop(): Promise<void> {
-    const text = 'This is only possible if it has never been ordered.';
-    if (await askFirst({ title: `Delete ${name}?`, text, yes: 'Delete', destructive: true }))
-      dropping.mutate({ id });
-  }
-
-  return (
-    <>
-      <Rule />
-      <Row wrap>
-        <Button
-          kind="outlined"
-          icon="archive-outline"
-          label={archived ? 'Restore' : 'Archive'}
-          busy={archiving.isPending}
-          onPress={() => archiving.mutate({ id, data: { archived: !archived } })}
-        />
-        <Button
-          kind="danger"
-          icon="trash-outline"
-          label="Delete service"
-          busy={dropping.isPending}
-          onPress={() => void drop()}
-        />
-      </Row>
-    </>
   );
 }
