@@ -26,7 +26,7 @@ test('the dashboard, charts included, loads at most 600 kB of gzipped script, al
   ).toEqual([]);
 });
 
-test('zod comes after the first download, and keeps to the content policy @desktop', async ({
+test('zod comes after the first download, checks replies, and keeps to the content policy @desktop', async ({
   openAs,
 }) => {
   const page = await openAs(undefined, '/sign-in');
@@ -48,5 +48,9 @@ test('zod comes after the first download, and keeps to the content policy @deskt
   await button(page, 'Create a lab').click();
   await button(page, 'Continue').click();
   await expect(field(page, 'Your name')).toHaveAttribute('aria-invalid', 'true');
+  await page.goBack();
+  await page.route('**/api/auth/sign-in', (route) => route.fulfill({ json: { welcome: true } }));
+  await button(page, 'Sign in').click();
+  await expect(shown(page, "can't read the server's answer")).toBeVisible();
   expect(await blocked.jsonValue()).toEqual([]);
 });

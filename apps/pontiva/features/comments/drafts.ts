@@ -56,10 +56,11 @@ export function removeDraftPhoto(photo: FileInHand): void {
 export async function sendDraft({ id: orderId, number: orderNumber }: Order): Promise<void> {
   const draft = draftOn(orderId);
   // "Internal" stays ticked, so that an afterthought doesn't slip out to the clinic.
-  changeDraft(orderId, { text: '', photos: [] });
-  if (await queueComment({ ...draft, text: draft.text.trim(), orderId, orderNumber }))
-    draft.photos.forEach(letGoOf);
-  else changeDraft(orderId, draft);
+  useDrafts.setState({ [orderId]: { ...draft, text: '', photos: [] } });
+  const queued = await queueComment({ ...draft, text: draft.text.trim(), orderId, orderNumber });
+  // The stored draft goes only now that the outbox has the comment.
+  changeDraft(orderId, queued ? {} : draft);
+  if (queued) draft.photos.forEach(letGoOf);
 }
 
 async function restoreDraft(orderId: string): Promise<void> {
