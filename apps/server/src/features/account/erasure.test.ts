@@ -127,6 +127,30 @@ test('a name that a colleague bears too stays in what people wrote', async () =>
   expect((await lab.admin.get(`/orders/${order.id}`)).notes).toBe('Ask Ana Ribeiro');
 });
 
+test("a leaver's namesake at another clinic keeps their name", async () => {
+  const lab = await server.newLab();
+  const own = await lab.addClient({ contactName: 'Dr Maria Silva' });
+  const other = await lab.addClient({ contactName: 'Tom Berg' });
+  const words = { dentist: 'Dr Maria Silva', notes: 'Call Maria Silva' };
+  const ownOrder = await lab.addOrder({ client: own, ...words });
+  const otherOrder = await lab.addOrder({ client: other, ...words });
+  await lab.admin.post(`/orders/${otherOrder.id}/comments`, { text: words.notes });
+  await leave(await lab.addMember('client', own, 'Maria Silva'));
+  await leave(await lab.addMember('technician', null, 'Tom Berg'));
+  await afterDays(14);
+
+  expect(await lab.admin.get(`/orders/${ownOrder.id}`)).toMatchObject({
+    dentist: 'Dr former member',
+    notes: 'Call former member',
+  });
+  expect((await lab.admin.get(`/clients/${own.id}`)).contactName).toBe('Dr former member');
+  expect(await lab.admin.get(`/orders/${otherOrder.id}`)).toMatchObject(words);
+  expect((await lab.admin.get(`/orders/${otherOrder.id}/comments`)).items[0].text).toBe(
+    words.notes,
+  );
+  expect((await lab.admin.get(`/clients/${other.id}`)).contactName).toBe('Tom Berg');
+});
+
 test('a request signs out everywhere and drops push tokens, and the account can be kept', async () => {
   const technician = await (await server.newLab()).addMember('technician');
   const phone = await server.signInAgain(technician);

@@ -18,18 +18,26 @@ import type { Seat } from '../auth/seats';
 import type { AccountWrite } from '../auth/turns';
 import { eraseFromReplies } from './reply-erasure';
 
-type LabTable = PgTable & Record<'id' | 'labId', AnyPgColumn>;
+type LabTable = PgTable &
+  Record<'id' | 'labId', AnyPgColumn> &
+  Partial<Record<'clientId' | 'orderId' | 'entryId', AnyPgColumn>>;
 type Rewrite = (text: string) => string;
 
 const freeText: [LabTable, ...AnyPgColumn[]][] = [
-  [orders, orders.dentist, orders.notes, orders.holdReason, orders.remakeReason],
+  [orders, orders.notes, orders.holdReason, orders.remakeReason],
   [orderComments, orderComments.text],
   [orderHistory, orderHistory.note],
   [attachments, attachments.name],
-  [clients, clients.contactName, clients.preferences],
+  [clients, clients.preferences],
   [financeEntries, financeEntries.description, financeEntries.voidReason],
   [settlements, settlements.reference, settlements.reason, settlements.reversalReason],
   [monthlyPayables, monthlyPayables.description],
+];
+
+/** These name a clinic's people, so one of the staff who is called the same is someone else. */
+const clinicPeople: typeof freeText = [
+  [orders, orders.dentist],
+  [clients, clients.contactName],
 ];
 
 /** In these fields, even a name of one word can only mean a person. */
@@ -78,18 +86,29 @@ async function isBorneByAnother(
   return others.some(({ name }) => fullNameOf(name) === fullName);
 }
 
+/** In another clinic's records, the name of a clinic's user is somebody else's. */
+function concerning({ labId, clientId }: MemberRecord, table: LabTable): SQL {
+  if (!clientId) return eq(table.labId, labId);
+  if (table === clients) return eq(clients.id, clientId);
+  if (table.clientId) return eq(table.clientId, clientId);
+  const [link, parent] = table.orderId ? [table.orderId, orders] : [table.entryId, financeEntries];
+  return link
+    ? sql`${link} in (select ${parent.id} from ${parent} where ${parent.clientId} = ${clientId})`
+    : sql`false`;
+}
+
 async function rewriteColumn(
   db: Db,
   table: LabTable,
   column: AnyPgColumn,
-  holding: { labId: string; words: string },
+  { member, words }: { member: MemberRecord; words: string },
   rewrite: Rewrite,
 ): Promise<void> {
   const text = sql<string>`${column}::text`;
   const rows = await db
     .select({ id: table.id, text })
     .from(table)
-    .where(and(eq(table.labId, holding.labId), mentions(text, holding.words)));
+    .where(and(concerning(member, table), mentions(text, words)));
   for (const row of rows)
     await db.execute(
       sql`update ${table} set ${bareNameOf(column)} = ${rewrite(row.text)} where ${table.id} = ${row.id}`,
@@ -100,16 +119,16 @@ export async function eraseTypedName(
   write: AccountWrite,
   { account, member }: Seat,
 ): Promise<void> {
-  const [{ db }, { labId, displayName }] = [write, member];
+  const [{ db }, { labId, clientId, displayName }] = [write, member];
   await eraseFromNameFields(db, member);
 
   const fullName = fullNameOf(displayName);
   let inText: Rewrite = (text) => text;
   if (fullName && !(await isBorneByAnother(db, member, fullName))) {
     inText = mentionEraser(fullName);
-    for (const [table, ...columns] of freeText)
+    for (const [table, ...columns] of clientId ? [...freeText, ...clinicPeople] : freeText)
       for (const column of columns)
-        await rewriteColumn(db, table, column, { labId, words: fullName }, inText);
+        await rewriteColumn(db, table, column, { member, words: fullName }, inText);
   }
 
   const personal = [folded(displayName), account.email];
@@ -123,6 +142,6 @@ export async function eraseTypedName(
       typeof value === 'string' ? inValue(value) : value,
     );
   }
-  await rewriteColumn(db, entryEdits, entryEdits.changes, { labId, words }, inJson);
+  await rewriteColumn(db, entryEdits, entryEdits.changes, { member, words }, inJson);
   await eraseFromReplies(write, labId, inJson);
 }
