@@ -10,7 +10,7 @@ export function deliveryQuestion(ready: OrderSummary[], { money }: Formats): Que
   const uncharged = ready.filter(({ needsCharge }) => needsCharge);
   const sum = addUp(ready.flatMap(({ total }) => total ?? []));
   const sentences = [
-    !only && `${numbersInWords(ready.map(({ number }) => number))}.`,
+    !only && `Orders ${numbersInWords(ready.map(({ number }) => number))}.`,
     uncharged.length > 0 &&
       `An admin has not set the charge for remake ${numbersInWords(uncharged.map(({ number }) => number))}, so the clinic pays in full.`,
     isAboveZero(sum) &&

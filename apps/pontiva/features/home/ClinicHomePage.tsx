@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Page } from '@/components/page/Page';
 import { Column, Row } from '@/components/ui/Flex';
 import { useIdentity } from '@/lib/login/state';
+import { useTextScale } from '@/lib/text-size';
 import { useIsPhone } from '@/lib/theme';
 import { OwnBalanceCard } from '../finance/OwnBalanceCard';
 import { UnansweredTryIns } from '../rework/try-in-callouts';
@@ -11,6 +12,7 @@ import { WorkInTheLab } from './WorkInTheLab';
 
 export function ClinicHomePage(): ReactNode {
   const [{ member, lab }, twoColumns] = [useIdentity(), !useIsPhone()];
+  const sideWidth = 340 * useTextScale();
   const clinic = useReadClient(member.clientId ?? '').data;
   return (
     <Page title={clinic?.clinicName ?? 'Home'} subtitle={`Your work at ${lab.name}`}>
@@ -20,7 +22,7 @@ export function ClinicHomePage(): ReactNode {
             <UnansweredTryIns />
             <WorkInTheLab />
           </Column>
-          <Column style={{ width: 340 }}>
+          <Column style={{ width: sideWidth }}>
             <OwnBalanceCard />
             <UnpaidInvoicesCard />
           </Column>

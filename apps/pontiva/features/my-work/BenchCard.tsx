@@ -62,7 +62,6 @@ export function BenchCard({
         <RiskReason order={order} />
       </Tappable>
       <Row wrap gap={12} style={styles.onward}>
-        {' '}
         <Column grow gap={8} style={{ minWidth: 96 }}>
           <AppText variant="label" numberOfLines={2}>
             {(!roomy && order.stageName) || progressInWords(order)}

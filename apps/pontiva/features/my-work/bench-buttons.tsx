@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { flashToast } from '@/lib/feedback';
 import { useIdentity } from '@/lib/login/state';
 import { useStageName } from '../catalogue/use-stage-name';
+import { moveTopic } from '../offline/moves';
 import { ifBrief } from '../orders/order-words';
 import { useIsInStep } from '../orders/order-writes';
 
@@ -37,7 +38,8 @@ export function TakeButton({ order }: { order: OrderSummary }): ReactNode {
   const assigneeId = useIdentity().member.id;
   const take = useAssignOrder({
     mutation: {
-      onSuccess: (taken) => flashToast({ text: `Order #${taken.number} is yours.` }),
+      onSuccess: (taken) =>
+        flashToast({ text: `Order #${taken.number} is yours.`, topic: moveTopic(id) }),
     },
   });
   // It stays busy until the order has left this list.

@@ -9,16 +9,16 @@ import { Tappable } from '@/components/ui/Tappable';
 import { corner } from '@/constants/tokens';
 import { counted, useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
-import { themedStyles, useIsWide } from '@/lib/theme';
+import { useTextScale } from '@/lib/text-size';
+import { themedStyles, useIsPhone } from '@/lib/theme';
 
 const daysAhead = 28;
-const [dayWidth, gap] = [68, 4];
+const gap = 4;
 const dayName = new Intl.DateTimeFormat(undefined, { weekday: 'short', timeZone: 'UTC' });
 
 const useStyles = themedStyles((palette) => ({
   strip: { gap },
   day: {
-    minWidth: dayWidth,
     padding: 8,
     gap: 2,
     borderRadius: corner.field,
@@ -40,12 +40,14 @@ export function ComingDays({
 }): ReactNode {
   const [styles, { today, fullDay }, { lab }] = [useStyles(), useFormats(), useIdentity()];
   const { data } = useReadUnitsDue({ query: { refetchOnMount: 'always' } });
+  const dayWidth = 68 * useTextScale();
   const unitsOn = new Map(data?.days.map(({ date, units }) => [date, units]));
   const days = Array.from({ length: daysAhead }, (_, count) => daysAfter(today, count)).filter(
     (day) => isWorkingDay(day, lab) || unitsOn.has(day),
   );
   if (value >= today && !days.includes(value)) days.push(value);
-  const firstInView = days.sort().indexOf(value) - (useIsWide() ? 7 : 2);
+  const roomBefore = useIsPhone() ? 144 : 504;
+  const firstInView = days.sort().indexOf(value) - Math.floor(roomBefore / (dayWidth + gap));
   const busiest = Math.max(1, ...days.map((day) => unitsOn.get(day) ?? 0));
 
   const strip = useRef<ScrollView>(null);
@@ -53,7 +55,7 @@ export function ComingDays({
   useEffect(() => {
     if (pressed.current !== value)
       strip.current?.scrollTo({ x: Math.max(0, firstInView) * (dayWidth + gap), animated: false });
-  }, [firstInView, value]);
+  }, [firstInView, value, dayWidth]);
 
   return (
     <FieldFrame label="Units already due on each day">
@@ -74,7 +76,7 @@ export function ComingDays({
                 pressed.current = day;
                 onChange(day);
               }}
-              style={[styles.day, chosen && styles.chosen]}
+              style={[styles.day, { minWidth: dayWidth }, chosen && styles.chosen]}
             >
               <AppText variant="caption" paint={chosen ? 'brand' : 'softInk'} centred>
                 {day === today

@@ -29,7 +29,6 @@ export function RunningTotal(basis: PricingBasis): ReactNode {
   return (
     <Column gap={0} role="status" aria-label="Total">
       <AppText variant="caption" paint="softInk">
-        {' '}
         Total
         {omission ? <AppText variant="label" paint="caution">{` · ${omission}`}</AppText> : null}
       </AppText>

@@ -3,6 +3,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { corner } from '@/constants/tokens';
+import { useModestScale } from '@/lib/text-size';
 import { themedStyles } from '@/lib/theme';
 
 interface CalloutOptions {
@@ -14,19 +15,21 @@ interface CalloutOptions {
   children?: ReactNode;
 }
 
+const iconSize = 18;
+
 const useStyles = themedStyles((palette) => ({
   ground: { backgroundColor: palette.cautionWash, borderRadius: corner.field, padding: 12 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-  buttons: { flexShrink: 1, marginLeft: 26 },
 }));
 
 /** A notice that waits for someone's decision. */
 export function Callout({ icon, title, text, mostLines, children }: CalloutOptions): ReactNode {
   const styles = useStyles();
+  const underWords = iconSize * useModestScale() + 8;
   return (
     <Row wrap gap={12} style={styles.ground}>
       <Row align="flex-start" style={styles.words}>
-        <Icon name={icon} size={18} paint="caution" />
+        <Icon name={icon} size={iconSize} paint="caution" />
         <Column grow gap={2}>
           <AppText variant="strong" paint="caution">
             {title}
@@ -37,7 +40,7 @@ export function Callout({ icon, title, text, mostLines, children }: CalloutOptio
         </Column>
       </Row>
       {children ? (
-        <Row wrap style={styles.buttons}>
+        <Row wrap style={{ flexShrink: 1, marginLeft: underWords }}>
           {children}
         </Row>
       ) : null}

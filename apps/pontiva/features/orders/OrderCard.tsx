@@ -32,7 +32,7 @@ const ForStaff = memo(function ForStaff({ order }: { order: OrderSummary }): Rea
         <RemakeBadge order={order} />
         <DueBadge order={order} />
       </OrderHeadline>
-      <Row wrap style={styles.about}>
+      <Row wrap justify="space-between" style={styles.about}>
         <AppText numberOfLines={1}>{workInWords(order)}</AppText>
         <AppText paint="softInk" numberOfLines={1}>
           {order.clientName}
