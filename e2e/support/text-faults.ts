@@ -11,6 +11,8 @@ export function textFaults() {
   const ancestorsOf = (node) =>
     node.parentElement ? [node.parentElement, ...ancestorsOf(node.parentElement)] : [];
   const scrolls = (element, axis) => /auto|scroll/.test(getComputedStyle(element)[axis]);
+  // Icons are letters of a private alphabet, and a count may lie on one.
+  const isIcon = ({ data }) => /\p{Private_Use}/u.test(data);
 
   function linesOf(node, from = 0, to = node.length) {
     const range = new Range();
@@ -43,8 +45,7 @@ export function textFaults() {
     if (node.parentElement.closest('[inert], [role="status"]')) continue;
     if (!node.parentElement.checkVisibility({ opacityProperty: true })) continue;
     const scroller = ancestorsOf(node).find((element) => scrolls(element, 'overflow'));
-    // Icons are letters of a private alphabet.
-    for (const { 0: word, index } of node.data.matchAll(/[^\s\-–/@\p{Private_Use}]+/gu)) {
+    for (const { 0: word, index } of node.data.matchAll(/[^\s\-–/@]+/g)) {
       const lines = linesOf(node, index, index + word.length).filter(
         (box) => !isBehindEllipsis(node, box),
       );
@@ -66,6 +67,8 @@ export function textFaults() {
       const down = Math.min(box.bottom, other.box.bottom) - Math.max(box.top, other.box.top);
       if (
         other.node !== node &&
+        !isIcon(node) &&
+        !isIcon(other.node) &&
         other.scroller === scroller &&
         across > slack &&
         down > box.height / 3

@@ -29,8 +29,9 @@ interface Shift {
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', borderRadius: corner.field },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', borderRadius: corner.field },
   lifted: { zIndex: 1, backgroundColor: palette.card, boxShadow: `0 4px 16px ${palette.shadow}` },
+  buttons: { marginLeft: 'auto' },
   handle: {
     width: touchTarget,
     height: touchTarget,
@@ -98,21 +99,23 @@ export function ReorderList<Item>({
               </View>
             </Draggable>
             <Row grow>{children(item, index)}</Row>
-            {(['up', 'down'] as const).map((way) => {
-              const to = way === 'up' ? index - 1 : index + 1;
-              return (
-                <IconButton
-                  key={way}
-                  label={`Move ${nameOf(item)} ${way}`}
-                  icon={`chevron-${way}`}
-                  size={18}
-                  paint="softInk"
-                  disabled={disabled || to < 0 || to >= items.length}
-                  onPress={() => move(index, to)}
-                />
-              );
-            })}
-            {after?.(item)}
+            <Row gap={0} wrap={false} style={styles.buttons}>
+              {(['up', 'down'] as const).map((way) => {
+                const to = way === 'up' ? index - 1 : index + 1;
+                return (
+                  <IconButton
+                    key={way}
+                    label={`Move ${nameOf(item)} ${way}`}
+                    icon={`chevron-${way}`}
+                    size={18}
+                    paint="softInk"
+                    disabled={disabled || to < 0 || to >= items.length}
+                    onPress={() => move(index, to)}
+                  />
+                );
+              })}
+              {after?.(item)}
+            </Row>
           </Animated.View>
         );
       })}

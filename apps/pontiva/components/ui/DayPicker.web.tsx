@@ -32,7 +32,7 @@ export function DayPicker({
         style={[
           styles.box,
           typed !== undefined && styles.focused,
-          Boolean(field.error) && styles.wrong,
+          Boolean(field.error) && [styles.wrong, typed !== undefined && styles.wrongAndFocused],
           field.disabled && styles.locked,
         ]}
       >
