@@ -13,6 +13,8 @@ test('acceptance check 1: a new lab starts at zero and is prompted to add a serv
   await field(page, 'Password').fill('short');
   await button(page, 'Continue').click();
   await expect(shown(page, 'Use at least 8 characters.')).toBeVisible();
+  await button(page, 'Back to sign in').click();
+  await button(page, 'Keep editing').click();
   await field(page, 'Password').fill(owner.password);
   await button(page, 'Continue').click();
 

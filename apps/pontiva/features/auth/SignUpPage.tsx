@@ -6,7 +6,9 @@ import { boxFor } from '@/components/form/boxes';
 import { FormText } from '@/components/form/fields';
 import { useApiForm } from '@/components/form/use-api-form';
 import { StepDashes } from '@/components/ui/Progress';
+import { useAskBeforeClosing } from '@/lib/leaving';
 import { enterThrough } from '@/lib/login/actions';
+import { goBackOr } from '@/lib/navigation';
 import { labDefaults } from '../lab/lab-defaults';
 import { CurrencyField, TimeZoneField, WorkingDaysField } from '../lab/LabFields';
 import { EntryActions } from './EntryActions';
@@ -23,6 +25,7 @@ export function SignUpPage(): ReactNode {
     defaultValues: { displayName: '', email: '', password: '', lab: labDefaults() },
     send: (values) => enterThrough((choice) => signUp({ ...values, ...choice })),
   });
+  const leave = useAskBeforeClosing(form.unsaved, () => goBackOr('/'));
   const { errors } = form.formState;
   if (atLab && personFields.some((name) => errors[name])) setAtLab(false);
 
@@ -34,15 +37,10 @@ export function SignUpPage(): ReactNode {
     return (
       <EntryPage key="person" title="Sign up" text="You will be your lab's admin.">
         <StepDashes steps={2} passed={1} />
-        <FormText
-          form={step}
-          name="displayName"
-          {...boxFor.name}
-          autoFocus={!form.formState.isDirty}
-        />
+        <FormText form={step} name="displayName" {...boxFor.name} autoFocus={!form.unsaved} />
         <FormText form={step} name="email" {...boxFor.email} />
         <FormText form={step} name="password" {...boxFor.newPassword} label="Password" />
-        <EntryActions form={step} label="Continue" />
+        <EntryActions form={step} label="Continue" onBack={leave} />
       </EntryPage>
     );
   }

@@ -17,8 +17,9 @@ export function RunningRevenueCard({
 }): ReactNode {
   const { briefDay, money, briefMoney } = useFormats();
   const { runningRevenue: days, revenueLast30Days, revenuePrevious30Days, stages } = overview;
-  // Beside the stages it is as tall as they are, within reason.
-  const rows = useIsPhone() ? 6 : Math.min(Math.max(stages.length, 7), 14);
+  // It is as tall as the stages or first steps beside it, within reason.
+  const beside = overview.firstSteps.order ? stages.length : 10;
+  const rows = useIsPhone() ? 6 : Math.min(Math.max(beside, 7), 14);
   const plot: TimePlot = {
     kind: 'lines',
     label: `Revenue adds up to ${money(revenueLast30Days)} over the last 30 days, against ${money(revenuePrevious30Days)} over the previous 30`,

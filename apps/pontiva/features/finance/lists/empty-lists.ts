@@ -9,5 +9,5 @@ export const nothingMatches: PlaceholderOptions = {
 export const noClients: PlaceholderOptions = {
   icon: 'business-outline',
   title: 'No clients yet',
-  text: 'Add a clinic under Clients, and it shows here with what it owes.',
+  text: 'Add a clinic under Clients, and it shows here.',
 };
