@@ -27,7 +27,7 @@ const columnsFor = (uses: LotUse[]): TableColumn<LotUse>[] => [
     width: numberColumnWidth(uses),
     cell: (use) => <AppText variant="strong">#{use.number}</AppText>,
   },
-  { title: 'Lot', cell: (use) => <AppText>{use.lot}</AppText> },
+  { title: 'Lot', cell: (use) => <AppText style={{ paddingVertical: 8 }}>{use.lot}</AppText> },
   { title: 'Material', share: 1.6, cell: (use) => use.material },
   { title: 'Client', share: 1.4, cell: (use) => use.clientName },
   { title: 'Patient ref', cell: (use) => use.patientRef },

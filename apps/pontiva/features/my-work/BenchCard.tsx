@@ -30,7 +30,7 @@ const onPhone = StyleSheet.create({
 const sideBySide = StyleSheet.create({
   card: { flexDirection: 'row' },
   about: { flex: 1, padding: gutter, gap: 4, borderRadius: corner.card, outlineOffset: -3 },
-  onward: { width: '45%', maxWidth: 480, padding: gutter, columnGap: 24, alignContent: 'center' },
+  onward: { width: '45%', maxWidth: 480, padding: gutter, alignContent: 'center' },
 });
 
 /** An order as the bench needs it: what to make, how far it is, and one button. */

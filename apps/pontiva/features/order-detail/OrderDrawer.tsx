@@ -39,10 +39,10 @@ export function OrderDrawer({ stored, partial }: { stored: Order; partial: boole
     onPress: () => commentBox.current?.focus(),
   } as const;
   const footer = (
-    <Row grow style={twoColumns && { marginLeft: '50%', paddingLeft: 8 }}>
+    <>
       {nextStep && <IconButton outlined {...toComments} />}
       {nextStep ? <Button grow {...nextStep} /> : <Button grow kind="outlined" {...toComments} />}
-    </Row>
+    </>
   );
 
   const work = <WorkCard order={order} />;

@@ -9,7 +9,7 @@ import { MoveSheet } from '../orders/MoveSheet';
 import { openOrderForm } from '../orders/open-order';
 import type { SheetOpener } from '../orders/order-sheet';
 import { useIsInStep } from '../orders/order-writes';
-import { RemakeOrderSheet } from '../rework/remake-sheets';
+import { RemakeOrderSheet } from '../rework/RemakeOrderSheet';
 import { RemakeRequestSheet } from '../rework/request-sheets';
 import { SplitSheet } from '../rework/SplitSheet';
 import { TryInSheet } from '../rework/try-in-sheets';

@@ -6,7 +6,6 @@ import { changedValues } from '@/components/form/form-state';
 import { Button } from '@/components/ui/Button';
 import { dotted, useFormats, type Formats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
-import { useIsCramped } from '@/lib/text-size';
 import { Callout } from '../orders/Callout';
 import { lineInWords, lineParticulars } from '../orders/order-words';
 import { valuesToEdit, type OrderValues } from './order-values';
@@ -50,7 +49,7 @@ interface EditClashOptions {
 
 /** Asks whose change stands where two people changed the same field. Their other changes all stay. */
 export function EditClash({ opened, latest, onSettled }: EditClashOptions): ReactNode {
-  const [{ lab }, formats, cramped] = [useIdentity(), useFormats(), useIsCramped()];
+  const [{ lab }, formats] = [useIdentity(), useFormats()];
   const { reset, formState } = useFormContext<OrderValues>();
   const typed = useWatch<OrderValues>();
   const mine = changedValues(typed, typed, formState.defaultValues);
@@ -72,7 +71,6 @@ export function EditClash({ opened, latest, onSettled }: EditClashOptions): Reac
       icon="people"
       title="Someone else changed this too"
       text={`They set ${clashing.map((field) => words[field]).join(', and ')}.`}
-      mostLines={cramped ? 2 : 6}
     >
       <Button kind="outlined" label="Use theirs" onPress={() => settle(clashing)} />
       <Button kind="outlined" label="Keep mine" onPress={() => settle([])} />

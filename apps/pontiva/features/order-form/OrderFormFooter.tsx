@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SavingNotice } from '@/components/form/SheetForm';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
@@ -32,13 +33,23 @@ export function OrderFormFooter({
   notice,
   ...basis
 }: OrderFormFooterOptions): ReactNode {
+  // Large text or a keyboard must not let them push the form or its button out of view.
+  const noticesHeight = 0.3 * useWindowDimensions().height;
   const [online, complaint] = [useIsOnline(), whereToLook(form.formState.errors)];
   return (
-    <Column grow gap={8}>
-      {notice}
-      <Warnings orderId={basis.edited?.id} />
-      {complaint ? <Notice tone="alarm" text={complaint} /> : null}
-      <SavingNotice form={form} />
+    <Column grow gap={0}>
+      <ScrollView
+        style={{ maxHeight: noticesHeight }}
+        contentContainerStyle={{ gap: 8 }}
+        keyboardShouldPersistTaps="handled"
+      >
+        {complaint ? <Notice tone="alarm" text={complaint} /> : null}
+        <SavingNotice form={form} />
+        {notice}
+        <Warnings orderId={basis.edited?.id} />
+        {/* Leaves a gap under the notices, and none if there are none. */}
+        <View />
+      </ScrollView>
       <Row justify="space-between" gap={12}>
         <RunningTotal {...basis} />
         <Button

@@ -10,7 +10,6 @@ interface CalloutOptions {
   icon: Glyph;
   title: string;
   text: string;
-  mostLines?: number;
   /** Buttons, beside the words if there is room, and otherwise under them. */
   children?: ReactNode;
 }
@@ -23,7 +22,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 /** A notice that waits for someone's decision. */
-export function Callout({ icon, title, text, mostLines, children }: CalloutOptions): ReactNode {
+export function Callout({ icon, title, text, children }: CalloutOptions): ReactNode {
   const styles = useStyles();
   const underWords = iconSize * useModestScale() + 8;
   return (
@@ -34,9 +33,7 @@ export function Callout({ icon, title, text, mostLines, children }: CalloutOptio
           <AppText variant="strong" paint="caution">
             {title}
           </AppText>
-          <AppText selectable numberOfLines={mostLines}>
-            {text}
-          </AppText>
+          <AppText selectable>{text}</AppText>
         </Column>
       </Row>
       {children ? (

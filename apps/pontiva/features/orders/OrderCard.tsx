@@ -20,7 +20,6 @@ import { RemakeBadge } from './WorkBadges';
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: 8, paddingVertical: 12 },
-  about: { rowGap: 0 },
   standing: { minWidth: '34%', maxWidth: '64%', minHeight: 24 },
 });
 
@@ -32,7 +31,7 @@ const ForStaff = memo(function ForStaff({ order }: { order: OrderSummary }): Rea
         <RemakeBadge order={order} />
         <DueBadge order={order} />
       </OrderHeadline>
-      <Row wrap justify="space-between" style={styles.about}>
+      <Row wrap gap={0} justify="space-between" style={{ columnGap: 12 }}>
         <AppText numberOfLines={1}>{workInWords(order)}</AppText>
         <AppText paint="softInk" numberOfLines={1}>
           {order.clientName}

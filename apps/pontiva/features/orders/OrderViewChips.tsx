@@ -38,8 +38,8 @@ const flags = Object.keys(flagNames) as (keyof typeof flagNames)[];
 const statusViews = { [unfinishedStatuses.join()]: 'Not ready yet', ...statusNames, all: 'All' };
 const viewNames: Record<string, string> = { open: 'Open', ...flagNames, ...statusViews };
 
-function viewOf({ filters }: OrderFiltering): string {
-  const everything = filters.open ? 'open' : 'all';
+function viewOf({ filtering: { filters }, withoutStatuses }: OrderChipsOptions): string {
+  const everything = filters.open || withoutStatuses ? 'open' : 'all';
   return flags.find((flag) => filters[flag]) ?? filters.status?.join() ?? everything;
 }
 
@@ -70,7 +70,7 @@ export function OrderViewChips(options: OrderChipsOptions): ReactNode {
       key={view}
       label={viewNames[view] ?? view}
       count={countOf(view, counts)}
-      chosen={view === viewOf(filtering)}
+      chosen={view === viewOf(options)}
       onPress={() => show(filtering, view)}
     />
   ));
@@ -78,7 +78,7 @@ export function OrderViewChips(options: OrderChipsOptions): ReactNode {
 
 /** The chosen view, if it has no chip of its own. */
 export function useOtherView(options: OrderChipsOptions): string | undefined {
-  const view = viewOf(options.filtering);
+  const view = viewOf(options);
   return useDailyViews(options).includes(view) ? undefined : view;
 }
 

@@ -1,6 +1,7 @@
 import { queryFlag } from '@pontiva/contract/inputs';
 import { orderFilters, orderSort } from '@pontiva/contract/schemas/order-inputs';
 import type { z } from 'zod';
+import { useIdentity } from '@/lib/login/state';
 import { useUrlValues } from '@/lib/navigation';
 import { soundValues } from '@/lib/sound-values';
 
@@ -27,9 +28,11 @@ export interface OrderFiltering extends Pick<AddressValues, 'sort'> {
 export function useOrderFilters(): OrderFiltering {
   const [written, change] = useUrlValues<keyof AddressValues>();
   const { all, sort, open, ...others } = soundValues(addressValues, written);
+  // An admin's link may be sorted by totals, which a technician is refused.
+  const maySort = useIdentity().member.role !== 'technician' || !sort?.endsWith('total');
   return {
     filters: { ...others, open: open ?? (all || others.q || others.status ? undefined : true) },
-    sort,
+    sort: maySort ? sort : undefined,
     typedSearch: others.q === undefined ? undefined : written.q,
     narrowed: Object.values(others).some((value) => value !== undefined),
     change,

@@ -4,7 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { useIdentity } from '@/lib/login/state';
 import { Callout } from '../orders/Callout';
 import type { SheetOpener } from '../orders/order-sheet';
-import { ChargeSheet, RemakeOrderSheet } from './remake-sheets';
+import { ChargeSheet } from './ChargeSheet';
+import { RemakeOrderSheet } from './RemakeOrderSheet';
 import { DeclineRemakeSheet } from './request-sheets';
 
 /** A request that waits for the lab's answer, or a remake that has no charge yet. */

@@ -1,10 +1,6 @@
 import * as api from '@pontiva/contract/operations/rework';
-import { noMoney } from '@pontiva/domain/money';
-import { totalOfLines } from '@pontiva/domain/pricing';
-import { chargedAt } from '@pontiva/domain/rework';
 import { remakeFaults } from '@pontiva/domain/vocabulary';
-import type { OrderLine } from '@pontiva/queries/models';
-import { chargeRemake, remakeOrder } from '@pontiva/queries/rework';
+import { remakeOrder } from '@pontiva/queries/rework';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormNumber, FormSegments, FormText } from '@/components/form/fields';
@@ -13,12 +9,12 @@ import { useApiForm } from '@/components/form/use-api-form';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
-import { useFormats } from '@/lib/format';
 import { useIdentity } from '@/lib/login/state';
 import { switchToOrder } from '../orders/open-order';
 import type { OrderSheetOptions } from '../orders/order-sheet';
-import { showResult, useSendAsSeen } from '../orders/order-writes';
+import { showResult } from '../orders/order-writes';
 import { LineTicks } from './LineTicks';
+import { useChargeField } from './use-charge-field';
 import { faultNames } from './words';
 
 /** The report groups remakes by their reason, so the usual ones are a tap away. */
@@ -28,19 +24,6 @@ const faultChoices = remakeFaults.map((value) => ({ value, label: faultNames[val
 const remakeWithFault = api.remakeOrder.body.extend({
   fault: api.remakeOrder.body.shape.fault.unwrap(),
 });
-
-function useChargeField(lines: OrderLine[], typed: unknown): { label: string; hint: string } {
-  const { money } = useFormats();
-  const priced = lines.map(({ qty, unitPrice = noMoney }) => ({ qty, unitPrice }));
-  const percent = api.chargeRemake.body.shape.chargePercent.safeParse(typed).data;
-  return {
-    label: 'Charge, % of the original price',
-    hint:
-      percent === undefined
-        ? 'From 0 to 100.'
-        : `The clinic pays ${money(totalOfLines(chargedAt(priced, percent)))} of ${money(totalOfLines(priced))}.`,
-  };
-}
 
 export function RemakeOrderSheet({ order, onClose }: OrderSheetOptions): ReactNode {
   const isAdmin = useIdentity().member.role === 'admin';
@@ -120,30 +103,6 @@ export function RemakeOrderSheet({ order, onClose }: OrderSheetOptions): ReactNo
         hint="The clinic can read these."
         multiline
       />
-    </SheetForm>
-  );
-}
-
-export function ChargeSheet({ order, onClose }: OrderSheetOptions): ReactNode {
-  const sendAsSeen = useSendAsSeen(order);
-  const form = useApiForm({
-    schema: api.chargeRemake.body.omit({ version: true }),
-    defaultValues: { chargePercent: 0 },
-    send: (values) => sendAsSeen(chargeRemake, values),
-    onDone: onClose,
-  });
-  const chargeField = useChargeField(
-    order.lines,
-    useWatch({ control: form.control, name: 'chargePercent' }),
-  );
-  return (
-    <SheetForm
-      title={`Charge for #${order.number}`}
-      form={form}
-      submitLabel="Save charge"
-      onClose={onClose}
-    >
-      <FormNumber form={form} name="chargePercent" autoFocus {...chargeField} />
     </SheetForm>
   );
 }
