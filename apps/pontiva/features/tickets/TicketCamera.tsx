@@ -66,7 +66,7 @@ function Viewfinder({
   );
 }
 
-export default function TicketCamera(options: TicketCameraOptions): ReactNode {
+export function TicketCamera(options: TicketCameraOptions): ReactNode {
   use(decoderPrepared);
   const [permission, askAgain] = useCameraPermissions({ request: true });
   const [failed, setFailed] = useState(false);

@@ -17,7 +17,10 @@ const CameraNotLoaded = (): ReactNode => (
   />
 );
 const TicketCamera = lazy(() =>
-  import('./TicketCamera').catch(() => ({ default: CameraNotLoaded })),
+  import('./TicketCamera').then(
+    (loaded) => ({ default: loaded.TicketCamera }),
+    () => ({ default: CameraNotLoaded }),
+  ),
 );
 const cameraHeight = 220;
 
