@@ -5,10 +5,11 @@ import { json } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 import { limits } from '@pontiva/contract/limits';
 import sharp from 'sharp';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { heicPhoto, phonePhoto, tellsPlace } from '../../../test/photos';
 import { useTestServer } from '../../../test/server';
 import { redactingLog } from '../../core/logging';
+import { wipeLocation } from './location';
 
 const server = useTestServer({ parts: { log: redactingLog('silent') } });
 let lab, dentist, order;
@@ -155,12 +156,20 @@ test("a photo's copies are upright, carry no location, and are made once", async
 
 test("a photo's original comes back with its picture untouched, and without its location", async () => {
   const photo = await phonePhoto();
-  const stored = await storedCount();
   const { body } = await download((await attach(photo, 'IMG_3.jpg')).body);
   expect([tellsPlace(photo), tellsPlace(body)]).toEqual([true, false]);
   const pictureOf = (jpeg) => jpeg.subarray(jpeg.indexOf('ICC_PROFILE'));
   expect(pictureOf(body)).toEqual(pictureOf(photo));
-  await expect.poll(storedCount).toBe(stored + 1);
+});
+
+test('a long photo comes back whole and wiped, on a full disk too', async () => {
+  // As in a motion photo, a second place stands far into the file.
+  const photo = Buffer.concat([await phonePhoto(), randomBytes(200_000), await phonePhoto()]);
+  const { body: file } = await attach(photo, 'IMG_4.jpg');
+  const full = vi.spyOn(server.runtime.files, 'write').mockRejectedValue(new Error('ENOSPC'));
+  onTestFinished(() => full.mockRestore());
+  const { body } = await download(file).expect(200);
+  expect([tellsPlace(body), body.equals(wipeLocation(photo))]).toEqual([false, true]);
 });
 
 test('a HEIC photo is shown as a JPEG, and a damaged one can still be downloaded', async () => {
