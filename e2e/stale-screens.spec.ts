@@ -43,17 +43,17 @@ test('a form keeps what someone else saved while it was open @desktop', async ({
   await expect(page.getByRole('alert')).toContainText('Someone else changed');
   await button(page, 'Use theirs').click();
   await expect(field(page, 'Notes')).toHaveValue('Tight contacts');
-  await editElsewhere({ patientRef: 'THEIRS-1', tray: '7' });
+  await field(page, 'Quantity').fill('3');
+  const otherWork = [{ serviceId: (await lab.addService()).id, qty: 1 }];
+  await editElsewhere({ patientRef: 'THEIRS-1', tray: '7', lines: otherWork });
   await button(page, 'Keep mine').click();
   await button(page, 'Save changes').click();
-  await expect
-    .poll(saved)
-    .toMatchObject({
-      patientRef: 'MINE-1',
-      notes: 'Tight contacts',
-      tray: '7',
-      lines: [{ shade: 'B1' }],
-    });
+  await expect.poll(saved).toMatchObject({
+    patientRef: 'MINE-1',
+    notes: 'Tight contacts',
+    tray: '7',
+    lines: [{ shade: 'B1', qty: 3 }],
+  });
 });
 
 test('no screen passes off another read as its own @desktop', async ({ lab, openAs }) => {

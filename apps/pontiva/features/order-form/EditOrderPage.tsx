@@ -33,7 +33,12 @@ function OrderEditor({ latest }: { latest: Order }): ReactNode {
   // The server refuses the older version, until the person has chosen whose change stands.
   function save(changes: Partial<CheckedOrder>): Promise<Order> {
     const { version } = clashingFields(changes, opened, latest).length > 0 ? opened : latest;
-    return editOrder(latest.id, { ...changes, version });
+    // A line that someone else has removed comes back as a new one.
+    const lines = changes.lines?.map((line) => ({
+      ...line,
+      id: latest.lines.find(({ id }) => id === line.id)?.id,
+    }));
+    return editOrder(latest.id, { ...changes, lines, version });
   }
 
   return (

@@ -3,7 +3,6 @@ import { noMoney } from '@pontiva/domain/money';
 import { totalOfLines } from '@pontiva/domain/pricing';
 import { chargedAt } from '@pontiva/domain/rework';
 import type { OrderLine } from '@pontiva/queries/models';
-import { chargeRemake } from '@pontiva/queries/rework';
 import { useFormats } from '@/lib/format';
 
 export function useChargeField(
