@@ -20,7 +20,12 @@ const isTooLarge = (error: unknown): boolean =>
 
 /** True when the request may or may not have taken effect, so sending it again is right. */
 export function wentUnanswered(error: unknown): boolean {
-  return isAxiosError(error) && !isTooLarge(error) && (problemOf(error)?.status ?? 503) >= 500;
+  if (!isAxiosError(error) || isTooLarge(error)) return false;
+  const reply = error.response;
+  // The refusal of a file arrives unparsed, as the file would have.
+  const isOurs =
+    problemOf(error) ?? String(reply?.headers['content-type']).includes('problem+json');
+  return !reply || !isOurs || reply.status >= 500;
 }
 
 /** Neither an expired login nor a rate limit says anything about the request itself. */

@@ -31,8 +31,15 @@ test.each([
   expect(() => checkReply(given)).toThrow(message);
 });
 
+const refusal = (status, data, headers = {}) =>
+  new AxiosError('Refused', '', {}, {}, { status, data, headers });
+
+test("the server's refusal of a file is no outage", () => {
+  const headers = { 'content-type': 'application/problem+json; charset=utf-8' };
+  expect(wentUnanswered(refusal(409, new Blob(), headers))).toBe(false);
+});
+
 test("someone else's refusal is not taken for the server's, apart from a size limit", () => {
-  const refusal = (status, data) => new AxiosError('Refused', '', {}, {}, { status, data });
   for (const foreign of [refusal(403, page), refusal(404, { code: 404, message: 'No route' })]) {
     expect([wentUnanswered(foreign), wasRefused(foreign)]).toEqual([true, false]);
     expect(explain(foreign)).toContain('could not be reached');
