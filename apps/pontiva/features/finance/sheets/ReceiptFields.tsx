@@ -70,13 +70,15 @@ export function ReceiptFields({
 }): ReactNode {
   const [clientId, spread] = useWatch({ control: form.control, name: ['clientId', 'spread'] });
   const unpaid = useUnpaidInvoices(clientId);
+  // An archived client that owes nothing is not among the payers.
+  const payerName = useReadBalance(clientId).data?.clinicName;
   return (
     <>
       <FormPicker
         form={form}
         name="clientId"
         label="From"
-        placeholder="…"
+        placeholder={payerName ?? '…'}
         choices={payers}
         disabled={Boolean(spread)}
       />
