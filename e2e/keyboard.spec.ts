@@ -75,3 +75,13 @@ test('the keyboard skips the menu, goes through a long list in order, and is bro
   await button(page, 'Create order').click();
   await expect(button(page, 'Client: Choose')).toBeFocused();
 });
+
+test('the / key goes to the search until it is turned off @desktop', async ({ lab, openAs }) => {
+  const page = await openAs(lab.admin, '/settings');
+  const shortcut = page.getByRole('switch', { name: 'The / key goes to search' });
+  await shortcut.press('/');
+  await expect(field(page, 'Find an order')).toBeFocused();
+  await shortcut.uncheck();
+  await shortcut.press('/');
+  await expect(shortcut).toBeFocused();
+});

@@ -8,7 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { TextBox } from '@/components/ui/TextBox';
 import { useIdentity } from '@/lib/login/state';
-import { useKeyShortcut } from '@/lib/use-key-shortcut';
+import { useKeyShortcut, useSlashShortcut } from '@/lib/use-key-shortcut';
 import { readerPath } from '../tickets/ReadTicketButton';
 
 /** Opens the one order that matches exactly. Otherwise the list shows what was found, or why not. */
@@ -24,6 +24,7 @@ export function OrderFinder(): ReactNode {
   const box = useRef<TextInput>(null);
   const [words, setWords] = useState('');
   const isStaff = useIdentity().member.role !== 'client';
+  const shortcut = useSlashShortcut();
   useKeyShortcut('/', () => box.current?.focus(), usePathname() !== readerPath);
 
   function find(typed: string): void {
@@ -49,7 +50,7 @@ export function OrderFinder(): ReactNode {
       onChangeText={setWords}
       onSubmitEditing={({ nativeEvent }) => find(nativeEvent.text.trim())}
       leading={<Icon name="search-outline" size={18} paint="softInk" />}
-      trailing={<Badge label="/" />}
+      trailing={shortcut.on && <Badge label="/" />}
     />
   );
 }
