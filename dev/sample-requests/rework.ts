@@ -61,7 +61,7 @@ export const reworkSamples = [
   })),
   sample(materials.suggestMaterials),
   sample(materials.listLotUses, ({ dice }) => ({ query: { q: `L${dice.whole(1000, 1099)}` } })),
-  sample(materials.printDeviceStatement, async (lab) => ({
-    params: idOf(await startedOrder(lab)),
+  sample(materials.printDeviceStatement, ({ dice, orders }) => ({
+    params: idOf(dice.pick(orders)),
   })),
 ];
