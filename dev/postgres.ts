@@ -72,6 +72,18 @@ interface OwnDatabase {
   drop: () => Promise<unknown>;
 }
 
+/** `with (force)` is refused to a plain login while autovacuum is at work in the database. */
+async function dropDatabase(address: string, name: string): Promise<void> {
+  const quoted = pg.escapeIdentifier(name);
+  await queryOnce(address, `alter database ${quoted} allow_connections false`);
+  await queryOnce(
+    address,
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await queryOnce(address, `drop database ${quoted}`);
+}
+
 /** A UTF-8 database of our own beside the one that the address names. An existing one is kept. */
 export async function ownDatabase(name: string, template?: string): Promise<OwnDatabase> {
   const address = await findPostgres();
@@ -84,11 +96,7 @@ export async function ownDatabase(name: string, template?: string): Promise<OwnD
     );
   const url = new URL(address);
   url.pathname = name;
-  return {
-    name,
-    url: url.href,
-    drop: () => queryOnce(address, `drop database if exists ${quoted} with (force)`),
-  };
+  return { name, url: url.href, drop: () => dropDatabase(address, name) };
 }
 
 export function scratchDatabase(purpose: string, template?: string): Promise<OwnDatabase> {
